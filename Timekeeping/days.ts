@@ -1,0 +1,30 @@
+/** A calendar date, "YYYY-MM-DD". Dates sort as text. */
+export type Day = string;
+/** A wall-clock time, "HH:mm". */
+export type ClockTime = string;
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const utcMidnightOf = (day: Day): number => Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8));
+
+export const utcDayAt = (at: number): Day => new Date(at).toISOString().slice(0, 10);
+
+export const addDays = (day: Day, count: number): Day => utcDayAt(utcMidnightOf(day) + count * DAY);
+
+export const daysFrom = (first: Day, count: number): Day[] =>
+  Array.from({ length: count }, (_, index) => addDays(first, index));
+
+export const daysBetween = (from: Day, to: Day): number => (utcMidnightOf(to) - utcMidnightOf(from)) / DAY;
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => new Date(utcMidnightOf(day)).getUTCDay();
+
+/** "YYYY-MM". */
+export const monthOf = (day: Day): string => day.slice(0, 7);
+
+/*
+Arithmetic on calendar dates. It is done in UTC, where every day has 24 hours.
+*/
