@@ -41,7 +41,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ["build", "ios", "**/.expo", "**/.build"] },
+  { ignores: ["**/build", "ios", "**/.expo", "**/.build"] },
   expo,
   { rules: { "import/no-restricted-paths": ["error", { basePath: __dirname, zones }] } },
   {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { PRAYERS } from "../Timekeeping/methods";
+import { RETURN_APPS } from "./returnApps";
 
 export const RULE_TYPES = ["prayer", "quran", "morningAdhkar", "eveningAdhkar"] as const;
 export const FREE_RULES = 3;
@@ -32,7 +33,7 @@ export const ruleSchema = z.object({
   appCount: z.int().min(0),
   /** The grant of Screen Time access under which the apps were picked: revoking a grant voids its tokens. */
   pickedUnderGrant: z.int().min(0),
-  returnApp: z.string().nullable(),
+  returnApp: z.enum(RETURN_APPS).nullable(),
   createdAt: z.number(),
 });
 

@@ -1,4 +1,4 @@
-export const DIGITS = ["western", "arabic"] as const;
+export const DIGITS = ["arabic", "western"] as const;
 export type Digits = (typeof DIGITS)[number];
 
 const ARABIC_ZERO = 0x660;
@@ -46,7 +46,8 @@ export const parseCoordinate = (text: string): number | null => {
   const [, before, sign, body, after] = /^([NSEW])?\s*([-+])?([^-+NSEW]+)([NSEW])?$/.exec(tidyCoordinate(text)) ?? [];
   const point = before ?? after;
   const isSouthOrWest = point === "S" || point === "W";
-  if (!body || (before && after) || (sign && point && (sign === "-") !== isSouthOrWest)) return null;
+  if (!body || /,\s/.test(body) || (before && after) || (sign && point && (sign === "-") !== isSouthOrWest))
+    return null;
 
   const parts = body.split(/[\s°º˚:'"′″‘’“”]+/).filter(Boolean);
   let degrees = 0;

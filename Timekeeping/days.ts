@@ -22,6 +22,12 @@ export const daysBetween = (from: Day, to: Day): number => (utcMidnightOf(to) - 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => new Date(utcMidnightOf(day)).getUTCDay();
 
+/** Some date that falls on this weekday, for naming it. */
+export const aDayOn = (weekday: number): Day => addDays("2023-01-01", weekday);
+
+/** The seven weekdays in the order of a week that starts on `first`. */
+export const weekFrom = (first: number): number[] => Array.from({ length: 7 }, (_, index) => (first + index) % 7);
+
 /** "YYYY-MM". */
 export const monthOf = (day: Day): string => day.slice(0, 7);
 

@@ -19,7 +19,11 @@ export interface DatedPrayer {
 
 const FRIDAY = 5;
 
-export const timetableFor = ({ latitude, longitude }: Coordinates, zone: string, calculation: Calculation): Timetable => {
+export const timetableFor = (
+  { latitude, longitude }: Coordinates,
+  zone: string,
+  calculation: Calculation,
+): Timetable => {
   const known: Record<Day, PrayerTimes> = {};
   return (day) =>
     (known[day] ??= prayerTimesFor(

@@ -1,0 +1,82 @@
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+
+// Libraries
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+
+// Ours
+import { FONT_FILES } from "./Fonts";
+import Navigation from "./Navigation";
+import Surroundings from "./Pages/Components/Surroundings";
+import Toasts from "./Pages/Components/Toasts";
+import ReturnToast from "./Pages/CompletionPage/ReturnToast";
+import OnboardingPage from "./Pages/OnboardingPage/OnboardingPage";
+import CrashGuard from "./Pages/RecoveryPage/CrashGuard";
+import StoragePage from "./Pages/RecoveryPage/StoragePage";
+import UnsavedNotice from "./Pages/RecoveryPage/UnsavedNotice";
+import PurchaseSheet from "./Pages/PurchasePage/PurchaseSheet";
+import { useAppSelector } from "./Redux/hooks";
+import { appFor } from "./Redux/store";
+import type { Services } from "./Services/services";
+import { PALETTES } from "./Theme";
+
+interface AppProps {
+  services: Services;
+  /** Called once there is a screen to show. */
+  onReady?: () => void;
+}
+
+const Screens = ({ onReady }: Pick<AppProps, "onReady">) => {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const status = useAppSelector(({ storage }) => storage.status);
+  const isOnboarded = useAppSelector(({ settings }) => settings.isOnboarded);
+  const isOfferOpen = useAppSelector(({ offer }) => offer.isOpen);
+  const isWaiting = status === "loading" || !(hasFonts || fontError);
+
+  useEffect(() => {
+    if (!isWaiting) onReady?.();
+  }, [isWaiting, onReady]);
+
+  if (isWaiting) return null;
+  return (
+    <>
+      <CrashGuard>
+        {status !== "ready" ? <StoragePage status={status} /> : isOnboarded ? <Navigation /> : <OnboardingPage />}
+        {isOfferOpen && <PurchaseSheet />}
+      </CrashGuard>
+      <UnsavedNotice />
+      <Toasts />
+      <ReturnToast />
+    </>
+  );
+};
+
+const App = ({ services, onReady }: AppProps) => {
+  const { store, refresh } = appFor(services);
+  useEffect(() => void refresh(), [refresh]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="light" />
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <Surroundings services={services}>
+            <Screens onReady={onReady} />
+          </Surroundings>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: PALETTES.teal.base } });
+
+export default App;
+
+/*
+The app around whichever services it is handed: providers, fonts, and what shows over every screen.
+*/

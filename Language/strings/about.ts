@@ -1,0 +1,54 @@
+import { bilingual } from "../bilingual";
+
+export const about = bilingual(
+  {
+    title: "About",
+    name: "“Mawqut” means “at its appointed time”, as the Quran describes prayer (An-Nisa {{ayah}}).",
+    version: "Version {{version}}",
+    privacyText:
+      "Mawqut has no account, server, advertising or analytics. Everything you enter, your location included, stays on your iPhone and in its own backups. Mawqut cannot see which apps you block. Only purchases use the network, and they go through Apple.",
+    credits: "Credits",
+    quran: "Quran text: Tanzil Project",
+    quranText:
+      "The Uthmani text, unchanged, under Creative Commons Attribution. Pages follow the Madinah mushaf of {{year}} AH.",
+    qul: "Quranic Universal Library, by Tarteel",
+    qulText: "The source of our copy of that text and of the surah names.",
+    adhkar: "Adhkar: Hisn al-Muslim",
+    adhkarText:
+      "Each names its source. The English translation was made by an AI model, and no scholar has reviewed the collection.",
+    cities: "Cities: GeoNames",
+    citiesText: "Under Creative Commons Attribution. Country names and the Umm al-Qura table are from Unicode.",
+    fonts: "Fonts: Amiri and IBM Plex Sans Arabic",
+    fontsText: "Under the SIL Open Font License.",
+    design: "Design: after Learn Quran",
+    designText: "An open-source app by Quran Summer of Code.",
+    notice: "Tanzil’s copyright notice",
+  },
+  {
+    title: "عن التطبيق",
+    name: "«موقوت» أي له وقت محدد، وبه وصف القرآن الصلاة (النساء {{ayah}}).",
+    version: "الإصدار {{version}}",
+    privacyText:
+      "ليس في موقوت حساب ولا خادم ولا إعلانات ولا تتبّع. كل ما تدخله، ومنه موقعك، يبقى على هاتفك وفي نسخه الاحتياطية. ولا يرى موقوت التطبيقات التي تحجبها. ولا تُستخدم الشبكة إلا للشراء، وذلك عبر أبل.",
+    credits: "المصادر",
+    quran: "نص القرآن: مشروع تنزيل",
+    quranText:
+      "النص العثماني دون أي تغيير، برخصة المشاع الإبداعي (النسبة). والصفحات على طبعة مصحف المدينة لعام {{year}} هـ.",
+    qul: "المكتبة القرآنية الشاملة من ترتيل",
+    qulText: "منها أخذنا نسختنا من النص وأسماء السور.",
+    adhkar: "الأذكار: حصن المسلم",
+    adhkarText:
+      "مع كل ذكر تخريجه. الترجمة الإنجليزية من إعداد نموذج ذكاء اصطناعي، ولم يراجع المجموعةَ أحد من أهل العلم.",
+    cities: "المدن: جيونيمز",
+    citiesText: "برخصة المشاع الإبداعي (النسبة). وأسماء البلدان وجدول أم القرى من يونيكود.",
+    fonts: "الخطوط: أميري وآي بي إم بلكس",
+    fontsText: "برخصة الخطوط المفتوحة.",
+    design: "التصميم: مستوحى من «تعلّم القرآن»",
+    designText: "وهو تطبيق مفتوح المصدر.",
+    notice: "إشعار حقوق تنزيل (بالإنجليزية)",
+  },
+);
+
+/*
+The About screen.
+*/

@@ -1,0 +1,14 @@
+import { bilingual } from "../bilingual";
+
+export const calendar = bilingual(
+  {
+    title: "Calendar",
+  },
+  {
+    title: "التقويم",
+  },
+);
+
+/*
+The calendar.
+*/

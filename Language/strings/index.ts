@@ -1,0 +1,35 @@
+export { about } from "./about";
+export { access } from "./access";
+export { adhkar } from "./adhkar";
+export { apps } from "./apps";
+export { calendar } from "./calendar";
+export { common } from "./common";
+export { completion } from "./completion";
+export { dhikr } from "./dhikr";
+export { editor } from "./editor";
+export { home } from "./home";
+export { khatma } from "./khatma";
+export { methods } from "./methods";
+export { onboarding } from "./onboarding";
+export { pause } from "./pause";
+export { picker } from "./picker";
+export { place } from "./place";
+export { prayerTimes } from "./prayerTimes";
+export { quran } from "./quran";
+export { recovery } from "./recovery";
+export { reminders } from "./reminders";
+export { rules } from "./rules";
+export { settings } from "./settings";
+export { shield } from "./shield";
+export { status } from "./status";
+export { subscription } from "./subscription";
+export { summary } from "./summary";
+export { tabs } from "./tabs";
+export { tasks } from "./tasks";
+export { time } from "./time";
+export { usage } from "./usage";
+export { worship } from "./worship";
+
+/*
+Every string in the app, by subject.
+*/

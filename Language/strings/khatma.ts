@@ -1,0 +1,14 @@
+import { bilingual } from "../bilingual";
+
+export const khatma = bilingual(
+  {
+    title: "Khatma",
+  },
+  {
+    title: "الختمة",
+  },
+);
+
+/*
+The khatma.
+*/

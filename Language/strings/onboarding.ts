@@ -1,0 +1,51 @@
+import { bilingual } from "../bilingual";
+
+export const onboarding = bilingual(
+  {
+    tagline: "Worship at its appointed time",
+    step: "Step {{step}} of {{steps}}",
+    place: "Where do you pray?",
+    placeText: "Prayer times are worked out on your phone. Your location never leaves it.",
+    method: "Today’s times",
+    methodText: "This is the usual method where you are. You can match your mosque to the minute in Settings.",
+    access: "Screen Time",
+    accessTitle: "Let Mawqut block apps",
+    accessText:
+      "iOS does the blocking. Mawqut never sees which apps you choose or how you use them, and you can always end a block.",
+    accessAllow: "Allow Screen Time",
+    reminders: "Reminders",
+    remindersTitle: "A quiet word at the right time",
+    remindersText:
+      "Notifications tell you when a prayer begins, lead you here from a blocked app, and warn you before blocking runs out.",
+    remindersAllow: "Allow notifications",
+    rule: "Your first rule",
+    ruleText:
+      "Choose the apps that distract you. They are blocked when each prayer begins, and open again once you have prayed.",
+    turnOn: "Choose apps and turn on",
+    blocksAtOnce: "A prayer’s time is running, so they will be blocked straight away.",
+  },
+  {
+    tagline: "العبادة في وقتها",
+    step: "الخطوة {{step}} من {{steps}}",
+    place: "أين تصلّي؟",
+    placeText: "تُحسب المواقيت على هاتفك، ولا يغادره موقعك أبدًا.",
+    method: "مواقيت اليوم",
+    methodText: "هذه هي الطريقة المعتادة في بلدك. ويمكنك مطابقة توقيت مسجدك بالدقيقة من الإعدادات.",
+    access: "مدة استخدام الجهاز",
+    accessTitle: "اسمح لموقوت بحجب التطبيقات",
+    accessText: "النظام هو من يحجب. لا يرى موقوت التطبيقات التي تختارها ولا كيف تستخدمها، ويمكنك دائمًا إنهاء الحجب.",
+    accessAllow: "اسمح بالحجب",
+    reminders: "التنبيهات",
+    remindersTitle: "تذكير هادئ في وقته",
+    remindersText: "تخبرك الإشعارات بدخول وقت الصلاة، وتنقلك إلى هنا من التطبيق المحجوب، وتنبّهك قبل أن يتوقف الحجب.",
+    remindersAllow: "اسمح بالإشعارات",
+    rule: "قاعدتك الأولى",
+    ruleText: "اختر التطبيقات التي تشغلك، فتُحجب عند دخول وقت كل صلاة وتُفتح بعد أن تصلّي.",
+    turnOn: "اختر التطبيقات وفعّل",
+    blocksAtOnce: "نحن في وقت صلاة، فستُحجب فورًا.",
+  },
+);
+
+/*
+The first launch.
+*/

@@ -1,0 +1,20 @@
+import { bilingual } from "../bilingual";
+
+export const shield = bilingual(
+  {
+    generalTitle: "Time for worship",
+    body: "This app can wait. Open Mawqut to complete your worship.",
+    open: "Open the app to complete",
+    notification: "Tap to open Mawqut and complete it.",
+  },
+  {
+    generalTitle: "حان وقت العبادة",
+    body: "هذا التطبيق يمكنه الانتظار. افتح موقوت لإتمام عبادتك.",
+    open: "افتح التطبيق للإتمام",
+    notification: "اضغط لفتح موقوت وإتمام العبادة.",
+  },
+);
+
+/*
+The shield that iOS shows over a blocked app.
+*/

@@ -1,0 +1,14 @@
+import { bilingual } from "../bilingual";
+
+export const tasks = bilingual(
+  {
+    title: "Tasks",
+  },
+  {
+    title: "المهام",
+  },
+);
+
+/*
+Tasks.
+*/

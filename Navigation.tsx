@@ -1,0 +1,86 @@
+import { useEffect, useState } from "react";
+
+// Navigation
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+
+// Pages
+import AboutPage from "./Pages/AboutPage/AboutPage";
+import AdhkarPage from "./Pages/AdhkarPage/AdhkarPage";
+import BlockingStatusPage from "./Pages/BlockingStatusPage/BlockingStatusPage";
+import CalendarPage from "./Pages/CalendarPage/CalendarPage";
+import CompletionPage from "./Pages/CompletionPage/CompletionPage";
+import DhikrPage from "./Pages/DhikrPage/DhikrPage";
+import HomePage from "./Pages/HomePage/HomePage";
+import LocationPage from "./Pages/LocationPage/LocationPage";
+import PrayerSettingsPage from "./Pages/PrayerSettingsPage/PrayerSettingsPage";
+import QuranPage from "./Pages/QuranPage/QuranPage";
+import ReaderPage from "./Pages/ReaderPage/ReaderPage";
+import RuleEditorPage from "./Pages/RuleEditorPage/RuleEditorPage";
+import RulesPage from "./Pages/RulesPage/RulesPage";
+import SettingsPage from "./Pages/SettingsPage/SettingsPage";
+import TasksPage from "./Pages/TasksPage/TasksPage";
+import UsagePage from "./Pages/UsagePage/UsagePage";
+
+// Shared
+import { usePalette, useServices } from "./Pages/Components/hooks";
+import type { Routes } from "./Pages/Components/routes";
+import Scene from "./Pages/Components/Scene";
+import TabBar from "./Pages/Components/TabBar";
+import { useAppDispatch } from "./Redux/hooks";
+import { followArrivals } from "./Redux/thunks/arrivals";
+
+const { Navigator, Screen } = createBottomTabNavigator<Routes>();
+
+const Navigation = () => {
+  const dispatch = useAppDispatch();
+  const { layout } = useServices();
+  const { base } = usePalette();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady) return dispatch(followArrivals((screen) => navigation.navigate(screen)));
+  }, [dispatch, isReady, navigation]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setIsReady(true)}
+      theme={DarkTheme}
+      direction={layout.isRtl ? "rtl" : "ltr"}
+      documentTitle={{ enabled: false }}
+    >
+      <Navigator
+        backBehavior="fullHistory"
+        tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: base } }}
+      >
+        <Screen name="Home" component={HomePage} />
+        <Screen name="Rules" getComponent={() => RulesPage} />
+        <Screen name="Quran" getComponent={() => QuranPage} />
+        <Screen name="Dhikr" getComponent={() => DhikrPage} />
+        <Screen name="Settings" getComponent={() => SettingsPage} />
+
+        <Screen name="RuleEditor" getComponent={() => RuleEditorPage} />
+        <Screen name="Completion" getComponent={() => CompletionPage} />
+        <Screen name="Reader" getComponent={() => ReaderPage} />
+        <Screen name="Adhkar" getComponent={() => AdhkarPage} />
+        <Screen name="Tasks" getComponent={() => TasksPage} />
+        <Screen name="Calendar" getComponent={() => CalendarPage} />
+        <Screen name="Usage" getComponent={() => UsagePage} />
+        <Screen name="Location" getComponent={() => LocationPage} />
+        <Screen name="PrayerSettings" getComponent={() => PrayerSettingsPage} />
+        <Screen name="BlockingStatus" getComponent={() => BlockingStatusPage} />
+        <Screen name="About" getComponent={() => AboutPage} />
+      </Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default Navigation;
+
+/*
+One bottom-tab navigator. Detail screens are its hidden routes.
+*/

@@ -1,0 +1,81 @@
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectCoverageEnd } from "../../Redux/selectors/plan";
+import { repairBlocking } from "../../Redux/thunks/blocks";
+import type { ScreenTimeReport } from "../../Services/screenTime";
+import { within } from "../../Services/within";
+import { SECOND } from "../../Timekeeping/days";
+import AccessNotice from "../Components/AccessNotice";
+import Button from "../Components/Button";
+import Hint from "../Components/Hint";
+import { useAttempt, useServices, useWording } from "../Components/hooks";
+import Page from "../Components/Page";
+import Problem from "../Components/Problem";
+import type { PageProps } from "../Components/routes";
+import Row from "../Components/Row";
+import SyncNotice from "../Components/SyncNotice";
+import BlockList from "./BlockList";
+import { copyReport } from "./copyReport";
+
+const BlockingStatusPage = ({ navigation }: PageProps<"BlockingStatus">) => {
+  const dispatch = useAppDispatch();
+  const { t, moment, joined } = useWording();
+  const { screenTime } = useServices();
+  const authStatus = useAppSelector(({ access }) => access.authStatus);
+  const sync = useAppSelector((state) => state.sync);
+  const coverageEnd = useAppSelector(selectCoverageEnd);
+  // Undefined until iOS answers, and null if it does not.
+  const [report, setReport] = useState<ScreenTimeReport | null>();
+  const [repair, attempt] = useAttempt();
+
+  useEffect(() => {
+    within(5 * SECOND, screenTime.getReport()).then(setReport, () => setReport(null));
+  }, [screenTime, sync]);
+
+  const footer = (
+    <>
+      <Button
+        icon="wrench-outline"
+        label={t("status.repair")}
+        busy={repair === "busy"}
+        onPress={() => attempt(() => dispatch(repairBlocking()))}
+      />
+      <Button kind="quiet" icon="content-copy" label={t("status.copy")} onPress={() => dispatch(copyReport(report))} />
+    </>
+  );
+
+  return (
+    <Page title={t("status.title")} onBack={navigation.goBack} footer={footer}>
+      <AccessNotice />
+      <SyncNotice />
+      <Problem text={(report === null || repair === "failed") && t("status.noAnswer")} />
+      <View>
+        <Row
+          star="shield-moon-outline"
+          filled={authStatus === "approved"}
+          title={t("status.access")}
+          detail={t(`status.${authStatus}`)}
+        />
+        {!!report?.scheduledIds.length && coverageEnd !== undefined && (
+          <Row
+            star="calendar-clock-outline"
+            title={t("status.covered")}
+            detail={joined(moment(report.coveredUntil ?? coverageEnd), t("status.coveredHint"))}
+          />
+        )}
+      </View>
+      {report === undefined && <Hint centered>{t("common.loading")}</Hint>}
+      {report && <BlockList title={t("status.shielding")} ids={report.shieldingIds} />}
+      {report && <BlockList title={t("status.registered")} ids={report.scheduledIds} />}
+      <Hint>{t("status.repairHint")}</Hint>
+    </Page>
+  );
+};
+
+export default BlockingStatusPage;
+
+/*
+What iOS itself says it holds, read again after every hand-over.
+*/

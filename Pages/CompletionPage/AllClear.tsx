@@ -1,0 +1,44 @@
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectLift } from "../../Redux/selectors/blocks";
+import { retrySync } from "../../Redux/thunks/blocks";
+import Button from "../Components/Button";
+import Hero from "../Components/Hero";
+import { useWording } from "../Components/hooks";
+import Page from "../Components/Page";
+
+interface AllClearProps {
+  isCompleted: boolean;
+  onBack: () => void;
+}
+
+const AllClear = ({ isCompleted, onBack }: AllClearProps) => {
+  const dispatch = useAppDispatch();
+  const { t } = useWording();
+  const lift = useAppSelector(selectLift);
+  const frame = { title: t("common.appName"), onBack };
+
+  if (lift === "failed") {
+    return (
+      <Page {...frame} footer={<Button label={t("common.tryAgain")} onPress={() => dispatch(retrySync())} />}>
+        <Hero icon="lock-outline" size={168} title={t("access.liftFailed")} text={t("access.liftFailedText")} />
+      </Page>
+    );
+  }
+
+  const standing = t(lift ? "completion.lifting" : "completion.nothing");
+  return (
+    <Page {...frame} footer={<Button label={t("common.done")} onPress={onBack} />}>
+      {isCompleted ? (
+        <Hero icon="check" filled size={168} title={t("completion.accepted")} text={standing} />
+      ) : (
+        <Hero icon="lock-open-variant-outline" size={168} title={standing} />
+      )}
+    </Page>
+  );
+};
+
+export default AllClear;
+
+/*
+What Completion shows once no block is running, including a shield that has not come down.
+*/

@@ -1,0 +1,53 @@
+import { useState } from "react";
+
+import { blockTitle } from "../../Blocking/titles";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectActiveBlocks, selectBlockByKey, selectLift } from "../../Redux/selectors/blocks";
+import Chips from "../Components/Chips";
+import { useWording } from "../Components/hooks";
+import type { PageProps } from "../Components/routes";
+import SyncNotice from "../Components/SyncNotice";
+import AdhkarCompletion from "./AdhkarCompletion";
+import AllClear from "./AllClear";
+import PrayerCompletion from "./PrayerCompletion";
+import QuranCompletion from "./QuranCompletion";
+
+const CompletionPage = ({ navigation, route }: PageProps<"Completion">) => {
+  const wording = useWording();
+  const active = useAppSelector(selectActiveBlocks);
+  const hasLiftFailed = useAppSelector((state) => selectLift(state) === "failed");
+  const [shownKey, setShownKey] = useState(route.params?.blockKey);
+  const last = useAppSelector((state) => selectBlockByKey(state, shownKey));
+
+  const isStillReading = last?.type === "quran" && last.state === "completed";
+  const block = last?.state === "active" || isStillReading ? last : active[0];
+  if (block && block.key !== shownKey) setShownKey(block.key);
+
+  const onBack = () => navigation.goBack();
+  if (!block) return <AllClear isCompleted={last?.state === "completed"} onBack={onBack} />;
+
+  const hasOthers = active.some(({ key }) => key !== block.key);
+  const header = (hasOthers || hasLiftFailed) && (
+    <>
+      {hasOthers && (
+        <Chips
+          scrolls
+          label={wording.t("completion.blocks")}
+          options={active.map((each) => ({ value: each.key, label: blockTitle(each, each.rule, wording) }))}
+          chosen={block.key}
+          onPress={setShownKey}
+        />
+      )}
+      {hasLiftFailed && <SyncNotice />}
+    </>
+  );
+  const Worship =
+    block.type === "prayer" ? PrayerCompletion : block.type === "quran" ? QuranCompletion : AdhkarCompletion;
+  return <Worship key={block.key} block={block} header={header} onBack={onBack} />;
+};
+
+export default CompletionPage;
+
+/*
+Shows one running block at a time, and moves to the next when it ends.
+*/

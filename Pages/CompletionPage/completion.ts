@@ -1,0 +1,15 @@
+import type { ReactNode } from "react";
+
+import type { Block } from "../../Blocking/blocks";
+
+export interface CompletionProps {
+  /** Active, except that a Quran block stays once completed, so that nobody is stopped in mid-ayah. */
+  block: Block;
+  /** Goes under the title: the other running blocks, and a lift that failed. Often nothing. */
+  header: ReactNode;
+  onBack: () => void;
+}
+
+/*
+What each kind of worship's Completion view is given.
+*/

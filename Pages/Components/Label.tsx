@@ -1,0 +1,45 @@
+import { StyleSheet, Text, type TextProps } from "react-native";
+
+import { FONTS } from "../../Fonts";
+import type { Palette } from "../../Theme";
+import { useOwnMirroring, usePalette, useWording } from "./hooks";
+
+export interface LabelProps extends TextProps {
+  kind?: keyof typeof styles;
+  tone?: keyof Palette;
+  centered?: boolean;
+  /** The user's own text, which runs in its own direction. */
+  typed?: boolean;
+}
+
+const Label = ({ kind = "body", tone = "text", centered, typed, style, ...rest }: LabelProps) => {
+  const start = useOwnMirroring() ? "right" : "left";
+  const direction = useWording().isRtl ? "rtl" : "ltr";
+  const color = usePalette()[tone];
+  return (
+    <Text
+      style={[
+        styles[kind],
+        { color, textAlign: centered ? "center" : start, writingDirection: typed ? undefined : direction },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  display: { fontFamily: FONTS.title, fontSize: 52, lineHeight: 78 },
+  title: { fontFamily: FONTS.title, fontSize: 30, lineHeight: 50 },
+  heading: { fontFamily: FONTS.title, fontSize: 21, lineHeight: 36 },
+  strong: { fontFamily: FONTS.strong, fontSize: 16, lineHeight: 25 },
+  body: { fontFamily: FONTS.body, fontSize: 16, lineHeight: 25 },
+  small: { fontFamily: FONTS.body, fontSize: 14, lineHeight: 22 },
+  caption: { fontFamily: FONTS.body, fontSize: 12, lineHeight: 19 },
+});
+
+export default Label;
+
+/*
+All text in the app, in one of its few styles.
+*/

@@ -1,0 +1,28 @@
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectLift } from "../../Redux/selectors/blocks";
+import { selectHasAccess } from "../../Redux/selectors/rules";
+import { retrySync } from "../../Redux/thunks/blocks";
+import Button from "./Button";
+import { useWording } from "./hooks";
+import Notice from "./Notice";
+
+const SyncNotice = () => {
+  const dispatch = useAppDispatch();
+  const { t } = useWording();
+  const trouble = useAppSelector((state) =>
+    selectLift(state) === "failed" ? "lift" : state.sync.hasPlanFailed && selectHasAccess(state) && "plan",
+  );
+  if (!trouble) return null;
+
+  return (
+    <Notice icon="sync-alert" title={t(`access.${trouble}Failed`)} text={t(`access.${trouble}FailedText`)}>
+      <Button compact label={t("common.tryAgain")} onPress={() => dispatch(retrySync())} />
+    </Notice>
+  );
+};
+
+export default SyncNotice;
+
+/*
+Says so when Screen Time has not taken the latest plan or lift.
+*/

@@ -1,0 +1,27 @@
+import type { ClockTime } from "../../Timekeeping/days";
+import { useServices, useWording } from "./hooks";
+import Label from "./Label";
+import Line from "./Line";
+
+interface TimeFieldProps {
+  label: string;
+  value: ClockTime;
+  onChange: (value: ClockTime) => void;
+}
+
+const TimeField = (props: TimeFieldProps) => {
+  const { TimePicker } = useServices();
+  const { language } = useWording();
+  return (
+    <Line spread>
+      <Label aria-hidden>{props.label}</Label>
+      <TimePicker {...props} language={language} />
+    </Line>
+  );
+};
+
+export default TimeField;
+
+/*
+A time of day, chosen with the phone's own picker.
+*/

@@ -1,0 +1,48 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import AccessNotice from "../Components/AccessNotice";
+import { usePalette } from "../Components/hooks";
+import LapseNotice from "../Components/LapseNotice";
+import PauseNotice from "../Components/PauseNotice";
+import Sheet, { sheetContent } from "../Components/Sheet";
+import SyncNotice from "../Components/SyncNotice";
+import BlockCard from "./BlockCard";
+import KhatmaCard from "./KhatmaCard";
+import NextPrayer from "./NextPrayer";
+import PlaceNotice from "./PlaceNotice";
+import Tiles from "./Tiles";
+import TodaysRules from "./TodaysRules";
+import VoidAppsNotice from "./VoidAppsNotice";
+
+const HomePage = () => {
+  const { base } = usePalette();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, { backgroundColor: base, paddingTop: top }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <NextPrayer />
+        <Sheet style={sheetContent}>
+          <BlockCard />
+          <SyncNotice />
+          <AccessNotice />
+          <VoidAppsNotice />
+          <PlaceNotice />
+          <PauseNotice />
+          <LapseNotice />
+          <TodaysRules />
+          <KhatmaCard />
+          <Tiles />
+        </Sheet>
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ page: { flex: 1 }, content: { flexGrow: 1 } });
+
+export default HomePage;
+
+/*
+Today at a glance. Each part reads its own state, so a change redraws that part alone.
+*/

@@ -1,0 +1,31 @@
+import { PAGE_COUNT } from "../../Content/Quran/pages";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectPagesRead } from "../../Redux/selectors/quran";
+import Card from "../Components/Card";
+import Hint from "../Components/Hint";
+import { useWording } from "../Components/hooks";
+import Label from "../Components/Label";
+import Line from "../Components/Line";
+import ProgressBar from "../Components/ProgressBar";
+import { useRoutes } from "../Components/routes";
+
+const KhatmaCard = () => {
+  const { navigate } = useRoutes();
+  const { t } = useWording();
+  const read = useAppSelector(selectPagesRead);
+  return (
+    <Card onPress={() => navigate("Quran")}>
+      <Line spread>
+        <Label kind="strong">{t("home.khatma")}</Label>
+        <Hint>{read ? t("home.khatmaProgress", { read, total: PAGE_COUNT }) : t("home.khatmaEmpty")}</Hint>
+      </Line>
+      <ProgressBar share={read / PAGE_COUNT} />
+    </Card>
+  );
+};
+
+export default KhatmaCard;
+
+/*
+How far the khatma has come.
+*/

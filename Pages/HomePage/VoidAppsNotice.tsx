@@ -1,0 +1,27 @@
+import { useAppSelector } from "../../Redux/hooks";
+import { selectObstacle } from "../../Redux/selectors/rules";
+import Button from "../Components/Button";
+import { useWording } from "../Components/hooks";
+import Notice from "../Components/Notice";
+import { useRoutes } from "../Components/routes";
+
+const VoidAppsNotice = () => {
+  const { navigate } = useRoutes();
+  const { t } = useWording();
+  const rule = useAppSelector((state) =>
+    state.rules.list.find((each) => each.enabled && selectObstacle(state, each) === "apps"),
+  );
+  if (!rule) return null;
+
+  return (
+    <Notice icon="apps" title={t("rules.voidApps")} text={t("rules.voidAppsText")}>
+      <Button compact label={t("editor.editTitle")} onPress={() => navigate("RuleEditor", { ruleId: rule.id })} />
+    </Notice>
+  );
+};
+
+export default VoidAppsNotice;
+
+/*
+After access returns, leads to each rule whose apps must be picked again.
+*/

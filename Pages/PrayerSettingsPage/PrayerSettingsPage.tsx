@@ -1,0 +1,65 @@
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectTimetable } from "../../Redux/selectors/timetable";
+import { MAX_ADJUSTMENT, settingsChanged } from "../../Redux/slices/settings";
+import { NIGHT_RULES, TIME_NAMES } from "../../Timekeeping/methods";
+import Button from "../Components/Button";
+import Dropdown from "../Components/Dropdown";
+import Hint from "../Components/Hint";
+import { useToday, useWording } from "../Components/hooks";
+import MethodFields from "../Components/MethodFields";
+import Page from "../Components/Page";
+import type { PageProps } from "../Components/routes";
+import Section from "../Components/Section";
+import SignedStepper from "../Components/SignedStepper";
+import TodaysTimes from "../Components/TodaysTimes";
+
+const PrayerSettingsPage = ({ navigation }: PageProps<"PrayerSettings">) => {
+  const dispatch = useAppDispatch();
+  const { t, time } = useWording();
+  const today = useToday();
+  const timetable = useAppSelector(selectTimetable);
+  const { adjustments, nightRule } = useAppSelector(({ settings }) => settings);
+
+  return (
+    <Page title={t("prayerTimes.title")} header={timetable && <TodaysTimes />} onBack={navigation.goBack}>
+      <MethodFields />
+      {timetable && (
+        <Section icon="tune-variant" title={t("prayerTimes.adjust")}>
+          <Hint>{t("prayerTimes.adjustHint", { limit: MAX_ADJUSTMENT })}</Hint>
+          {TIME_NAMES.map((name) => (
+            <SignedStepper
+              key={name}
+              label={t(`worship.${name}`)}
+              detail={time(timetable(today)[name])}
+              value={adjustments[name] ?? 0}
+              limit={MAX_ADJUSTMENT}
+              onChange={(minutes) => dispatch(settingsChanged({ adjustments: { ...adjustments, [name]: minutes } }))}
+            />
+          ))}
+          {Object.values(adjustments).some(Boolean) && (
+            <Button
+              kind="quiet"
+              label={t("prayerTimes.clearAdjustments")}
+              onPress={() => dispatch(settingsChanged({ adjustments: {} }))}
+            />
+          )}
+        </Section>
+      )}
+      <Section icon="weather-night" title={t("prayerTimes.night")}>
+        <Hint>{t("prayerTimes.nightHint")}</Hint>
+        <Dropdown
+          label={t("prayerTimes.nightRule")}
+          options={NIGHT_RULES.map((value) => ({ value, label: t(`prayerTimes.${value}`) }))}
+          value={nightRule}
+          onChange={(chosen) => dispatch(settingsChanged({ nightRule: chosen }))}
+        />
+      </Section>
+    </Page>
+  );
+};
+
+export default PrayerSettingsPage;
+
+/*
+The method, the user's own minutes and the rule for short nights, over a live view of today's times.
+*/

@@ -1,0 +1,71 @@
+import { useEffect, useState } from "react";
+
+import { useAppDispatch } from "../../Redux/hooks";
+import { buy } from "../../Redux/thunks/subscription";
+import type { Product, PurchaseOutcome } from "../../Services/purchases";
+import { within } from "../../Services/within";
+import { SECOND } from "../../Timekeeping/days";
+import Button from "../Components/Button";
+import Card from "../Components/Card";
+import { useAttempt, useServices, useWording } from "../Components/hooks";
+import Label from "../Components/Label";
+import Notice from "../Components/Notice";
+import Problem from "../Components/Problem";
+import { showToast } from "../Components/Toasts";
+
+const ProductOffer = () => {
+  const dispatch = useAppDispatch();
+  const { t } = useWording();
+  const { purchases } = useServices();
+  const [products, setProducts] = useState<Product[] | null>(null);
+  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+  const [status, attempt] = useAttempt();
+
+  useEffect(() => {
+    if (!products) within(15 * SECOND, purchases.getProducts()).then(setProducts, () => setProducts([]));
+  }, [products, purchases]);
+
+  const product = products?.[0];
+  if (!product) {
+    return (
+      <>
+        <Problem text={products && t("subscription.unavailable")} />
+        <Button
+          kind="plain"
+          busy={!products}
+          label={t(products ? "common.tryAgain" : "common.loading")}
+          onPress={() => setProducts(null)}
+        />
+      </>
+    );
+  }
+
+  const subscribe = async () => {
+    setOutcome(null);
+    const result = await dispatch(buy(product.id));
+    setOutcome(result);
+    if (result === "purchased") showToast({ title: t("subscription.thanks") });
+  };
+
+  return (
+    <>
+      <Card accessible>
+        <Label centered>{product.name}</Label>
+        <Label kind="heading" centered>
+          {t(`subscription.${product.period.unit}`, { price: product.price, count: product.period.count })}
+        </Label>
+      </Card>
+      {outcome === "pending" && <Notice icon="clock-outline" text={t("subscription.pending")} />}
+      <Problem
+        text={status === "failed" ? t("subscription.failed") : outcome === "unverified" && t("subscription.unverified")}
+      />
+      <Button label={t("subscription.buy")} busy={status === "busy"} onPress={() => attempt(subscribe)} />
+    </>
+  );
+};
+
+export default ProductOffer;
+
+/*
+The product as the store describes it, and the button that buys it.
+*/

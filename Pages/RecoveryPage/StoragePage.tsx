@@ -1,0 +1,40 @@
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { subjectOf } from "../../Redux/storage/format";
+import { wake } from "../../Redux/sync/wake";
+import { continueWithoutDamaged } from "../../Redux/thunks/data";
+import Button from "../Components/Button";
+import { useAttempt, useWording } from "../Components/hooks";
+import Problem from "../Components/Problem";
+import RecoveryPage from "./RecoveryPage";
+
+interface StoragePageProps {
+  status: "unreadable" | "newer" | "damaged";
+}
+
+const StoragePage = ({ status }: StoragePageProps) => {
+  const dispatch = useAppDispatch();
+  const { t, list } = useWording();
+  const damaged = useAppSelector(({ storage }) => storage.damaged);
+  const [progress, attempt] = useAttempt();
+  const subjects = list([...new Set(damaged.map((name) => t(`recovery.${subjectOf(name)}`)))]);
+  const isDamaged = status === "damaged";
+
+  return (
+    <RecoveryPage title={t(`recovery.${status}`)} text={t(`recovery.${status}Text`, { subjects })}>
+      <Problem text={progress === "failed" && t("recovery.unsaved")} />
+      {status !== "newer" && (
+        <Button
+          label={t(isDamaged ? "common.continue" : "common.retry")}
+          busy={progress === "busy"}
+          onPress={() => attempt(() => dispatch(isDamaged ? continueWithoutDamaged() : wake()))}
+        />
+      )}
+    </RecoveryPage>
+  );
+};
+
+export default StoragePage;
+
+/*
+Says why the stored data did not open whole.
+*/

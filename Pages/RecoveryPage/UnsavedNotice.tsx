@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { writeSettled } from "../../Redux/slices/storage";
+import { retryWrite } from "../../Redux/thunks/data";
+import { SPACE } from "../../Theme";
+import Button from "../Components/Button";
+import { useAnnouncement, usePalette, useWording } from "../Components/hooks";
+import Notice from "../Components/Notice";
+
+const UnsavedNotice = () => {
+  const dispatch = useAppDispatch();
+  const { t } = useWording();
+  const { deep } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const hasFailed = useAppSelector(({ storage }) => !!storage.unsaved);
+  useAnnouncement(hasFailed && t("recovery.unsaved"));
+  if (!hasFailed) return null;
+
+  return (
+    <View style={[styles.strip, { backgroundColor: deep, paddingBottom: bottom }]}>
+      <Notice icon="content-save-alert-outline" title={t("recovery.unsaved")} text={t("recovery.unsavedText")}>
+        <Button kind="quiet" label={t("common.close")} onPress={() => dispatch(writeSettled())} />
+        <Button compact label={t("common.retry")} onPress={() => dispatch(retryWrite())} />
+      </Notice>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ strip: { paddingHorizontal: SPACE.xs } });
+
+export default UnsavedNotice;
+
+/*
+Offers Retry after a failed write. It sits below the screen, so it hides nothing.
+*/

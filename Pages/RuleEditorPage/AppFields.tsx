@@ -1,0 +1,45 @@
+import type { Scope } from "../../Blocking/rule";
+import Chips from "../Components/Chips";
+import Hint from "../Components/Hint";
+import { useWording } from "../Components/hooks";
+import Icon from "../Components/Icon";
+import Problem from "../Components/Problem";
+import Row from "../Components/Row";
+import Section from "../Components/Section";
+import { useAppPicker } from "../Components/useAppPicker";
+import type { DraftProps } from "./useDraft";
+
+interface AppFieldsProps extends DraftProps {
+  changeScope: (scope: Scope) => void;
+}
+
+const AppFields = ({ rule, change, problem, changeScope }: AppFieldsProps) => {
+  const { t } = useWording();
+  const picker = useAppPicker();
+  return (
+    <Section title={t("editor.apps")}>
+      <Chips
+        halves
+        label={t("editor.apps")}
+        options={(["selected", "allExcept"] as const).map((value) => ({ value, label: t(`editor.${value}`) }))}
+        chosen={rule.scope}
+        onPress={changeScope}
+      />
+      <Row
+        star="apps"
+        title={t(`editor.${rule.scope}Pick`)}
+        detail={t("picker.count", { number: rule.appCount })}
+        end={<Icon name="chevron-right" />}
+        onPress={() => picker.pick(rule, change)}
+      />
+      <Problem text={picker.problem || problem("noApp")} />
+      {rule.scope === "allExcept" && <Hint>{t("editor.alwaysOpen")}</Hint>}
+    </Section>
+  );
+};
+
+export default AppFields;
+
+/*
+Which apps a rule blocks: those chosen, or all but those chosen.
+*/

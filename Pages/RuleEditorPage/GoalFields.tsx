@@ -1,0 +1,60 @@
+import { LIMITS, newRule } from "../../Blocking/rule";
+import Chips from "../Components/Chips";
+import Hint from "../Components/Hint";
+import { useWording } from "../Components/hooks";
+import NumberField from "../Components/NumberField";
+import Section from "../Components/Section";
+import type { DraftProps } from "./useDraft";
+
+const FIRST_GOALS = {
+  durationMinutes: { durationMinutes: newRule("", "quran", 0).durationMinutes, pageTarget: null },
+  pageTarget: { durationMinutes: null, pageTarget: 2 },
+};
+
+const GoalFields = ({ rule, change }: DraftProps) => {
+  const { t } = useWording();
+  if (rule.type !== "quran") {
+    return (
+      <Section title={t("editor.goal")}>
+        <Chips
+          halves
+          label={t("editor.goal")}
+          options={(["short", "full"] as const).map((value) => ({ value, label: t(`summary.${value}`) }))}
+          chosen={rule.adhkarSet}
+          onPress={(adhkarSet) => change({ adhkarSet })}
+        />
+        <Hint>{t(`editor.${rule.adhkarSet}Hint`)}</Hint>
+      </Section>
+    );
+  }
+
+  const measure = rule.pageTarget === null ? "durationMinutes" : "pageTarget";
+  return (
+    <Section title={t("editor.goal")}>
+      <Chips<typeof measure>
+        halves
+        label={t("editor.goal")}
+        options={[
+          { value: "durationMinutes", label: t("editor.byTime") },
+          { value: "pageTarget", label: t("editor.byPages") },
+        ]}
+        chosen={measure}
+        onPress={(chosen) => chosen !== measure && change(FIRST_GOALS[chosen])}
+      />
+      <NumberField
+        key={measure}
+        label={t(measure === "pageTarget" ? "editor.pages" : "editor.minutes")}
+        value={rule[measure] ?? NaN}
+        min={1}
+        max={LIMITS[measure]}
+        onChange={(amount) => change({ [measure]: amount })}
+      />
+    </Section>
+  );
+};
+
+export default GoalFields;
+
+/*
+How much must be read: minutes or pages of Quran, or a set of adhkar.
+*/

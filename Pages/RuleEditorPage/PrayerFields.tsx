@@ -1,0 +1,43 @@
+import { LIMITS } from "../../Blocking/rule";
+import { PRAYERS } from "../../Timekeeping/methods";
+import Button from "../Components/Button";
+import Chips from "../Components/Chips";
+import { useWording } from "../Components/hooks";
+import NumberField from "../Components/NumberField";
+import Problem from "../Components/Problem";
+import { useRoutes } from "../Components/routes";
+import Section from "../Components/Section";
+import { toggled } from "./toggled";
+import type { DraftProps } from "./useDraft";
+
+const PrayerFields = ({ rule, change, problem }: DraftProps) => {
+  const { navigate } = useRoutes();
+  const { t } = useWording();
+  return (
+    <Section title={t("editor.prayers")}>
+      <Chips
+        label={t("editor.prayers")}
+        options={PRAYERS.map((value) => ({ value, label: t(`worship.${value}`) }))}
+        chosen={rule.prayers}
+        onPress={(prayer) => change({ prayers: toggled(PRAYERS, rule.prayers, prayer) })}
+      />
+      <Problem text={problem("noPlace", "noPrayer")} />
+      {!!problem("noPlace") && (
+        <Button kind="plain" compact label={t("place.choose")} onPress={() => navigate("Location")} />
+      )}
+      <NumberField
+        label={t("editor.lead")}
+        value={rule.leadMinutes}
+        min={0}
+        max={LIMITS.leadMinutes}
+        onChange={(leadMinutes) => change({ leadMinutes })}
+      />
+    </Section>
+  );
+};
+
+export default PrayerFields;
+
+/*
+Which prayers a rule is for, and how long before each it starts.
+*/

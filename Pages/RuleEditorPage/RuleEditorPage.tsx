@@ -1,0 +1,100 @@
+import { useState } from "react";
+
+import { RULE_TYPES } from "../../Blocking/rule";
+import { summaryOf } from "../../Blocking/summary";
+import { useAppDispatch } from "../../Redux/hooks";
+import { saveRule } from "../../Redux/thunks/rules";
+import Button from "../Components/Button";
+import Chips from "../Components/Chips";
+import Confirm from "../Components/Confirm";
+import DeleteRuleDialog from "../Components/DeleteRuleDialog";
+import { useWording } from "../Components/hooks";
+import ImmediateBlockHint from "../Components/ImmediateBlockHint";
+import Page from "../Components/Page";
+import Problem from "../Components/Problem";
+import type { PageProps } from "../Components/routes";
+import Section from "../Components/Section";
+import AppFields from "./AppFields";
+import GoalFields from "./GoalFields";
+import MoreFields from "./MoreFields";
+import PrayerFields from "./PrayerFields";
+import TimeFields from "./TimeFields";
+import { useDraft } from "./useDraft";
+
+const RuleEditorPage = ({ navigation, route }: PageProps<"RuleEditor">) => {
+  const dispatch = useAppDispatch();
+  const wording = useWording();
+  const { t } = wording;
+  const { fields, saved, isChanged, isRefused, submit, changeType, changeScope } = useDraft(route.params);
+  const { rule } = fields;
+  const [question, setQuestion] = useState<"discard" | "delete" | null>(null);
+
+  const leave = () => navigation.isFocused() && navigation.goBack();
+  const save = () => {
+    if (!submit()) return;
+    leave();
+    dispatch(saveRule({ ...rule, name: rule.name.trim() }));
+  };
+
+  const footer = (
+    <>
+      {isRefused ? (
+        <Problem text={t("editor.check")} />
+      ) : (
+        <ImmediateBlockHint rule={rule} text={t("editor.blocksAtOnce")} />
+      )}
+      <Button label={t("common.save")} onPress={save} />
+    </>
+  );
+
+  return (
+    <Page
+      title={t(saved ? "editor.editTitle" : "editor.newTitle")}
+      subtitle={summaryOf(rule, wording)}
+      onBack={isChanged ? () => setQuestion("discard") : leave}
+      footer={footer}
+    >
+      <Section title={t("editor.type")}>
+        <Chips
+          halves
+          label={t("editor.type")}
+          options={RULE_TYPES.map((value) => ({ value, label: t(`worship.${value}`) }))}
+          chosen={rule.type}
+          onPress={changeType}
+        />
+      </Section>
+      {rule.type === "prayer" ? (
+        <PrayerFields {...fields} />
+      ) : (
+        <>
+          <GoalFields {...fields} />
+          <TimeFields {...fields} type={rule.type} />
+        </>
+      )}
+      <AppFields {...fields} changeScope={changeScope} />
+      <MoreFields {...fields} />
+      {saved && (
+        <Button kind="quiet" icon="trash-can-outline" label={t("rules.delete")} onPress={() => setQuestion("delete")} />
+      )}
+
+      {saved && question === "delete" && (
+        <DeleteRuleDialog rule={saved} onClose={() => setQuestion(null)} onDeleted={leave} />
+      )}
+      {question === "discard" && (
+        <Confirm
+          title={t("common.discardTitle")}
+          text={t("common.discardText")}
+          action={t("common.discard")}
+          onConfirm={leave}
+          onCancel={() => setQuestion(null)}
+        />
+      )}
+    </Page>
+  );
+};
+
+export default RuleEditorPage;
+
+/*
+Creates or edits a rule, and sums it up in one sentence as it changes.
+*/

@@ -1,0 +1,80 @@
+import { useMemo, useState } from "react";
+import { shallowEqual } from "react-redux";
+
+import { problemsWith, type RuleProblem } from "../../Blocking/problems";
+import { hasVoidApps, newRule, type Rule, type RuleType, type Scope } from "../../Blocking/rule";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectRules } from "../../Redux/selectors/rules";
+import { selectWhereabouts } from "../../Redux/selectors/timetable";
+import type { PickedApps } from "../../Redux/thunks/permissions";
+import { useServices, useToday, useWording } from "../Components/hooks";
+import type { Routes } from "../Components/routes";
+
+export interface DraftProps {
+  rule: Rule;
+  change: (changes: Partial<Rule>) => void;
+  /** The message for the first of these problems that applies, once Save has been tried. */
+  problem: (...names: Exclude<RuleProblem, "outOfRange">[]) => string | undefined;
+}
+
+const appsOf = ({ appSelectionToken = "", appCount = 0, pickedUnderGrant = 0 }: Partial<Rule> = {}): PickedApps => ({
+  appSelectionToken,
+  appCount,
+  pickedUnderGrant,
+});
+
+export const useDraft = ({ ruleId, preset }: Routes["RuleEditor"]) => {
+  const { t } = useWording();
+  const { device, clock } = useServices();
+  const today = useToday();
+  const rules = useAppSelector(selectRules);
+  const grant = useAppSelector(({ access }) => access.grant);
+  const whereabouts = useAppSelector(selectWhereabouts);
+
+  const latestApps = (among: Rule[], scope: Scope) =>
+    appsOf(among.findLast((each) => each.scope === scope && !hasVoidApps(each, grant)));
+
+  const [saved] = useState(() => rules.find(({ id }) => id === ruleId));
+  const [initial] = useState(() => {
+    if (saved && !hasVoidApps(saved, grant)) return saved;
+    const start = saved ?? { ...newRule(device.newId(), preset?.type ?? "prayer", clock.now()), ...preset };
+    return { ...start, ...latestApps(rules, start.scope) };
+  });
+  const [rule, setRule] = useState(initial);
+  // Each type and scope as it was when left, so that going back to one loses nothing.
+  const [left, setLeft] = useState<Rule[]>([]);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const problems = useMemo(() => problemsWith(rule, whereabouts, today), [rule, whereabouts, today]);
+
+  const change = (changes: Partial<Rule>) => setRule((latest) => ({ ...latest, ...changes }));
+  const switchTo = (changes: Partial<Rule>) => {
+    setLeft([...left, rule]);
+    change(changes);
+  };
+  const problem: DraftProps["problem"] = (...names) => {
+    const name = wasSubmitted ? names.find((each) => problems[each]) : undefined;
+    return name && t(`editor.${name}`);
+  };
+
+  return {
+    fields: { rule, change, problem },
+    saved,
+    isChanged: !shallowEqual(rule, initial),
+    isRefused: wasSubmitted && Object.values(problems).includes(true),
+    /** Answers whether the rule can be saved, and starts showing its problems. */
+    submit: () => {
+      setWasSubmitted(true);
+      return !Object.values(problems).includes(true);
+    },
+    changeType: (type: RuleType) => {
+      const { id, createdAt, name, enabled, scope, returnApp } = rule;
+      const timing = [...left, rule].findLast((each) => each.type === type) ?? newRule(id, type, createdAt);
+      switchTo({ ...timing, name, enabled, scope, returnApp, ...appsOf(rule) });
+    },
+    changeScope: (scope: Scope) => switchTo({ scope, ...latestApps([...rules, ...left, rule], scope) }),
+  };
+};
+
+/*
+The rule being edited. A new one starts with the apps of the latest rule that has its scope.
+*/

@@ -1,0 +1,71 @@
+import { memo, useState } from "react";
+
+import type { Rule } from "../../Blocking/rule";
+import { goalOf } from "../../Blocking/summary";
+import { ruleTitle } from "../../Blocking/titles";
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectActiveRuleIds } from "../../Redux/selectors/blocks";
+import { selectRuleStatus } from "../../Redux/selectors/ruleStatus";
+import { saveRule } from "../../Redux/thunks/rules";
+import Confirm from "../Components/Confirm";
+import { useWording } from "../Components/hooks";
+import { useRoutes } from "../Components/routes";
+import Row from "../Components/Row";
+import { RULE_ICONS } from "../Components/ruleIcons";
+import Toggle from "../Components/Toggle";
+import SwipeToDelete from "./SwipeToDelete";
+
+interface RuleRowProps {
+  rule: Rule;
+  onDelete: (rule: Rule) => void;
+}
+
+const RuleRow = ({ rule, onDelete }: RuleRowProps) => {
+  const dispatch = useAppDispatch();
+  const { navigate } = useRoutes();
+  const wording = useWording();
+  const { t, joined, moment } = wording;
+  const status = useAppSelector((state) => selectRuleStatus(state, rule));
+  const isActive = useAppSelector((state) => selectActiveRuleIds(state).has(rule.id));
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const title = ruleTitle(rule, wording);
+  const warns = status === "access" || status === "apps" || status === "place" || status === "unscheduled";
+  const standing = typeof status === "number" ? t("rules.next", { moment: moment(status) }) : t(`rules.${status}`);
+  const turn = (enabled: boolean) => {
+    setIsConfirming(false);
+    dispatch(saveRule({ ...rule, enabled }));
+  };
+
+  return (
+    <>
+      <SwipeToDelete onSwiped={() => onDelete(rule)}>
+        <Row
+          star={RULE_ICONS[rule.type]}
+          title={title}
+          detail={joined(!warns && status !== "off" && goalOf(rule, wording), standing)}
+          warns={warns}
+          onPress={() => navigate("RuleEditor", { ruleId: rule.id })}
+          control={
+            <Toggle label={title} value={rule.enabled} onChange={isActive ? () => setIsConfirming(true) : turn} />
+          }
+        />
+      </SwipeToDelete>
+      {isConfirming && (
+        <Confirm
+          title={t("rules.disableTitle")}
+          text={t("rules.disableText", { rule: title })}
+          action={t("rules.disable")}
+          onConfirm={() => turn(false)}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default memo(RuleRow);
+
+/*
+One rule: what it asks, when it next blocks, and its switch.
+*/

@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { FlatList } from "react-native";
+
+import { FREE_RULES, RULE_TYPES, type Rule } from "../../Blocking/rule";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectPause, selectRules } from "../../Redux/selectors/rules";
+import AccessNotice from "../Components/AccessNotice";
+import Button from "../Components/Button";
+import DeleteRuleDialog from "../Components/DeleteRuleDialog";
+import Hero from "../Components/Hero";
+import { useWording } from "../Components/hooks";
+import LapseNotice from "../Components/LapseNotice";
+import ListHeading from "../Components/ListHeading";
+import Page from "../Components/Page";
+import PauseNotice from "../Components/PauseNotice";
+import type { PageProps } from "../Components/routes";
+import { sheetList, sheetStack } from "../Components/Sheet";
+import SyncNotice from "../Components/SyncNotice";
+import PauseDialog from "./PauseDialog";
+import RuleRow from "./RuleRow";
+
+const notices = (
+  <>
+    <SyncNotice />
+    <AccessNotice />
+    <PauseNotice />
+    <LapseNotice />
+  </>
+);
+
+const RulesPage = ({ navigation }: PageProps<"Rules">) => {
+  const { t } = useWording();
+  const rules = useAppSelector(selectRules);
+  const isSubscriber = useAppSelector(({ subscription }) => subscription.isSubscriber);
+  const isPaused = useAppSelector((state) => !!selectPause(state));
+  const [deleting, setDeleting] = useState<Rule | null>(null);
+  const [isPausing, setIsPausing] = useState(false);
+
+  const on = rules.filter(({ enabled }) => enabled).length;
+  const grouped = RULE_TYPES.flatMap((type) => rules.filter((rule) => rule.type === type));
+
+  return (
+    <Page
+      ownScroll
+      title={t("tabs.Rules")}
+      subtitle={isSubscriber ? t("rules.count", { on }) : t("rules.freeCount", { on, limit: FREE_RULES })}
+      footer={<Button icon="plus" label={t("rules.add")} onPress={() => navigation.navigate("RuleEditor", {})} />}
+    >
+      <FlatList
+        data={grouped}
+        initialNumToRender={8}
+        contentContainerStyle={sheetList}
+        ListHeaderComponent={notices}
+        ListHeaderComponentStyle={sheetStack}
+        ListEmptyComponent={<Hero icon="shield-moon-outline" title={t("home.noRules")} text={t("home.noRulesText")} />}
+        ListFooterComponent={
+          isPaused ? null : (
+            <Button
+              kind="quiet"
+              icon="pause-circle-outline"
+              label={t("pause.title")}
+              onPress={() => setIsPausing(true)}
+            />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <>
+            {item.type !== grouped[index - 1]?.type && <ListHeading title={t(`worship.${item.type}`)} />}
+            <RuleRow rule={item} onDelete={setDeleting} />
+          </>
+        )}
+      />
+      {deleting && <DeleteRuleDialog rule={deleting} onClose={() => setDeleting(null)} />}
+      {isPausing && <PauseDialog onClose={() => setIsPausing(false)} />}
+    </Page>
+  );
+};
+
+export default RulesPage;
+
+/*
+Every rule, grouped by its kind of worship.
+*/

@@ -1,0 +1,30 @@
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { MAX_HIJRI_OFFSET, settingsChanged } from "../../Redux/slices/settings";
+import { hijriDateFor } from "../../Timekeeping/hijri";
+import { useToday, useWording } from "../Components/hooks";
+import Section from "../Components/Section";
+import SignedStepper from "../Components/SignedStepper";
+
+const HijriSetting = () => {
+  const dispatch = useAppDispatch();
+  const { t, hijri } = useWording();
+  const today = useToday();
+  const offset = useAppSelector(({ settings }) => settings.hijriOffset);
+  return (
+    <Section icon="moon-waning-crescent" title={t("settings.hijri")}>
+      <SignedStepper
+        label={t("settings.hijriOffset")}
+        detail={t("settings.today", { date: hijri(hijriDateFor(today, offset)) })}
+        value={offset}
+        limit={MAX_HIJRI_OFFSET}
+        onChange={(hijriOffset) => dispatch(settingsChanged({ hijriOffset }))}
+      />
+    </Section>
+  );
+};
+
+export default HijriSetting;
+
+/*
+Moves the Hijri date to follow a local sighting.
+*/

@@ -1,0 +1,37 @@
+import { isBlocking, isOpen } from "../../Blocking/occurrence";
+import { pausedUntil, type Rule } from "../../Blocking/rule";
+import { windowsBetween } from "../../Blocking/windows";
+import { DAY } from "../../Timekeeping/days";
+import type { RootState } from "../state";
+import { selectHasRoomFor, selectObstacle } from "./rules";
+import { selectWhereabouts } from "./timetable";
+
+const selectUnfinishedWindows = (state: RootState, rule: Rule, from: number, to: number) =>
+  windowsBetween([rule], state.rules.pause, selectWhereabouts(state), from, to).filter(
+    ({ id }) => !state.occurrences.live.some((each) => each.id === id && (each.final || each.state === "active")),
+  );
+
+/** Whether saving this rule would start a block that is not running yet. */
+export const selectWouldBlockNow = (state: RootState, rule: Rule, now: number): boolean =>
+  rule.enabled &&
+  !selectObstacle(state, rule) &&
+  selectHasRoomFor(state, rule.id) &&
+  selectUnfinishedWindows(state, rule, now, now + 1).length > 0;
+
+/** What a rule is doing, or when it next blocks. */
+export const selectRuleStatus = (state: RootState, rule: Rule) => {
+  const { now } = state.clock;
+  if (!rule.enabled) return "off";
+  const obstacle = selectObstacle(state, rule);
+  if (obstacle) return obstacle;
+  if (pausedUntil(state.rules.pause, rule.type) > now) return "paused";
+
+  const next = state.occurrences.live.find((each) => each.ruleId === rule.id && isOpen(each));
+  if (next && isBlocking(next)) return "blocking";
+  if (next?.handedAt === null && (state.sync.hasPlanFailed || next.state === "active")) return "unscheduled";
+  return (next ?? selectUnfinishedWindows(state, rule, now, now + 8 * DAY)[0])?.startsAt ?? "unscheduled";
+};
+
+/*
+Where one rule stands against the clock and Screen Time.
+*/

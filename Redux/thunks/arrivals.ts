@@ -1,0 +1,33 @@
+import { isBlocking } from "../../Blocking/occurrence";
+import type { ReminderScreen } from "../../Services/reminders";
+import { readClock } from "../sync/wake";
+import type { AppThunk } from "./thunk";
+
+/** Leads to the right screen whenever the user comes into the app. Returns a function that stops it. */
+export const followArrivals =
+  (show: (screen: ReminderScreen) => void): AppThunk<() => void> =>
+  (dispatch, getState, { device, screenTime, reminders }) => {
+    const showBlock = () => {
+      if (getState().occurrences.live.some(isBlocking)) show("Completion");
+    };
+    // Closing a system sheet also makes the app active, but the user never left.
+    let wasAway = device.presence() === "background";
+    if (!wasAway) showBlock();
+
+    const stops = [
+      device.onPresenceChange((presence) => {
+        if (presence === "active" && wasAway) showBlock();
+        if (presence !== "inactive") wasAway = presence === "background";
+      }),
+      screenTime.onShieldShown(() => {
+        dispatch(readClock());
+        show("Completion");
+      }),
+      reminders.onOpened(show),
+    ];
+    return () => stops.forEach((stop) => stop());
+  };
+
+/*
+Launch, return from the background, the shield's button and a tapped reminder.
+*/

@@ -1,0 +1,39 @@
+import type { Language } from "../../Language/wording";
+import { settingsChanged } from "../slices/settings";
+import { wake } from "../sync/wake";
+import type { AppThunk } from "./thunk";
+
+/** The layout's direction is fixed for a run of the app, so a change of direction restarts it, once it is stored. */
+export const changeLanguage =
+  (language: Language): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { persistence, layout }) => {
+    dispatch(settingsChanged({ language, digits: null }));
+    await persistence.save();
+    const isRtl = language === "ar";
+    if (getState().settings.language === language && layout.isRtl !== isRtl) layout.restart(isRtl);
+  };
+
+export const retryWrite =
+  (): AppThunk<Promise<boolean>> =>
+  (_, __, { persistence }) =>
+    persistence.retry();
+
+/** Rejects if storage refuses. */
+export const continueWithoutDamaged =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { persistence, clock }) => {
+    await persistence.setAsideDamaged(clock.now());
+    void dispatch(wake());
+  };
+
+/** The listener then finds no rules, and so lifts every shield and cancels the reminders. Rejects if storage refuses. */
+export const eraseData =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { persistence }) => {
+    await persistence.erase();
+    void dispatch(wake());
+  };
+
+/*
+What a user can do that waits on storage.
+*/

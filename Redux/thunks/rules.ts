@@ -1,0 +1,37 @@
+import type { Pause, Rule } from "../../Blocking/rule";
+import { DAY } from "../../Timekeeping/days";
+import { selectActiveRuleIds } from "../selectors/blocks";
+import { selectHasRoomFor } from "../selectors/rules";
+import { offerOpened } from "../slices/offer";
+import { pauseChanged, ruleDeleted, ruleSaved } from "../slices/rules";
+import type { AppThunk } from "./thunk";
+
+/** The only way in for a rule, so the free limit holds by every route. Answers whether the rule is on. */
+export const saveRule =
+  (rule: Rule): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    const enabled = rule.enabled && selectHasRoomFor(getState(), rule.id);
+    dispatch(ruleSaved({ ...rule, enabled }));
+    if (rule.enabled && !enabled) dispatch(offerOpened(rule.id));
+    return enabled;
+  };
+
+/** Answers false, and keeps the rule, while one of its occurrences is active. */
+export const deleteRule =
+  (id: string): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    if (selectActiveRuleIds(getState()).has(id)) return false;
+    dispatch(ruleDeleted(id));
+    return true;
+  };
+
+/** With `days` null it lasts until resumed. */
+export const pauseRules =
+  (scope: Pause["scope"], days: number | null): AppThunk =>
+  (dispatch, _, { clock }) => {
+    dispatch(pauseChanged({ scope, until: days === null ? null : clock.now() + days * DAY }));
+  };
+
+/*
+Changes to rules that depend on the rest of the state or on the time.
+*/

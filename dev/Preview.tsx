@@ -1,0 +1,62 @@
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import App from "../App";
+import type { Services } from "../Services/services";
+import ClockFace from "./panel/ClockFace";
+import Controls from "./panel/Controls";
+import HomeScreen from "./panel/HomeScreen";
+import { say } from "./phone/apps";
+import type { Pretend } from "./phone/services";
+import { changePhone, usePhone } from "./phone/state";
+
+const RealApp = memo(function RealApp({ services }: { services: Services }) {
+  // In a browser, `dir` on a View is what mirrors the layout beneath it.
+  const direction = { dir: services.layout.isRtl ? "rtl" : "ltr" };
+  return (
+    <View {...direction} style={StyleSheet.absoluteFill}>
+      <App services={services} />
+    </View>
+  );
+});
+
+const Preview = ({ services, screenTime }: Pretend) => {
+  const { front, sheet, largeText } = usePhone();
+  const [showsControls, setShowsControls] = useState(false);
+  const isAway = front !== "mawqut";
+  const switchScreen = () => {
+    setShowsControls(false);
+    void changePhone({ front: isAway ? "mawqut" : "home" });
+  };
+
+  return (
+    <div className="preview" data-away={isAway} data-controls={showsControls} data-large-text={largeText}>
+      <header className="bar" dir="ltr" lang="en">
+        <span>
+          <ClockFace /> · Blocking is simulated
+        </span>
+        <button onClick={switchScreen}>{isAway ? "Mawqut" : "Apps"}</button>
+        <button aria-expanded={showsControls} onClick={() => setShowsControls(!showsControls)}>
+          Controls
+        </button>
+      </header>
+      <main className="phone" inert={isAway || !!sheet}>
+        <RealApp services={services} />
+      </main>
+      {isAway && (
+        <button className="over-phone away" onClick={switchScreen}>
+          {say("Mawqut is in the background. Tap to open it.", "موقوت في الخلفية. اضغط لفتحه.")}
+        </button>
+      )}
+      {sheet && <div className="over-phone">{sheet}</div>}
+      <HomeScreen screenTime={screenTime} />
+      <Controls services={services} screenTime={screenTime} />
+    </div>
+  );
+};
+
+export default Preview;
+
+/*
+The real app in a phone frame, beside the pretend home screen and the controls.
+*/

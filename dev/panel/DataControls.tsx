@@ -1,0 +1,46 @@
+import { freshScreenTime } from "../../test/inMemoryScreenTime";
+import { clock } from "../phone/clock";
+import { changePhone, freshPhone, usePhone, type KeptPhone } from "../phone/state";
+import { replaceStorage, storage } from "../phone/storage";
+import { sampleEntries, type SampleSize } from "../sample/sampleData";
+import Choice from "./Choice";
+
+const reload = () => window.location.reload();
+
+const install = async (entries: Record<string, string>, changes: Partial<KeptPhone>) => {
+  await Promise.all([replaceStorage(entries), changePhone(changes)]);
+  reload();
+};
+
+const DataControls = () => {
+  const phone = usePhone();
+  const loadSample = (size: SampleSize) =>
+    install(sampleEntries(size, phone.isRtl ? "ar" : "en", clock.now()), {
+      place: "Cairo",
+      entitlement: "active",
+      screenTime: { ...freshScreenTime(), status: "approved" },
+    });
+
+  return (
+    <fieldset>
+      <legend>Data</legend>
+      <Choice
+        label="Storage"
+        options={{ works: "Works", writesFail: "Writes fail", readsFail: "Reads fail" }}
+        value={phone.storage}
+        onChange={(fault) => changePhone({ storage: fault })}
+      />
+      <button onClick={() => loadSample("usual")}>Sample data</button>
+      <button onClick={() => loadSample("huge")}>Huge sample</button>
+      <button onClick={() => storage.setItem("mawqut:v1:rules", '{"list":[{').finally(reload)}>Damage the rules</button>
+      <button onClick={reload}>Restart app</button>
+      <button onClick={() => install({}, freshPhone())}>Fresh install</button>
+    </fieldset>
+  );
+};
+
+export default DataControls;
+
+/*
+Failing, filling, damaging and emptying the app's storage.
+*/

@@ -1,0 +1,71 @@
+import { useSyncExternalStore } from "react";
+
+import { appName, INSTALLED, say } from "../phone/apps";
+import { clock } from "../phone/clock";
+import { openReminder } from "../phone/reminders";
+import type { Pretend } from "../phone/services";
+import { changePhone, usePhone } from "../phone/state";
+
+const HomeScreen = ({ screenTime }: Pick<Pretend, "screenTime">) => {
+  const {
+    front,
+    banner,
+    screenTime: { shield },
+  } = usePhone();
+  const title = useSyncExternalStore(clock.everySecond, screenTime.shieldTitle);
+  const goHome = () => changePhone({ front: "home" });
+  const complete = () => {
+    void changePhone({ front: "mawqut" });
+    screenTime.pressShieldButton();
+  };
+
+  const screen = () => {
+    if (front === "home" || front === "mawqut") {
+      return (
+        <div className="grid">
+          {[...INSTALLED, "mawqut" as const].map((id, index) => (
+            <button key={id} data-dimmed={screenTime.isShielded(id)} onClick={() => changePhone({ front: id })}>
+              <i aria-hidden style={{ background: `hsl(${index * 67 + 5} 55% 34%)` }}>
+                {appName(id)[0]}
+              </i>
+              {appName(id)}
+            </button>
+          ))}
+        </div>
+      );
+    }
+    return shield && screenTime.isShielded(front) ? (
+      <div className="opened" role="alertdialog" aria-label={title} style={{ background: shield.color }}>
+        <h2>{title}</h2>
+        <p>{shield.body}</p>
+        <button className="accent" onClick={complete}>
+          {shield.openButton}
+        </button>
+        <button onClick={goHome}>{shield.closeButton}</button>
+      </div>
+    ) : (
+      <div className="opened">
+        <h2>{say(`${appName(front)} is open`, `${appName(front)} مفتوح`)}</h2>
+        <button onClick={goHome}>{say("Close", "إغلاق")}</button>
+      </div>
+    );
+  };
+
+  return (
+    <section className="home-screen" aria-label="Pretend home screen">
+      <small>{say("Pretend home screen", "شاشة رئيسية تجريبية")}</small>
+      {banner && (
+        <button className="banner" onClick={() => openReminder(banner)}>
+          <b>{banner.title}</b> {banner.body}
+        </button>
+      )}
+      {screen()}
+    </section>
+  );
+};
+
+export default HomeScreen;
+
+/*
+Other apps to open, and the shield that Screen Time would put over them.
+*/

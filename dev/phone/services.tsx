@@ -1,0 +1,99 @@
+import { RETURN_APPS, RETURN_URLS } from "../../Blocking/returnApps";
+import type { Device, Location, Presence, Services, TimePickerProps } from "../../Services/services";
+import { inMemoryScreenTime } from "../../test/inMemoryScreenTime";
+import { INSTALLED, say } from "./apps";
+import { clock } from "./clock";
+import { PLACES } from "./places";
+import { purchases } from "./purchases";
+import { deliverDue, reminders } from "./reminders";
+import { askApps, askPermission } from "./sheets";
+import { changePhone, onPhoneChange, phone } from "./state";
+import { storage } from "./storage";
+
+/** What cannot be felt or seen in a browser is counted on the page's root element. */
+const count = (name: string, step = 1) => {
+  const { dataset } = document.documentElement;
+  dataset[name] = String(Number(dataset[name] ?? 0) + step);
+};
+
+const presence = (): Presence => (phone().front !== "mawqut" ? "background" : phone().sheet ? "inactive" : "active");
+
+const device: Device = {
+  regional: () => {
+    const { zone, firstWeekday } = PLACES[phone().place];
+    return { zone, firstWeekday, uses24Hour: phone().uses24Hour };
+  },
+  presence,
+  onPresenceChange: (listener) => {
+    let last = presence();
+    return onPhoneChange(() => last !== presence() && listener((last = presence())));
+  },
+  keepAwake: () => (count("awake"), () => count("awake", -1)),
+  openUrl: async (url) => {
+    if (url.startsWith("https:")) return void window.open(url, "_blank", "noopener");
+    const named = RETURN_APPS.find((id) => RETURN_URLS[id] === url);
+    const front = INSTALLED.find((id) => id === named);
+    if (!front) throw new Error(`No app opens ${url}`);
+    await changePhone({ front });
+  },
+  openSettings: () => void changePhone({ front: "home" }),
+  newId: () => crypto.randomUUID(),
+};
+
+const location: Location = {
+  isPermitted: async () => ["allowed", "timeout"].includes(phone().location),
+  requestPermission: async () => {
+    if (phone().location === "ask") {
+      const isAllowed = await askPermission(say("Allow Mawqut to use your location?", "السماح لموقوت باستخدام موقعك؟"));
+      await changePhone({ location: isAllowed ? "allowed" : "denied" });
+    }
+    return location.isPermitted();
+  },
+  locate: () => new Promise((resolve) => phone().location === "allowed" && resolve(PLACES[phone().place])),
+};
+
+const TimePicker = ({ value, label, onChange }: TimePickerProps) => (
+  <input
+    className="time-picker"
+    type="time"
+    aria-label={label}
+    value={value}
+    onChange={({ target }) => target.value && onChange(target.value)}
+  />
+);
+
+export const phoneServices = () => {
+  const screenTime = inMemoryScreenTime({
+    now: clock.now,
+    askAccess: () =>
+      askPermission(say("Allow Mawqut to use Screen Time?", "السماح لموقوت بالوصول إلى مدة استخدام الجهاز؟")),
+    askApps: (chosen, _, text) => askApps(chosen, text),
+    initial: phone().screenTime,
+    onChange: (state) => void changePhone({ screenTime: state }),
+  });
+  clock.everySecond(deliverDue);
+
+  const services: Services = {
+    screenTime: screenTime.service,
+    purchases,
+    reminders,
+    storage,
+    clock,
+    device,
+    location,
+    haptics: { tap: () => count("tapHaptics"), success: () => count("successHaptics") },
+    layout: {
+      isRtl: phone().isRtl,
+      mirrorsControls: false,
+      restart: (isRtl) => void changePhone({ isRtl }).then(() => window.location.reload()),
+    },
+    TimePicker,
+  };
+  return { services, screenTime };
+};
+
+export type Pretend = ReturnType<typeof phoneServices>;
+
+/*
+Gathers the pretend phone's parts into the services that the app takes.
+*/

@@ -1,0 +1,80 @@
+import { expect, test } from "./preview";
+
+test("acceptance 1: a fresh install with location and MWL shows today's times, both dates and empty states", async ({
+  phone,
+}) => {
+  await phone.start({ fresh: true });
+  await phone.button("English").click();
+  await phone.button("Use my location").click();
+  await phone.answerSheet();
+  await phone.row("Egyptian Survey Authority").click();
+  await phone.radio("Muslim World League").click();
+  await phone.button("Continue").click();
+  await phone.button("Not now").click();
+  await phone.button("Not now").click();
+
+  await expect(phone.text("Thursday 29 Rajab 1448 · 7 January 2027")).toBeVisible();
+  await expect(phone.app.first()).toContainText(/Fajr5:27Dhuhr12:02Asr2:52Maghrib5:11Isha6:3[01]/);
+  await expect(phone.text("in 3 hours and 2 minutes · Cairo")).toBeVisible();
+  await expect(phone.button("No tasks")).toBeVisible();
+  await expect(phone.row("Khatma")).toContainText("No pages read yet");
+  await expect(phone.button("Grant access")).toBeVisible();
+});
+
+for (const [language, name] of [
+  ["en", "English"],
+  ["ar", "العربية"],
+]) {
+  test(`six taps lead from first launch to a working rule (${language})`, async ({ phone }) => {
+    const { t } = phone;
+    await phone.start({ fresh: true, language, at: "2027-01-07T12:10" });
+    await phone.button(name).click();
+    await expect(phone.page.locator("html")).toHaveAttribute("lang", language);
+    await phone.button(t("place.useMine")).click();
+    await phone.answerSheet();
+    await phone.button(t("common.continue")).click();
+    await phone.button(t("onboarding.accessAllow")).click();
+    await phone.answerSheet();
+    await phone.button(t("onboarding.remindersAllow")).click();
+    await phone.answerSheet();
+    await expect(phone.text(t("onboarding.blocksAtOnce"))).toBeVisible();
+    await phone.button(t("onboarding.turnOn")).click();
+    await phone.pickApps("tiktok");
+
+    await expect(phone.row(t("worship.allPrayers"))).toContainText(t("home.active"));
+    await phone.openApp("tiktok");
+    await expect(phone.shield).toContainText(t("worship.dhuhr"));
+  });
+}
+
+test("with location denied, bad coordinates get a message and keep what was typed", async ({ phone }) => {
+  await phone.start({ fresh: true });
+  await phone.button("English").click();
+  await phone.button("Use my location").click();
+  await phone.answerSheet(false);
+  await expect(phone.text("Location access is off")).toBeVisible();
+
+  await phone.button("Enter coordinates").click();
+  await phone.field("Place name").fill("Our village");
+  await phone.field("Latitude").fill("95");
+  await phone.field("Longitude").fill("east-ish");
+  await phone.button("Use this place").click();
+  await expect(phone.text("Enter a latitude from 90 south")).toBeVisible();
+  await expect(phone.text("Enter a longitude from 180 west")).toBeVisible();
+  await expect(phone.field("Longitude")).toHaveValue("east-ish");
+
+  await phone.field("Latitude").fill(" ٣٠٫٠٤ ");
+  await phone.field("Longitude").fill("31°14′ E");
+  await phone.button("Use this place").click();
+  await expect(phone.text("Our village")).toBeVisible();
+  await expect(phone.text("12:01")).toBeVisible();
+});
+
+test("a location fix that never comes times out with a message", async ({ phone }) => {
+  await phone.start({ fresh: true, phone: { location: "timeout" } });
+  await phone.button("English").click();
+  await phone.field("Search for a city").fill("Cai");
+  await phone.button("Use my location").click();
+  await expect(phone.text("could not be found in time")).toBeVisible({ timeout: 40_000 });
+  await expect(phone.field("Search for a city")).toHaveValue("Cai");
+});

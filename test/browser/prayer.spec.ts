@@ -1,0 +1,142 @@
+import { expect, sampleRule, test } from "./preview";
+
+const dhuhrRule = sampleRule("dhuhr", { prayers: ["dhuhr"], leadMinutes: 15 });
+
+for (const language of ["en", "ar"]) {
+  test(`acceptance 2: a Dhuhr rule with 15 lead minutes shields its app 10 minutes before Dhuhr (${language})`, async ({
+    phone,
+  }) => {
+    const { t } = phone;
+    await phone.start({ language });
+    await phone.tab(t("tabs.Rules")).click();
+    await phone.button(t("rules.add")).click();
+    for (const prayer of ["fajr", "asr", "maghrib", "isha"]) await phone.checkbox(t(`worship.${prayer}`)).click();
+    await phone.field(t("editor.lead")).fill(phone.wording.n(15));
+    await phone.row(t("editor.selectedPick")).click();
+    await phone.pickApps("instagram");
+    await phone.button(t("common.save")).click();
+    await expect(phone.toggle(t("worship.dhuhr"))).toBeChecked();
+
+    await phone.setClock("2027-01-07T11:45");
+    await phone.openApp("instagram");
+    await expect(phone.openedApp("instagram")).toBeVisible();
+    await phone.setClock("2027-01-07T11:51");
+    await expect(phone.shield).toContainText(t("worship.dhuhr"));
+    await phone.openApp("youtube");
+    await expect(phone.openedApp("youtube")).toBeVisible();
+  });
+
+  test(`acceptance 3: "I prayed" waits for Dhuhr, then lifts the shield with a toast (${language})`, async ({
+    phone,
+  }) => {
+    const { t } = phone;
+    await phone.start({ language, rules: [dhuhrRule], at: "2027-01-07T11:51" });
+    await phone.openApp("instagram");
+    await phone.shield.getByRole("button", { name: t("shield.open") }).click();
+    await expect(phone.button(t("completion.prayed"))).toBeDisabled();
+
+    await phone.press("Next prayer");
+    await phone.button(t("completion.prayed")).click();
+    await expect(phone.text(t("completion.released"))).toBeVisible();
+    await expect(phone.text(t("completion.switchBack"))).toBeVisible();
+    await phone.openApp("instagram");
+    await expect(phone.openedApp("instagram")).toBeVisible();
+  });
+}
+
+test("acceptance 9: after access is revoked, rules show that it is needed", async ({ phone }) => {
+  await phone.start({ rules: [dhuhrRule], at: "2027-01-07T11:51" });
+  await phone.tab("Rules").click();
+  await expect(phone.text("blocking now")).toBeVisible();
+  await phone.openApp("instagram");
+  await phone.choose("Access", "notDetermined");
+  await expect(phone.openedApp("instagram")).toBeVisible();
+  await phone.openApp("mawqut");
+  await expect(phone.text("Inactive – access needed")).toBeVisible();
+
+  await phone.button("Grant access").click();
+  await phone.answerSheet();
+  await phone.row("Inactive – choose its apps again").click();
+  await phone.row("Choose apps to block").click();
+  await phone.pickApps("instagram");
+  await phone.button("Save").click();
+  await expect(phone.text("blocking now")).toBeVisible();
+});
+
+test("opening the app during a block lands on Completion, which can be left", async ({ phone }) => {
+  await phone.start({ rules: [dhuhrRule], at: "2027-01-07T12:10" });
+  await expect(phone.text("Apps blocked for Dhuhr")).toBeVisible();
+  await phone.restart();
+  await expect(phone.heading("It is time for Dhuhr")).toBeVisible();
+  await phone.button("Back").click();
+  await expect(phone.tab("Home")).toHaveAttribute("aria-selected", "true");
+});
+
+test("one “I prayed” completes every rule for that prayer", async ({ phone }) => {
+  await phone.start({ rules: [dhuhrRule, sampleRule("all")], at: "2027-01-07T12:10" });
+  await phone.row("Apps blocked for Dhuhr").click();
+  await phone.button("I prayed").click();
+  await phone.button("Done").click();
+  await expect(phone.row("All five prayers")).toContainText("1 completed today");
+  await phone.openApp("instagram");
+  await expect(phone.openedApp("instagram")).toBeVisible();
+});
+
+test("“I can’t right now” waits ten seconds, then skips that one block", async ({ phone }) => {
+  await phone.start({ rules: [dhuhrRule], at: "2027-01-07T11:51" });
+  await phone.row("Apps blocked for Dhuhr").click();
+  await phone.button("I can’t right now").click();
+  await phone.setClock("2027-01-07T11:55");
+  await expect(phone.button(/Take a breath/)).toBeDisabled();
+  await phone.press("+1 min");
+  await phone.button("Skip and unblock").click();
+  await phone.button("Done").click();
+  await expect(phone.row("Dhuhr")).toContainText("Skipped");
+  await phone.press("Next day");
+  await expect(phone.text("Apps blocked for Jumu’ah")).toBeVisible();
+});
+
+for (const behaviour of ["fails", "hangs"]) {
+  test(`a lift that ${behaviour} says “Still blocked” until it is tried again`, async ({ phone }) => {
+    await phone.start({ rules: [dhuhrRule], at: "2027-01-07T12:10" });
+    await phone.row("Apps blocked for Dhuhr").click();
+    await phone.choose("Calls", behaviour);
+    await phone.button("I prayed").click();
+    await expect(phone.heading("Still blocked")).toBeVisible();
+    await expect(phone.text("Your apps are open again")).toHaveCount(0);
+    await phone.choose("Calls", "works");
+    await phone.button("Try again").click();
+    await expect(phone.text("Your apps are open again")).toBeVisible();
+  });
+}
+
+test("a rule that could not be scheduled is kept, is not shown as blocking, and is retried", async ({ phone }) => {
+  await phone.start({ rules: [{ ...dhuhrRule, enabled: false }], at: "2027-01-07T12:10" });
+  await phone.choose("Calls", "fails");
+  await phone.tab("Rules").click();
+  await phone.toggle("Dhuhr").click();
+  await expect(phone.text("Blocking could not be updated")).toBeVisible();
+  await expect(phone.text("Not scheduled yet")).toBeVisible();
+  await phone.choose("Calls", "works");
+  await phone.press("+1 min");
+  await expect(phone.text("blocking now")).toBeVisible();
+});
+
+test("the toast opens the app that the rule names, and explains when it cannot", async ({ phone }) => {
+  const rules = [
+    { ...dhuhrRule, returnApp: "instagram" },
+    sampleRule("asr", { prayers: ["asr"], returnApp: "snapchat" }),
+  ];
+  await phone.start({ rules, at: "2027-01-07T12:10" });
+  await phone.row("Apps blocked for Dhuhr").click();
+  await phone.button("I prayed").click();
+  await phone.button("Back to Instagram").click();
+  await expect(phone.openedApp("instagram")).toBeVisible();
+
+  await phone.press("Next prayer");
+  await phone.openApp("mawqut");
+  await phone.button("I prayed").click();
+  await phone.button("Back to Snapchat").click();
+  await expect(phone.text("Snapchat could not be opened")).toBeVisible();
+  await expect(phone.text("use the app switcher")).toBeVisible();
+});

@@ -1,0 +1,138 @@
+import { PLACES } from "../../dev/phone/places";
+import { entriesOf, settingsIn } from "../../dev/sample/sampleData";
+import { apps } from "../../Language/strings";
+import { wordingFor } from "../../Language/wording";
+import { instantOf } from "../../Timekeeping/zone";
+import { freshScreenTime } from "../inMemoryScreenTime";
+
+const APP_NAMES = {
+  en: { ...apps.en, messages: "Messages", phone: "Phone", mawqut: "Mawqut" },
+  ar: { ...apps.ar, messages: "الرسائل", phone: "الهاتف", mawqut: "موقوت" },
+};
+
+/** Runs in the page: writes entries to one of the preview's two databases, and gives back all that it holds. */
+const exchange = ([database, entries]) =>
+  new Promise((resolve) => {
+    const opening = indexedDB.open(database);
+    opening.onupgradeneeded = () => opening.result.createObjectStore("keyval");
+    opening.onsuccess = () => {
+      const transaction = opening.result.transaction("keyval", "readwrite");
+      const store = transaction.objectStore("keyval");
+      for (const [key, value] of Object.entries(entries)) store.put(value, key);
+      const [keys, values] = [store.getAllKeys(), store.getAll()];
+      transaction.oncomplete = () =>
+        resolve(Object.fromEntries(keys.result.map((key, index) => [key, values.result[index]])));
+    };
+  });
+
+/** Drives the preview as a user would. Its day is Thursday 7 January 2027 in Cairo: Fajr 5:20, Dhuhr 12:01, Asr 2:52, Maghrib 5:11, Isha 6:33. */
+export const previewDriver = (page) => {
+  const app = page.locator("main.phone, body > div:not([id])");
+  const homeScreen = page.locator(".home-screen");
+  const controls = page.locator(".controls");
+  const byRole = (role) => (name) => app.getByRole(role, { name, exact: true });
+  const speak = (language) =>
+    wordingFor({ language, digits: language === "ar" ? "arabic" : "western", uses24Hour: false });
+
+  const driver = {
+    page,
+    /** The app with its dialogs. */
+    app,
+    dialog: app.getByRole("dialog"),
+    homeScreen,
+    shield: homeScreen.getByRole("alertdialog"),
+    systemSheet: page.locator(".system-sheet"),
+    wording: speak("en"),
+    t: (...args) => driver.wording.t(...args),
+    speak: (language) => (driver.wording = speak(language)),
+
+    button: byRole("button"),
+    tab: byRole("tab"),
+    radio: byRole("radio"),
+    checkbox: byRole("checkbox"),
+    toggle: byRole("switch"),
+    heading: byRole("heading"),
+    field: (name) => app.getByLabel(name, { exact: true }).and(page.locator("input, textarea")),
+    text: (text) => app.getByText(text).filter({ visible: true }),
+    /** A row or card, by part of what it says. */
+    row: (text) => app.getByRole("button").filter({ hasText: text }),
+
+    /** Opens the app as installed just now, or (the default) after onboarding with Screen Time granted. */
+    start: async ({
+      fresh = false,
+      language = "en",
+      at = "2027-01-07T09:00",
+      place = "Cairo",
+      rules = [],
+      settings = {},
+      documents = {},
+      entries = {},
+      phone = {},
+    } = {}) => {
+      driver.speak(language);
+      const onboarded = {
+        settings: { ...settingsIn(place, language), ...settings },
+        access: { authStatus: "approved", grant: 0 },
+        rules: { list: rules, pause: null, lapsedIds: [] },
+      };
+      const granted = {
+        isRtl: language === "ar",
+        notifications: "granted",
+        screenTime: { ...freshScreenTime(), status: "approved" },
+      };
+      const clockOffset = instantOf(PLACES[place].zone, ...at.split("T")) - Date.now();
+      await page.goto("/metadata.json");
+      await page.evaluate(exchange, [
+        "mawqut",
+        { ...entriesOf({ ...(!fresh && onboarded), ...documents }), ...entries },
+      ]);
+      await page.evaluate(exchange, [
+        "keyval-store",
+        { phone: { place, clockOffset, ...(!fresh && granted), ...phone } },
+      ]);
+      await page.goto("/");
+      await app.getByRole("heading").first().waitFor();
+    },
+
+    /** Leaves the app, which stores what is pending, and starts it again. */
+    restart: async () => {
+      await page.locator(".bar button").first().dispatchEvent("click");
+      await page.waitForTimeout(300);
+      await page.reload();
+      await app.getByRole("heading").first().waitFor();
+    },
+
+    storedEntries: () => page.evaluate(exchange, ["mawqut", {}]),
+    stored: async (name) => JSON.parse((await driver.storedEntries())[`mawqut:v1:${name}`] ?? "null"),
+    pendingReminders: async () => (await page.evaluate(exchange, ["keyval-store", {}])).phone.reminders ?? [],
+    /** "tapHaptics", "successHaptics" or "awake". */
+    count: (name) => page.evaluate((key) => Number(document.documentElement.dataset[key] ?? 0), name),
+
+    // These reach the controls at any width.
+    press: (name) => controls.getByText(name, { exact: true }).dispatchEvent("click"),
+    choose: (label, value) => controls.getByLabel(label, { exact: true }).selectOption(value, { force: true }),
+    setClock: (at) =>
+      controls.getByLabel("Date and time").evaluate((input, value) => {
+        Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, "value").set.call(input, value);
+        input.dispatchEvent(new Event("input", { bubbles: true }));
+      }, at),
+
+    /** Opens an app of the pretend phone, "mawqut" included. */
+    openApp: async (id) => {
+      const close = homeScreen.locator(".opened button").last();
+      if (await close.count()) await close.click();
+      await homeScreen.getByRole("button", { name: APP_NAMES[driver.wording.language][id], exact: true }).click();
+    },
+    /** The pretend app's own screen, which shows only if no shield is over it. */
+    openedApp: (id) => homeScreen.getByRole("heading", { name: APP_NAMES[driver.wording.language][id] }),
+    answerSheet: (isAllowed = true) => driver.systemSheet.getByRole("button").nth(Number(isAllowed)).click(),
+    pickApps: async (...ids) => {
+      for (const id of ids)
+        await driver.systemSheet.getByLabel(APP_NAMES[driver.wording.language][id], { exact: true }).check();
+      await driver.answerSheet();
+    },
+
+    screenshot: (path) => page.locator("main.phone").screenshot({ path }),
+  };
+  return driver;
+};

@@ -1,0 +1,129 @@
+import { PLACES } from "../../dev/phone/places";
+import { entriesOf, settingsIn } from "../../dev/sample/sampleData";
+import { createApp } from "../../Redux/store";
+import { instantOf } from "../../Timekeeping/zone";
+import { freshScreenTime, inMemoryScreenTime } from "../inMemoryScreenTime";
+
+/**
+ * A phone with no screen, on which the real store runs, stops and starts again. It needs Jest's fake timers.
+ * Its day is Thursday 7 January 2027 in Cairo: Fajr 5:20, Dhuhr 12:01, Asr 14:52, Maghrib 17:11, Isha 18:33.
+ */
+export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = [], documents = {}, entries } = {}) => {
+  const onboarded = {
+    settings: settingsIn(place, "en"),
+    access: { authStatus: "approved", grant: 0 },
+    rules: { list: rules, pause: null, lapsedIds: [] },
+  };
+  let run;
+  let ids = 0;
+
+  const phone = {
+    zone: PLACES[place].zone,
+    now: instantOf(PLACES[place].zone, ...at.split("T")),
+    elapsed: 0,
+    presence: "active",
+    entitlement: "unknown",
+    fix: null,
+    reminders: [],
+    entries: new Map(Object.entries(entries ?? entriesOf({ ...onboarded, ...documents }))),
+    /** The key of every write so far. */
+    writes: [],
+    /** Awaited before each read or write, with its key. They can throw, wait or stop the app. */
+    beforeRead: () => {},
+    beforeWrite: () => {},
+    screenTime: inMemoryScreenTime({
+      now: () => phone.now,
+      askAccess: async () => true,
+      askApps: async () => ["instagram"],
+      initial: { ...freshScreenTime(), status: "approved" },
+    }),
+
+    state: () => run.store.getState(),
+    stored: (name) => JSON.parse(phone.entries.get(`mawqut:v1:${name}`) ?? "null"),
+    settle: () => jest.runAllTimersAsync(),
+    dispatch: (action) => run.store.dispatch(action),
+    act: async (action) => (await Promise.all([phone.dispatch(action), phone.settle()]))[0],
+
+    /** Nothing that a stopped app had under way reaches the phone. */
+    stop: () => run && (run.isStopped = true),
+    launch: async (migrations) => {
+      phone.stop();
+      const own = (run = { isStopped: false, ticks: new Set(), presenceListeners: new Set() });
+      Object.assign(own, createApp(servicesFor(own), migrations));
+      await Promise.all([own.refresh(), phone.settle()]);
+    },
+    setClock: (to) => {
+      phone.now = typeof to === "string" ? instantOf(phone.zone, ...to.split("T")) : to;
+      if (run && !run.isStopped && phone.presence === "active") run.ticks.forEach((tick) => tick());
+      return phone.settle();
+    },
+    setPresence: (presence) => {
+      phone.presence = presence;
+      run.presenceListeners.forEach((listener) => listener(presence));
+      return phone.settle();
+    },
+  };
+
+  const servicesFor = (own) => {
+    const whileRunning = (service) =>
+      Object.fromEntries(
+        Object.entries(service).map(([name, call]) => [
+          name,
+          (...args) => (own.isStopped ? new Promise(() => {}) : call(...args)),
+        ]),
+      );
+    const write = async (key, change) => {
+      await phone.beforeWrite(key);
+      if (own.isStopped) return new Promise(() => {});
+      phone.writes.push(key);
+      change();
+    };
+    const read = async (key, value) => (await phone.beforeRead(key), value());
+
+    return {
+      screenTime: whileRunning({
+        ...phone.screenTime.service,
+        onAuthorizationChanged: (listener) => {
+          const stop = phone.screenTime.service.onAuthorizationChanged((status) =>
+            own.isStopped ? stop() : listener(status),
+          );
+          return stop;
+        },
+      }),
+      storage: whileRunning({
+        getAllKeys: () => read("", () => [...phone.entries.keys()]),
+        getItem: (key) => read(key, () => phone.entries.get(key) ?? null),
+        setItem: (key, value) => write(key, () => phone.entries.set(key, value)),
+        removeItem: (key) => write(key, () => phone.entries.delete(key)),
+      }),
+      reminders: whileRunning({
+        getPermission: async () => "granted",
+        replaceAll: async (reminders) => void (phone.reminders = reminders),
+      }),
+      purchases: { currentEntitlement: async () => phone.entitlement },
+      clock: {
+        now: () => phone.now,
+        elapsed: () => phone.elapsed,
+        everySecond: (tick) => (own.ticks.add(tick), () => own.ticks.delete(tick)),
+      },
+      device: {
+        regional: () => ({ zone: phone.zone, uses24Hour: true, firstWeekday: 6 }),
+        presence: () => phone.presence,
+        onPresenceChange: (listener) => (
+          own.presenceListeners.add(listener),
+          () => own.presenceListeners.delete(listener)
+        ),
+        newId: () => `id-${++ids}`,
+      },
+      location: {
+        isPermitted: async () => !!phone.fix,
+        requestPermission: async () => !!phone.fix,
+        locate: async () => phone.fix,
+      },
+      haptics: { tap: () => {}, success: () => {} },
+      layout: { isRtl: false, mirrorsControls: true, restart: () => {} },
+    };
+  };
+
+  return phone;
+};
