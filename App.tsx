@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
 
 // Libraries
@@ -35,6 +35,8 @@ const Screens = ({ onReady }: Pick<AppProps, "onReady">) => {
   const status = useAppSelector(({ storage }) => storage.status);
   const isOnboarded = useAppSelector(({ settings }) => settings.isOnboarded);
   const isOfferOpen = useAppSelector(({ offer }) => offer.isOpen);
+  const [isLaunch, setIsLaunch] = useState(true);
+  if (isLaunch && status === "ready" && !isOnboarded) setIsLaunch(false);
   const isWaiting = status === "loading" || !(hasFonts || fontError);
 
   useEffect(() => {
@@ -45,7 +47,13 @@ const Screens = ({ onReady }: Pick<AppProps, "onReady">) => {
   return (
     <>
       <CrashGuard>
-        {status !== "ready" ? <StoragePage status={status} /> : isOnboarded ? <Navigation /> : <OnboardingPage />}
+        {status !== "ready" ? (
+          <StoragePage status={status} />
+        ) : isOnboarded ? (
+          <Navigation isLaunch={isLaunch} />
+        ) : (
+          <OnboardingPage />
+        )}
         {isOfferOpen && <PurchaseSheet />}
       </CrashGuard>
       <UnsavedNotice />

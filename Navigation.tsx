@@ -30,9 +30,14 @@ import TabBar from "./Pages/Components/TabBar";
 import { useAppDispatch } from "./Redux/hooks";
 import { followArrivals } from "./Redux/thunks/arrivals";
 
+interface NavigationProps {
+  /** False straight after onboarding, which leads to Home even if a block has begun. */
+  isLaunch: boolean;
+}
+
 const { Navigator, Screen } = createBottomTabNavigator<Routes>();
 
-const Navigation = () => {
+const Navigation = ({ isLaunch }: NavigationProps) => {
   const dispatch = useAppDispatch();
   const { layout } = useServices();
   const { base } = usePalette();
@@ -40,8 +45,8 @@ const Navigation = () => {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) return dispatch(followArrivals((screen) => navigation.navigate(screen)));
-  }, [dispatch, isReady, navigation]);
+    if (isReady) return dispatch(followArrivals(isLaunch, (screen) => navigation.navigate(screen)));
+  }, [dispatch, isLaunch, isReady, navigation]);
 
   return (
     <NavigationContainer

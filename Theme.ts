@@ -1,19 +1,18 @@
-import { colord, extend } from "colord";
-import mix from "colord/plugins/mix";
-
-extend([mix]);
+import { colord } from "colord";
 
 const shadesOf = (base: string) => {
-  const towards = (other: string, share: number) => colord(base).mix(other, share).toHex();
+  const { r, g, b } = colord(base).toRgb();
+  const towards = (level: 0 | 255, share: number) =>
+    colord({ r: r + (level - r) * share, g: g + (level - g) * share, b: b + (level - b) * share }).toHex();
   return {
     /** Header, tab bar and cards. */
     base,
-    raised: towards("#FFFFFF", 0.09),
-    sheet: towards("#000000", 0.22),
+    raised: towards(255, 0.09),
+    sheet: towards(0, 0.22),
     /** Fields, and text on the accent. */
-    deep: towards("#000000", 0.55),
+    deep: towards(0, 0.55),
     text: "#FFFFFF",
-    soft: towards("#FFFFFF", 0.84),
+    soft: towards(255, 0.84),
     accent: "#F6DFA4",
     warning: "#FFDAD2",
     line: "rgba(255, 255, 255, 0.16)",

@@ -17,8 +17,8 @@ interface ChipsProps<Value> {
   /** With a list, any number can be chosen. */
   chosen: Value | Value[];
   onPress: (value: Value) => void;
-  /** Two to a line. */
-  halves?: boolean;
+  /** At most this many to a line, equally wide. */
+  columns?: number;
   /** One line that scrolls sideways, for a header. */
   scrolls?: boolean;
 }
@@ -28,7 +28,7 @@ const Chips = <Value extends string | number | boolean>({
   options,
   chosen,
   onPress,
-  halves,
+  columns,
   scrolls,
 }: ChipsProps<Value>) => {
   const { accent, base, sheet } = usePalette();
@@ -45,7 +45,7 @@ const Chips = <Value extends string | number | boolean>({
             onPress={() => onPress(option.value)}
             style={[
               styles.chip,
-              halves && styles.half,
+              !!columns && { minWidth: `${90 / columns}%` },
               { backgroundColor: isChosen ? accent : scrolls ? sheet : base },
             ]}
           >
@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   centered: { flexGrow: 1, justifyContent: "center" },
-  half: { minWidth: "45%" },
   label: { fontSize: 14 },
 });
 

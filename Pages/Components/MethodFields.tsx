@@ -27,6 +27,7 @@ const MethodFields = () => {
       )}
       <Hint aria-hidden>{t("prayerTimes.asrSchool")}</Hint>
       <Chips
+        columns={2}
         label={t("prayerTimes.asrSchool")}
         options={ASR_SCHOOLS.map((value) => ({ value, label: t(`prayerTimes.${value}`) }))}
         chosen={asrSchool}

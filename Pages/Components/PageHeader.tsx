@@ -32,7 +32,7 @@ const PageHeader = ({ title, subtitle, onBack, action, header }: PageHeaderProps
         <View style={styles.side}>{action}</View>
       </View>
       {!!subtitle && (
-        <Label kind="small" tone="soft" centered>
+        <Label kind="small" tone="soft" centered style={styles.subtitle}>
           {subtitle}
         </Label>
       )}
@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   side: { width: TARGET },
   title: { flex: 1 },
+  subtitle: { paddingHorizontal: SPACE.l },
   extra: { gap: SPACE.s, marginTop: SPACE.s, paddingHorizontal: SPACE.m },
 });
 

@@ -3,7 +3,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import { SPACE } from "../../Theme";
+import { SPACE, TARGET } from "../../Theme";
 import { SECOND } from "../../Timekeeping/days";
 import Button from "./Button";
 import type { IconName } from "./Icon";
@@ -40,11 +40,13 @@ const config: ToastConfig = {
   },
 };
 
+const BELOW_BACK_BUTTON = TARGET + SPACE.xl;
+
 const Toasts = () => (
   <Toast
     type="notice"
     config={config}
-    topOffset={useSafeAreaInsets().top + SPACE.s}
+    topOffset={useSafeAreaInsets().top + BELOW_BACK_BUTTON}
     animationConfig={useReducedMotion() ? { type: "timing", duration: 0 } : undefined}
   />
 );

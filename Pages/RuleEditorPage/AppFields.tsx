@@ -19,7 +19,7 @@ const AppFields = ({ rule, change, problem, changeScope }: AppFieldsProps) => {
   return (
     <Section title={t("editor.apps")}>
       <Chips
-        halves
+        columns={2}
         label={t("editor.apps")}
         options={(["selected", "allExcept"] as const).map((value) => ({ value, label: t(`editor.${value}`) }))}
         chosen={rule.scope}

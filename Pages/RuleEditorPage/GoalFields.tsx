@@ -17,7 +17,7 @@ const GoalFields = ({ rule, change }: DraftProps) => {
     return (
       <Section title={t("editor.goal")}>
         <Chips
-          halves
+          columns={2}
           label={t("editor.goal")}
           options={(["short", "full"] as const).map((value) => ({ value, label: t(`summary.${value}`) }))}
           chosen={rule.adhkarSet}
@@ -32,7 +32,7 @@ const GoalFields = ({ rule, change }: DraftProps) => {
   return (
     <Section title={t("editor.goal")}>
       <Chips<typeof measure>
-        halves
+        columns={2}
         label={t("editor.goal")}
         options={[
           { value: "durationMinutes", label: t("editor.byTime") },

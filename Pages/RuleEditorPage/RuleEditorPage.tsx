@@ -56,7 +56,7 @@ const RuleEditorPage = ({ navigation, route }: PageProps<"RuleEditor">) => {
     >
       <Section title={t("editor.type")}>
         <Chips
-          halves
+          columns={2}
           label={t("editor.type")}
           options={RULE_TYPES.map((value) => ({ value, label: t(`worship.${value}`) }))}
           chosen={rule.type}

@@ -29,7 +29,7 @@ const TimeFields = ({ type, rule, change, problem }: TimeFieldsProps) => {
   /** A choice between the worship's own time and one set by the clock. */
   const choice = (name: "startTime" | "endTime", label: string, natural: string) => (
     <Chips
-      halves
+      columns={2}
       label={label}
       options={[
         { value: false, label: natural },
@@ -51,6 +51,7 @@ const TimeFields = ({ type, rule, change, problem }: TimeFieldsProps) => {
         {picker("startTime")}
         {type === "quran" && (
           <Chips
+            columns={4}
             label={t("editor.days")}
             options={week.map((value) => ({ value, label: date(aDayOn(value), "weekdayShort") }))}
             chosen={rule.days}

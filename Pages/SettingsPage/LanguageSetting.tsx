@@ -21,7 +21,7 @@ const LanguageSetting = () => {
   return (
     <Section icon="translate" title={t("settings.language")}>
       <Chips
-        halves
+        columns={2}
         label={t("settings.language")}
         options={LANGUAGES.map((value) => ({ value, label: t(`settings.${value}`) }))}
         chosen={language}
@@ -29,7 +29,7 @@ const LanguageSetting = () => {
       />
       <Hint aria-hidden>{t("settings.digits")}</Hint>
       <Chips
-        halves
+        columns={2}
         label={t("settings.digits")}
         options={DIGITS.map((value) => ({ value, label: inDigits(123, value) }))}
         chosen={digits}

@@ -1,18 +1,18 @@
-import { isBlocking } from "../../Blocking/occurrence";
 import type { ReminderScreen } from "../../Services/reminders";
+import { selectActiveBlocks } from "../selectors/blocks";
 import { readClock } from "../sync/wake";
 import type { AppThunk } from "./thunk";
 
 /** Leads to the right screen whenever the user comes into the app. Returns a function that stops it. */
 export const followArrivals =
-  (show: (screen: ReminderScreen) => void): AppThunk<() => void> =>
+  (isLaunch: boolean, show: (screen: ReminderScreen) => void): AppThunk<() => void> =>
   (dispatch, getState, { device, screenTime, reminders }) => {
     const showBlock = () => {
-      if (getState().occurrences.live.some(isBlocking)) show("Completion");
+      if (selectActiveBlocks(getState()).length) show("Completion");
     };
     // Closing a system sheet also makes the app active, but the user never left.
     let wasAway = device.presence() === "background";
-    if (!wasAway) showBlock();
+    if (isLaunch && !wasAway) showBlock();
 
     const stops = [
       device.onPresenceChange((presence) => {
