@@ -25,6 +25,9 @@ export const ayatOfSurah = (surah: number, first: number, last: number): Ayah[] 
   return ayatBetween(start + first - 1, start + last);
 };
 
+/** The first ayah of al-Fatiha, which also heads the other surahs. */
+export const basmala = (): string => ayatBetween(0, 1)[0]?.text ?? "";
+
 /*
 The Quran's text by page of the Madinah mushaf, or by passage.
 */
