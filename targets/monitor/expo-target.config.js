@@ -1,0 +1,6 @@
+module.exports = require("../screenTimeTarget")({
+  type: "device-activity-monitor",
+  name: "MawqutMonitor",
+  suffix: "monitor",
+  frameworks: ["ManagedSettings"],
+});

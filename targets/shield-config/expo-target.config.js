@@ -1,0 +1,5 @@
+module.exports = require("../screenTimeTarget")({
+  type: "shield-config",
+  name: "MawqutShieldConfig",
+  suffix: "shield-config",
+});
