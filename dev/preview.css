@@ -78,15 +78,29 @@ body > div:not([id]):empty {
   cursor: pointer;
 }
 
+/* The browser's own field shows only while it is in use, as it speaks the browser's language. */
 .time-picker {
-  min-height: 44px;
-  padding: 0 12px;
-  border: 0;
+  display: grid;
+  place-items: center;
+  padding: 0 8px;
   border-radius: 14px;
   background: #0006;
   color: white;
-  color-scheme: dark;
   font: 16px PlexArabic;
+}
+.time-picker * {
+  grid-area: 1 / 1;
+}
+.time-picker input {
+  min-height: 44px;
+  border: 0;
+  background: none;
+  color-scheme: dark;
+  font: inherit;
+}
+.time-picker:focus-within span,
+.time-picker:not(:focus-within) input {
+  opacity: 0;
 }
 
 /* 200% text. Titles, tabs and scripture stop at 130%, as the app asks of iOS. Icons and what is in a star keep their size. */

@@ -17,6 +17,8 @@ interface CityData {
   other: string;
 }
 
+const LONGEST_QUERY = 60;
+
 export const isArabic = (name: string): boolean => /[\u0621-\u064A]/.test(name);
 
 const parse = ({ zones, countries, ascii, other }: CityData) => {
@@ -48,30 +50,44 @@ const load = () => (parsed ??= parse(require("./cities.json")));
 /** Largest first. */
 export const allCities = (): City[] => load().cities;
 
-/** The best matches for "Tripoli" or "Tripoli, Lebanon", each with the name that matched. */
-export const searchCities = (typed: string, limit: number): { city: City; name: string }[] => {
-  const [query = "", country = ""] = typed.replace(/[|\n]/g, "").split(/[,،]/).map(fold);
-  if (query.length < 2) return [];
-
+const matches = (query: string, country: string, limit: number) => {
   const { cities, keys } = load();
-  const bare = query.replace(/^(ال|al|el)(?=...)/, "");
   const found = new Map<City, string>();
+  const isInCountry = ({ countryName }: City) =>
+    !country || Object.values(countryName).some((name) => fold(name).includes(country));
   const collect = (pattern: string, usualNameOnly = false) => {
     for (let index = 0; index < keys.length && found.size < limit; index++) {
       const city = (usualNameOnly ? keys[index]?.startsWith(pattern) : keys[index]?.includes(pattern)) && cities[index];
-      const name = city && !found.has(city) && city.names.find((each) => `|${fold(each)}|`.includes(pattern));
+      const name =
+        city && !found.has(city) && isInCountry(city) && city.names.find((each) => `|${fold(each)}|`.includes(pattern));
       if (name) found.set(city, name);
     }
   };
+  // From the best kind of match to the worst. Within a kind, larger cities come first.
   collect(`|${query}|`, true);
-  if (query.length > 3 || isArabic(query)) collect(`|${query}|`);
+  if (isArabic(query)) collect(`|${query}|`);
   collect(`|${query}`, true);
+  collect(`|${query}|`);
   collect(`|${query}`);
-  collect(bare);
+  collect(query.replace(/^(ال|al|el)(?=...)/, ""));
+  return [...found].map(([city, name]) => ({ city, name }));
+};
 
-  const isElsewhere = ({ countryName }: City) =>
-    !Object.values(countryName).some((name) => fold(name).includes(country));
-  return [...found].map(([city, name]) => ({ city, name })).sort((a, b) => +isElsewhere(a.city) - +isElsewhere(b.city));
+/** The best matches for "Tripoli" or "Tripoli, Lebanon", each with the name that matched. */
+export const searchCities = (typed: string, limit: number) => {
+  const words = typed
+    .slice(0, LONGEST_QUERY)
+    .split(/[\s,،|]+/)
+    .map(fold);
+  // Words at the end that match no city are tried as its country, and then left out.
+  for (let count = words.length; count > 0; count--) {
+    const [query, country] = [words.slice(0, count).join(""), words.slice(count).join("")];
+    for (const within of query.length < 2 ? [] : new Set([country, ""])) {
+      const found = matches(query, within, limit);
+      if (found.length) return found;
+    }
+  }
+  return [];
 };
 
 /*

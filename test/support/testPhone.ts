@@ -42,24 +42,30 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
     stored: (name) => JSON.parse(phone.entries.get(`mawqut:v1:${name}`) ?? "null"),
     settle: () => jest.runAllTimersAsync(),
     dispatch: (action) => run.store.dispatch(action),
-    act: async (action) => (await Promise.all([phone.dispatch(action), phone.settle()]))[0],
+    /** Gives the action's result once all is quiet, or nothing if the app stopped first. */
+    act: async (action) => {
+      const [result, quiet] = [phone.dispatch(action), phone.settle()];
+      return Promise.race([result, quiet]).finally(() => quiet);
+    },
 
     /** Nothing that a stopped app had under way reaches the phone. */
     stop: () => run && (run.isStopped = true),
+    isRunning: () => !!run && !run.isStopped,
     launch: async (migrations) => {
       phone.stop();
       const own = (run = { isStopped: false, ticks: new Set(), presenceListeners: new Set() });
       Object.assign(own, createApp(servicesFor(own), migrations));
-      await Promise.all([own.refresh(), phone.settle()]);
+      void own.refresh();
+      await phone.settle();
     },
     setClock: (to) => {
       phone.now = typeof to === "string" ? instantOf(phone.zone, ...to.split("T")) : to;
-      if (run && !run.isStopped && phone.presence === "active") run.ticks.forEach((tick) => tick());
+      if (phone.isRunning() && phone.presence === "active") run.ticks.forEach((tick) => tick());
       return phone.settle();
     },
     setPresence: (presence) => {
       phone.presence = presence;
-      run.presenceListeners.forEach((listener) => listener(presence));
+      if (phone.isRunning()) run.presenceListeners.forEach((listener) => listener(presence));
       return phone.settle();
     },
   };

@@ -1,5 +1,5 @@
 import { RETURN_APPS, RETURN_URLS } from "../../Blocking/returnApps";
-import type { Device, Location, Presence, Services, TimePickerProps } from "../../Services/services";
+import type { Device, Location, Presence, Services } from "../../Services/services";
 import { inMemoryScreenTime } from "../../test/inMemoryScreenTime";
 import { INSTALLED, say } from "./apps";
 import { clock } from "./clock";
@@ -9,6 +9,7 @@ import { deliverDue, reminders } from "./reminders";
 import { askApps, askPermission } from "./sheets";
 import { changePhone, onPhoneChange, phone } from "./state";
 import { storage } from "./storage";
+import TimePicker from "./TimePicker";
 
 /** What cannot be felt or seen in a browser is counted on the page's root element. */
 const count = (name: string, step = 1) => {
@@ -51,16 +52,6 @@ const location: Location = {
   },
   locate: () => new Promise((resolve) => phone().location === "allowed" && resolve(PLACES[phone().place])),
 };
-
-const TimePicker = ({ value, label, onChange }: TimePickerProps) => (
-  <input
-    className="time-picker"
-    type="time"
-    aria-label={label}
-    value={value}
-    onChange={({ target }) => target.value && onChange(target.value)}
-  />
-);
 
 export const phoneServices = () => {
   const screenTime = inMemoryScreenTime({

@@ -1,0 +1,64 @@
+import { expect, sampleRule, test } from "./preview";
+
+const startBlocked = async (phone) => {
+  await phone.start({ rules: [sampleRule("r")], at: "2027-01-07T12:10" });
+  await phone.button("Back").click();
+  await expect(phone.text("Apps blocked for Dhuhr")).toBeVisible();
+};
+
+const endBlocks = async (phone) => {
+  await phone.button("End current blocks").click();
+  await phone.openApp("instagram");
+  await expect(phone.openedApp("instagram")).toBeVisible();
+};
+
+test("a failed read offers Retry and a way to end blocks, and loses nothing", async ({ phone }) => {
+  await startBlocked(phone);
+  await phone.choose("Storage", "readsFail");
+  await phone.restart();
+  await expect(phone.heading("Your data could not be read")).toBeVisible();
+  await endBlocks(phone);
+  await phone.openApp("mawqut");
+  await phone.choose("Storage", "works");
+  await phone.button("Retry").click();
+  await expect(phone.text("Nothing is blocked now")).toBeVisible();
+  await phone.button("Done").click();
+  await expect(phone.row("All five prayers")).toContainText("Upcoming · Asr");
+});
+
+test("a failed write puts the previous value back and offers Retry", async ({ phone }) => {
+  await phone.start({ rules: [sampleRule("r")] });
+  await phone.tab("Rules").click();
+  await phone.choose("Storage", "writesFail");
+  await phone.toggle("All five prayers").click();
+  await expect(phone.text("That could not be saved")).toBeVisible();
+  await expect(phone.toggle("All five prayers")).toBeChecked();
+  await phone.choose("Storage", "works");
+  await phone.button("Retry").click();
+  await expect(phone.toggle("All five prayers")).not.toBeChecked();
+  await expect.poll(async () => (await phone.stored("rules")).list[0].enabled).toBe(false);
+});
+
+test("damaged data is named, and the rest opens", async ({ phone }) => {
+  await phone.start({ entries: { "mawqut:v1:rules": "{" } });
+  await expect(phone.text("This could not be opened: rules.")).toBeVisible();
+  await phone.button("Continue").click();
+  await expect(phone.text(/· Cairo/)).toBeVisible();
+});
+
+test("a screen that throws gives way to one from which a block can be ended", async ({ phone }) => {
+  await startBlocked(phone);
+  await phone.tab("Rules").click();
+  await phone.page.evaluate(() => {
+    crypto.randomUUID = () => {
+      throw new Error("Broken on purpose");
+    };
+  });
+  await phone.button("Add rule").click();
+  await expect(phone.heading("Something went wrong")).toBeVisible();
+  expect(phone.faults.splice(0).join()).toContain("Broken on purpose");
+  await endBlocks(phone);
+  await phone.openApp("mawqut");
+  await phone.button("Try again").click();
+  await expect(phone.row("All five prayers")).toContainText("Upcoming");
+});

@@ -1,0 +1,134 @@
+import { sampleRule } from "../../dev/sample/sampleData";
+import { settingsChanged } from "../../Redux/slices/settings";
+import { wake } from "../../Redux/sync/wake";
+import { endCurrentBlocks } from "../../Redux/thunks/blocks";
+import { eraseData, retryWrite } from "../../Redux/thunks/data";
+import { saveRule } from "../../Redux/thunks/rules";
+import { testPhone } from "../support/testPhone";
+
+jest.useFakeTimers();
+
+const fail = () => Promise.reject(new Error("Storage failed"));
+const wait = (milliseconds) => new Promise((resolve) => setTimeout(resolve, milliseconds));
+
+const blockedPhone = async () => {
+  const phone = testPhone({ rules: [sampleRule("r")], at: "2027-01-07T12:10" });
+  await phone.launch();
+  phone.writes = [];
+  return phone;
+};
+
+describe("data that does not load is never overwritten, and its plan stays with Screen Time", () => {
+  const failingStep = () => {
+    throw new Error("Migration failed");
+  };
+  test.each(
+    [
+      ["a failed read", "unreadable", (phone) => (phone.beforeRead = (key) => key.endsWith("rules") && fail())],
+      ["a failed listing", "unreadable", (phone) => (phone.beforeRead = fail)],
+      ["corrupt JSON", "damaged", (phone) => phone.entries.set("mawqut:v1:rules", '{"list":[')],
+      ["JSON of the wrong shape", "damaged", (phone) => phone.entries.set("mawqut:v1:rules", '{"list":[7]}')],
+      ["a newer version's data", "newer", (phone) => phone.entries.set("mawqut:v2:rules", "{}")],
+      ["a failed migration", "unreadable", () => {}, [failingStep]],
+    ].map(([name, status, spoil, migrations]) => ({ name, status, spoil, migrations })),
+  )("$name", async ({ status, spoil, migrations }) => {
+    const phone = await blockedPhone();
+    spoil(phone);
+    await phone.launch(migrations);
+    await phone.act(settingsChanged({ color: "plum" }));
+    await phone.setPresence("background");
+    expect([phone.state().storage.status, phone.writes, phone.screenTime.isShielded("instagram")]).toEqual([
+      status,
+      [],
+      true,
+    ]);
+
+    await phone.act(endCurrentBlocks());
+    expect(phone.screenTime.isShielded("instagram")).toBe(false);
+  });
+});
+
+test("Retry after a failed read opens the data", async () => {
+  const phone = await blockedPhone();
+  phone.beforeRead = fail;
+  await phone.launch();
+  phone.beforeRead = () => {};
+  await phone.act(wake());
+  expect(phone.state().rules.list).toEqual([sampleRule("r")]);
+});
+
+test("a read that takes a minute is waited for", async () => {
+  const phone = await blockedPhone();
+  phone.beforeRead = () => wait(60_000);
+  await phone.launch();
+  expect([phone.state().rules.list, phone.writes]).toEqual([[sampleRule("r")], []]);
+});
+
+test("migrations run in steps, and the result is written in the new format beside the old", async () => {
+  const phone = await blockedPhone();
+  const shift = (name, value) => (name === "settings" ? { ...value, hijriOffset: value.hijriOffset + 1 } : value);
+  await phone.launch([shift, shift]);
+  await phone.act(settingsChanged({ color: "plum" }));
+  await phone.launch([shift, shift]);
+  expect(phone.state().settings).toMatchObject({ hijriOffset: 2, color: "plum" });
+  expect(phone.stored("settings").hijriOffset).toBe(0);
+});
+
+test("a failed write keeps the previous value in state and storage, and Retry applies the change", async () => {
+  const phone = await blockedPhone();
+  phone.beforeWrite = fail;
+  await phone.act(saveRule(sampleRule("new")));
+  await phone.act(retryWrite());
+  expect([phone.state().rules.list.length, phone.stored("rules").list.length]).toEqual([1, 1]);
+  expect(phone.state().storage.unsaved).not.toBeNull();
+
+  phone.beforeWrite = () => {};
+  await phone.act(retryWrite());
+  expect([phone.state().rules.list.length, phone.stored("rules").list.length, phone.state().storage.unsaved]).toEqual([
+    2,
+    2,
+    null,
+  ]);
+});
+
+test("a write that fails but reads back is written over with the previous value", async () => {
+  const phone = await blockedPhone();
+  phone.beforeWrite = jest
+    .fn()
+    .mockImplementationOnce((key) => (phone.entries.set(key, JSON.stringify(phone.state().settings)), fail()));
+  await phone.act(settingsChanged({ color: "plum" }));
+  expect([phone.state().settings.color, phone.stored("settings").color]).toEqual(["teal", "teal"]);
+});
+
+test("a slow write is not overtaken by a later one, and a change writes only its own key", async () => {
+  const phone = await blockedPhone();
+  phone.beforeWrite = jest.fn().mockImplementationOnce(() => wait(5000));
+  phone.dispatch(settingsChanged({ color: "plum" }));
+  await jest.advanceTimersByTimeAsync(100);
+  await phone.act(settingsChanged({ color: "brown" }));
+  expect(phone.stored("settings").color).toBe("brown");
+  expect(phone.writes).toEqual(["mawqut:v1:settings", "mawqut:v1:settings"]);
+});
+
+test("a reset lifts every shield, cancels reminders and leaves nothing of the user's", async () => {
+  const phone = await blockedPhone();
+  await phone.act(eraseData());
+  expect([phone.screenTime.report().scheduledIds, phone.reminders, phone.state().settings.isOnboarded]).toEqual([
+    [],
+    [],
+    false,
+  ]);
+  expect([...phone.entries.keys()]).toEqual(["mawqut:v1:access"]);
+});
+
+test("a reset that fails half way puts back what it removed", async () => {
+  const phone = await blockedPhone();
+  const before = phone.stored("settings");
+  phone.beforeWrite = jest
+    .fn()
+    .mockImplementationOnce(() => {})
+    .mockImplementationOnce(fail);
+  await expect(phone.act(eraseData())).rejects.toThrow();
+  await phone.settle();
+  expect(phone.stored("settings")).toEqual(before);
+});
