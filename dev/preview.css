@@ -75,6 +75,8 @@ body > div:not([id]):empty {
   font: inherit;
 }
 .away {
+  z-index: 10000;
+  backdrop-filter: blur(6px);
   cursor: pointer;
 }
 

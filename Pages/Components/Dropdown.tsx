@@ -86,7 +86,18 @@ const styles = StyleSheet.create({
   },
   field: { borderRadius: RADIUS.card },
   words: { flex: 1 },
-  list: { maxHeight: "75%", borderWidth: 0, borderRadius: RADIUS.card, overflow: "hidden" },
+  // Placed by us, since the library ignores "modal" on a wide screen.
+  list: {
+    position: "absolute",
+    top: "15%",
+    left: SPACE.xl,
+    right: SPACE.xl,
+    width: "auto",
+    maxHeight: "75%",
+    borderWidth: 0,
+    borderRadius: RADIUS.card,
+    overflow: "hidden",
+  },
   hidden: { display: "none" },
 });
 

@@ -40,16 +40,18 @@ const RuleRow = ({ rule, onDelete }: RuleRowProps) => {
   return (
     <>
       <SwipeToDelete onSwiped={() => onDelete(rule)}>
-        <Row
-          star={RULE_ICONS[rule.type]}
-          title={title}
-          detail={joined(!warns && status !== "off" && goalOf(rule, wording), standing)}
-          warns={warns}
-          onPress={() => navigate("RuleEditor", { ruleId: rule.id })}
-          control={
-            <Toggle label={title} value={rule.enabled} onChange={isActive ? () => setIsConfirming(true) : turn} />
-          }
-        />
+        {(isSwiping) => (
+          <Row
+            star={RULE_ICONS[rule.type]}
+            title={title}
+            detail={joined(!warns && status !== "off" && goalOf(rule, wording), standing)}
+            warns={warns}
+            onPress={() => !isSwiping && navigate("RuleEditor", { ruleId: rule.id })}
+            control={
+              <Toggle label={title} value={rule.enabled} onChange={isActive ? () => setIsConfirming(true) : turn} />
+            }
+          />
+        )}
       </SwipeToDelete>
       {isConfirming && (
         <Confirm

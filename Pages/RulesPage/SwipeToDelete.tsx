@@ -8,7 +8,8 @@ import Icon from "../Components/Icon";
 
 interface SwipeToDeleteProps {
   onSwiped: () => void;
-  children: ReactNode;
+  /** A press that ends a swipe is not a tap. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 const SLOP = 14;
@@ -26,8 +27,9 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
     .onStart(() => setIsSwiping(true))
     .onUpdate(({ translationX }) => translateX.setValue(translationX))
     .onEnd(({ translationX }, isComplete) => {
-      translateX.setValue(0);
-      setIsSwiping(false);
+      Animated.timing(translateX, { toValue: 0, duration: 120, useNativeDriver: false }).start(() =>
+        setIsSwiping(false),
+      );
       if (isComplete && Math.abs(translationX) > FAR_ENOUGH) onSwiped();
     });
 
@@ -40,7 +42,9 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
             <Icon name="trash-can-outline" tone="warning" />
           </View>
         )}
-        <Animated.View style={{ backgroundColor: sheet, transform: [{ translateX }] }}>{children}</Animated.View>
+        <Animated.View style={{ backgroundColor: sheet, transform: [{ translateX }] }}>
+          {children(isSwiping)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

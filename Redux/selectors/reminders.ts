@@ -61,6 +61,9 @@ const coverage: Source = (state, now) => {
   const ahead = end - 2 * HOUR;
   const evening = instantOf(zone, addDays(dayAt(zone, ahead), clockTimeAt(zone, ahead) < "08:00" ? -1 : 0), "21:00");
   const at = [Math.min(ahead, evening), ahead].find((moment) => moment > now) ?? end;
+  // A pause that ends in between has its own reminder to open the app.
+  const resumesAt = state.rules.pause?.until ?? 0;
+  if (at <= resumesAt && resumesAt <= end) return [];
   return [{ id: "coverage", at, title: t("reminders.coverageTitle"), body: t("reminders.coverage"), screen: "Home" }];
 };
 
