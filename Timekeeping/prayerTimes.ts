@@ -1,7 +1,7 @@
-import { addDays, MINUTE, type Day } from "./days";
+import { MINUTE, type Day } from "./days";
 import { hijriDateFor, RAMADAN } from "./hijri";
 import { CONVENTIONS, TIME_NAMES, type AsrSchool, type Method, type NightRule, type TimeName } from "./methods";
-import { sunTimesFor, type Place, type SunTimes } from "./sun";
+import { nightsAlong, sunPathFor, timesAlong, type Place, type SunAngles, type SunPath } from "./sun";
 
 export interface Calculation {
   method: Method;
@@ -20,21 +20,19 @@ export interface PrayerTimes extends Record<TimeName, number> {
 }
 
 const LATITUDE_STEP = 0.5;
+const NIGHT_SHARES = { seventh: 1 / 7, half: 1 / 2 };
+
+const shareOfNight = (rule: NightRule, angle: number) => (rule === "angle" ? angle / 60 : NIGHT_SHARES[rule]);
 
 /** The day with the nights on either side, at the nearest latitude where the sun rises and sets. */
-const dayWithNights = (latitude: number, sunAt: (latitude: number, dayOffset: number) => SunTimes) => {
+const dayWithNights = (path: SunPath, latitude: number, angles: SunAngles) => {
   for (let borrowed = latitude; ; borrowed -= Math.sign(latitude) * LATITUDE_STEP) {
-    const [yesterday, sun, tomorrow] = [sunAt(borrowed, -1), sunAt(borrowed, 0), sunAt(borrowed, 1)];
-    const { sunrise, maghrib } = sun;
-    if (yesterday.maghrib !== null && sunrise !== null && maghrib !== null && tomorrow.sunrise !== null) {
-      return {
-        sun: { ...sun, sunrise, maghrib },
-        isBorrowed: borrowed !== latitude,
-        nightBefore: sunrise - yesterday.maghrib,
-        nightAfter: tomorrow.sunrise - maghrib,
-        midnightBefore: (yesterday.dhuhr + sun.dhuhr) / 2,
-        midnightAfter: (sun.dhuhr + tomorrow.dhuhr) / 2,
-      };
+    const sun = timesAlong(path, borrowed, angles);
+    const { lastSunset, nextSunrise } = nightsAlong(path, borrowed);
+    const { sunrise, maghrib: sunset } = sun;
+    if (lastSunset !== null && sunrise !== null && sunset !== null && nextSunrise !== null) {
+      const [nightBefore, nightAfter] = [sunrise - lastSunset, nextSunrise - sunset];
+      return { sun, sunrise, sunset, nightBefore, nightAfter, isBorrowed: borrowed !== latitude };
     }
     if (!(Math.abs(borrowed) > 60)) throw new RangeError("Prayer times need a real date and place");
   }
@@ -42,40 +40,55 @@ const dayWithNights = (latitude: number, sunAt: (latitude: number, dayOffset: nu
 
 export const prayerTimesFor = (date: Day, place: Place, calculation: Calculation): PrayerTimes => {
   const { method, asrSchool, nightRule = "angle", customAngles, adjustments, hijriOffset = 0 } = calculation;
-  const convention = { ...CONVENTIONS[method], ...(method === "Custom" && customAngles) };
-  const { fajrAngle, ishaAngle, margins, rounding } = convention;
+  const convention = CONVENTIONS[method];
+  const { margins, rounding } = convention;
+  const { fajrAngle, ishaAngle } = (method === "Custom" && customAngles) || convention;
   const angles = { fajrAngle, ishaAngle, asrFactor: asrSchool === "hanafi" ? 2 : 1 };
-  const { sun, isBorrowed, nightBefore, nightAfter, midnightBefore, midnightAfter } = dayWithNights(
-    place.latitude,
-    (latitude, dayOffset) => sunTimesFor(addDays(date, dayOffset), { ...place, latitude }, angles),
-  );
+  const path = sunPathFor(date, place);
+  const { sun, sunrise, sunset, nightBefore, nightAfter, isBorrowed } = dayWithNights(path, place.latitude, angles);
 
-  const share = (angle: number) => ({ angle: angle / 60, seventh: 1 / 7, half: 1 / 2 })[nightRule];
   const ramadanIsha = !!convention.ramadanIshaMinutes && hijriDateFor(date, hijriOffset).month === RAMADAN;
   const ishaMinutes = ramadanIsha ? convention.ramadanIshaMinutes : convention.ishaMinutes;
-  const observed = { ...sun, isha: ishaMinutes ? sun.maghrib + ishaMinutes * MINUTE : sun.isha };
-  const exact = {
-    ...observed,
-    fajr: Math.max(observed.fajr ?? -Infinity, sun.sunrise - share(fajrAngle) * nightBefore),
+  const nightfall = ishaMinutes ? sunset + ishaMinutes * MINUTE : sun.isha;
+  // Both in the order of TIME_NAMES.
+  const observed = [sun.fajr, sunrise, sun.dhuhr, sun.asr, sunset, nightfall];
+  const exact = [
+    Math.max(sun.fajr ?? -Infinity, sunrise - shareOfNight(nightRule, fajrAngle) * nightBefore),
+    sunrise,
+    sun.dhuhr,
     // A sun that stays on the horizon casts no noon shadow to measure from.
-    asr: observed.asr ?? (sun.dhuhr + sun.maghrib) / 2,
-    isha: Math.min(observed.isha ?? Infinity, sun.maghrib + (ishaMinutes ? 1 / 2 : share(ishaAngle)) * nightAfter),
-  };
+    sun.asr ?? (sun.dhuhr + sunset) / 2,
+    sunset,
+    Math.min(nightfall ?? Infinity, sunset + shareOfNight(ishaMinutes ? "half" : nightRule, ishaAngle) * nightAfter),
+  ];
 
   // Each time stays a minute after the one before and between two solar midnights, so days never overlap.
-  const times: PrayerTimes = { ...exact, estimated: [], ramadanIsha };
-  let previous = Math.floor(midnightBefore / MINUTE);
-  TIME_NAMES.forEach((name, index) => {
-    const round = !rounding ? Math.round : rounding === "safe" && name === "sunrise" ? Math.floor : Math.ceil;
-    const wanted = round(exact[name] / MINUTE) + (margins?.[name] ?? 0) + (adjustments?.[name] ?? 0);
-    const latest = Math.floor(midnightAfter / MINUTE) - (TIME_NAMES.length - 1 - index);
-    previous = Math.min(Math.max(wanted, previous + 1), latest);
-    times[name] = previous * MINUTE;
-    if ((isBorrowed && name !== "dhuhr") || exact[name] !== observed[name] || previous !== wanted) {
-      times.estimated.push(name);
-    }
-  });
-  return times;
+  const estimated: TimeName[] = [];
+  let previous = Math.floor(path.midnightBefore / MINUTE);
+  const lastMinute = Math.floor(path.midnightAfter / MINUTE);
+  const times = TIME_NAMES.map((name, index) => {
+    const minutes = (exact[index] ?? NaN) / MINUTE;
+    const rounded = !rounding
+      ? Math.round(minutes)
+      : rounding === "safe" && name === "sunrise"
+        ? Math.floor(minutes)
+        : Math.ceil(minutes);
+    const wanted = rounded + (margins?.[name] ?? 0) + (adjustments?.[name] ?? 0);
+    previous = Math.min(Math.max(wanted, previous + 1), lastMinute - (exact.length - 1 - index));
+    if ((isBorrowed && name !== "dhuhr") || exact[index] !== observed[index] || previous !== wanted)
+      estimated.push(name);
+    return previous * MINUTE;
+  }) as [number, number, number, number, number, number];
+  return {
+    fajr: times[0],
+    sunrise: times[1],
+    dhuhr: times[2],
+    asr: times[3],
+    maghrib: times[4],
+    isha: times[5],
+    estimated,
+    ramadanIsha,
+  };
 };
 
 /*

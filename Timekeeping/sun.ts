@@ -7,7 +7,7 @@ export interface Place {
   utcOffsetMinutes: number;
 }
 
-interface SunAngles {
+export interface SunAngles {
   fajrAngle: number;
   ishaAngle: number;
   asrFactor: number;
@@ -30,9 +30,9 @@ const J2000 = Date.UTC(2000, 0, 1, 12);
 const PARALLAX = 0.00244 * DEGREE;
 const SINE_OF_HORIZON = sin(-0.833 * DEGREE);
 
-/** The sine of the declination, and the equation of time in days, at a time in days from J2000. */
-const positionAt = (days: number) => {
-  const centuries = days / 36525;
+/** The sine of the declination, and the equation of time in days. */
+const positionAt = (at: number) => {
+  const centuries = (at - J2000) / (36525 * DAY);
   const meanLongitude = (280.46646 + 36000.76983 * centuries) * DEGREE;
   const anomaly = (357.52911 + 35999.05029 * centuries) * DEGREE;
   const node = (125.04 - 1934.136 * centuries) * DEGREE;
@@ -48,50 +48,74 @@ const positionAt = (days: number) => {
   return { declination: sineOfTilt * sine, equation: (aheadOfAscension - centre) / TURN };
 };
 
-export const sunTimesFor = (date: Day, place: Place, { fajrAngle, ishaAngle, asrFactor }: SunAngles): SunTimes => {
-  const eastOfGreenwich = (place.longitude / 360) * DAY;
-  const acrossDateLine = round((eastOfGreenwich - place.utcOffsetMinutes * MINUTE) / DAY) * DAY;
+/** The sun around one noon. Its declination follows a parabola through three positions, in days from mean noon. */
+export const sunPathFor = (date: Day, { longitude, utcOffsetMinutes }: Place) => {
+  const eastOfGreenwich = round((longitude / 360) * DAY);
+  const acrossDateLine = round((eastOfGreenwich - utcOffsetMinutes * MINUTE) / DAY) * DAY;
   const meanNoon = utcMidnightOf(date) + DAY / 2 - eastOfGreenwich + acrossDateLine;
-
-  // From here on, time is in days from mean noon, and the sun follows a parabola through three positions.
-  const days = (meanNoon - J2000) / DAY;
-  const first = positionAt(days - 0.5);
-  const noon = positionAt(days);
-  const last = positionAt(days + 0.5);
-  const climb = last.declination - first.declination;
-  const bend = 2 * (first.declination + last.declination) - 4 * noon.declination;
-  const pace = 1 + last.equation - first.equation;
-  const sineOfLatitude = sin(place.latitude * DEGREE);
-  const cosineOfLatitude = cos(place.latitude * DEGREE);
-
-  const crossing = (sineOfAltitude: number, side: 1 | -1) => {
-    const fromEarthsCentre = sineOfAltitude + PARALLAX * (1 - sineOfAltitude * sineOfAltitude);
-    let time = side / 4;
-    let reach = 0;
-    for (let step = 0, moved = 1; step < 8 && moved > 1e-4; step++) {
-      const declination = noon.declination + time * (climb + time * bend);
-      reach =
-        (fromEarthsCentre - sineOfLatitude * declination) / (cosineOfLatitude * sqrt(1 - declination * declination));
-      const next = ((side * acos(max(-1, min(1, reach)))) / TURN - noon.equation) / pace;
-      moved = abs(next - time);
-      time = next;
-    }
-    return abs(reach) <= 1 ? meanNoon + time * DAY : null;
-  };
-
-  const transit = -noon.equation / pace;
-  const fromZenith = abs(place.latitude * DEGREE - asin(noon.declination + transit * climb)) * (1 + PARALLAX);
-  const shadow = asrFactor + tan(fromZenith);
-
+  const first = positionAt(meanNoon - DAY / 2);
+  const noon = positionAt(meanNoon);
+  const last = positionAt(meanNoon + DAY / 2);
   return {
-    fajr: crossing(sin(-fajrAngle * DEGREE), -1),
-    sunrise: crossing(SINE_OF_HORIZON, -1),
-    dhuhr: meanNoon + transit * DAY,
-    asr: fromZenith < PI / 2 ? crossing(1 / sqrt(1 + shadow * shadow), 1) : null,
-    maghrib: crossing(SINE_OF_HORIZON, 1),
-    isha: crossing(sin(-ishaAngle * DEGREE), 1),
+    meanNoon,
+    midnightBefore: meanNoon - DAY / 2 - first.equation * DAY,
+    midnightAfter: meanNoon + DAY / 2 - last.equation * DAY,
+    declination: noon.declination,
+    climb: last.declination - first.declination,
+    bend: 2 * (first.declination + last.declination) - 4 * noon.declination,
+    equation: noon.equation,
+    pace: 1 + last.equation - first.equation,
   };
 };
+
+export type SunPath = ReturnType<typeof sunPathFor>;
+
+/** When the sun passes an altitude before (-1) or after (1) noon, on the path's own day or the one either side. */
+const crossing = (path: SunPath, sineOfLatitude: number, sineOfAltitude: number, side: 1 | -1, day: -1 | 0 | 1 = 0) => {
+  const fromEarthsCentre = sineOfAltitude + PARALLAX * (1 - sineOfAltitude * sineOfAltitude);
+  let time = day + side / 4;
+  let reach = 0;
+  for (let step = 0, moved = 1; step < 8 && moved > 1e-4; step++) {
+    const declination = path.declination + time * (path.climb + time * path.bend);
+    const cosines = sqrt((1 - sineOfLatitude * sineOfLatitude) * (1 - declination * declination));
+    reach = (fromEarthsCentre - sineOfLatitude * declination) / cosines;
+    const next = (day + (side * acos(max(-1, min(1, reach)))) / TURN - path.equation) / path.pace;
+    moved = abs(next - time);
+    time = next;
+  }
+  return abs(reach) <= 1 ? path.meanNoon + time * DAY : null;
+};
+
+export const timesAlong = (
+  path: SunPath,
+  latitude: number,
+  { fajrAngle, ishaAngle, asrFactor }: SunAngles,
+): SunTimes => {
+  const sine = sin(latitude * DEGREE);
+  const transit = -path.equation / path.pace;
+  const fromZenith = abs(latitude * DEGREE - asin(path.declination + transit * path.climb)) * (1 + PARALLAX);
+  const shadow = asrFactor + tan(fromZenith);
+  return {
+    fajr: crossing(path, sine, sin(-fajrAngle * DEGREE), -1),
+    sunrise: crossing(path, sine, SINE_OF_HORIZON, -1),
+    dhuhr: path.meanNoon + transit * DAY,
+    asr: fromZenith < PI / 2 ? crossing(path, sine, 1 / sqrt(1 + shadow * shadow), 1) : null,
+    maghrib: crossing(path, sine, SINE_OF_HORIZON, 1),
+    isha: crossing(path, sine, sin(-ishaAngle * DEGREE), 1),
+  };
+};
+
+/** The far ends of the nights on either side of the path's day. */
+export const nightsAlong = (path: SunPath, latitude: number) => {
+  const sine = sin(latitude * DEGREE);
+  return {
+    lastSunset: crossing(path, sine, SINE_OF_HORIZON, 1, -1),
+    nextSunrise: crossing(path, sine, SINE_OF_HORIZON, -1, 1),
+  };
+};
+
+export const sunTimesFor = (date: Day, place: Place, angles: SunAngles): SunTimes =>
+  timesAlong(sunPathFor(date, place), place.latitude, angles);
 
 /*
 When the sun reaches each prayer's altitude, from the low-precision solar formulae, unrounded.
