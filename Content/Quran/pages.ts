@@ -9,14 +9,19 @@ export interface Ayah {
 export const PAGE_COUNT = layout.pages.length;
 
 let total = 0;
-const surahStarts = layout.surahs.map(({ ayat }) => (total += ayat) - ayat);
+/** The index of each surah's first ayah among all the ayat. */
+export const surahStarts = layout.surahs.map(({ ayat }) => (total += ayat) - ayat);
+
+export const referenceAt = (index: number) => {
+  const surah = surahStarts.findLastIndex((start) => start <= index) + 1;
+  return { surah, ayah: index - (surahStarts[surah - 1] ?? 0) + 1 };
+};
 
 const ayatBetween = (from: number, until?: number): Ayah[] =>
   // The text is evaluated on first use, not at start-up.
-  (require("./text.json").ayat as string[]).slice(from, until).map((text, offset) => {
-    const index = surahStarts.findLastIndex((start) => start <= from + offset);
-    return { surah: index + 1, ayah: from + offset - (surahStarts[index] ?? 0) + 1, text };
-  });
+  (require("./text.json").ayat as string[])
+    .slice(from, until)
+    .map((text, offset) => ({ ...referenceAt(from + offset), text }));
 
 export const ayatOnPage = (page: number): Ayah[] => ayatBetween(layout.pages[page - 1] ?? total, layout.pages[page]);
 

@@ -1,13 +1,58 @@
-import { blockTitle } from "../../Blocking/titles";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useStore } from "react-redux";
+
+import { useAppDispatch } from "../../Redux/hooks";
+import { selectOpeningPage } from "../../Redux/selectors/quran";
+import type { RootState } from "../../Redux/state";
+import { runTimers } from "../../Redux/thunks/quran";
+import Button from "../Components/Button";
 import { useWording } from "../Components/hooks";
-import Page from "../Components/Page";
+import Line from "../Components/Line";
+import LogRangeDialog from "../Components/Mushaf/LogRangeDialog";
+import Mushaf from "../Components/Mushaf/Mushaf";
 import type { CompletionProps } from "./completion";
+import ReadingProgress from "./ReadingProgress";
 import SkipButton from "./SkipButton";
 
-const QuranCompletion = ({ block, header, onBack }: CompletionProps) => (
-  <Page title={blockTitle(block, block.rule, useWording())} header={header} onBack={onBack}>
-    <SkipButton block={block} />
-  </Page>
-);
+const QuranCompletion = ({ block, header, onBack }: CompletionProps) => {
+  const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const { t } = useWording();
+  const [opensAt] = useState(() => selectOpeningPage(store.getState(), block));
+  const [isLogging, setIsLogging] = useState(false);
+  useFocusEffect(useCallback(() => dispatch(runTimers()), [dispatch]));
+
+  const footer = (
+    <Line style={styles.footer}>
+      <Button kind="quiet" label={t("quran.fromPaper")} onPress={() => setIsLogging(true)} />
+      {block.state === "completed" ? (
+        <Button kind="quiet" icon="check" label={t("common.done")} onPress={onBack} />
+      ) : (
+        <SkipButton block={block} />
+      )}
+    </Line>
+  );
+
+  return (
+    <>
+      <Mushaf
+        opensAt={opensAt}
+        onBack={onBack}
+        header={header}
+        status={<ReadingProgress block={block} />}
+        footer={footer}
+      />
+      {isLogging && <LogRangeDialog title={t("quran.fromPaper")} onClose={() => setIsLogging(false)} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ footer: { justifyContent: "space-evenly", gap: 0 } });
 
 export default QuranCompletion;
+
+/*
+The reader with a block's timer or page count in view, and page entry for those who read a paper mushaf.
+*/

@@ -1,6 +1,72 @@
-import { useWording } from "../Components/hooks";
-import Page from "../Components/Page";
+import { useCallback, useState } from "react";
 
-const QuranPage = () => <Page title={useWording().t("khatma.title")}>{null}</Page>;
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { moveBookmark } from "../../Redux/thunks/quran";
+import { useWording } from "../Components/hooks";
+import IconButton from "../Components/IconButton";
+import JuzList from "../Components/Mushaf/JuzList";
+import LogRangeDialog from "../Components/Mushaf/LogRangeDialog";
+import SurahList from "../Components/Mushaf/SurahList";
+import type { OpenPage } from "../Components/Mushaf/useLeafing";
+import Page from "../Components/Page";
+import PillTabs from "../Components/PillTabs";
+import type { PageProps } from "../Components/routes";
+import FinishDateDialog from "./FinishDateDialog";
+import KhatmaActions from "./KhatmaActions";
+import KhatmaProgress from "./KhatmaProgress";
+import PageGrid from "./PageGrid";
+import PastKhatmasDialog from "./PastKhatmasDialog";
+
+const QuranPage = ({ navigation }: PageProps<"Quran">) => {
+  const dispatch = useAppDispatch();
+  const { t } = useWording();
+  const number = useAppSelector(({ khatma }) => khatma.number);
+  const [view, setView] = useState<"pages" | "surah" | "juz">("pages");
+  const [dialog, setDialog] = useState<"range" | "finishDate" | "past" | null>(null);
+  const close = () => setDialog(null);
+
+  const open: OpenPage = useCallback(
+    (page, surah) => {
+      if (!navigation.isFocused()) return;
+      dispatch(moveBookmark(page, surah));
+      navigation.navigate("Reader", { page });
+    },
+    [dispatch, navigation],
+  );
+
+  const tabs = (
+    <PillTabs
+      options={[
+        { value: "pages", label: t("khatma.pages") },
+        { value: "surah", label: t("quran.bySurah") },
+        { value: "juz", label: t("quran.byJuz") },
+      ]}
+      value={view}
+      onChange={setView}
+    />
+  );
+
+  return (
+    <Page
+      ownScroll
+      title={t("khatma.title", { number })}
+      action={<IconButton icon="history" label={t("khatma.past")} onPress={() => setDialog("past")} />}
+      header={<KhatmaProgress onChooseDate={() => setDialog("finishDate")} />}
+      tabs={tabs}
+      footer={<KhatmaActions onOpen={open} onLogRange={() => setDialog("range")} />}
+    >
+      {view === "pages" && <PageGrid key={number} />}
+      {view === "surah" && <SurahList onOpen={open} />}
+      {view === "juz" && <JuzList onOpen={open} />}
+      {dialog === "range" && <LogRangeDialog title={t("khatma.logRange")} onClose={close} />}
+      {dialog === "finishDate" && <FinishDateDialog onClose={close} />}
+      {dialog === "past" && <PastKhatmasDialog onClose={close} />}
+    </Page>
+  );
+};
 
 export default QuranPage;
+
+/*
+The khatma, by page, surah or juz. Its parts subscribe for themselves, so toggling a page does not redraw it.
+*/

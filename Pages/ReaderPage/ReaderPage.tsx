@@ -1,6 +1,12 @@
-import { useWording } from "../Components/hooks";
-import Page from "../Components/Page";
+import Mushaf from "../Components/Mushaf/Mushaf";
+import type { PageProps } from "../Components/routes";
 
-const ReaderPage = () => <Page title={useWording().t("quran.title")}>{null}</Page>;
+const ReaderPage = ({ navigation, route }: PageProps<"Reader">) => (
+  <Mushaf key={route.params.page} opensAt={route.params.page} onBack={() => navigation.goBack()} />
+);
 
 export default ReaderPage;
+
+/*
+The mushaf, outside any block.
+*/

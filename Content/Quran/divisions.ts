@@ -1,0 +1,42 @@
+import layout from "./layout.json";
+import { PAGE_COUNT, referenceAt, surahStarts } from "./pages";
+
+const PAGES_IN_JUZ = 20;
+
+/** The whole numbers from one to the other, rising, whichever is given first. */
+export const span = (one: number, other: number): number[] =>
+  Array.from({ length: Math.abs(other - one) + 1 }, (_, index) => Math.min(one, other) + index);
+
+const pageAt = (index: number) => layout.pages.findLastIndex((start) => start <= index) + 1;
+
+export const SURAHS = span(1, layout.surahs.length);
+export const AJZA = span(1, layout.juz.length);
+
+export const surahName = (surah: number, language: "ar" | "en"): string => layout.surahs[surah - 1]?.[language] ?? "";
+
+export const ayahCount = (surah: number): number => layout.surahs[surah - 1]?.ayat ?? 0;
+
+export const firstPageOfSurah = (surah: number): number => pageAt(surahStarts[surah - 1] ?? 0);
+
+export const pagesOfSurah = (surah: number): number[] =>
+  span(firstPageOfSurah(surah), pageAt((surahStarts[surah] ?? Infinity) - 1));
+
+/** The surah with which a page begins. */
+export const surahOfPage = (page: number): number => referenceAt(layout.pages[page - 1] ?? 0).surah;
+
+/** A page that two ajza share goes to the one that keeps its twenty pages. */
+export const juzOfPage = (page: number): number =>
+  Math.min(AJZA.length, Math.max(1, Math.ceil((page - 1) / PAGES_IN_JUZ)));
+
+export const pagesOfJuz = (juz: number): number[] =>
+  span(juz === 1 ? 1 : (juz - 1) * PAGES_IN_JUZ + 2, juz === AJZA.length ? PAGE_COUNT : juz * PAGES_IN_JUZ + 1);
+
+/** Where its first ayah is. For juz 7 and 11 that is at the foot of the page before their twenty. */
+export const startOfJuz = (juz: number) => {
+  const index = layout.juz[juz - 1] ?? 0;
+  return { page: pageAt(index), ...referenceAt(index) };
+};
+
+/*
+Where surahs and ajza lie among the pages. Nothing here loads the text.
+*/

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+import { shallowEqual } from "react-redux";
+
+import type { Block } from "../../Blocking/blocks";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectProgress } from "../../Redux/selectors/quran";
+import { SPACE } from "../../Theme";
+import { SECOND } from "../../Timekeeping/days";
+import { useWording } from "../Components/hooks";
+import Label from "../Components/Label";
+import ProgressBar from "../Components/ProgressBar";
+
+interface ReadingProgressProps {
+  block: Block;
+}
+
+const minutesAndSeconds = (milliseconds: number) => {
+  const seconds = Math.ceil(milliseconds / SECOND);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+};
+
+const ReadingProgress = ({ block }: ReadingProgressProps) => {
+  const { t, n } = useWording();
+  const { isTimed, target, done } = useAppSelector((state) => selectProgress(state, block), shallowEqual);
+  const isCompleted = block.state === "completed";
+  const left = Math.max(0, target - done);
+  const remaining = isTimed
+    ? t("quran.timeLeft", { time: n(minutesAndSeconds(left)) })
+    : t("quran.pagesLeft", { count: left });
+
+  return (
+    <View style={styles.progress}>
+      <Label kind="strong" centered>
+        {isCompleted ? t("completion.accepted") : remaining}
+      </Label>
+      <ProgressBar share={isCompleted ? 1 : done / target} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ progress: { gap: SPACE.xs, paddingHorizontal: SPACE.m, paddingBottom: SPACE.s } });
+
+export default ReadingProgress;
+
+/*
+The time or pages that a Quran block still asks for. Nothing else redraws as its timer runs.
+*/

@@ -1,0 +1,79 @@
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PAGE_COUNT } from "../../../Content/Quran/pages";
+import { SPACE } from "../../../Theme";
+import Button from "../Button";
+import Dialog from "../Dialog";
+import { useServices, useWording } from "../hooks";
+import IconButton from "../IconButton";
+import ReadingSize from "../ReadingSize";
+import type { Leafing } from "./useLeafing";
+
+/** The second half of a double tap would mark a page that has not been seen. */
+const DOUBLE_TAP = 500;
+
+const ReaderControls = ({ page, turnTo, markRead, undoMark, canUndo }: Leafing) => {
+  const { t } = useWording();
+  const { layout } = useServices();
+  const [isSizing, setIsSizing] = useState(false);
+  const [isResting, setIsResting] = useState(false);
+
+  useEffect(() => {
+    if (!isResting) return;
+    const timer = setTimeout(() => setIsResting(false), DOUBLE_TAP);
+    return () => clearTimeout(timer);
+  }, [isResting]);
+
+  const mark = () => {
+    setIsResting(true);
+    markRead();
+  };
+
+  return (
+    <View style={styles.row}>
+      <IconButton icon="format-size" label={t("quran.size")} onPress={() => setIsSizing(true)} />
+      <View style={[styles.row, styles.wide, !layout.isRtl && styles.fromRight]}>
+        <IconButton
+          icon="arrow-right"
+          label={t("quran.previous")}
+          disabled={page === 1}
+          onPress={() => turnTo(page - 1)}
+        />
+        <Button
+          compact
+          label={t("quran.markRead")}
+          disabled={isResting}
+          onPress={mark}
+          style={[styles.wide, styles.mark]}
+        />
+        <IconButton
+          icon="arrow-left"
+          label={t("quran.next")}
+          disabled={page === PAGE_COUNT}
+          onPress={() => turnTo(page + 1)}
+        />
+      </View>
+      <IconButton icon="undo" label={t("quran.undoMark")} disabled={!canUndo} onPress={undoMark} />
+      {isSizing && (
+        <Dialog title={t("quran.size")} onClose={() => setIsSizing(false)}>
+          <ReadingSize />
+          <Button label={t("common.done")} onPress={() => setIsSizing(false)} />
+        </Dialog>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  fromRight: { flexDirection: "row-reverse" },
+  wide: { flex: 1 },
+  mark: { paddingHorizontal: SPACE.xs, paddingVertical: 0 },
+});
+
+export default ReaderControls;
+
+/*
+Turns, marks and sizes the page. As in print, the next page is to the left in either language.
+*/

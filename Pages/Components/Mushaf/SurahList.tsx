@@ -1,0 +1,57 @@
+import { memo, useMemo } from "react";
+import { FlatList } from "react-native";
+
+import { ayahCount, firstPageOfSurah, pagesOfSurah, surahName, SURAHS } from "../../../Content/Quran/divisions";
+import { useAppSelector } from "../../../Redux/hooks";
+import { selectReadAmong } from "../../../Redux/selectors/quran";
+import { useWording } from "../hooks";
+import Label from "../Label";
+import Row from "../Row";
+import { sheetList } from "../Sheet";
+import type { OpenPage } from "./useLeafing";
+
+interface SurahListProps {
+  onOpen: OpenPage;
+}
+
+const SurahRow = memo(function SurahRow({ surah, onOpen }: SurahListProps & { surah: number }) {
+  const { t, joined, language } = useWording();
+  const pages = useMemo(() => pagesOfSurah(surah), [surah]);
+  const isRead = useAppSelector((state) => selectReadAmong(state, pages) === pages.length);
+  const page = firstPageOfSurah(surah);
+  return (
+    <Row
+      star={surah}
+      filled={isRead}
+      title={surahName(surah, language)}
+      detail={joined(
+        t("quran.page", { page }),
+        isRead ? t("quran.complete") : t("quran.ayat", { count: ayahCount(surah) }),
+      )}
+      onPress={() => onOpen(page, surah)}
+      end={
+        language !== "ar" && (
+          <Label aria-hidden kind="heading" allowFontScaling={false}>
+            {surahName(surah, "ar")}
+          </Label>
+        )
+      }
+    />
+  );
+});
+
+const SurahList = ({ onOpen }: SurahListProps) => (
+  <FlatList
+    data={SURAHS}
+    keyExtractor={String}
+    windowSize={7}
+    contentContainerStyle={sheetList}
+    renderItem={({ item }) => <SurahRow surah={item} onOpen={onOpen} />}
+  />
+);
+
+export default SurahList;
+
+/*
+The 114 surahs. A star is filled once the khatma holds all of its surah's pages.
+*/

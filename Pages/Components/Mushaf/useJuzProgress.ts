@@ -1,0 +1,18 @@
+import { useMemo } from "react";
+
+import { pagesOfJuz } from "../../../Content/Quran/divisions";
+import { useAppSelector } from "../../../Redux/hooks";
+import { selectReadAmong } from "../../../Redux/selectors/quran";
+import { useWording } from "../hooks";
+
+export const useJuzProgress = (juz: number) => {
+  const { t } = useWording();
+  const pages = useMemo(() => pagesOfJuz(juz), [juz]);
+  const read = useAppSelector((state) => selectReadAmong(state, pages));
+  const isRead = read === pages.length;
+  return { isRead, words: isRead ? t("quran.complete") : t("khatma.share", { read, total: pages.length }) };
+};
+
+/*
+How much of a juz the khatma holds.
+*/

@@ -1,0 +1,61 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { pagesOfJuz } from "../../Content/Quran/divisions";
+import { SPACE, TARGET } from "../../Theme";
+import Hint from "../Components/Hint";
+import { useWording } from "../Components/hooks";
+import Label from "../Components/Label";
+import { useJuzProgress } from "../Components/Mushaf/useJuzProgress";
+import PageCell, { CELL_HEIGHT, COLUMNS } from "./PageCell";
+
+interface JuzPagesProps {
+  juz: number;
+}
+
+const HEADING_HEIGHT = 56;
+
+export const heightOfJuz = (juz: number) => HEADING_HEIGHT + Math.ceil(pagesOfJuz(juz).length / COLUMNS) * CELL_HEIGHT;
+
+const JuzHeading = ({ juz }: JuzPagesProps) => {
+  const { t } = useWording();
+  const { words } = useJuzProgress(juz);
+  return (
+    <View style={styles.heading}>
+      <Label role="heading" aria-level={2} kind="heading" maxFontSizeMultiplier={1.3}>
+        {t("quran.juz", { juz })}
+      </Label>
+      <Hint maxFontSizeMultiplier={1.3}>{words}</Hint>
+    </View>
+  );
+};
+
+const JuzPages = ({ juz }: JuzPagesProps) => (
+  <View style={{ height: heightOfJuz(juz) }}>
+    <JuzHeading juz={juz} />
+    <View style={styles.cells}>
+      {pagesOfJuz(juz).map((page) => (
+        <PageCell key={page} page={page} />
+      ))}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    height: HEADING_HEIGHT,
+    paddingTop: SPACE.s,
+    paddingHorizontal: SPACE.xl,
+  },
+  // On the narrowest phones the margins give way, so that a cell stays wide enough for a thumb.
+  cells: { flexDirection: "row", flexWrap: "wrap", alignSelf: "center", width: "91%", minWidth: COLUMNS * TARGET },
+});
+
+export default memo(JuzPages);
+
+/*
+One juz of the grid. Its height is fixed, so the list can open at any juz without measuring the others.
+*/

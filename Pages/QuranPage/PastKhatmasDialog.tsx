@@ -1,0 +1,44 @@
+import { View } from "react-native";
+
+import { useAppSelector } from "../../Redux/hooks";
+import { selectPastKhatmas } from "../../Redux/selectors/quran";
+import { dayAt } from "../../Timekeeping/zone";
+import Button from "../Components/Button";
+import Dialog from "../Components/Dialog";
+import { useWording } from "../Components/hooks";
+import Label from "../Components/Label";
+import Row from "../Components/Row";
+
+interface PastKhatmasDialogProps {
+  onClose: () => void;
+}
+
+const PastKhatmasDialog = ({ onClose }: PastKhatmasDialogProps) => {
+  const { t, date } = useWording();
+  const past = useAppSelector(selectPastKhatmas);
+  const zone = useAppSelector(({ clock }) => clock.zone);
+  const dateOf = (at: number) => date(dayAt(zone, at), "full");
+  return (
+    <Dialog title={t("khatma.past")} onClose={onClose}>
+      <View>
+        {past.map(({ number, startedAt, finishedAt }) => (
+          <Row
+            key={`${number}:${startedAt}`}
+            filled
+            star={number}
+            title={t("khatma.title", { number })}
+            detail={t("khatma.period", { first: dateOf(startedAt), last: dateOf(finishedAt) })}
+          />
+        ))}
+        {!past.length && <Label centered>{t("khatma.noPast")}</Label>}
+      </View>
+      <Button kind="plain" label={t("common.close")} onPress={onClose} />
+    </Dialog>
+  );
+};
+
+export default PastKhatmasDialog;
+
+/*
+The finished khatmas, newest first.
+*/
