@@ -4,7 +4,7 @@ export const khatma = bilingual(
   {
     title: "Khatma {{number}}",
     progress: "{{read}} of {{total}} pages",
-    estimate: "finishes about {{date}}",
+    estimate: "Finishes about {{date}}",
     pages: "Pages",
     share: "{{read}} of {{total}}",
     read: "Read page {{page}}",

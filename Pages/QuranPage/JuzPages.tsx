@@ -3,9 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { pagesOfJuz } from "../../Content/Quran/divisions";
 import { SPACE, TARGET } from "../../Theme";
-import Hint from "../Components/Hint";
 import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
+import TightLabel from "../Components/Mushaf/TightLabel";
 import { useJuzProgress } from "../Components/Mushaf/useJuzProgress";
 import PageCell, { CELL_HEIGHT, COLUMNS } from "./PageCell";
 
@@ -22,10 +21,10 @@ const JuzHeading = ({ juz }: JuzPagesProps) => {
   const { words } = useJuzProgress(juz);
   return (
     <View style={styles.heading}>
-      <Label role="heading" aria-level={2} kind="heading" maxFontSizeMultiplier={1.3}>
+      <TightLabel role="heading" aria-level={2} kind="heading">
         {t("quran.juz", { juz })}
-      </Label>
-      <Hint maxFontSizeMultiplier={1.3}>{words}</Hint>
+      </TightLabel>
+      <TightLabel tone="soft">{words}</TightLabel>
     </View>
   );
 };

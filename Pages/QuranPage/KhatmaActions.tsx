@@ -7,6 +7,7 @@ import Button from "../Components/Button";
 import { useWording } from "../Components/hooks";
 import Line from "../Components/Line";
 import type { OpenPage } from "../Components/Mushaf/useLeafing";
+import { useTapGuard } from "../Components/Mushaf/useTapGuard";
 
 interface KhatmaActionsProps {
   onOpen: OpenPage;
@@ -18,13 +19,19 @@ const KhatmaActions = ({ onOpen, onLogRange }: KhatmaActionsProps) => {
   const { t } = useWording();
   const isComplete = useAppSelector(selectIsKhatmaComplete);
   const page = useAppSelector((state) => selectPlace(state).page);
+  const [guarded, guard] = useTapGuard();
+  const startNew = () => {
+    guard();
+    dispatch(startNewKhatma());
+  };
+
   return (
     <Line>
       <Button kind="plain" label={t("khatma.logRange")} onPress={onLogRange} style={styles.side} />
       <Button
         label={isComplete ? t("khatma.startNew") : t("khatma.read", { page })}
-        onPress={() => (isComplete ? dispatch(startNewKhatma()) : onOpen(page))}
-        style={styles.main}
+        onPress={isComplete ? startNew : () => onOpen(page)}
+        style={[styles.main, guarded]}
       />
     </Line>
   );

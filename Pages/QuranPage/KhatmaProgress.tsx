@@ -6,9 +6,9 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectFinishEstimate, selectPagesLeft } from "../../Redux/selectors/quran";
 import { SPACE, TARGET } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
-import Hint from "../Components/Hint";
 import { useToday, useWording } from "../Components/hooks";
 import Icon from "../Components/Icon";
+import TightLabel from "../Components/Mushaf/TightLabel";
 import ProgressBar from "../Components/ProgressBar";
 import Tap from "../Components/Tap";
 
@@ -17,7 +17,7 @@ interface KhatmaProgressProps {
 }
 
 const KhatmaProgress = ({ onChooseDate }: KhatmaProgressProps) => {
-  const { t, date, joined } = useWording();
+  const { t, date } = useWording();
   const today = useToday();
   const left = useAppSelector(selectPagesLeft);
   const estimate = useAppSelector(selectFinishEstimate);
@@ -34,24 +34,25 @@ const KhatmaProgress = ({ onChooseDate }: KhatmaProgressProps) => {
 
   return (
     <View style={styles.progress}>
-      <Hint centered maxFontSizeMultiplier={1.3}>
-        {joined(
-          t("khatma.progress", { read, total: PAGE_COUNT }),
-          estimate && t("khatma.estimate", { date: named(estimate) }),
-          !left && t("khatma.complete"),
-        )}
-      </Hint>
       <View style={styles.line}>
+        <TightLabel>{t("khatma.progress", { read, total: PAGE_COUNT })}</TightLabel>
         <View style={styles.bar}>
           <ProgressBar share={read / PAGE_COUNT} />
         </View>
-        {left > 0 && (
+      </View>
+      <View style={[styles.line, styles.dates, !estimate && styles.alone]}>
+        {estimate && (
+          <TightLabel tone="soft" style={styles.words}>
+            {t("khatma.estimate", { date: named(estimate) })}
+          </TightLabel>
+        )}
+        {left ? (
           <Tap onPress={onChooseDate} style={styles.goal}>
             <Icon name="flag-outline" size={18} />
-            <Hint tone="text" maxFontSizeMultiplier={1.3} style={styles.words}>
-              {goal()}
-            </Hint>
+            <TightLabel style={styles.words}>{goal()}</TightLabel>
           </Tap>
+        ) : (
+          <TightLabel>{t("khatma.complete")}</TightLabel>
         )}
       </View>
     </View>
@@ -61,8 +62,11 @@ const KhatmaProgress = ({ onChooseDate }: KhatmaProgressProps) => {
 const styles = StyleSheet.create({
   // It stands where a subtitle would.
   progress: { marginVertical: -SPACE.s },
-  line: { flexDirection: "row", alignItems: "center", gap: SPACE.m, minHeight: TARGET },
-  bar: { flex: 1, minWidth: "25%" },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE.m },
+  // Room for two lines, so that a longer date does not move the grid under the user's finger.
+  dates: { justifyContent: "space-between", minHeight: TARGET },
+  alone: { justifyContent: "center" },
+  bar: { flex: 1 },
   goal: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   words: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { togglePage } from "../../Redux/thunks/quran";
 import { RADIUS } from "../../Theme";
 import { usePalette, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
+import TightLabel from "../Components/Mushaf/TightLabel";
 import Tap from "../Components/Tap";
 
 interface PageCellProps {
@@ -27,14 +27,9 @@ const PageCell = ({ page }: PageCellProps) => {
       onPress={() => dispatch(togglePage(page))}
       style={[styles.cell, { backgroundColor: isRead ? accent : base, borderColor: sheet }]}
     >
-      <Label
-        kind={isRead ? "strong" : "body"}
-        tone={isRead ? "deep" : "text"}
-        maxFontSizeMultiplier={1.3}
-        style={styles.number}
-      >
+      <TightLabel kind={isRead ? "strong" : "body"} tone={isRead ? "deep" : "text"}>
         {n(page)}
-      </Label>
+      </TightLabel>
     </Tap>
   );
 };
@@ -49,7 +44,6 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderRadius: RADIUS.field,
   },
-  number: { fontSize: 14 },
 });
 
 export default PageCell;

@@ -1,4 +1,5 @@
 import { useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { moveBookmark } from "../../Redux/thunks/quran";
@@ -8,6 +9,7 @@ import JuzList from "../Components/Mushaf/JuzList";
 import LogRangeDialog from "../Components/Mushaf/LogRangeDialog";
 import SurahList from "../Components/Mushaf/SurahList";
 import type { OpenPage } from "../Components/Mushaf/useLeafing";
+import { useTapGuard } from "../Components/Mushaf/useTapGuard";
 import Page from "../Components/Page";
 import PillTabs from "../Components/PillTabs";
 import type { PageProps } from "../Components/routes";
@@ -23,7 +25,11 @@ const QuranPage = ({ navigation }: PageProps<"Quran">) => {
   const number = useAppSelector(({ khatma }) => khatma.number);
   const [view, setView] = useState<"pages" | "surah" | "juz">("pages");
   const [dialog, setDialog] = useState<"range" | "finishDate" | "past" | null>(null);
-  const close = () => setDialog(null);
+  const [guarded, guard] = useTapGuard();
+  const close = () => {
+    guard();
+    setDialog(null);
+  };
 
   const open: OpenPage = useCallback(
     (page, surah) => {
@@ -55,15 +61,19 @@ const QuranPage = ({ navigation }: PageProps<"Quran">) => {
       tabs={tabs}
       footer={<KhatmaActions onOpen={open} onLogRange={() => setDialog("range")} />}
     >
-      {view === "pages" && <PageGrid key={number} />}
-      {view === "surah" && <SurahList onOpen={open} />}
-      {view === "juz" && <JuzList onOpen={open} />}
+      <View style={[styles.list, guarded]}>
+        {view === "pages" && <PageGrid key={number} />}
+        {view === "surah" && <SurahList onOpen={open} />}
+        {view === "juz" && <JuzList onOpen={open} />}
+      </View>
       {dialog === "range" && <LogRangeDialog title={t("khatma.logRange")} onClose={close} />}
       {dialog === "finishDate" && <FinishDateDialog onClose={close} />}
       {dialog === "past" && <PastKhatmasDialog onClose={close} />}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ list: { flex: 1 } });
 
 export default QuranPage;
 

@@ -40,6 +40,7 @@ const Mushaf = ({ opensAt, onBack, header, status, footer }: MushafProps) => {
   if (isChoosing) {
     const open: typeof turnTo = (...place) => {
       turnTo(...place);
+      leafing.guard();
       setIsChoosing(false);
     };
     return <Contents onOpen={open} onBack={() => setIsChoosing(false)} />;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
@@ -10,25 +10,10 @@ import IconButton from "../IconButton";
 import ReadingSize from "../ReadingSize";
 import type { Leafing } from "./useLeafing";
 
-/** The second half of a double tap would mark a page that has not been seen. */
-const DOUBLE_TAP = 500;
-
-const ReaderControls = ({ page, turnTo, markRead, undoMark, canUndo }: Leafing) => {
+const ReaderControls = ({ page, turnTo, markRead, undoMark, canUndo, guarded }: Leafing) => {
   const { t } = useWording();
   const { layout } = useServices();
   const [isSizing, setIsSizing] = useState(false);
-  const [isResting, setIsResting] = useState(false);
-
-  useEffect(() => {
-    if (!isResting) return;
-    const timer = setTimeout(() => setIsResting(false), DOUBLE_TAP);
-    return () => clearTimeout(timer);
-  }, [isResting]);
-
-  const mark = () => {
-    setIsResting(true);
-    markRead();
-  };
 
   return (
     <View style={styles.row}>
@@ -43,9 +28,9 @@ const ReaderControls = ({ page, turnTo, markRead, undoMark, canUndo }: Leafing) 
         <Button
           compact
           label={t("quran.markRead")}
-          disabled={isResting}
-          onPress={mark}
-          style={[styles.wide, styles.mark]}
+
+          onPress={markRead}
+          style={[styles.wide, styles.mark, guarded]}
         />
         <IconButton
           icon="arrow-left"

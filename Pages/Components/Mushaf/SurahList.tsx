@@ -5,9 +5,9 @@ import { ayahCount, firstPageOfSurah, pagesOfSurah, surahName, SURAHS } from "..
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectReadAmong } from "../../../Redux/selectors/quran";
 import { useWording } from "../hooks";
-import Label from "../Label";
 import Row from "../Row";
 import { sheetList } from "../Sheet";
+import TightLabel from "./TightLabel";
 import type { OpenPage } from "./useLeafing";
 
 interface SurahListProps {
@@ -31,9 +31,9 @@ const SurahRow = memo(function SurahRow({ surah, onOpen }: SurahListProps & { su
       onPress={() => onOpen(page, surah)}
       end={
         language !== "ar" && (
-          <Label aria-hidden kind="heading" allowFontScaling={false}>
+          <TightLabel aria-hidden kind="heading">
             {surahName(surah, "ar")}
-          </Label>
+          </TightLabel>
         )
       }
     />

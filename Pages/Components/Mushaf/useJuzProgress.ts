@@ -10,7 +10,10 @@ export const useJuzProgress = (juz: number) => {
   const pages = useMemo(() => pagesOfJuz(juz), [juz]);
   const read = useAppSelector((state) => selectReadAmong(state, pages));
   const isRead = read === pages.length;
-  return { isRead, words: isRead ? t("quran.complete") : t("khatma.share", { read, total: pages.length }) };
+  const share = read
+    ? t("khatma.share", { read, total: pages.length })
+    : t("summary.pageGoal", { count: pages.length });
+  return { isRead, words: isRead ? t("quran.complete") : share };
 };
 
 /*

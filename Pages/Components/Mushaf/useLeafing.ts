@@ -5,6 +5,7 @@ import { PAGE_COUNT } from "../../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { logPages, moveBookmark } from "../../../Redux/thunks/quran";
 import { useServices } from "../hooks";
+import { useTapGuard } from "./useTapGuard";
 
 /** With a surah, the page opens at that surah's heading. */
 export type OpenPage = (page: number, surah?: number) => void;
@@ -17,6 +18,8 @@ export const useLeafing = (opensAt: number) => {
   );
   const [{ page, surah }, show] = useState<{ page: number; surah?: number }>({ page: opensAt, surah: chosen });
   const [marked, setMarked] = useState<{ page: number; undo: () => void } | null>(null);
+  const canUndo = useAppSelector(({ khatma }) => !!marked && marked.page in khatma.pages);
+  const [guarded, guard] = useTapGuard();
 
   const turnTo: OpenPage = (to, atSurah) => {
     if (to < 1 || to > PAGE_COUNT) return;
@@ -26,6 +29,7 @@ export const useLeafing = (opensAt: number) => {
 
   // The bookmark stays: the user's place follows from the page logged, so this tap writes one key.
   const markRead = () => {
+    guard();
     haptics.tap();
     setMarked({ page, undo: dispatch(logPages([page])) });
     show({ page: pageAfter(page) });
@@ -37,9 +41,8 @@ export const useLeafing = (opensAt: number) => {
     show({ page: marked.page });
     setMarked(null);
   };
-  const canUndo = useAppSelector(({ khatma }) => !!marked && marked.page in khatma.pages);
 
-  return { page, surah, turnTo, markRead, undoMark, canUndo };
+  return { page, surah, turnTo, markRead, undoMark, canUndo, guarded, guard };
 };
 
 export type Leafing = ReturnType<typeof useLeafing>;

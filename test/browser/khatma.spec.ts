@@ -1,0 +1,123 @@
+import { sampleQuran } from "../../dev/sample/quran";
+import { expect, test } from "./preview";
+
+const sample = sampleQuran({ khatmas: 2, now: Date.parse("2027-01-07T07:00Z") });
+
+const openKhatma = async (phone, options) => {
+  await phone.start(options);
+  await phone.tab(phone.t("tabs.Quran")).click();
+};
+
+const fillRange = async (phone, from, to) => {
+  await phone.field("From page").fill(from);
+  await phone.field("To page").fill(to);
+};
+
+const logRange = async (phone, from, to) => {
+  await phone.button("Log range").click();
+  await fillRange(phone, from, to);
+  await phone.button("Log").dblclick();
+};
+
+test("the grid opens at the user's place, and a slip keeps the page's date", async ({ phone }) => {
+  await openKhatma(phone, { documents: sample });
+  await expect(phone.heading("Khatma 3")).toBeVisible();
+  await expect(phone.text("Finishes about 23 June")).toBeVisible();
+  await expect(phone.checkbox("Page 129")).toBeInViewport();
+  expect(await phone.app.getByRole("checkbox").count()).toBeLessThan(300);
+
+  await phone.checkbox("Page 125").click();
+  await expect(phone.text("127 of 604 pages")).toBeVisible();
+  await phone.checkbox("Page 125").click();
+  await phone.checkbox("Page 129").click();
+  await expect(phone.button("Read page 130")).toBeVisible();
+  await phone.restart();
+  await expect(phone.row("Khatma")).toContainText("129 of 604");
+  expect((await phone.stored("khatma")).pages).toMatchObject(sample.khatma.pages);
+});
+
+test("the grid follows what was marked in the reader", async ({ phone }) => {
+  await openKhatma(phone, { documents: { reading: { bookmark: { page: 600, at: 0 }, timers: {} } } });
+  await phone.button("Read page 600").click();
+  await phone.button("Mark read").click();
+  await phone.button("Back").click();
+  await expect(phone.checkbox("Page 600")).toBeChecked();
+  await expect(phone.checkbox("Page 601")).toBeInViewport();
+
+  await phone.restart();
+  await phone.tab("Quran").click();
+  for (const page of [580, 604]) await expect(phone.checkbox(`Page ${page}`)).toBeInViewport();
+});
+
+test("“Log range” takes either order and any digits, and can be undone", async ({ phone }) => {
+  await openKhatma(phone);
+  await expect(phone.text("Finishes about")).toHaveCount(0);
+  await logRange(phone, "١٠", "١١");
+  await expect(phone.text(/^2 of 604 pages/)).toBeVisible();
+  await logRange(phone, "30", "");
+  await expect(phone.text(/^3 of 604 pages/)).toBeVisible();
+  await logRange(phone, " \u200F۲۰", "1 ");
+  await expect(phone.text(/^21 of 604 pages/)).toBeVisible();
+  await phone.button("Undo").click();
+  await expect.poll(async () => Object.keys((await phone.stored("khatma")).pages)).toEqual(["10", "11", "30"]);
+});
+
+test("a bad range gets a message beside its field, and changes nothing", async ({ phone }) => {
+  await openKhatma(phone);
+  await phone.button("Log range").click();
+  for (const [from, to, refused] of [
+    ["", "", "From page"],
+    ["0", "5", "From page"],
+    ["1", "605", "To page"],
+    ["1.5", "5", "From page"],
+    ["1", "ten", "To page"],
+  ]) {
+    await fillRange(phone, from, to);
+    await phone.button("Log").click();
+    await expect(phone.dialog.getByRole("alert")).toHaveCount(1);
+    await expect(phone.field(refused).locator("..")).toContainText("Enter a whole number from 1 to 604.");
+    await expect(phone.field("From page")).toHaveValue(from);
+  }
+  await phone.button("Cancel").click();
+  await expect(phone.text(/^0 of 604 pages/)).toBeVisible();
+});
+
+test("a complete khatma is kept when the next one starts", async ({ phone }) => {
+  await openKhatma(phone, { documents: sample });
+  await expect(phone.button("Start new khatma")).toHaveCount(0);
+  await logRange(phone, "129", "604");
+  await phone.button("Start new khatma").dblclick();
+  await expect(phone.heading("Khatma 4")).toBeVisible();
+  await expect(phone.checkbox("Page 1")).not.toBeChecked();
+  await phone.restart();
+  await phone.tab("Quran").click();
+  await phone.button("Past khatmas").click();
+  await expect(phone.dialog.getByText(/^Khatma \d/)).toHaveText(["Khatma 3", "Khatma 2", "Khatma 1"]);
+  await expect(phone.dialog).toContainText("5 December 2026 to 7 January 2027");
+});
+
+test("a finish date gives pages a day, and offers the matching rule", async ({ phone }) => {
+  await openKhatma(phone);
+  await phone.button("Set a finish date").click();
+  await phone.field("Days").fill("0");
+  await expect(phone.dialog.getByRole("alert")).toBeVisible();
+  await expect(phone.button("Save")).toBeDisabled();
+  await phone.radio("End of Ramadan").click();
+  await expect(phone.field("Days")).toHaveValue("61");
+  await phone.button("Save and add a rule").click();
+  await expect(phone.field("Pages")).toHaveValue("10");
+  await phone.button("Back").click();
+
+  await phone.button("10 pages a day to 8 March").click();
+  await phone.field("Days").fill("١٠");
+  await expect(phone.dialog).toContainText("A rule takes at most 20 pages");
+  await phone.button("Save and add a rule").click();
+  await expect(phone.field("Pages")).toHaveValue("20");
+  await phone.button("Back").click();
+  await expect(phone.button("61 pages a day to 16 January")).toBeVisible();
+
+  await phone.setClock("2027-01-17T09:00");
+  await phone.button("Set a new finish date").click();
+  await phone.button("Remove the date").click();
+  await expect(phone.button("Set a finish date")).toBeVisible();
+});
