@@ -1,6 +1,84 @@
-import { useWording } from "../Components/hooks";
-import Page from "../Components/Page";
+import { createSelector } from "@reduxjs/toolkit";
+import { useState } from "react";
+import { shallowEqual } from "react-redux";
 
-const TasksPage = () => <Page title={useWording().t("tasks.title")}>{null}</Page>;
+import { useAppSelector } from "../../Redux/hooks";
+import { selectEarlierTasks, selectTodaysTasks } from "../../Redux/selectors/tasks";
+import Button from "../Components/Button";
+import Hero from "../Components/Hero";
+import Hint from "../Components/Hint";
+import { useToday, useWording } from "../Components/hooks";
+import IconButton from "../Components/IconButton";
+import ListHeading from "../Components/ListHeading";
+import Page from "../Components/Page";
+import type { PageProps } from "../Components/routes";
+import { useTaskEditing } from "../Components/Tasks/useTaskEditing";
+import { useMonths } from "../Components/useMonths";
+import { useSingleTap } from "../Components/useSingleTap";
+import DragList from "./DragList";
+import EarlierRow from "./EarlierRow";
+import TodayRow from "./TodayRow";
+import TodaysProgress from "./TodaysProgress";
+
+const selectTodaysIds = createSelector([selectTodaysTasks], (tasks) => [...tasks.keys()]);
+const selectEarlierIds = createSelector([selectEarlierTasks], (tasks) => [...tasks.keys()]);
+
+const TasksPage = ({ navigation }: PageProps<"Tasks">) => {
+  const { t } = useWording();
+  const today = useToday();
+  const ids = useAppSelector(selectTodaysIds, shallowEqual);
+  const earlierIds = useAppSelector(selectEarlierIds, shallowEqual);
+  const total = ids.length;
+  const { list, onScrollToIndexFailed, add, edit, dialog } = useTaskEditing(today, total);
+  const once = useSingleTap();
+  const [isReordering, setIsReordering] = useState(false);
+  // History holds some of today only after a clock that ran ahead, so the list does not wait for it.
+  useMonths("tasks", [today]);
+
+  const reorderButton = total > 1 && (
+    <IconButton
+      icon={isReordering ? "check" : "swap-vertical"}
+      label={t(isReordering ? "common.done" : "tasks.reorder")}
+      onPress={() => setIsReordering(!isReordering)}
+    />
+  );
+
+  return (
+    <Page
+      ownScroll
+      title={t("tasks.title")}
+      header={<TodaysProgress />}
+      onBack={navigation.goBack}
+      action={reorderButton}
+      footer={<Button icon="plus" label={t("tasks.add")} onPress={add} />}
+    >
+      <DragList
+        list={list}
+        ids={ids}
+        data={[...ids, ...earlierIds]}
+        onScrollToIndexFailed={onScrollToIndexFailed}
+        ListHeaderComponent={!total && earlierIds.length ? <Hint centered>{t("tasks.noneToday")}</Hint> : null}
+        ListEmptyComponent={
+          <Hero icon="format-list-checks" title={t("tasks.emptyTitle")} text={t("tasks.emptyText")} />
+        }
+        renderItem={({ item: id, index }) =>
+          index < total ? (
+            <TodayRow id={id} place={index + 1} total={total} isReordering={isReordering} onEdit={edit} />
+          ) : (
+            <>
+              {index === total && <ListHeading title={t("tasks.earlier")} />}
+              <EarlierRow id={id} once={once} onEdit={edit} />
+            </>
+          )
+        }
+      />
+      {dialog}
+    </Page>
+  );
+};
 
 export default TasksPage;
+
+/*
+Today's tasks in the user's order, and below them what is left from earlier days.
+*/

@@ -1,0 +1,66 @@
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectEarlierTasks } from "../../Redux/selectors/tasks";
+import { taskMoved, type Task } from "../../Redux/slices/tasks";
+import { checkTask } from "../../Redux/thunks/tasks";
+import { RADIUS, SPACE } from "../../Theme";
+import { usePalette, useToday, useWording } from "../Components/hooks";
+import Icon from "../Components/Icon";
+import Label from "../Components/Label";
+import Tap from "../Components/Tap";
+import TaskRow from "../Components/Tasks/TaskRow";
+import { showToast } from "../Components/Toasts";
+import type { SingleTap } from "../Components/useSingleTap";
+
+interface EarlierRowProps {
+  id: string;
+  /** Shared by the rows, since one takes the place of another that leaves. */
+  once: SingleTap;
+  onEdit: (task: Task) => void;
+}
+
+const EarlierRow = ({ id, once, onEdit }: EarlierRowProps) => {
+  const dispatch = useAppDispatch();
+  const { base } = usePalette();
+  const { t } = useWording();
+  const today = useToday();
+  const task = useAppSelector((state) => selectEarlierTasks(state).get(id));
+  if (!task) return null;
+
+  const finish = (check: () => void) => {
+    check();
+    const action = { label: t("common.undo"), onPress: () => dispatch(checkTask(task, false)) };
+    showToast({ title: t("tasks.finished"), text: task.title, action });
+  };
+
+  return (
+    <TaskRow showsDate task={task} onEdit={onEdit} onCheck={(check) => once(() => finish(check))}>
+      <Tap
+        aria-label={t("tasks.moveToToday", { title: task.title })}
+        onPress={() => once(() => dispatch(taskMoved({ task, date: today })))}
+        style={[styles.move, { backgroundColor: base }]}
+      >
+        <Icon name="arrow-up" size={16} />
+        <Label kind="caption">{t("tasks.today")}</Label>
+      </Tap>
+    </TaskRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  move: {
+    alignItems: "center",
+    justifyContent: "center",
+    marginStart: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+    borderRadius: RADIUS.field,
+  },
+});
+
+export default memo(EarlierRow);
+
+/*
+A task left from a past day. It leaves the list when it is done or moved to today.
+*/
