@@ -1,6 +1,86 @@
-import { useWording } from "../Components/hooks";
-import Page from "../Components/Page";
+import { FlatList } from "react-native";
 
-const CalendarPage = () => <Page title={useWording().t("calendar.title")}>{null}</Page>;
+import { useAppSelector } from "../../Redux/hooks";
+import { selectTasksOn } from "../../Redux/selectors/tasks";
+import Button from "../Components/Button";
+import Hint from "../Components/Hint";
+import { useToday, useWording } from "../Components/hooks";
+import IconButton from "../Components/IconButton";
+import Label from "../Components/Label";
+import Line from "../Components/Line";
+import MonthsNotice from "../Components/MonthsNotice";
+import Page from "../Components/Page";
+import PillTabs from "../Components/PillTabs";
+import type { PageProps } from "../Components/routes";
+import { sheetList, sheetStack } from "../Components/Sheet";
+import TaskRow from "../Components/Tasks/TaskRow";
+import { useTaskEditing } from "../Components/Tasks/useTaskEditing";
+import { useMonths } from "../Components/useMonths";
+import DayDetail from "./DayDetail";
+import MonthGrid from "./MonthGrid";
+import MonthHeading from "./MonthHeading";
+import { useCalendar } from "./useCalendar";
+
+const CalendarPage = ({ navigation }: PageProps<"Calendar">) => {
+  const { t } = useWording();
+  const today = useToday();
+  const { isHijri, month, chosen, choose, turnTo, goToToday, setIsHijri } = useCalendar();
+  const history = useMonths(
+    "tasks",
+    month.days.map(({ date }) => date),
+  );
+  const tasks = useAppSelector((state) => selectTasksOn(state, chosen.date));
+  const { list, onScrollToIndexFailed, add, edit, dialog } = useTaskEditing(chosen.date, tasks.size);
+  const isPast = chosen.date < today;
+  const isWhole = history.status === "ready" || (history.status === "loading" && !isPast);
+
+  return (
+    <Page
+      ownScroll
+      title={t("calendar.title")}
+      onBack={navigation.goBack}
+      action={<IconButton icon="calendar-today" label={t("calendar.goToToday")} onPress={goToToday} />}
+      tabs={
+        <PillTabs
+          options={(["gregorian", "hijri"] as const).map((value) => ({ value, label: t(`calendar.${value}`) }))}
+          value={isHijri ? "hijri" : "gregorian"}
+          onChange={(value) => setIsHijri(value === "hijri")}
+        />
+      }
+    >
+      <FlatList
+        ref={list}
+        data={[...tasks.values()]}
+        initialNumToRender={3}
+        windowSize={5}
+        contentContainerStyle={sheetList}
+        onScrollToIndexFailed={onScrollToIndexFailed}
+        ListHeaderComponentStyle={sheetStack}
+        ListHeaderComponent={
+          <>
+            <MonthHeading month={month} isHijri={isHijri} onTurn={turnTo} />
+            <MonthGrid month={month} isHijri={isHijri} chosen={chosen.date} onChoose={choose} />
+            <DayDetail {...chosen} />
+            <Line spread>
+              <Label role="heading" aria-level={2} kind="heading">
+                {t("tasks.title")}
+              </Label>
+              <Button compact icon="plus" label={t("tasks.add")} onPress={add} />
+            </Line>
+            {!isWhole && <MonthsNotice {...history} failure={t("calendar.unread")} />}
+          </>
+        }
+        ListEmptyComponent={isWhole ? <Hint>{t("calendar.noTasks")}</Hint> : null}
+        // A daily task's past days stay as they were, apart from their check.
+        renderItem={({ item }) => <TaskRow task={item} onEdit={isPast && item.repeatDaily ? undefined : edit} />}
+      />
+      {dialog}
+    </Page>
+  );
+};
 
 export default CalendarPage;
+
+/*
+A month in both calendars, over the chosen day's prayer times and tasks.
+*/

@@ -1,0 +1,30 @@
+import { memo } from "react";
+
+import type { Month } from "../../Timekeeping/months";
+import { observanceOn } from "../../Timekeeping/observances";
+import { useWording } from "../Components/hooks";
+import Icon from "../Components/Icon";
+import Legend from "../Components/Legend";
+import { SIGNS } from "./signs";
+
+interface MonthKeyProps {
+  month: Month;
+  hasTasks: boolean;
+}
+
+const MonthKey = ({ month, hasTasks }: MonthKeyProps) => {
+  const { t } = useWording();
+  const observances = [...new Set(month.days.flatMap(({ hijri }) => observanceOn(hijri) ?? []))];
+  const signs = hasTasks ? [...observances, "hasTasks" as const] : observances;
+  return (
+    <Legend
+      entries={signs.map((sign) => ({ sign: <Icon name={SIGNS[sign]} size={14} />, name: t(`calendar.${sign}`) }))}
+    />
+  );
+};
+
+export default memo(MonthKey);
+
+/*
+Names the signs that this month shows.
+*/

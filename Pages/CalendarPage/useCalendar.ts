@@ -1,0 +1,43 @@
+import { useMemo, useState } from "react";
+
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { settingsChanged } from "../../Redux/slices/settings";
+import type { Day } from "../../Timekeeping/days";
+import { monthAround } from "../../Timekeeping/months";
+import { useToday } from "../Components/hooks";
+
+export const useCalendar = () => {
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const isHijri = useAppSelector(({ settings }) => settings.isHijriPrimary);
+  const offset = useAppSelector(({ settings }) => settings.hijriOffset);
+  // Both follow today until the user turns the month or taps a day.
+  const [turnedTo, turnTo] = useState<Day | null>(null);
+  const [tapped, choose] = useState<Day | null>(null);
+
+  const anchor = turnedTo ?? today;
+  const month = useMemo(() => monthAround(anchor, isHijri, offset), [anchor, isHijri, offset]);
+  const find = (day: Day | null) => month.days.find(({ date }) => date === day);
+  const chosen = find(tapped) ?? find(today) ?? month.first;
+
+  return {
+    isHijri,
+    month,
+    chosen,
+    choose,
+    turnTo,
+    goToToday: () => {
+      turnTo(null);
+      choose(null);
+    },
+    setIsHijri: (isHijriPrimary: boolean) => {
+      turnTo(chosen.date);
+      choose(chosen.date);
+      dispatch(settingsChanged({ isHijriPrimary }));
+    },
+  };
+};
+
+/*
+The month on show and its chosen day, which stays chosen when the primary calendar changes.
+*/
