@@ -1,6 +1,44 @@
-import { useWording } from "../Components/hooks";
-import Page from "../Components/Page";
+import { useState } from "react";
 
-const UsagePage = () => <Page title={useWording().t("usage.title")}>{null}</Page>;
+import { useAppSelector } from "../../Redux/hooks";
+import { CHART_DAYS, GRID_DAYS, selectChartSourceDays, selectGridDays } from "../../Redux/selectors/usage";
+import { useWording } from "../Components/hooks";
+import MonthsNotice from "../Components/MonthsNotice";
+import Page from "../Components/Page";
+import PillTabs from "../Components/PillTabs";
+import type { PageProps } from "../Components/routes";
+import { useMonths } from "../Components/useMonths";
+import PrayerGrid from "./PrayerGrid";
+import Week from "./Week";
+
+const VIEWS = {
+  blocks: { Content: Week, count: CHART_DAYS, selectDays: selectChartSourceDays },
+  prayers: { Content: PrayerGrid, count: GRID_DAYS, selectDays: selectGridDays },
+};
+
+const UsagePage = ({ navigation }: PageProps<"Usage">) => {
+  const { t } = useWording();
+  const [view, setView] = useState<keyof typeof VIEWS>("blocks");
+  const { Content, count, selectDays } = VIEWS[view];
+  const history = useMonths("occurrences", useAppSelector(selectDays));
+  const isReady = history.status === "ready";
+  const options = (["blocks", "prayers"] as const).map((value) => ({ value, label: t(`usage.${value}`) }));
+
+  return (
+    <Page
+      ownScroll={isReady}
+      title={t("usage.title")}
+      subtitle={t("usage.lastDays", { count })}
+      onBack={navigation.goBack}
+      tabs={<PillTabs options={options} value={view} onChange={setView} />}
+    >
+      {isReady ? <Content /> : <MonthsNotice {...history} failure={t("usage.unread")} />}
+    </Page>
+  );
+};
 
 export default UsagePage;
+
+/*
+The record of blocks and of prayers. Each view loads only the months that it shows.
+*/

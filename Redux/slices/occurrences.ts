@@ -42,6 +42,8 @@ export const occurrences = createSlice({
         return held.has(each.id) ? { ...each, handedAt: at } : stop(each, at);
       });
     },
+    occurrencesAmended: (state, { payload }: PayloadAction<Occurrence[]>) =>
+      changeEach(state, (each) => payload.find(({ id }) => id === each.id) ?? each),
     occurrencesArchived: (state, { payload }: PayloadAction<Occurrence[]>) => {
       const archived = new Set(payload);
       state.live = original(state)?.live.filter((each) => !archived.has(each)) ?? [];
@@ -54,8 +56,15 @@ export const occurrences = createSlice({
   },
 });
 
-export const { replanned, occurrencesEnded, liftsConfirmed, planConfirmed, occurrencesArchived, occurrencesRecalled } =
-  occurrences.actions;
+export const {
+  replanned,
+  occurrencesEnded,
+  liftsConfirmed,
+  planConfirmed,
+  occurrencesAmended,
+  occurrencesArchived,
+  occurrencesRecalled,
+} = occurrences.actions;
 
 /*
 The occurrences around today, and what Screen Time has confirmed of them.

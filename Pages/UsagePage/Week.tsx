@@ -1,0 +1,62 @@
+import { useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { useAppSelector } from "../../Redux/hooks";
+import { selectBlocksOn } from "../../Redux/selectors/usage";
+import { SPACE } from "../../Theme";
+import type { Day } from "../../Timekeeping/days";
+import Hint from "../Components/Hint";
+import { useToday, useWording } from "../Components/hooks";
+import ListHeading from "../Components/ListHeading";
+import { sheetList, sheetStack } from "../Components/Sheet";
+import BlockRow from "./BlockRow";
+import { figuresOf, isBlank } from "./figures";
+import NoUsage from "./NoUsage";
+import { useWeek } from "./useWeek";
+import WeekChart from "./WeekChart";
+import WeekTotals from "./WeekTotals";
+
+const Week = () => {
+  const wording = useWording();
+  const { t, date } = wording;
+  const today = useToday();
+  const week = useWeek();
+  const [tapped, choose] = useState<Day | null>(null);
+  const day = week.find((each) => each.date === tapped) ?? week.at(-1);
+  const blocks = useAppSelector((state) => selectBlocksOn(state, day?.date ?? today));
+
+  if (!day || week.every(isBlank))
+    return <NoUsage icon="chart-bar" title={t("usage.emptyTitle")} text={t("usage.emptyText")} />;
+  return (
+    <FlatList
+      data={blocks}
+      initialNumToRender={3}
+      windowSize={3}
+      contentContainerStyle={sheetList}
+      ListHeaderComponentStyle={sheetStack}
+      ListHeaderComponent={
+        <>
+          <WeekTotals week={week} />
+          <WeekChart week={week} chosen={day.date} onChoose={choose} />
+          <View>
+            <ListHeading
+              title={date(day.date, "weekdayDayMonth")}
+              note={day.date === today ? t("tasks.today") : undefined}
+            />
+            <Hint>{figuresOf(day, wording)}</Hint>
+          </View>
+        </>
+      }
+      ListFooterComponent={day.missed ? <Hint style={styles.note}>{t("usage.missedNote")}</Hint> : null}
+      renderItem={({ item }) => <BlockRow block={item} />}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ note: { paddingTop: SPACE.m } });
+
+export default Week;
+
+/*
+The last seven days of blocks, over the detail of the chosen one.
+*/

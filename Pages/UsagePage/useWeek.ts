@@ -1,0 +1,21 @@
+import { useMemo, useSyncExternalStore } from "react";
+
+import { usageOn } from "../../Blocking/usage";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectChartDays, selectChartOccurrences } from "../../Redux/selectors/usage";
+import { MINUTE } from "../../Timekeeping/days";
+import { useServices } from "../Components/hooks";
+
+export const useWeek = () => {
+  const { clock } = useServices();
+  const days = useAppSelector(selectChartDays);
+  const occurrences = useAppSelector(selectChartOccurrences);
+  const { zone, now: lastRead } = useAppSelector((state) => state.clock);
+  const minute = useSyncExternalStore(clock.everySecond, () => Math.floor(clock.now() / MINUTE) * MINUTE);
+  const now = Math.max(minute, lastRead);
+  return useMemo(() => usageOn(days, occurrences, zone, now), [days, occurrences, zone, now]);
+};
+
+/*
+The figures of the last seven days. A block that is running adds to them each minute.
+*/
