@@ -4,6 +4,7 @@ import type { AuthStatus, Lift, PickerText, ScheduledBlock, ScreenTime, ShieldLo
 export const MAX_ACTIVITIES = 19;
 export const MAX_STORES = 50;
 const KEPT_LIFTS = 200;
+const TAP_LIFE = 120_000;
 const ALWAYS_OPEN = ["phone", "mawqut"];
 
 export interface ScreenTimeState {
@@ -46,6 +47,15 @@ export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange 
   };
   const shieldListeners = new Set<(id: string) => void>();
   const statusListeners = new Set<(status: AuthStatus) => void>();
+
+  // A press of the shield's button waits for a listener, as it does when it starts the app.
+  let tap: { id: string; at: number } | null = null;
+  const announceTap = () => {
+    if (!tap || !shieldListeners.size) return;
+    const { id, at } = tap;
+    tap = null;
+    if (Math.abs(now() - at) <= TAP_LIFE) shieldListeners.forEach((listener) => listener(id));
+  };
 
   const appsIn = (token: string): string[] => {
     const { grant, apps } = JSON.parse(token || "{}");
@@ -112,7 +122,7 @@ export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange 
     }),
     cancelAll: call(() => change({ blocks: [], coveredUntil: null })),
     getReport: call(report),
-    onShieldShown: (listener) => (shieldListeners.add(listener), () => shieldListeners.delete(listener)),
+    onShieldShown: (listener) => (shieldListeners.add(listener), announceTap(), () => shieldListeners.delete(listener)),
     onAuthorizationChanged: (listener) => (statusListeners.add(listener), () => statusListeners.delete(listener)),
   };
 
@@ -131,7 +141,10 @@ export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange 
       shielding().some(({ token, scope }) => appsIn(token).includes(app) === (scope === "selected")),
     /** Like the real shield, it names every running block: it cannot tell which of them holds this app. */
     shieldTitle: () => [...new Set(shielding().map(({ title }) => title))].join(state.shield?.separator),
-    pressShieldButton: () => shieldListeners.forEach((listener) => listener(shielding()[0]?.id ?? "")),
+    pressShieldButton: () => {
+      tap = { id: shielding()[0]?.id ?? "", at: now() };
+      announceTap();
+    },
   };
 };
 
@@ -139,4 +152,5 @@ export type InMemoryScreenTime = ReturnType<typeof inMemoryScreenTime>;
 
 /*
 Screen Time for tests and the preview: the same methods as the native module, within the same limits.
+screenTimeScenarios.json holds both to the same behaviour.
 */
