@@ -1,3 +1,49 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { BUILT_IN_PHRASES, type DhikrPhrase } from "../../Content/Adhkar/phrases";
 import type { RootState } from "../state";
 
-export const selectDhikrToday = (_: RootState): number => 0;
+const totalOf = (counts: Record<string, number> = {}) => Object.values(counts).reduce((sum, count) => sum + count, 0);
+
+const selectOwn = ({ phrases }: RootState) => phrases.own;
+
+/** Deleted phrases included. */
+export const selectPhrasesById = createSelector(
+  [selectOwn, ({ phrases }: RootState) => phrases.targets],
+  (own, targets) => {
+    const { target } = BUILT_IN_PHRASES[0];
+    const added = own.map(({ id, text }): DhikrPhrase => ({ id, textAr: text, textEn: text, target, builtIn: false }));
+    return new Map(
+      [...BUILT_IN_PHRASES, ...added].map((each) => [each.id, { ...each, target: targets[each.id] ?? each.target }]),
+    );
+  },
+);
+
+export const selectPhrases = createSelector([selectPhrasesById, selectOwn], (byId, own) => {
+  const deleted = new Set(own.filter(({ isDeleted }) => isDeleted).map(({ id }) => id));
+  return [...byId.values()].filter(({ id }) => !deleted.has(id));
+});
+
+export const selectChosenPhrase = createSelector(
+  [selectPhrases, ({ phrases }: RootState) => phrases.chosenId],
+  (list, chosenId) => list.reduce((chosen, phrase) => (phrase.id === chosenId ? phrase : chosen)),
+);
+
+const selectCountsToday = ({ dhikr, clock }: RootState) => dhikr.days[clock.today];
+
+export const selectPhraseCount = (state: RootState, id: string): number => selectCountsToday(state)?.[id] ?? 0;
+
+export const selectCountedPhraseIds = (state: RootState): string[] => Object.keys(selectCountsToday(state) ?? {});
+
+export const selectDhikrToday = (state: RootState): number => totalOf(selectCountsToday(state));
+
+/** Newest first. */
+export const selectDhikrHistory = createSelector([({ dhikr }: RootState) => dhikr.days], (days) =>
+  Object.entries(days)
+    .map(([day, counts]) => ({ day, counts, total: totalOf(counts) }))
+    .sort((a, b) => (a.day < b.day ? 1 : -1)),
+);
+
+/*
+The phrases with their targets, today's counts, and the days before.
+*/

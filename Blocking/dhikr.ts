@@ -1,0 +1,34 @@
+import type { DhikrPhrase } from "../Content/Adhkar/phrases";
+import { parseWhole, tidyTyped } from "../Language/numbers";
+
+export const DHIKR_LIMITS = { target: 10_000, text: 200, days: 30 };
+
+/** Counting goes on past the target in rounds. A round stays full until the tap that begins the next. */
+export const roundOf = (count: number, target: number) => {
+  const round = Math.max(1, Math.ceil(count / target));
+  return { round, counted: count - (round - 1) * target };
+};
+
+/** A mark before three last digits groups thousands: nobody who types "1,000" means a target of one. */
+export const parseTarget = (text: string): number | null =>
+  parseWhole(tidyTyped(text).replace(/^([1-9]\d?)[,.٬٫،\s](\d{3})$/, "$1$2"), 1, DHIKR_LIMITS.target);
+
+export const tidyPhrase = (text: string): string => text.replace(/\s+/g, " ").trim();
+
+const lettersOf = (text: string) =>
+  tidyTyped(text.normalize("NFD"))
+    .replace(/[\s\u0640\u064B-\u065F\u0670]/g, "")
+    .toLowerCase();
+
+/** Vowel marks, spacing and case make no difference. */
+export const isSamePhrase = (a: string, b: string): boolean => lettersOf(a) === lettersOf(b);
+
+export const phraseProblem = (text: string, others: DhikrPhrase[]) => {
+  if (!lettersOf(text)) return "blank";
+  if (tidyPhrase(text).length > DHIKR_LIMITS.text) return "long";
+  return others.some(({ textAr, textEn }) => isSamePhrase(text, textAr) || isSamePhrase(text, textEn)) ? "known" : null;
+};
+
+/*
+The dhikr counter's rounds, and what it takes as a phrase or a target.
+*/

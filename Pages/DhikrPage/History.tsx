@@ -1,0 +1,42 @@
+import { FlatList } from "react-native";
+
+import { DHIKR_LIMITS } from "../../Blocking/dhikr";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectDhikrHistory } from "../../Redux/selectors/dhikr";
+import Button from "../Components/Button";
+import Hero from "../Components/Hero";
+import Hint from "../Components/Hint";
+import { useWording } from "../Components/hooks";
+import { sheetContent } from "../Components/Sheet";
+import HistoryDay from "./HistoryDay";
+
+interface HistoryProps {
+  onStart: () => void;
+}
+
+const History = ({ onStart }: HistoryProps) => {
+  const { t } = useWording();
+  const days = useAppSelector(selectDhikrHistory);
+  return (
+    <FlatList
+      tabIndex={0}
+      data={days}
+      keyExtractor={({ day }) => day}
+      renderItem={({ item }) => <HistoryDay {...item} />}
+      initialNumToRender={7}
+      contentContainerStyle={sheetContent}
+      ListEmptyComponent={
+        <Hero icon="dots-circle" title={t("dhikr.noHistory")} text={t("dhikr.noHistoryText")}>
+          <Button label={t("dhikr.start")} onPress={onStart} />
+        </Hero>
+      }
+      ListFooterComponent={<Hint centered>{t("dhikr.kept", { days: DHIKR_LIMITS.days })}</Hint>}
+    />
+  );
+};
+
+export default History;
+
+/*
+The recorded days of dhikr, newest first.
+*/

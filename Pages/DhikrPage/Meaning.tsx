@@ -1,0 +1,25 @@
+import { StyleSheet, View } from "react-native";
+
+import type { DhikrPhrase } from "../../Content/Adhkar/phrases";
+import Hint from "../Components/Hint";
+import { usePalette } from "../Components/hooks";
+import Scripture from "../Components/Scripture";
+
+interface MeaningProps {
+  phrase: DhikrPhrase;
+}
+
+const Meaning = ({ phrase }: MeaningProps) => (
+  <View>
+    <Scripture style={[styles.arabic, { color: usePalette().text }]}>{phrase.textAr}</Scripture>
+    <Hint centered>{phrase.translationEn}</Hint>
+  </View>
+);
+
+const styles = StyleSheet.create({ arabic: { fontSize: 21, lineHeight: 52 } });
+
+export default Meaning;
+
+/*
+For the English app: a built-in phrase in Arabic, and what it means.
+*/

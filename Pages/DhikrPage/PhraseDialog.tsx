@@ -1,0 +1,115 @@
+import { useState } from "react";
+
+// Rules and state
+import { DHIKR_LIMITS, parseTarget, phraseProblem } from "../../Blocking/dhikr";
+import type { DhikrPhrase } from "../../Content/Adhkar/phrases";
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectPhrases } from "../../Redux/selectors/dhikr";
+import { phraseDeleted, targetChanged } from "../../Redux/slices/phrases";
+import { savePhrase } from "../../Redux/thunks/dhikr";
+
+// Parts
+import Button from "../Components/Button";
+import Chips from "../Components/Chips";
+import Confirm from "../Components/Confirm";
+import Dialog from "../Components/Dialog";
+import Field from "../Components/Field";
+import { useWording } from "../Components/hooks";
+import Label from "../Components/Label";
+import { usePhraseName } from "./usePhraseName";
+
+interface PhraseDialogProps {
+  /** Without one, it adds a phrase. */
+  phrase?: DhikrPhrase;
+  onClose: () => void;
+}
+
+const USUAL_TARGETS = [33, 100, 1000] as const;
+
+const PhraseDialog = ({ phrase, onClose }: PhraseDialogProps) => {
+  const dispatch = useAppDispatch();
+  const { t, n } = useWording();
+  const nameOf = usePhraseName();
+  const others = useAppSelector(selectPhrases).filter(({ id }) => id !== phrase?.id);
+  const [text, setText] = useState(phrase ? nameOf(phrase.id) : "");
+  const [typedTarget, setTypedTarget] = useState(n(phrase?.target ?? USUAL_TARGETS[0]));
+  const [hasTried, setHasTried] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
+  const problem = phrase?.builtIn ? null : phraseProblem(text, others);
+  const target = parseTarget(typedTarget);
+
+  const save = () => {
+    if (problem || !target) return setHasTried(true);
+    if (phrase?.builtIn) dispatch(targetChanged({ id: phrase.id, target }));
+    else dispatch(savePhrase(text, target, phrase?.id));
+    onClose();
+  };
+
+  if (phrase && isDeleting) {
+    const remove = () => {
+      dispatch(phraseDeleted(phrase.id));
+      onClose();
+    };
+    return (
+      <Confirm
+        title={t("dhikr.deleteTitle")}
+        text={t("dhikr.deleteText", { phrase: nameOf(phrase.id) })}
+        action={t("common.delete")}
+        onConfirm={remove}
+        onCancel={() => setIsDeleting(false)}
+      />
+    );
+  }
+
+  return (
+    <Dialog holdsInput title={t(`dhikr.${!phrase ? "add" : phrase.builtIn ? "target" : "edit"}`)} onClose={onClose}>
+      {phrase?.builtIn ? (
+        <Label kind="heading" centered>
+          {text}
+        </Label>
+      ) : (
+        <Field
+          label={t("dhikr.phrase")}
+          value={text}
+          onChangeText={setText}
+          autoFocus={!phrase}
+          autoCorrect={false}
+          onSubmitEditing={save}
+          problem={hasTried && problem && t(`dhikr.${problem}`, { max: DHIKR_LIMITS.text })}
+        />
+      )}
+      <Field
+        label={t("dhikr.target")}
+        value={typedTarget}
+        onChangeText={setTypedTarget}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        onSubmitEditing={save}
+        problem={hasTried && !target && t("common.wholeNumber", { min: 1, max: DHIKR_LIMITS.target })}
+      />
+      <Chips
+        label={t("dhikr.usualTargets")}
+        options={USUAL_TARGETS.map((value) => ({ value, label: n(value) }))}
+        chosen={target ?? 0}
+        onPress={(value) => setTypedTarget(n(value))}
+      />
+      <Button label={t("common.save")} onPress={save} />
+      {phrase && !phrase.builtIn && (
+        <Button
+          compact
+          kind="plain"
+          icon="trash-can-outline"
+          label={t("dhikr.delete")}
+          onPress={() => setIsDeleting(true)}
+        />
+      )}
+      <Button kind="quiet" label={t("common.cancel")} onPress={onClose} />
+    </Dialog>
+  );
+};
+
+export default PhraseDialog;
+
+/*
+Adds, edits or deletes the user's own phrase. Of a built-in phrase, only the target changes.
+*/
