@@ -1,13 +1,22 @@
 import { blockTitle } from "../../Blocking/titles";
+import AdhkarReading from "../Components/Adhkar/AdhkarReading";
 import { useWording } from "../Components/hooks";
-import Page from "../Components/Page";
 import type { CompletionProps } from "./completion";
 import SkipButton from "./SkipButton";
 
 const AdhkarCompletion = ({ block, header, onBack }: CompletionProps) => (
-  <Page title={blockTitle(block, block.rule, useWording())} header={header} onBack={onBack}>
-    <SkipButton block={block} />
-  </Page>
+  <AdhkarReading
+    period={block.type === "morningAdhkar" ? "morning" : "evening"}
+    set={block.rule?.adhkarSet ?? "short"}
+    title={blockTitle(block, block.rule, useWording())}
+    header={header}
+    onBack={onBack}
+    footer={<SkipButton block={block} />}
+  />
 );
 
 export default AdhkarCompletion;
+
+/*
+The set that an adhkar block waits for. The block ends by itself once every item is read.
+*/

@@ -4,16 +4,19 @@ import { SPACE } from "../../Theme";
 import Card from "../Components/Card";
 import Icon, { type IconName } from "../Components/Icon";
 import Label from "../Components/Label";
+import StarBadge from "../Components/StarBadge";
 
 interface TileProps {
   icon: IconName;
   label: string;
+  /** Marks it as done, and is what VoiceOver then says. */
+  doneLabel?: string;
   onPress: () => void;
 }
 
-const Tile = ({ icon, label, onPress }: TileProps) => (
-  <Card onPress={onPress} style={styles.tile}>
-    <Icon name={icon} size={26} />
+const Tile = ({ icon, label, doneLabel, onPress }: TileProps) => (
+  <Card aria-label={doneLabel} onPress={onPress} style={styles.tile}>
+    {doneLabel ? <StarBadge holds="check" filled size={26} /> : <Icon name={icon} size={26} />}
     <Label kind="small" centered>
       {label}
     </Label>

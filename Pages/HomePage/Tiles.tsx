@@ -1,4 +1,6 @@
+import type { Period } from "../../Content/Adhkar/adhkar";
 import { useAppSelector } from "../../Redux/hooks";
+import { selectIsReadToday } from "../../Redux/selectors/adhkar";
 import { selectDhikrToday } from "../../Redux/selectors/dhikr";
 import { selectOpenTaskCount } from "../../Redux/selectors/tasks";
 import { useWording } from "../Components/hooks";
@@ -29,6 +31,20 @@ const TasksTile = () => {
   );
 };
 
+const AdhkarTile = ({ period }: { period: Period }) => {
+  const [{ navigate }, { t, joined }] = [useRoutes(), useWording()];
+  const isRead = useAppSelector((state) => selectIsReadToday(state, period));
+  const label = t(`worship.${period}Adhkar`);
+  return (
+    <Tile
+      icon={RULE_ICONS[`${period}Adhkar`]}
+      label={label}
+      doneLabel={isRead ? joined(label, t("adhkar.setRead")) : undefined}
+      onPress={() => navigate("Adhkar", { period })}
+    />
+  );
+};
+
 const Tiles = () => {
   const { navigate } = useRoutes();
   const { t } = useWording();
@@ -41,14 +57,8 @@ const Tiles = () => {
         <Tile icon="chart-bar" label={t("usage.title")} onPress={() => navigate("Usage")} />
       </Line>
       <Line>
-        {(["morning", "evening"] as const).map((period) => (
-          <Tile
-            key={period}
-            icon={RULE_ICONS[`${period}Adhkar`]}
-            label={t(`worship.${period}Adhkar`)}
-            onPress={() => navigate("Adhkar", { period })}
-          />
-        ))}
+        <AdhkarTile period="morning" />
+        <AdhkarTile period="evening" />
       </Line>
     </>
   );
@@ -57,5 +67,5 @@ const Tiles = () => {
 export default Tiles;
 
 /*
-The ways from Home to the rest of the day. The two that count subscribe by themselves.
+The ways from Home to the rest of the day. Those that show a count or a mark subscribe by themselves.
 */

@@ -1,12 +1,44 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-export const adhkarSchema = z.object({});
+import { ruleSchema } from "../../Blocking/rule";
+import type { AdhkarSet, Period } from "../../Content/Adhkar/adhkar";
 
-const initialState: z.infer<typeof adhkarSchema> = {};
+const periodSchema = z.object({
+  day: z.iso.date(),
+  counts: z.record(z.string(), z.int().min(1)),
+  preferredSet: ruleSchema.shape.adhkarSet,
+});
 
-export const adhkar = createSlice({ name: "adhkar", initialState, reducers: {} });
+export const adhkarSchema = z.object({ morning: periodSchema, evening: periodSchema });
+
+type PeriodState = z.infer<typeof periodSchema>;
+
+const unread: PeriodState = {
+  day: "1970-01-01", // the morning or evening that the counts belong to
+  counts: {}, // by item, in the order in which they were last counted
+  preferredSet: "short",
+};
+
+export const adhkar = createSlice({
+  name: "adhkar",
+  initialState: { morning: unread, evening: unread },
+  reducers: {
+    adhkarCounted: (state, { payload }: PayloadAction<{ period: Period; day: string; id: string; count: number }>) => {
+      const { period, day, id, count } = payload;
+      const kept = Object.entries(state[period].day === day ? state[period].counts : {});
+      const counts = Object.fromEntries(kept.filter(([other]) => other !== id));
+      if (count) counts[id] = count;
+      Object.assign(state[period], { day, counts });
+    },
+    adhkarSetPreferred: (state, { payload }: PayloadAction<{ period: Period; set: AdhkarSet }>) => {
+      state[payload.period].preferredSet = payload.set;
+    },
+  },
+});
+
+export const { adhkarCounted, adhkarSetPreferred } = adhkar.actions;
 
 /*
-The counts of this morning's and this evening's adhkar.
+The counts of the latest morning's and evening's adhkar. The short and full sets share them.
 */

@@ -1,0 +1,36 @@
+import type { AdhkarItem, Period } from "../Content/Adhkar/adhkar";
+import type { Day } from "../Timekeeping/days";
+import { instantOf } from "../Timekeeping/zone";
+import { ADHKAR_BOUNDS, type BlockWindow, type Whereabouts } from "./windows";
+
+/** By item, in the order in which they were last counted. */
+export type AdhkarCounts = Record<string, number>;
+
+// These stand in for Fajr and Asr. Both are early, so that a reading at its proper time always counts.
+const WITHOUT_COORDINATES = { morning: "03:00", evening: "12:00" };
+
+/** When a day's counts begin: at Fajr or Asr, or at the start of an earlier block. */
+export const countsBeginAt = (period: Period, day: Day, { zone, timetable }: Whereabouts, blocks: BlockWindow[]) => {
+  const type = `${period}Adhkar` as const;
+  return Math.min(
+    timetable ? timetable(day)[ADHKAR_BOUNDS[type].from] : instantOf(zone, day, WITHOUT_COORDINATES[period]),
+    ...blocks.filter((block) => block.type === type && block.date === day).map(({ startsAt }) => startsAt),
+  );
+};
+
+export const isRead = ({ id, repeat }: AdhkarItem, counts: AdhkarCounts): boolean => (counts[id] ?? 0) >= repeat;
+
+export const lastCounted = (items: AdhkarItem[], counts: AdhkarCounts): AdhkarItem | undefined =>
+  Object.keys(counts)
+    .flatMap((id) => items.find((item) => item.id === id) ?? [])
+    .at(-1);
+
+/** The first unread item from the one last counted onwards, and then any that was passed over. */
+export const nextToRead = (items: AdhkarItem[], counts: AdhkarCounts): AdhkarItem | undefined => {
+  const last = lastCounted(items, counts);
+  return [...items.slice(last ? items.indexOf(last) : 0), ...items].find((item) => !isRead(item, counts));
+};
+
+/*
+When a morning's or an evening's counts begin, and how far they have come through a set.
+*/

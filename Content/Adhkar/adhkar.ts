@@ -1,0 +1,34 @@
+import items from "./adhkar.json";
+
+export const PERIODS = ["morning", "evening"] as const;
+export const ADHKAR_SETS = ["short", "full"] as const;
+
+export type Period = (typeof PERIODS)[number];
+export type AdhkarSet = (typeof ADHKAR_SETS)[number];
+
+type Collection =
+  "bukhari" | "muslim" | "abuDawud" | "tirmidhi" | "nasai" | "ibnMajah" | "ahmad" | "hakim" | "tabarani";
+
+export type AdhkarItem = {
+  id: string;
+  period: Period;
+  /** It is in the short set as well as the full one. */
+  short: boolean;
+  titleAr: string;
+  titleEn: string;
+  translationEn: string;
+  repeat: number;
+  /** The hadith's number, or its volume and page ("10 / 120"). */
+  source: { collection: Collection; number: string };
+} & ({ textAr: string } | { quran: string });
+
+const setsOf = (period: Period) => {
+  const full = (items as AdhkarItem[]).filter((item) => item.period === period);
+  return { full, short: full.filter(({ short }) => short) };
+};
+
+export const ADHKAR = { morning: setsOf("morning"), evening: setsOf("evening") };
+
+/*
+The morning and evening adhkar of Hisn al-Muslim, in its order. The English is model-made.
+*/
