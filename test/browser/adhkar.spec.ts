@@ -1,0 +1,146 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
+import { ADHKAR } from "../../Content/Adhkar/adhkar";
+import { basmala } from "../../Content/Quran/pages";
+import { expect, sampleRule, test } from "./preview";
+
+const morningRule = sampleRule("morning", { type: "morningAdhkar" });
+
+const target = (phone) => phone.row(phone.t("adhkar.count"));
+const tap = async (phone, times) => {
+  for (let done = 0; done < times; done++) await target(phone).click();
+};
+const storedState = (phone) => async () =>
+  (await phone.stored("occurrences"))?.live.find(({ id }) => id === "morning_2027-01-07")?.state;
+
+for (const language of ["en", "ar"]) {
+  test(`acceptance 7: morning adhkar left incomplete expire at Dhuhr, and the shield is gone (${language})`, async ({
+    phone,
+  }) => {
+    const { t } = phone;
+    await phone.start({ language, rules: [morningRule] });
+    await tap(phone, 2);
+    await phone.openApp("instagram");
+    await phone.setClock("2027-01-07T12:00");
+    await expect(phone.shield).toContainText(t("worship.morningAdhkar"));
+    await phone.setClock("2027-01-07T12:01");
+    await expect(phone.openedApp("instagram")).toBeVisible();
+    await phone.openApp("mawqut");
+    await expect(phone.heading(t("completion.nothing"))).toBeVisible();
+    await expect.poll(storedState(phone)).toBe("expired");
+  });
+
+  test(`the short set lifts its block at the 21st tap (${language})`, async ({ phone }) => {
+    const { t } = phone;
+    await phone.start({ language, rules: [morningRule] });
+    await tap(phone, 20);
+    await expect(phone.text(t("adhkar.progress", { read: 8, total: 9 }))).toBeVisible();
+    await tap(phone, 1);
+    await expect(phone.text(t("completion.released"))).toBeVisible();
+    expect([await phone.count("successHaptics"), await phone.count("tapHaptics")]).toEqual([9, 12]);
+    await phone.openApp("instagram");
+    await expect(phone.openedApp("instagram")).toBeVisible();
+  });
+
+  test(`the adhkar screen has no serious accessibility fault (${language})`, async ({ phone, page }) => {
+    await phone.start({ language });
+    await phone.button(phone.t("worship.eveningAdhkar")).click();
+    await tap(phone, 2);
+    const { violations } = await new AxeBuilder({ page }).include("main.phone").analyze();
+    expect(violations.filter(({ impact }) => ["serious", "critical"].includes(impact))).toEqual([]);
+  });
+}
+
+test("an item shows its Arabic, English and source, with the basmala before a whole surah", async ({ phone }) => {
+  await phone.start();
+  await phone.button("Morning adhkar").click();
+  await expect(phone.heading("Ayat al-Kursi")).toBeVisible();
+  await expect(phone.text(basmala())).toHaveCount(0);
+  await tap(phone, 1);
+  for (const text of [basmala(), "Say: He is Allah, the One.", "Abu Dawud 5082"])
+    await expect(phone.text(text)).toBeVisible();
+  expect(await phone.count("awake")).toBe(1);
+  await phone.button("Back").click();
+  await expect.poll(() => phone.count("awake")).toBe(0);
+});
+
+test("the Arabic app shows every item and its source without a Latin letter or digit", async ({ phone, page }) => {
+  const { t } = phone;
+  await phone.start({ language: "ar" });
+  await phone.button(t("worship.morningAdhkar")).click();
+  await phone.tab(t("summary.full")).click();
+  for (const { titleAr } of ADHKAR.morning.full.toReversed()) {
+    await phone.button(new RegExp(`^${titleAr}،`)).dispatchEvent("click");
+    await expect(phone.heading(titleAr)).toBeVisible();
+    await expect(phone.text(/^رواه /)).toBeVisible();
+    expect(await page.locator("main.phone").innerText()).not.toMatch(/[a-z0-9]/i);
+  }
+});
+
+test("a set read from Home is marked there, and its block never rises", async ({ phone }) => {
+  await phone.start({ rules: [{ ...morningRule, startTime: "10:00" }] });
+  await phone.button("Morning adhkar").click();
+  await tap(phone, 21);
+  await expect(phone.heading("May Allah accept it")).toBeInViewport();
+  await phone.button("Done").click();
+  await expect(phone.button("Morning adhkar · read today")).toBeVisible();
+  await expect(phone.button("Evening adhkar")).toBeVisible();
+  await phone.openApp("instagram");
+  await phone.setClock("2027-01-07T10:05");
+  await expect(phone.openedApp("instagram")).toBeVisible();
+  await phone.setClock("2027-01-08T10:05");
+  await expect(phone.shield).toBeVisible();
+});
+
+test("counts survive a restart, and a stray tap is taken back across items", async ({ phone }) => {
+  await phone.start({ rules: [morningRule] });
+  await tap(phone, 11);
+  await phone.restart();
+  await expect(phone.heading("The best plea for forgiveness")).toBeInViewport();
+  await phone.button("Take back the last count").click();
+  await expect(phone.heading("By You we reach the morning")).toBeInViewport();
+  await phone.button("Take back the last count").click();
+  await expect(phone.heading("An-Nas")).toBeInViewport();
+  await expect(target(phone)).toContainText("2 of 3");
+});
+
+test("the sets share their counts, a read item can be opened again, and the chosen set is remembered", async ({
+  phone,
+}) => {
+  await phone.start();
+  await phone.button("Morning adhkar").click();
+  await tap(phone, 4);
+  await phone.tab("Full set").click();
+  await expect(phone.text("2 of 25 done")).toBeVisible();
+  await phone.button("Al-Ikhlas · Read").click();
+  await phone.button("Next").click();
+  await expect(phone.heading("Al-Falaq")).toBeVisible();
+  await phone.button("Back").click();
+  await phone.button("Morning adhkar").click();
+  await expect(phone.tab("Full set")).toHaveAttribute("aria-selected", "true");
+});
+
+test("before Asr the evening screen says when counts begin afresh, and then they do", async ({ phone }) => {
+  await phone.start({ at: "2027-01-07T14:00" });
+  await phone.button("Evening adhkar").click();
+  await tap(phone, 1);
+  await expect(phone.text("Counts begin afresh at 2:52 PM.")).toBeInViewport();
+  await phone.press("Next prayer");
+  await expect(phone.text("9 to read")).toBeVisible();
+  await expect(phone.text("Counts begin afresh")).toHaveCount(0);
+});
+
+test("the target stays in one place from item to item, with the way out in view", async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 604 });
+  const rules = [{ ...morningRule, adhkarSet: "full" }];
+  await phone.start({ rules, settings: { readingSize: 40 }, phone: { largeText: true } });
+  const place = await target(phone).boundingBox();
+  await tap(phone, 11);
+  await expect(phone.text("5 of 25 done")).toBeVisible();
+  expect(await target(phone).boundingBox()).toEqual(place);
+  await expect(phone.button("I can’t right now")).toBeInViewport({ ratio: 1 });
+  await phone.button("I can’t right now").click();
+  await phone.press("+1 min");
+  await phone.button("Skip and unblock").click();
+  await expect.poll(storedState(phone)).toBe("skipped");
+});
