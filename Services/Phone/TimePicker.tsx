@@ -1,0 +1,37 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+
+import { PALETTES } from "../../Theme";
+import { clockTimeAt, instantOf } from "../../Timekeeping/zone";
+import type { TimePickerProps } from "../services";
+import { device } from "./device";
+
+// The picker deals in instants. On one day in UTC, each time of day is exactly one of them, wherever the phone is.
+const ZONE = "UTC";
+// Not 1970: the picker takes the instant 0 for no value.
+const DAY = "2001-01-15";
+
+// A picker that is given a locale takes its hours from there, and no longer from the phone's setting.
+const LOCALES = {
+  en: { h12: "en_US", h24: "en_GB" },
+  ar: { h12: "ar_EG", h24: "ar_EG@hours=h23" },
+};
+
+const TimePicker = ({ value, label, language, onChange }: TimePickerProps) => (
+  <DateTimePicker
+    mode="time"
+    display="compact"
+    themeVariant="dark"
+    accentColor={PALETTES.teal.accent}
+    accessibilityLabel={label}
+    locale={LOCALES[language][device.regional().uses24Hour ? "h24" : "h12"]}
+    timeZoneName={ZONE}
+    value={new Date(instantOf(ZONE, DAY, value))}
+    onValueChange={(_, picked) => onChange(clockTimeAt(ZONE, picked.getTime()))}
+  />
+);
+
+export default TimePicker;
+
+/*
+The system's time picker, always in its dark look, as every sheet of ours is dark.
+*/

@@ -1,0 +1,20 @@
+import { I18nManager } from "react-native";
+
+import Restart from "react-native-restart";
+
+import type { Layout } from "../services";
+
+export const layout: Layout = {
+  isRtl: I18nManager.isRTL,
+  mirrorsControls: true,
+  restart: (rtl) => {
+    // English on an Arabic phone needs the first, and Arabic on an English phone the second.
+    I18nManager.allowRTL(rtl);
+    I18nManager.forceRTL(rtl);
+    Restart.restart();
+  },
+};
+
+/*
+The layout's direction, which React Native reads once as it starts.
+*/
