@@ -1,0 +1,88 @@
+import "tsx/cjs";
+
+import type { ExpoConfig } from "expo/config";
+
+import { bilingual } from "./Language/bilingual";
+import { common } from "./Language/strings/common";
+import product from "./product.json";
+import { PALETTES } from "./Theme";
+
+// iOS shows these itself, in the phone's language.
+const { en, ar } = bilingual(
+  {
+    CFBundleDisplayName: common.en.appName,
+    NSLocationWhenInUseUsageDescription:
+      "Mawqut uses your location to work out prayer times where you are. It never leaves your phone.",
+  },
+  {
+    CFBundleDisplayName: common.ar.appName,
+    NSLocationWhenInUseUsageDescription: "يستخدم موقوت موقعك لحساب مواقيت الصلاة حيث أنت، ولا يغادر موقعُك هاتفَك أبدًا.",
+  },
+);
+
+// What React Native and the Expo modules call, with the reasons that their own manifests give.
+const API_REASONS = {
+  UserDefaults: ["CA92.1"],
+  FileTimestamp: ["C617.1"],
+  SystemBootTime: ["35F9.1"],
+  DiskSpace: ["E174.1"],
+};
+
+const config: ExpoConfig = {
+  name: en.CFBundleDisplayName,
+  slug: "mawqut",
+  scheme: "mawqut",
+  version: product.version,
+  platforms: ["ios"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  locales: { en: { ios: en }, ar: { ios: ar } },
+  ios: {
+    bundleIdentifier: product.bundleId,
+    appleTeamId: product.teamId || undefined,
+    deploymentTarget: "16.4",
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+    entitlements: {
+      "com.apple.developer.family-controls": true,
+      "com.apple.developer.usernotifications.time-sensitive": true,
+      "com.apple.security.application-groups": [`group.${product.bundleId}`],
+    },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false, UIStatusBarStyle: "UIStatusBarStyleLightContent" },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
+  // A plugin's changes are made after those of the plugins below it.
+  plugins: [
+    "./plugins/withoutUnusedCapabilities",
+    "./plugins/withExtensions",
+    "@bacons/apple-targets",
+    "expo-background-task",
+    ["expo-dev-client", { addGeneratedScheme: false }],
+    ["expo-localization", { supportedLocales: ["en", "ar"] }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 180, backgroundColor: PALETTES.teal.base }],
+  ],
+};
+
+export default config;
+
+/*
+What the Xcode project is generated from. Whatever differs between publishers is in product.json.
+*/
