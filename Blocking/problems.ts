@@ -1,3 +1,4 @@
+import { countCharacters } from "../Language/characters";
 import { addDays, type Day } from "../Timekeeping/days";
 import { instantOf } from "../Timekeeping/zone";
 import { LIMITS, ruleSchema, type Rule } from "./rule";
@@ -13,7 +14,7 @@ const startCanPassEnd = ({ type, startTime, endTime }: Rule, { zone, timetable }
     (day) => instantOf(zone, day, startTime) >= timetable(day)[ADHKAR_BOUNDS[type].until],
   );
 
-export const hasLongName = ({ name }: Rule): boolean => [...name.trim()].length > LIMITS.name;
+export const hasLongName = ({ name }: Rule): boolean => countCharacters(name.trim()) > LIMITS.name;
 
 /** Each reason why a rule cannot be saved, and whether it applies. */
 export const problemsWith = (rule: Rule, whereabouts: Whereabouts, today: Day) => {

@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { countCharacters } from "../../Language/characters";
 import { parseAxis, parsePair, type Axis } from "../../Language/coordinates";
 import type { SavedPlace } from "../../Redux/slices/settings";
 import { nameOfPlace } from "../../Timekeeping/places";
@@ -35,7 +36,7 @@ const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
   };
   const { latitude, longitude } = values;
   const coordinates = latitude !== null && longitude !== null && { latitude, longitude };
-  const isNameLong = [...name.trim()].length > NAME_LIMIT;
+  const isNameLong = countCharacters(name.trim()) > NAME_LIMIT;
 
   const type = (axis: Axis, text: string) => {
     const isKeystroke = text.slice(0, -1) === texts[axis] || text === texts[axis].slice(0, -1);

@@ -60,7 +60,7 @@ export const selectIsReadToday = (state: RootState, period: Period): boolean =>
   selectIsSetRead(state, period, selectHasFullRule(state, period) ? "full" : "short");
 
 /** A block that outlasts its own morning or evening is ended by the next one's reading. */
-const selectIsReadFor = (state: RootState, { type, date }: BlockWindow, set: AdhkarSet): boolean =>
+export const selectIsReadFor = (state: RootState, { type, date }: BlockWindow, set: AdhkarSet): boolean =>
   PERIODS.some(
     (period) => type === `${period}Adhkar` && date <= state.adhkar[period].day && selectIsSetRead(state, period, set),
   );

@@ -3,6 +3,7 @@ import { pausedUntil, type Rule } from "../../Blocking/rule";
 import { windowsBetween } from "../../Blocking/windows";
 import { DAY } from "../../Timekeeping/days";
 import type { RootState } from "../state";
+import { selectIsReadFor } from "./adhkar";
 import { selectHasRoomFor, selectObstacle } from "./rules";
 import { selectWhereabouts } from "./timetable";
 
@@ -16,7 +17,7 @@ export const selectWouldBlockNow = (state: RootState, rule: Rule, now: number): 
   rule.enabled &&
   !selectObstacle(state, rule) &&
   selectHasRoomFor(state, rule.id) &&
-  selectUnfinishedWindows(state, rule, now, now + 1).length > 0;
+  selectUnfinishedWindows(state, rule, now, now + 1).some((window) => !selectIsReadFor(state, window, rule.adhkarSet));
 
 /** What a rule is doing, or when it next blocks. */
 export const selectRuleStatus = (state: RootState, rule: Rule) => {

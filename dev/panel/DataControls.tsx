@@ -2,7 +2,7 @@ import { freshScreenTime } from "../../test/inMemoryScreenTime";
 import { clock } from "../phone/clock";
 import { changePhone, freshPhone, usePhone, type KeptPhone } from "../phone/state";
 import { replaceStorage, storage } from "../phone/storage";
-import { sampleEntries, type SampleSize } from "../sample/sampleData";
+import { entriesOf, SAMPLE_SIZES, sampleDocuments, type SampleSize } from "../sample/sampleData";
 import Choice from "./Choice";
 
 const reload = () => window.location.reload();
@@ -15,7 +15,7 @@ const install = async (entries: Record<string, string>, changes: Partial<KeptPho
 const DataControls = () => {
   const phone = usePhone();
   const loadSample = (size: SampleSize) =>
-    install(sampleEntries(size, phone.isRtl ? "ar" : "en", clock.now()), {
+    install(entriesOf(sampleDocuments(size, phone.isRtl ? "ar" : "en", clock.now())), {
       place: "Cairo",
       entitlement: "active",
       screenTime: { ...freshScreenTime(), status: "approved" },
@@ -30,8 +30,8 @@ const DataControls = () => {
         value={phone.storage}
         onChange={(fault) => changePhone({ storage: fault })}
       />
-      <button onClick={() => loadSample("usual")}>Sample data</button>
-      <button onClick={() => loadSample("huge")}>Huge sample</button>
+      <button onClick={() => loadSample(SAMPLE_SIZES.usual)}>Sample data</button>
+      <button onClick={() => loadSample(SAMPLE_SIZES.huge)}>Huge sample</button>
       <button onClick={() => storage.setItem("mawqut:v1:rules", '{"list":[{').finally(reload)}>Damage the rules</button>
       <button onClick={reload}>Restart app</button>
       <button onClick={() => install({}, freshPhone())}>Fresh install</button>

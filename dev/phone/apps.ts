@@ -8,7 +8,7 @@ export type AppId = (typeof APP_IDS)[number];
 /** One app that a rule can lead back to is missing, to show what happens then. */
 export const INSTALLED = APP_IDS.filter((id) => id !== "snapchat");
 
-const NAMES = {
+export const APP_NAMES = {
   en: { ...apps.en, messages: "Messages", phone: "Phone", mawqut: "Mawqut" },
   ar: { ...apps.ar, messages: "الرسائل", phone: "الهاتف", mawqut: "موقوت" },
 };
@@ -16,7 +16,7 @@ const NAMES = {
 /** The pretend system speaks the app's language. */
 export const say = <Words>(en: Words, ar: Words): Words => (phone().isRtl ? ar : en);
 
-export const appName = (id: AppId | "mawqut") => say<Record<typeof id, string>>(NAMES.en, NAMES.ar)[id];
+export const appName = (id: AppId | "mawqut") => say<Record<typeof id, string>>(APP_NAMES.en, APP_NAMES.ar)[id];
 
 /*
 The apps on the pretend phone.

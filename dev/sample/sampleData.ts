@@ -3,9 +3,21 @@ import type { Language } from "../../Language/wording";
 import { settings, type Settings } from "../../Redux/slices/settings";
 import type { Documents } from "../../Redux/storage/format";
 import { tokenFor } from "../../test/inMemoryScreenTime";
+import { timetableFor } from "../../Timekeeping/timetable";
+import { dayAt } from "../../Timekeeping/zone";
 import { PLACES, type PlaceId } from "../phone/places";
+import { sampleBlocks } from "./blocks";
+import { sampleDhikr } from "./dhikr";
+import { sampleQuran } from "./quran";
+import { sampleTasks } from "./tasks";
 
-export type SampleSize = "usual" | "huge";
+export const SAMPLE_SIZES = {
+  usual: { rules: 4, days: 35, tasksToday: 5, pastTasks: 40, khatmas: 1 },
+  /** Ten times a heavy user's. */
+  huge: { rules: 50, days: 400, tasksToday: 200, pastTasks: 1800, khatmas: 30 },
+};
+
+export type SampleSize = typeof SAMPLE_SIZES.usual;
 
 export const entriesOf = (documents: Documents): Record<string, string> =>
   Object.fromEntries(Object.entries(documents).map(([name, value]) => [`mawqut:v1:${name}`, JSON.stringify(value)]));
@@ -32,16 +44,29 @@ export const sampleRule = (id: string, changes: Partial<Rule> = {}): Rule => ({
   ...changes,
 });
 
-export const sampleEntries = (size: SampleSize, language: Language, now: number) =>
-  entriesOf({
-    settings: settingsIn("Cairo", language),
-    access: { authStatus: "approved", grant: 0 },
-    rules: {
-      list: RULE_TYPES.map((type) => sampleRule(`${size}-${type}`, { type, createdAt: now })),
-      pause: null,
-      lapsedIds: [],
-    },
+export const sampleDocuments = (size: SampleSize, language: Language, now: number): Documents => {
+  const chosen = settingsIn("Cairo", language);
+  const { zone } = PLACES.Cairo;
+  const today = dayAt(zone, now);
+  const rules = Array.from({ length: size.rules }, (_, index) => {
+    const type = RULE_TYPES[index % RULE_TYPES.length];
+    return sampleRule(`sample-${index}`, {
+      type,
+      ...(type === "prayer" && { leadMinutes: 15 - index / RULE_TYPES.length, returnApp: "instagram" }),
+      ...(type === "quran" && { startTime: `20:${((19 + index) % 50) + 10}`, durationMinutes: null, pageTarget: 2 }),
+    });
   });
+  return {
+    settings: chosen,
+    access: { authStatus: "approved", grant: 0 },
+    subscription: { isSubscriber: true, waitingRuleId: null },
+    rules: { list: rules, pause: null, lapsedIds: [] },
+    ...sampleBlocks(rules, { zone, timetable: timetableFor(PLACES.Cairo, zone, chosen) }, size.days, now),
+    ...sampleQuran({ khatmas: size.khatmas, now }),
+    ...sampleDhikr({ today, language }),
+    ...sampleTasks({ today, language, todayCount: size.tasksToday, pastCount: size.pastTasks }),
+  };
+};
 
 /*
 Made-up data for the preview, tests and timings.

@@ -65,10 +65,19 @@ export const INVARIANTS = {
   },
 };
 
-/** Endings that were once stored and are now gone, though their day is among the newest 400 recorded. */
-export const lostEndings = ({ phone, ended }) => {
-  const records = storedRecords(phone, "occurrences");
-  const [oldestKept] = [...new Set(records.map(({ date }) => date))].sort().slice(-400, -399);
-  const finals = new Set(records.filter(({ final }) => final).map(({ id }) => id));
-  return [...ended].filter(([id, date]) => date >= (oldestKept ?? "") && !finals.has(id));
+/** Notes what storage holds, and gives what it once held and has lost. Only days beyond the newest 400 may go. */
+export const lostRecords = ({ phone, ended, kept }) => {
+  const occurrences = storedRecords(phone, "occurrences");
+  const [oldestDay = ""] = [...new Set(occurrences.map(({ date }) => date))].sort().slice(-400, -399);
+  const finals = new Map(occurrences.filter(({ final }) => final).map(({ id, date }) => [id, date]));
+  const others = new Set([
+    ...storedRecords(phone, "tasks").map(({ id }) => id),
+    ...Object.keys(phone.stored("khatma")?.pages ?? {}),
+  ]);
+  finals.forEach((date, id) => ended.set(id, date));
+  others.forEach((id) => kept.add(id));
+  return [
+    ...[...ended].filter(([id, date]) => date >= oldestDay && !finals.has(id)),
+    ...[...kept].filter((id) => !others.has(id)),
+  ];
 };

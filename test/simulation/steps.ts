@@ -1,13 +1,21 @@
 import { RULE_TYPES } from "../../Blocking/rule";
+import { ADHKAR, PERIODS } from "../../Content/Adhkar/adhkar";
+import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { PLACES } from "../../dev/phone/places";
 import { sampleRule } from "../../dev/sample/sampleData";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { selectEarlierTasks, selectTodaysTasks } from "../../Redux/selectors/tasks";
 import { pauseChanged } from "../../Redux/slices/rules";
 import { settingsChanged } from "../../Redux/slices/settings";
+import { taskAdded } from "../../Redux/slices/tasks";
+import { countItem } from "../../Redux/thunks/adhkar";
 import { endBlocks, endCurrentBlocks, repairBlocking } from "../../Redux/thunks/blocks";
 import { retryWrite } from "../../Redux/thunks/data";
+import { countDhikr } from "../../Redux/thunks/dhikr";
 import { choosePlace } from "../../Redux/thunks/place";
+import { logPages, runTimers } from "../../Redux/thunks/quran";
 import { deleteRule, pauseRules, saveRule } from "../../Redux/thunks/rules";
+import { checkTask } from "../../Redux/thunks/tasks";
 import { DAY, HOUR, MINUTE } from "../../Timekeeping/days";
 import { ASR_SCHOOLS, METHODS, NIGHT_RULES, PRAYERS } from "../../Timekeeping/methods";
 import { tokenFor } from "../inMemoryScreenTime";
@@ -56,6 +64,45 @@ export const USER_STEPS = {
     ({ phone, random }) => {
       const block = random.pick(selectActiveBlocks(phone.state()));
       return block && endBlocks(block.ids, block.prayer && block.dueAt <= phone.now ? "completed" : "skipped");
+    },
+  ],
+  "read pages": [
+    4,
+    ({ random: { between } }) => logPages(Array.from({ length: between(1, 6) }, () => between(1, PAGE_COUNT))),
+  ],
+  "read by the timer": [
+    2,
+    (world) => (dispatch) => {
+      const stop = dispatch(runTimers());
+      world.phone.elapsed += world.random.between(1, 20) * MINUTE;
+      stop();
+    },
+  ],
+  "read adhkar": [
+    3,
+    ({ random }) =>
+      (dispatch) => {
+        for (const item of ADHKAR[random.pick(PERIODS)].short)
+          for (let count = 0; count < item.repeat; count++) dispatch(countItem(item));
+      },
+  ],
+  "count dhikr": [1, countDhikr],
+  "add a task": [
+    1,
+    ({ phone, random, step }) => {
+      const { today } = phone.state().clock;
+      const fields = { title: "A task", dueTime: random.pick([null, "18:00"]), repeatDaily: random.chance(0.02) };
+      return taskAdded({ id: `task${step}`, date: today, today, fields });
+    },
+  ],
+  "check a task": [
+    2,
+    ({ phone, random }) => {
+      const task = random.pick([
+        ...selectTodaysTasks(phone.state()).values(),
+        ...selectEarlierTasks(phone.state()).values(),
+      ]);
+      return task && checkTask(task, true);
     },
   ],
   pause: [0.5, ({ random }) => pauseRules(random.pick(["prayer", "all"]), random.pick([1, 3, null]))],

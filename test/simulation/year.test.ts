@@ -3,7 +3,7 @@ import { sampleRule } from "../../dev/sample/sampleData";
 import { DAY } from "../../Timekeeping/days";
 import { randomFrom } from "../support/random";
 import { testPhone } from "../support/testPhone";
-import { INVARIANTS, lostEndings } from "./invariants";
+import { INVARIANTS, lostRecords } from "./invariants";
 import { heal, passTime, USER_STEPS, WORLD_STEPS } from "./steps";
 
 const HOMES = ["Makkah", "London", "Tromsø", "Cairo", "Jakarta", "Apia"];
@@ -72,11 +72,9 @@ test.each(HOMES)(
       const behind = start + Math.round((YEAR * world.step) / STEPS) - world.trueNow;
       if (behind > (world.step < STEPS ? 10 * DAY : 0)) await passTime(world, behind);
 
-      for (const { id, date, final } of phone.stored("occurrences")?.live ?? []) if (final) world.ended.set(id, date);
       const facts = factsOf(world);
       const broken = Object.entries(INVARIANTS).map(([promise, check]) => [promise, check(facts)]);
-      if (phone.writes.splice(0).some((key) => key.includes("occurrences")))
-        broken.push(["nothing saved is lost", lostEndings(world)]);
+      if (phone.writes.splice(0).length) broken.push(["nothing saved is lost", lostRecords(world)]);
       const faults = broken.filter(([, found]) => found.length);
       if (faults.length)
         throw new Error(JSON.stringify({ step: world.step, after: trail.slice(-15), faults }, null, 1));

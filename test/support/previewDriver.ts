@@ -1,14 +1,9 @@
+import { APP_NAMES } from "../../dev/phone/apps";
 import { PLACES } from "../../dev/phone/places";
-import { entriesOf, settingsIn } from "../../dev/sample/sampleData";
-import { apps } from "../../Language/strings";
+import { entriesOf, sampleDocuments, settingsIn } from "../../dev/sample/sampleData";
 import { wordingFor } from "../../Language/wording";
 import { instantOf } from "../../Timekeeping/zone";
 import { freshScreenTime } from "../inMemoryScreenTime";
-
-const APP_NAMES = {
-  en: { ...apps.en, messages: "Messages", phone: "Phone", mawqut: "Mawqut" },
-  ar: { ...apps.ar, messages: "الرسائل", phone: "الهاتف", mawqut: "موقوت" },
-};
 
 /** Runs in the page: writes entries to one of the preview's two databases, and gives back all that it holds. */
 const exchange = ([database, entries]) =>
@@ -64,6 +59,7 @@ export const previewDriver = (page) => {
       at = "2027-01-07T09:00",
       place = "Cairo",
       rules = [],
+      sample = null,
       settings = {},
       documents = {},
       entries = {},
@@ -80,15 +76,13 @@ export const previewDriver = (page) => {
         notifications: "granted",
         screenTime: { ...freshScreenTime(), status: "approved" },
       };
-      const clockOffset = instantOf(PLACES[place].zone, ...at.split("T")) - Date.now();
+      const now = instantOf(PLACES[place].zone, ...at.split("T"));
+      const stored = { ...(!fresh && onboarded), ...(sample && sampleDocuments(sample, language, now)), ...documents };
       await page.goto("/metadata.json");
-      await page.evaluate(exchange, [
-        "mawqut",
-        { ...entriesOf({ ...(!fresh && onboarded), ...documents }), ...entries },
-      ]);
+      await page.evaluate(exchange, ["mawqut", { ...entriesOf(stored), ...entries }]);
       await page.evaluate(exchange, [
         "keyval-store",
-        { phone: { place, clockOffset, ...(!fresh && granted), ...phone } },
+        { phone: { place, clockOffset: now - Date.now(), ...(!fresh && granted), ...phone } },
       ]);
       await page.goto("/");
       await app.getByRole("heading").first().waitFor();
