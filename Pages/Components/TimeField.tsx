@@ -14,7 +14,7 @@ const TimeField = (props: TimeFieldProps) => {
   const { language } = useWording();
   return (
     <Line spread>
-      <Label aria-hidden>{props.label}</Label>
+      <Label>{props.label}</Label>
       <TimePicker {...props} language={language} />
     </Line>
   );
