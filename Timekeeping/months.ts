@@ -1,4 +1,4 @@
-import { addDays, daysFrom, monthOf, weekdayOf, type Day } from "./days";
+import { addDays, daysFrom, monthOf, type Day } from "./days";
 import { hijriDateFor, type HijriDate } from "./hijri";
 
 export interface CalendarDay {
@@ -35,14 +35,6 @@ export const monthAround = (day: Day, isHijri: boolean, offsetDays: number): Mon
     days.push((last = { date, hijri }));
   }
   return { first, last, days };
-};
-
-/** Rows of seven, with nothing in the places of other months' days. */
-export const weeksOf = ({ first, days }: Month, firstWeekday: number): (CalendarDay | undefined)[][] => {
-  const before = (weekdayOf(first.date) - firstWeekday + 7) % 7;
-  return Array.from({ length: Math.ceil((before + days.length) / 7) }, (_, week) =>
-    Array.from({ length: 7 }, (_, place) => days[week * 7 + place - before]),
-  );
 };
 
 /*

@@ -3,7 +3,7 @@ import { bilingual } from "../bilingual";
 export const tasks = bilingual(
   {
     title: "Tasks",
-    progress: "{{done}} of {{total}} done",
+    progress: "{{done}} of {{total}} done today",
     emptyTitle: "What is on for today?",
     emptyText: "Add your first task: an errand, a call to family, or something to keep up every day.",
     noneToday: "Nothing for today yet. Add a task, or bring one up from below.",
@@ -34,7 +34,7 @@ export const tasks = bilingual(
   },
   {
     title: "المهام",
-    progress: "أُنجز {{done}} من {{total}}",
+    progress: "أُنجز اليوم {{done}} من {{total}}",
     emptyTitle: "ماذا تنوي اليوم؟",
     emptyText: "أضف مهمتك الأولى: حاجة تقضيها، أو رحمًا تصلها، أو عادة تداوم عليها.",
     noneToday: "لا مهام لليوم بعد. أضف مهمة، أو انقل واحدة من المهام السابقة.",

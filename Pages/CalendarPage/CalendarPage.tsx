@@ -1,7 +1,8 @@
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
 import { selectTasksOn } from "../../Redux/selectors/tasks";
+import { routineIdOf } from "../../Redux/slices/tasks";
 import Button from "../Components/Button";
 import Hint from "../Components/Hint";
 import { useToday, useWording } from "../Components/hooks";
@@ -20,17 +21,17 @@ import DayDetail from "./DayDetail";
 import MonthGrid from "./MonthGrid";
 import MonthHeading from "./MonthHeading";
 import { useCalendar } from "./useCalendar";
+import { useDetailInView } from "./useDetailInView";
 
 const CalendarPage = ({ navigation }: PageProps<"Calendar">) => {
   const { t } = useWording();
   const today = useToday();
   const { isHijri, month, chosen, choose, turnTo, goToToday, setIsHijri } = useCalendar();
-  const history = useMonths(
-    "tasks",
-    month.days.map(({ date }) => date),
-  );
+  const daysSoFar = month.days.flatMap(({ date }) => (date <= today ? date : []));
+  const history = useMonths("tasks", daysSoFar);
   const tasks = useAppSelector((state) => selectTasksOn(state, chosen.date));
   const { list, onScrollToIndexFailed, add, edit, dialog } = useTaskEditing(chosen.date, tasks.size);
+  const { show, listProps, onMonthLayout } = useDetailInView(list, choose);
   const isPast = chosen.date < today;
   const isWhole = history.status === "ready" || (history.status === "loading" && !isPast);
 
@@ -50,7 +51,9 @@ const CalendarPage = ({ navigation }: PageProps<"Calendar">) => {
     >
       <FlatList
         ref={list}
+        {...listProps}
         data={[...tasks.values()]}
+        keyExtractor={routineIdOf}
         initialNumToRender={3}
         windowSize={5}
         contentContainerStyle={sheetList}
@@ -58,8 +61,10 @@ const CalendarPage = ({ navigation }: PageProps<"Calendar">) => {
         ListHeaderComponentStyle={sheetStack}
         ListHeaderComponent={
           <>
-            <MonthHeading month={month} isHijri={isHijri} onTurn={turnTo} />
-            <MonthGrid month={month} isHijri={isHijri} chosen={chosen.date} onChoose={choose} />
+            <View onLayout={onMonthLayout} style={sheetStack}>
+              <MonthHeading month={month} isHijri={isHijri} onTurn={turnTo} />
+              <MonthGrid month={month} isHijri={isHijri} chosen={chosen.date} onChoose={show} />
+            </View>
             <DayDetail {...chosen} />
             <Line spread>
               <Label role="heading" aria-level={2} kind="heading">

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, TARGET } from "../../Theme";
+import { RADIUS } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
 import type { CalendarDay } from "../../Timekeeping/months";
 import { observanceOn } from "../../Timekeeping/observances";
@@ -19,8 +19,14 @@ interface DayCellProps extends CalendarDay {
   onPress: (date: Day) => void;
 }
 
+/** A seventh of the grid, in per cent, rounded down so that a week never wraps. */
+export const COLUMN = 14.28;
+const SIGN_SIZE = 10;
+
+const SteadyLabel = memo(Label);
+
 const DayCell = ({ date, hijri, isHijri, isToday, isChosen, hasTasks, onPress }: DayCellProps) => {
-  const { accent, base } = usePalette();
+  const { accent, base, sheet } = usePalette();
   const wording = useWording();
   const { t, n, joined } = wording;
   const observance = observanceOn(hijri);
@@ -41,38 +47,36 @@ const DayCell = ({ date, hijri, isHijri, isToday, isChosen, hasTasks, onPress }:
       onPress={() => onPress(date)}
       style={[
         styles.cell,
-        { backgroundColor: isChosen ? accent : observance && base },
-        isToday && { borderColor: accent },
+        { backgroundColor: isChosen ? accent : observance && base, borderColor: isToday ? accent : sheet },
       ]}
     >
-      <Label kind="strong" tone={isChosen ? "deep" : "text"} maxFontSizeMultiplier={2} style={styles.primary}>
+      <SteadyLabel kind="strong" tone={isChosen ? "deep" : "text"} maxFontSizeMultiplier={2} style={styles.primary}>
         {n(isHijri ? hijri.day : gregorianDay)}
-      </Label>
+      </SteadyLabel>
       <Label kind="caption" tone={isChosen ? "deep" : "soft"} maxFontSizeMultiplier={2} style={styles.secondary}>
         {n(isHijri ? gregorianDay : hijri.day)}
       </Label>
-      <View style={styles.signs}>
-        {observance && <Icon name={SIGNS[observance]} size={SIGN_SIZE} tone={isChosen ? "deep" : "text"} />}
-        {hasTasks && <Icon name={SIGNS.hasTasks} size={SIGN_SIZE} tone={isChosen ? "deep" : "soft"} />}
-      </View>
+      {(observance || hasTasks) && (
+        <View style={styles.signs}>
+          {observance && <Icon name={SIGNS[observance]} size={SIGN_SIZE} tone={isChosen ? "deep" : "text"} />}
+          {hasTasks && <Icon name={SIGNS.hasTasks} size={SIGN_SIZE} tone={isChosen ? "deep" : "soft"} />}
+        </View>
+      )}
     </Tap>
   );
 };
 
-const SIGN_SIZE = 10;
-
 const styles = StyleSheet.create({
   cell: {
-    width: TARGET,
     alignItems: "center",
-    paddingVertical: 1,
-    borderWidth: 1,
-    borderColor: "transparent",
+    width: `${COLUMN}%`,
+    paddingBottom: SIGN_SIZE + 3,
+    borderWidth: 2,
     borderRadius: RADIUS.field,
   },
   primary: { lineHeight: 22 },
   secondary: { lineHeight: 15 },
-  signs: { flexDirection: "row", alignItems: "center", gap: 2, height: SIGN_SIZE + 1 },
+  signs: { position: "absolute", bottom: 2, flexDirection: "row", gap: 2 },
 });
 
 export default memo(DayCell);

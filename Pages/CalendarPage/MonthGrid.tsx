@@ -5,12 +5,12 @@ import { shallowEqual } from "react-redux";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectDaysWithTasks } from "../../Redux/selectors/tasks";
 import { TARGET } from "../../Theme";
-import { aDayOn, weekFrom, type Day } from "../../Timekeeping/days";
-import { weeksOf, type Month } from "../../Timekeeping/months";
+import { weekdayOf, type Day } from "../../Timekeeping/days";
+import type { Month } from "../../Timekeeping/months";
 import { useToday, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import DayCell from "./DayCell";
+import DayCell, { COLUMN } from "./DayCell";
 import MonthKey from "./MonthKey";
+import Weekdays from "./Weekdays";
 
 interface MonthGridProps {
   month: Month;
@@ -20,41 +20,29 @@ interface MonthGridProps {
 }
 
 const MonthGrid = ({ month, isHijri, chosen, onChoose }: MonthGridProps) => {
-  const { t, date } = useWording();
+  const { t } = useWording();
   const today = useToday();
   const firstWeekday = useAppSelector(({ clock }) => clock.firstWeekday);
+  const placesBefore = (weekdayOf(month.first.date) - firstWeekday + 7) % 7;
   const dates = month.days.map((day) => day.date);
   const withTasks = useAppSelector((state) => selectDaysWithTasks(state, dates), shallowEqual);
 
   return (
     <>
       <View role="radiogroup" aria-label={t("calendar.title")} style={styles.grid}>
-        <View aria-hidden style={styles.week}>
-          {weekFrom(firstWeekday).map((weekday) => (
-            <Label key={weekday} kind="small" tone="soft" centered maxFontSizeMultiplier={2} style={styles.place}>
-              {date(aDayOn(weekday), "weekdayLetter")}
-            </Label>
-          ))}
-        </View>
-        {/* Keyed by place, so that turning the month changes the cells' text and mounts few new ones. */}
-        {weeksOf(month, firstWeekday).map((week, row) => (
-          <View key={row} style={styles.week}>
-            {week.map((day, column) =>
-              day ? (
-                <DayCell
-                  key={column}
-                  {...day}
-                  isHijri={isHijri}
-                  isToday={day.date === today}
-                  isChosen={day.date === chosen}
-                  hasTasks={withTasks.includes(day.date)}
-                  onPress={onChoose}
-                />
-              ) : (
-                <View key={column} style={styles.place} />
-              ),
-            )}
-          </View>
+        <Weekdays first={firstWeekday} />
+        <View style={{ width: `${placesBefore * COLUMN}%` }} />
+        {/* Keyed by number, so that turning the month keeps every cell and its primary date. */}
+        {month.days.map((day, index) => (
+          <DayCell
+            key={index}
+            {...day}
+            isHijri={isHijri}
+            isToday={day.date === today}
+            isChosen={day.date === chosen}
+            hasTasks={withTasks.includes(day.date)}
+            onPress={onChoose}
+          />
         ))}
       </View>
       <MonthKey month={month} hasTasks={withTasks.length > 0} />
@@ -64,9 +52,7 @@ const MonthGrid = ({ month, isHijri, chosen, onChoose }: MonthGridProps) => {
 
 const styles = StyleSheet.create({
   // Seven targets of 44 points fit a 320-point phone only by reaching into the sheet's padding.
-  grid: { alignSelf: "center", gap: 2, width: "100%", minWidth: 7 * TARGET },
-  week: { flexDirection: "row", justifyContent: "space-around" },
-  place: { width: TARGET },
+  grid: { flexDirection: "row", flexWrap: "wrap", alignSelf: "center", width: "100%", minWidth: 7 * TARGET + 1 },
 });
 
 export default memo(MonthGrid);

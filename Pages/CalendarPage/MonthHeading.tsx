@@ -31,7 +31,7 @@ const MonthHeading = ({ month, isHijri, onTurn }: MonthHeadingProps) => {
         onPress={() => onTurn(addDays(month.first.date, -1))}
       />
       <View style={styles.names}>
-        <Label role="heading" aria-level={2} kind="heading" centered>
+        <Label role="heading" aria-level={2} kind="heading" centered maxFontSizeMultiplier={2} style={styles.name}>
           {nameOf(month.first, isHijri)}
         </Label>
         <Hint centered>{span}</Hint>
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   // The arrows stay under the finger when a longer name takes another line.
   heading: { flexDirection: "row", alignItems: "flex-start" },
   names: { flex: 1, marginTop: -6 },
+  name: { fontSize: 20 },
 });
 
 export default MonthHeading;

@@ -4,17 +4,15 @@ import Hint from "../Components/Hint";
 import { useToday, useWording } from "../Components/hooks";
 
 const TodaysProgress = () => {
-  const { t, date, joined } = useWording();
+  const { t, date } = useWording();
   const today = useToday();
   const tasks = useAppSelector(selectTodaysTasks);
   const [done, total] = [[...tasks.values()].filter((task) => task.done).length, tasks.size];
-  return (
-    <Hint centered>{joined(date(today, "weekdayDayMonth"), total > 0 && t("tasks.progress", { done, total }))}</Hint>
-  );
+  return <Hint centered>{total ? t("tasks.progress", { done, total }) : date(today, "weekdayDayMonth")}</Hint>;
 };
 
 export default TodaysProgress;
 
 /*
-Today's date, and how many of its tasks are done.
+How many of today's tasks are done, or its date while it has none.
 */

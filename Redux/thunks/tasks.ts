@@ -24,7 +24,8 @@ const change =
     const archived = () => monthIn(getState().history, "tasks", monthOf(date)) ?? [];
     const stale = archived().find((each) => each.id === id);
     dispatch(action);
-    if (!stale || !(await persistence.save()) || getState().storage.unsaved) return;
+    // An earlier write that fails in the meantime takes the change back, and leaves nothing to save.
+    if (!stale || !(await persistence.save()) || getState().storage.unsaved?.tasks) return;
     dispatch(monthsChanged({ [monthName("tasks", monthOf(date))]: archived().filter((each) => each !== stale) }));
   };
 

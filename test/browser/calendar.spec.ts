@@ -118,3 +118,11 @@ test("without a place, a day asks for one", async ({ phone }) => {
   await phone.button(phone.t("place.choose")).click();
   await expect(phone.field(phone.t("place.search"))).toBeVisible();
 });
+
+test("on a small phone, tapping a day brings its prayer times into view", async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 320, height: 604 });
+  await open(phone, {});
+  await expect(phone.text("Maghrib")).not.toBeInViewport();
+  await day(phone, "Friday 8 January").click();
+  await expect(phone.text("Maghrib")).toBeInViewport();
+});

@@ -30,9 +30,9 @@ test("a running block adds its minutes, and shows as missed once it expires", as
   await phone.setClock("2027-01-07T10:20");
   await expect(phone.text("Blocking now")).toBeVisible();
   await phone.setClock("2027-01-07T10:30");
-  await expect(bar(phone, "Thursday")).toHaveAccessibleName(/triggered: 1 · Minutes blocked: 30$/);
+  await expect(bar(phone, "Thursday")).toHaveAccessibleName(/triggered:\s1 · Minutes blocked:\s30$/);
   await phone.setClock("2027-01-07T12:30");
-  await expect(bar(phone, "Thursday")).toHaveAccessibleName(/triggered: 1 · Missed: 1 · Minutes blocked: 121$/);
+  await expect(bar(phone, "Thursday")).toHaveAccessibleName(/triggered:\s1 · Missed:\s1 · Minutes blocked:\s121$/);
   await expect(phone.text("10:00 AM · Missed")).toBeVisible();
 });
 
@@ -44,7 +44,7 @@ test("each bar says its figures and opens its day, where a prayer can be marked"
   await bar(phone, /Monday 4 January · Blocks triggered: 5 · Completed: 3 · Missed: 1 · Skipped: 1 · Minutes/).click();
   await phone.row("Not confirmed").dblclick();
   await expect(phone.row("Asr")).toContainText("Prayed");
-  await expect(bar(phone, "Monday")).toHaveAccessibleName(/Completed: 4 · Skipped: 1/);
+  await expect(bar(phone, "Monday")).toHaveAccessibleName(/Completed:\s4 · Skipped:\s1/);
 });
 
 for (const language of ["en", "ar"]) {
