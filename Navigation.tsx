@@ -29,6 +29,7 @@ import Scene from "./Pages/Components/Scene";
 import TabBar from "./Pages/Components/TabBar";
 import { useAppDispatch } from "./Redux/hooks";
 import { followArrivals } from "./Redux/thunks/arrivals";
+import type { ReminderScreen } from "./Services/reminders";
 
 interface NavigationProps {
   /** False straight after onboarding, which leads to Home even if a block has begun. */
@@ -39,14 +40,16 @@ const { Navigator, Screen } = createBottomTabNavigator<Routes>();
 
 const Navigation = ({ isLaunch }: NavigationProps) => {
   const dispatch = useAppDispatch();
-  const { layout } = useServices();
+  const { layout, clock } = useServices();
   const { base } = usePalette();
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) return dispatch(followArrivals(isLaunch, (screen) => navigation.navigate(screen)));
-  }, [dispatch, isLaunch, isReady, navigation]);
+    const show = (screen: ReminderScreen) =>
+      screen === "Completion" ? navigation.navigate(screen, { arrivedAt: clock.now() }) : navigation.navigate(screen);
+    if (isReady) return dispatch(followArrivals(isLaunch, show));
+  }, [clock, dispatch, isLaunch, isReady, navigation]);
 
   return (
     <NavigationContainer

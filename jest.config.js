@@ -1,6 +1,5 @@
 module.exports = {
   preset: "jest-expo",
-  resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   modulePathIgnorePatterns: ["<rootDir>/build", "<rootDir>/ios"],
@@ -8,6 +7,5 @@ module.exports = {
   transformIgnorePatterns: [
     "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|immer|react-redux|@reduxjs))",
     "/node_modules/@react-native/babel-preset/",
-    "/node_modules/react-native-(reanimated|worklets)/plugin/",
   ],
 };

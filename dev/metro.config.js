@@ -1,8 +1,1 @@
-const { dirname } = require("node:path");
-const { getDefaultConfig } = require("expo/metro-config");
-
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [dirname(__dirname)];
-config.transformer.getTransformOptions = require("../metro.config").transformer.getTransformOptions;
-
-module.exports = config;
+module.exports = require("../metro.shared")(__dirname);

@@ -1,6 +1,7 @@
 import { useCallback, useRef, type RefObject } from "react";
 import type { FlatList, LayoutChangeEvent, ScrollViewProps } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+
+import { useReducedMotion } from "../Components/hooks";
 
 import type { Day } from "../../Timekeeping/days";
 

@@ -1,9 +1,9 @@
-import type { ReactNode } from "react";
+import { useContext, type ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { ReactNativeModal } from "react-native-modal";
 
 import { RADIUS, SPACE } from "../../Theme";
-import { usePalette } from "./hooks";
+import { InFrontContext, usePalette } from "./hooks";
 import Label from "./Label";
 
 interface DialogProps {
@@ -16,6 +16,9 @@ interface DialogProps {
 
 const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
   const { sheet, raised, backdrop } = usePalette();
+  // A block can bring Completion to the front at any moment. The dialog comes back with its own screen.
+  if (!useContext(InFrontContext)) return null;
+
   const outside = (
     <Pressable
       aria-hidden
@@ -37,7 +40,7 @@ const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
       onBackButtonPress={onClose}
       style={styles.modal}
     >
-      <View onAccessibilityEscape={onClose} style={styles.dialog}>
+      <View collapsable={false} onAccessibilityEscape={onClose} style={styles.dialog}>
         <View style={[styles.pill, { backgroundColor: raised }]}>
           <Label role="heading" aria-level={2} kind="heading" centered>
             {title}
@@ -61,8 +64,8 @@ const OVERLAP = 22;
 
 const styles = StyleSheet.create({
   outside: { flex: 1 },
-  modal: { marginHorizontal: SPACE.l, marginVertical: 56 },
-  dialog: { flexShrink: 1 },
+  modal: { margin: 0 },
+  dialog: { flexShrink: 1, marginHorizontal: SPACE.l, marginTop: 56, marginBottom: SPACE.xl },
   pill: {
     zIndex: 1,
     alignSelf: "center",

@@ -1,9 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Dropdown as ElementDropdown } from "react-native-element-dropdown";
 
 import { RADIUS, SPACE, TARGET } from "../../Theme";
 import type { Option } from "./Chips";
-import { usePalette } from "./hooks";
+import { usePalette, useWording } from "./hooks";
 import Icon from "./Icon";
 import Label, { type LabelProps } from "./Label";
 
@@ -17,6 +17,7 @@ interface DropdownProps<Value> {
 }
 
 const Dropdown = <Value extends string>({ label, options, value, onChange, kind }: DropdownProps<Value>) => {
+  const { t } = useWording();
   const { base, sheet, backdrop } = usePalette();
 
   // VoiceOver cannot enter the library's list, so it gets the options as actions on the closed field.
@@ -24,6 +25,7 @@ const Dropdown = <Value extends string>({ label, options, value, onChange, kind 
     <View
       accessible
       role="button"
+      onAccessibilityTap={() => AccessibilityInfo.announceForAccessibility(t("common.howToChoose"))}
       accessibilityActions={options.map((option) => ({ name: option.label, label: option.label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         onChange(options.find((option) => option.label === nativeEvent.actionName)?.value ?? value)

@@ -35,7 +35,7 @@ const Hero = ({ icon, filled, size = 120, title, text, children }: HeroProps) =>
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: "center", gap: SPACE.s, paddingVertical: SPACE.s },
   star: { alignSelf: "center", marginBottom: SPACE.xs },
-  title: { fontSize: 27, lineHeight: 44 },
+  title: { fontSize: 27, lineHeight: 48 },
 });
 
 export default Hero;

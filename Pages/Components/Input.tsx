@@ -2,7 +2,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { FONTS } from "../../Fonts";
 import { RADIUS, SPACE } from "../../Theme";
-import { usePalette, useServices } from "./hooks";
+import { usePalette, useServices, useWording } from "./hooks";
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -10,6 +10,7 @@ export interface InputProps extends TextInputProps {
 }
 
 const Input = ({ label, isRefused, style, ...rest }: InputProps) => {
+  const { t } = useWording();
   const { deep, text, soft, accent, warning, line } = usePalette();
   // Unlike Text, a text field takes its alignment literally in a right-to-left layout.
   const textAlign = useServices().layout.isRtl ? "right" : "left";
@@ -17,6 +18,7 @@ const Input = ({ label, isRefused, style, ...rest }: InputProps) => {
     <TextInput
       aria-label={label}
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={t("common.done")}
       keyboardAppearance="dark"
       selectionColor={accent}
       placeholderTextColor={soft}

@@ -29,9 +29,10 @@ const Label = ({ kind = "body", tone = "text", centered, typed, style, ...rest }
 };
 
 const styles = StyleSheet.create({
-  display: { fontFamily: FONTS.title, fontSize: 52, lineHeight: 78 },
-  title: { fontFamily: FONTS.title, fontSize: 30, lineHeight: 50 },
-  heading: { fontFamily: FONTS.title, fontSize: 21, lineHeight: 36 },
+  // With less than 1.76 of line height, iOS cuts the top off Amiri's letters.
+  display: { fontFamily: FONTS.title, fontSize: 52, lineHeight: 92, marginVertical: -6 },
+  title: { fontFamily: FONTS.title, fontSize: 30, lineHeight: 53 },
+  heading: { fontFamily: FONTS.title, fontSize: 21, lineHeight: 37 },
   strong: { fontFamily: FONTS.strong, fontSize: 16, lineHeight: 25 },
   body: { fontFamily: FONTS.body, fontSize: 16, lineHeight: 25 },
   small: { fontFamily: FONTS.body, fontSize: 14, lineHeight: 22 },

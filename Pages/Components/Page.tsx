@@ -21,7 +21,7 @@ const Page = ({ tabs, footer, ownScroll, children, ...header }: PageLayoutProps)
   const { base } = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View onAccessibilityEscape={header.onBack} style={[styles.fill, { backgroundColor: base }]}>
+    <View collapsable={false} onAccessibilityEscape={header.onBack} style={[styles.fill, { backgroundColor: base }]}>
       <PageHeader {...header} />
       {tabs}
       <Sheet style={[styles.fill, { paddingBottom: bottom }]}>

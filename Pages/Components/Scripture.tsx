@@ -5,6 +5,8 @@ import { useAppSelector } from "../../Redux/hooks";
 import { usePaper } from "./hooks";
 
 const LINE_HEIGHT = 2.5;
+/** iOS draws nothing outside a text's box, and some marks hang this far below the last line. */
+const LOW_MARKS = 0.25;
 
 const Scripture = ({ style, ...rest }: TextProps) => {
   const fontSize = useAppSelector(({ settings }) => settings.readingSize);
@@ -13,7 +15,11 @@ const Scripture = ({ style, ...rest }: TextProps) => {
     <Text
       accessibilityLanguage="ar"
       maxFontSizeMultiplier={1.3}
-      style={[styles.scripture, { color: ink, fontSize, lineHeight: fontSize * LINE_HEIGHT }, style]}
+      style={[
+        styles.scripture,
+        { color: ink, fontSize, lineHeight: fontSize * LINE_HEIGHT, paddingBottom: fontSize * LOW_MARKS },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -1,4 +1,5 @@
-import { useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
 import { selectWording } from "../../Redux/selectors/wording";
@@ -14,7 +15,17 @@ interface SurroundingsProps {
 const Surroundings = ({ services, children }: SurroundingsProps) => {
   const palette = useAppSelector(({ settings }) => PALETTES[settings.color]);
   const wording = useAppSelector(selectWording);
-  const value = useMemo(() => ({ services, palette, wording }), [services, palette, wording]);
+  const [reducesMotion, setReducesMotion] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReducesMotion);
+    const subscription = AccessibilityInfo.addEventListener("reduceMotionChanged", setReducesMotion);
+    return () => subscription.remove();
+  }, []);
+
+  const value = useMemo(
+    () => ({ services, palette, wording, reducesMotion }),
+    [services, palette, wording, reducesMotion],
+  );
   return <SurroundingsContext value={value}>{children}</SurroundingsContext>;
 };
 

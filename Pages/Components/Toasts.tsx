@@ -1,10 +1,10 @@
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
 import { SPACE, TARGET } from "../../Theme";
 import { SECOND } from "../../Timekeeping/days";
+import { useReducedMotion } from "./hooks";
 import Button from "./Button";
 import type { IconName } from "./Icon";
 import Notice from "./Notice";

@@ -11,9 +11,13 @@ interface Surroundings {
   services: Services;
   palette: Palette;
   wording: LocalWording;
+  reducesMotion: boolean;
 }
 
 export const SurroundingsContext = createContext<Surroundings | null>(null);
+
+/** False on a screen that another one covers. */
+export const InFrontContext = createContext(true);
 
 const useSurroundings = () => {
   const surroundings = useContext(SurroundingsContext);
@@ -24,6 +28,7 @@ const useSurroundings = () => {
 export const useServices = () => useSurroundings().services;
 export const usePalette = () => useSurroundings().palette;
 export const useWording = () => useSurroundings().wording;
+export const useReducedMotion = () => useSurroundings().reducesMotion;
 export const useToday = () => useAppSelector(({ clock }) => clock.today);
 
 /** What scripture sits on, and the colour of its headings and ornaments. */

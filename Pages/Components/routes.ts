@@ -9,8 +9,8 @@ export type Tab = (typeof TABS)[number];
 export type Routes = Record<Tab, undefined> & {
   /** With neither, a new prayer rule. */
   RuleEditor: { ruleId?: string; preset?: Partial<Rule> };
-  /** The key of the block to show first. */
-  Completion: { blockKey: string } | undefined;
+  /** The block to show first, or when the user came into the app. */
+  Completion: { blockKey?: string; arrivedAt?: number };
   Reader: { page: number };
   Adhkar: { period: "morning" | "evening" };
   Tasks: undefined;

@@ -1,9 +1,8 @@
 import { useContext, useLayoutEffect, useState } from "react";
 import { Animated, StyleSheet, View, type CellRendererProps, type LayoutChangeEvent } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import { RADIUS, SPACE } from "../../Theme";
-import { usePalette } from "../Components/hooks";
+import { usePalette, useReducedMotion } from "../Components/hooks";
 import { DragContext, type Drag } from "./dragger";
 
 const SLIDE = 120;

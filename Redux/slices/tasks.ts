@@ -24,7 +24,7 @@ const routineSchema = taskSchema.pick({ id: true, title: true, dueTime: true, so
   isPlannedAhead: z.boolean(),
 });
 
-export const tasksSchema = z.object({ live: z.array(taskSchema), routines: z.array(routineSchema).default([]) });
+export const tasksSchema = z.object({ live: z.array(taskSchema), routines: z.array(routineSchema) });
 
 export type Task = z.infer<typeof taskSchema>;
 export type TaskFields = Pick<Task, "title" | "dueTime" | "repeatDaily">;

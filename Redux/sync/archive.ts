@@ -48,6 +48,7 @@ export const archivePast = (): AppThunk<Promise<void>> => async (dispatch, getSt
 export const recallArchived = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const { live, archivedThrough } = getState().occurrences;
   const months = live.filter((each) => isOpen(each) && each.date <= archivedThrough).map(({ date }) => monthOf(date));
+  if (getState().clock.today <= archivedThrough) await dispatch(loadMonths("tasks", [monthOf(getState().clock.today)]));
   if (months.length) dispatch(occurrencesRecalled(await dispatch(loadMonths("occurrences", months))));
 };
 

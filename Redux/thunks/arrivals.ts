@@ -23,7 +23,10 @@ export const followArrivals =
         dispatch(readClock());
         show("Completion");
       }),
-      reminders.onOpened(show),
+      reminders.onOpened((screen) => {
+        show(screen);
+        if (screen === "Home") showBlock();
+      }),
     ];
     return () => stops.forEach((stop) => stop());
   };

@@ -65,7 +65,11 @@ export const phoneServices = () => {
   clock.everySecond(deliverDue);
 
   const services: Services = {
-    screenTime: screenTime.service,
+    // The mark lets `npm run bench` see when the call came.
+    screenTime: {
+      ...screenTime.service,
+      lift: (...args) => (performance.mark("lift"), screenTime.service.lift(...args)),
+    },
     purchases,
     reminders,
     storage,

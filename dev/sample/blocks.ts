@@ -1,33 +1,37 @@
-import { finish, type Occurrence } from "../../Blocking/occurrence";
+import { finish, type Occurrence, type Outcome } from "../../Blocking/occurrence";
 import { replan } from "../../Blocking/plan";
 import type { Rule } from "../../Blocking/rule";
 import { windowsBetween, type Whereabouts } from "../../Blocking/windows";
 import { monthName } from "../../Redux/slices/history";
-import type { Documents } from "../../Redux/storage/format";
-import { addDays, DAY, MINUTE, monthOf } from "../../Timekeeping/days";
-import { dayAt } from "../../Timekeeping/zone";
+import { addDays, MINUTE, monthOf } from "../../Timekeeping/days";
+import { dayAt, startOfDay } from "../../Timekeeping/zone";
 
-/** Most are completed within half an hour. A few are skipped, and a few left to run out. */
-const lived = (occurrence: Occurrence, index: number) => {
-  const handed = { ...occurrence, handedAt: occurrence.plannedAt };
-  if (index % 11 === 4) return handed;
-  const at = occurrence.dueAt + (6 + ((index * 7) % 23)) * MINUTE;
-  return { ...finish(handed, index % 19 === 9 ? "skipped" : "completed", at), lifting: false };
-};
+/** How a block ended: completed or skipped after ten minutes, expired, or nothing for one that never ran. */
+type Ending = (occurrence: Occurrence, index: number) => Outcome | "expired" | undefined;
 
-export const sampleBlocks = (rules: Rule[], whereabouts: Whereabouts, days: number, now: number): Documents => {
-  const start = now - days * DAY;
-  const windows = windowsBetween(rules, null, whereabouts, start, now).filter(({ expiresAt }) => expiresAt <= now);
-  const archivedThrough = addDays(dayAt(whereabouts.zone, now), -2);
+export const mostlyCompleted: Ending = (_, index) =>
+  index % 11 === 4 ? "expired" : index % 19 === 9 ? "skipped" : "completed";
+
+/** What is stored after these rules have run for this many days, today included. */
+export const sampleBlocks = (rules: Rule[], whereabouts: Whereabouts, days: number, now: number, endingOf: Ending) => {
+  const today = dayAt(whereabouts.zone, now);
+  const [from, archivedThrough] = [startOfDay(whereabouts.zone, addDays(today, 1 - days)), addDays(today, -2)];
+  const windows = windowsBetween(rules, null, whereabouts, from, now).filter(
+    ({ startsAt, expiresAt }) => startsAt >= from && expiresAt <= now,
+  );
+  const ended = replan([], windows, from).flatMap((planned, index) => {
+    const [handed, ending] = [{ ...planned, handedAt: from }, endingOf(planned, index)];
+    return !ending ? [] : ending === "expired" ? handed : finish(handed, ending, handed.dueAt + 10 * MINUTE);
+  });
 
   const live: Occurrence[] = [];
   const months: Record<string, Occurrence[]> = {};
-  for (const past of replan(replan([], windows, start).map(lived), [], now)) {
+  for (const past of replan(ended, [], now)) {
     (past.date > archivedThrough ? live : (months[monthName("occurrences", monthOf(past.date))] ??= [])).push(past);
   }
   return { occurrences: { live, archivedThrough }, ...months };
 };
 
 /*
-A made-up history of blocks under these rules.
+A made-up history of blocks.
 */

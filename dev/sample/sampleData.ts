@@ -6,7 +6,7 @@ import { tokenFor } from "../../test/inMemoryScreenTime";
 import { timetableFor } from "../../Timekeeping/timetable";
 import { dayAt } from "../../Timekeeping/zone";
 import { PLACES, type PlaceId } from "../phone/places";
-import { sampleBlocks } from "./blocks";
+import { mostlyCompleted, sampleBlocks } from "./blocks";
 import { sampleDhikr } from "./dhikr";
 import { sampleQuran } from "./quran";
 import { sampleTasks } from "./tasks";
@@ -61,7 +61,13 @@ export const sampleDocuments = (size: SampleSize, language: Language, now: numbe
     access: { authStatus: "approved", grant: 0 },
     subscription: { isSubscriber: true, waitingRuleId: null },
     rules: { list: rules, pause: null, lapsedIds: [] },
-    ...sampleBlocks(rules, { zone, timetable: timetableFor(PLACES.Cairo, zone, chosen) }, size.days, now),
+    ...sampleBlocks(
+      rules,
+      { zone, timetable: timetableFor(PLACES.Cairo, zone, chosen) },
+      size.days,
+      now,
+      mostlyCompleted,
+    ),
     ...sampleQuran({ khatmas: size.khatmas, now }),
     ...sampleDhikr({ today, language }),
     ...sampleTasks({ today, language, todayCount: size.tasksToday, pastCount: size.pastTasks }),

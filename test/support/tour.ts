@@ -104,7 +104,7 @@ export const JOURNEYS = {
       tasks: [back, button("home.tasks", { count: 6 })],
       reorder: [button("tasks.reorder")],
       newTask: [button("tasks.add"), toggle("tasks.timed"), button("common.save")],
-      calendar: [cancel, back, button("calendar.title")],
+      calendar: [cancel, button("common.discard"), back, button("calendar.title")],
       hijri: [tab("calendar.hijri")],
       usage: [back, button("usage.title")],
       prayers: [tab("usage.prayers")],

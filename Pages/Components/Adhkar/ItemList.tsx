@@ -1,11 +1,10 @@
 import { useRef, type ReactNode } from "react";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { SPACE } from "../../../Theme";
 import Hero from "../Hero";
-import { useAnnouncement, useWording } from "../hooks";
+import { useAnnouncement, useReducedMotion, useWording } from "../hooks";
 import { sheetContent, sheetStack } from "../Sheet";
 import ItemCard from "./ItemCard";
 import ItemRow from "./ItemRow";

@@ -1,10 +1,9 @@
 import { useRef, useState } from "react";
 import type { FlatList } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 
 import type { Task } from "../../../Redux/slices/tasks";
 import type { Day } from "../../../Timekeeping/days";
-import { useWording } from "../hooks";
+import { useReducedMotion, useWording } from "../hooks";
 import { showToast } from "../Toasts";
 import TaskDialog from "./TaskDialog";
 
