@@ -64,8 +64,10 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/withoutUnusedCapabilities",
     "./plugins/withExtensions",
+    "./plugins/withBackgroundStart",
     "@bacons/apple-targets",
     "expo-background-task",
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-dev-client", { addGeneratedScheme: false }],
     ["expo-localization", { supportedLocales: ["en", "ar"] }],
     [

@@ -110,6 +110,19 @@ describe("the app", () => {
     });
   });
 
+  test("gets its window from a scene, as Xcode 27 requires, and starts JavaScript without one in a release", () => {
+    const { UISceneConfigurations } = infoOf(app).UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ]);
+    const delegate = read(ios, "Mawqut/AppDelegate.swift");
+    expect(delegate).not.toContain("UIWindow(");
+    expect(delegate).toMatch(/let factory = [^#]+#if !DEBUG[^#]+initializeReactHost\([^#]+#endif/);
+    expect(read(ROOT, "node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h")).toMatch(
+      /initializeReactHostWithLaunchOptions:.+\s+bundleConfiguration:.+\s+devMenuConfiguration:.+;/,
+    );
+  });
+
   test("is portrait, follows the phone's appearance, answers mawqut:// and is backed up", () => {
     const info = infoOf(app);
     expect(info).toMatchObject({
