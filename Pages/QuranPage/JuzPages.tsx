@@ -16,29 +16,26 @@ const HEADING_HEIGHT = 56;
 
 export const heightOfJuz = (juz: number) => HEADING_HEIGHT + Math.ceil(pagesOfJuz(juz).length / COLUMNS) * CELL_HEIGHT;
 
-const JuzHeading = ({ juz }: JuzPagesProps) => {
+const JuzCount = ({ juz }: JuzPagesProps) => <TightLabel tone="soft">{useJuzProgress(juz).words}</TightLabel>;
+
+const JuzPages = ({ juz }: JuzPagesProps) => {
   const { t } = useWording();
-  const { words } = useJuzProgress(juz);
   return (
-    <View style={styles.heading}>
-      <TightLabel role="heading" aria-level={2} kind="heading">
-        {t("quran.juz", { juz })}
-      </TightLabel>
-      <TightLabel tone="soft">{words}</TightLabel>
+    <View style={{ height: heightOfJuz(juz) }}>
+      <View style={styles.heading}>
+        <TightLabel role="heading" aria-level={2} kind="heading">
+          {t("quran.juz", { juz })}
+        </TightLabel>
+        <JuzCount juz={juz} />
+      </View>
+      <View style={styles.cells}>
+        {pagesOfJuz(juz).map((page) => (
+          <PageCell key={page} page={page} />
+        ))}
+      </View>
     </View>
   );
 };
-
-const JuzPages = ({ juz }: JuzPagesProps) => (
-  <View style={{ height: heightOfJuz(juz) }}>
-    <JuzHeading juz={juz} />
-    <View style={styles.cells}>
-      {pagesOfJuz(juz).map((page) => (
-        <PageCell key={page} page={page} />
-      ))}
-    </View>
-  </View>
-);
 
 const styles = StyleSheet.create({
   heading: {

@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { moveBookmark } from "../../Redux/thunks/quran";
+import Button from "../Components/Button";
 import { useWording } from "../Components/hooks";
 import IconButton from "../Components/IconButton";
+import Line from "../Components/Line";
 import JuzList from "../Components/Mushaf/JuzList";
 import LogRangeDialog from "../Components/Mushaf/LogRangeDialog";
 import SurahList from "../Components/Mushaf/SurahList";
@@ -14,10 +16,10 @@ import Page from "../Components/Page";
 import PillTabs from "../Components/PillTabs";
 import type { PageProps } from "../Components/routes";
 import FinishDateDialog from "./FinishDateDialog";
-import KhatmaActions from "./KhatmaActions";
 import KhatmaProgress from "./KhatmaProgress";
 import PageGrid from "./PageGrid";
 import PastKhatmasDialog from "./PastKhatmasDialog";
+import ReadOnButton from "./ReadOnButton";
 
 const QuranPage = ({ navigation }: PageProps<"Quran">) => {
   const dispatch = useAppDispatch();
@@ -52,6 +54,13 @@ const QuranPage = ({ navigation }: PageProps<"Quran">) => {
     />
   );
 
+  const footer = (
+    <Line>
+      <Button kind="plain" label={t("khatma.logRange")} onPress={() => setDialog("range")} style={styles.side} />
+      <ReadOnButton onOpen={open} />
+    </Line>
+  );
+
   return (
     <Page
       ownScroll
@@ -59,7 +68,7 @@ const QuranPage = ({ navigation }: PageProps<"Quran">) => {
       action={<IconButton icon="history" label={t("khatma.past")} onPress={() => setDialog("past")} />}
       header={<KhatmaProgress onChooseDate={() => setDialog("finishDate")} />}
       tabs={tabs}
-      footer={<KhatmaActions onOpen={open} onLogRange={() => setDialog("range")} />}
+      footer={footer}
     >
       <View style={[styles.list, guarded]}>
         {view === "pages" && <PageGrid key={number} />}
@@ -73,7 +82,7 @@ const QuranPage = ({ navigation }: PageProps<"Quran">) => {
   );
 };
 
-const styles = StyleSheet.create({ list: { flex: 1 } });
+const styles = StyleSheet.create({ list: { flex: 1 }, side: { flexGrow: 1 } });
 
 export default QuranPage;
 

@@ -68,7 +68,7 @@ const Mushaf = ({ opensAt, onBack, header, status, footer }: MushafProps) => {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   // Large text scrolls here and leaves the page its room.
-  foot: { flexGrow: 0, maxHeight: "40%" },
+  foot: { flexGrow: 0, maxHeight: "50%" },
   controls: { gap: SPACE.xs, padding: SPACE.s },
 });
 

@@ -1,10 +1,9 @@
 import { useLayoutEffect, useMemo, useRef } from "react";
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { View, type LayoutChangeEvent, type ScrollView } from "react-native";
 
 import { ayatOnPage } from "../../../Content/Quran/pages";
-import { RADIUS, SPACE } from "../../../Theme";
 import Ayat from "../Ayat";
-import { usePaper } from "../hooks";
+import Frame from "./Frame";
 import KhatmaNotice from "./KhatmaNotice";
 import SurahHeading from "./SurahHeading";
 import SwipeToTurn from "./SwipeToTurn";
@@ -24,7 +23,6 @@ const passagesOn = (page: number) => {
 };
 
 const Paper = ({ page, surah, onTurn }: PaperProps) => {
-  const { paper, ornament } = usePaper();
   const scroller = useRef<ScrollView>(null);
   const passages = useMemo(() => passagesOn(page), [page]);
 
@@ -33,35 +31,22 @@ const Paper = ({ page, surah, onTurn }: PaperProps) => {
     scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
 
   return (
-    <View style={[styles.paper, { backgroundColor: paper }]}>
-      <View style={[styles.frame, { borderColor: ornament }]}>
-        <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={styles.scroll}>
-          <SwipeToTurn onTurn={(step) => onTurn(page + step)}>
-            <KhatmaNotice />
-            {passages.map(({ first, ayat }, index) => (
-              <View
-                key={`${page}:${first.surah}`}
-                onLayout={index && first.surah === surah ? bringIntoView : undefined}
-              >
-                {first.ayah === 1 && <SurahHeading surah={first.surah} />}
-                <Ayat ayat={ayat} />
-              </View>
-            ))}
-          </SwipeToTurn>
-        </ScrollView>
-      </View>
-    </View>
+    <Frame ref={scroller}>
+      <SwipeToTurn onTurn={(step) => onTurn(page + step)}>
+        <KhatmaNotice />
+        {passages.map(({ first, ayat }, index) => (
+          <View key={`${page}:${first.surah}`} onLayout={index && first.surah === surah ? bringIntoView : undefined}>
+            {first.ayah === 1 && <SurahHeading surah={first.surah} />}
+            <Ayat ayat={ayat} />
+          </View>
+        ))}
+      </SwipeToTurn>
+    </Frame>
   );
 };
-
-const styles = StyleSheet.create({
-  paper: { flex: 1, padding: SPACE.s },
-  frame: { flex: 1, borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
-  scroll: { flexGrow: 1, paddingHorizontal: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
-});
 
 export default Paper;
 
 /*
-One page's ayat on framed paper.
+One page's ayat, under the heading of each surah that begins on it.
 */

@@ -5,16 +5,14 @@ import { selectIsKhatmaComplete, selectPlace } from "../../Redux/selectors/quran
 import { startNewKhatma } from "../../Redux/thunks/quran";
 import Button from "../Components/Button";
 import { useWording } from "../Components/hooks";
-import Line from "../Components/Line";
 import type { OpenPage } from "../Components/Mushaf/useLeafing";
 import { useTapGuard } from "../Components/Mushaf/useTapGuard";
 
-interface KhatmaActionsProps {
+interface ReadOnButtonProps {
   onOpen: OpenPage;
-  onLogRange: () => void;
 }
 
-const KhatmaActions = ({ onOpen, onLogRange }: KhatmaActionsProps) => {
+const ReadOnButton = ({ onOpen }: ReadOnButtonProps) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const isComplete = useAppSelector(selectIsKhatmaComplete);
@@ -26,20 +24,17 @@ const KhatmaActions = ({ onOpen, onLogRange }: KhatmaActionsProps) => {
   };
 
   return (
-    <Line>
-      <Button kind="plain" label={t("khatma.logRange")} onPress={onLogRange} style={styles.side} />
-      <Button
-        label={isComplete ? t("khatma.startNew") : t("khatma.read", { page })}
-        onPress={isComplete ? startNew : () => onOpen(page)}
-        style={[styles.main, guarded]}
-      />
-    </Line>
+    <Button
+      label={isComplete ? t("khatma.startNew") : t("khatma.read", { page })}
+      onPress={isComplete ? startNew : () => onOpen(page)}
+      style={[styles.main, guarded]}
+    />
   );
 };
 
-const styles = StyleSheet.create({ side: { flexGrow: 1 }, main: { flexGrow: 3 } });
+const styles = StyleSheet.create({ main: { flexGrow: 3 } });
 
-export default KhatmaActions;
+export default ReadOnButton;
 
 /*
 Reads on from where the user stopped, or starts the next khatma once this one is complete.

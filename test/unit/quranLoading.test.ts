@@ -1,0 +1,19 @@
+import { pagesOfJuz, pagesOfSurah, startOfJuz, surahOfPage } from "../../Content/Quran/divisions";
+import { ayatOnPage } from "../../Content/Quran/pages";
+import "../../Pages/CompletionPage/QuranCompletion";
+import "../../Pages/QuranPage/QuranPage";
+import { testPhone } from "../support/testPhone";
+
+jest.useFakeTimers();
+jest.mock("../../Content/Quran/text.json", () => {
+  globalThis.wasTextEvaluated = true;
+  return jest.requireActual("../../Content/Quran/text.json");
+});
+
+test("the text is evaluated by the first page shown, not by launch, the screens' modules or the lists", async () => {
+  await testPhone().launch();
+  for (const lookUp of [pagesOfJuz, pagesOfSurah, startOfJuz, surahOfPage]) lookUp(2);
+  expect(globalThis.wasTextEvaluated).toBeUndefined();
+  ayatOnPage(1);
+  expect(globalThis.wasTextEvaluated).toBe(true);
+});
