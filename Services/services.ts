@@ -65,7 +65,8 @@ export interface Layout {
   isRtl: boolean;
   /** iOS mirrors sliders, bars and `textAlign` in right-to-left layouts by itself; a browser does not. */
   mirrorsControls: boolean;
-  restart(rtl: boolean): void;
+  /** Fixes the direction, whatever the phone's language. If that changes it, the app restarts. */
+  setDirection(rtl: boolean): void;
 }
 
 export interface TimePickerProps {

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { blockTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
@@ -7,6 +8,7 @@ import Chips from "../Components/Chips";
 import { useWording } from "../Components/hooks";
 import type { PageProps } from "../Components/routes";
 import SyncNotice from "../Components/SyncNotice";
+import { useTapGuard } from "../Components/doubleTap";
 import AdhkarCompletion from "./AdhkarCompletion";
 import AllClear from "./AllClear";
 import PrayerCompletion from "./PrayerCompletion";
@@ -16,12 +18,22 @@ const CompletionPage = ({ navigation, route }: PageProps<"Completion">) => {
   const wording = useWording();
   const active = useAppSelector(selectActiveBlocks);
   const hasLiftFailed = useAppSelector((state) => selectLift(state) === "failed");
-  const [shownKey, setShownKey] = useState(route.params?.blockKey);
+  const [shownKey, setShownKey] = useState(route.params.blockKey);
+  const [arrivedAt, setArrivedAt] = useState(route.params.arrivedAt);
+  const [guarded, guard] = useTapGuard();
   const last = useAppSelector((state) => selectBlockByKey(state, shownKey));
 
   const isStillReading = last?.type === "quran" && last.state === "completed";
   const block = last?.state === "active" || isStillReading ? last : active[0];
-  if (block && block.key !== shownKey) setShownKey(block.key);
+  if (route.params.arrivedAt !== arrivedAt) {
+    // Someone who comes back into the app has left a finished block behind.
+    setArrivedAt(route.params.arrivedAt);
+    if (last?.state !== "active") setShownKey(undefined);
+  } else if (block && block.key !== shownKey) {
+    // The next block's button appears under a finger that may still be tapping.
+    if (shownKey) guard();
+    setShownKey(block.key);
+  }
 
   const onBack = () => navigation.goBack();
   if (!block) return <AllClear isCompleted={last?.state === "completed"} onBack={onBack} />;
@@ -43,8 +55,14 @@ const CompletionPage = ({ navigation, route }: PageProps<"Completion">) => {
   );
   const Worship =
     block.type === "prayer" ? PrayerCompletion : block.type === "quran" ? QuranCompletion : AdhkarCompletion;
-  return <Worship key={block.key} block={block} header={header} onBack={onBack} />;
+  return (
+    <View style={[styles.fill, guarded]}>
+      <Worship key={block.key} block={block} header={header} onBack={onBack} />
+    </View>
+  );
 };
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export default CompletionPage;
 

@@ -11,11 +11,11 @@ import { savePhrase } from "../../Redux/thunks/dhikr";
 // Parts
 import Button from "../Components/Button";
 import Chips from "../Components/Chips";
-import Confirm from "../Components/Confirm";
 import Dialog from "../Components/Dialog";
 import Field from "../Components/Field";
 import { useWording } from "../Components/hooks";
 import Label from "../Components/Label";
+import Question from "../Components/Question";
 import { usePhraseName } from "./usePhraseName";
 
 interface PhraseDialogProps {
@@ -50,14 +50,16 @@ const PhraseDialog = ({ phrase, onClose }: PhraseDialogProps) => {
       dispatch(phraseDeleted(phrase.id));
       onClose();
     };
+    const keep = () => setIsDeleting(false);
     return (
-      <Confirm
-        title={t("dhikr.deleteTitle")}
-        text={t("dhikr.deleteText", { phrase: nameOf(phrase.id) })}
-        action={t("common.delete")}
-        onConfirm={remove}
-        onCancel={() => setIsDeleting(false)}
-      />
+      <Dialog title={t("dhikr.deleteTitle")} onClose={keep}>
+        <Question
+          text={t("dhikr.deleteText", { phrase: nameOf(phrase.id) })}
+          action={t("common.delete")}
+          onConfirm={remove}
+          onCancel={keep}
+        />
+      </Dialog>
     );
   }
 

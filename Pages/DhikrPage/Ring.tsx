@@ -52,7 +52,7 @@ const Ring = ({ phrase: { id, target } }: RingProps) => {
           tone={counted === target ? "accent" : "text"}
           centered
           allowFontScaling={false}
-          style={{ fontSize: size * (count < 1000 ? 0.3 : 0.2), lineHeight: size * 0.4 }}
+          style={{ fontSize: size * (count < 1000 ? 0.3 : 0.2), lineHeight: size * 0.54, marginVertical: size * -0.07 }}
         >
           {n(count)}
         </Label>

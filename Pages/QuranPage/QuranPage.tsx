@@ -11,7 +11,7 @@ import JuzList from "../Components/Mushaf/JuzList";
 import LogRangeDialog from "../Components/Mushaf/LogRangeDialog";
 import SurahList from "../Components/Mushaf/SurahList";
 import type { OpenPage } from "../Components/Mushaf/useLeafing";
-import { useTapGuard } from "../Components/Mushaf/useTapGuard";
+import { useTapGuard } from "../Components/doubleTap";
 import Page from "../Components/Page";
 import PillTabs from "../Components/PillTabs";
 import type { PageProps } from "../Components/routes";

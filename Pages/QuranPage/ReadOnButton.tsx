@@ -6,7 +6,7 @@ import { startNewKhatma } from "../../Redux/thunks/quran";
 import Button from "../Components/Button";
 import { useWording } from "../Components/hooks";
 import type { OpenPage } from "../Components/Mushaf/useLeafing";
-import { useTapGuard } from "../Components/Mushaf/useTapGuard";
+import { useTapGuard } from "../Components/doubleTap";
 
 interface ReadOnButtonProps {
   onOpen: OpenPage;

@@ -12,7 +12,7 @@ import Label from "../Components/Label";
 import Tap from "../Components/Tap";
 import TaskRow from "../Components/Tasks/TaskRow";
 import { showToast } from "../Components/Toasts";
-import type { SingleTap } from "../Components/useSingleTap";
+import type { SingleTap } from "../Components/doubleTap";
 
 interface EarlierRowProps {
   id: string;

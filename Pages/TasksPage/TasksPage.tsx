@@ -14,7 +14,7 @@ import Page from "../Components/Page";
 import type { PageProps } from "../Components/routes";
 import { useTaskEditing } from "../Components/Tasks/useTaskEditing";
 import { useMonths } from "../Components/useMonths";
-import { useSingleTap } from "../Components/useSingleTap";
+import { useSingleTap } from "../Components/doubleTap";
 import DragList from "./DragList";
 import EarlierRow from "./EarlierRow";
 import TodayRow from "./TodayRow";

@@ -3,7 +3,7 @@ import { canBeMarked, isMarked } from "../../Blocking/marks";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { markPrayer } from "../../Redux/thunks/usage";
 import { useServices } from "../Components/hooks";
-import { useSingleTap } from "../Components/useSingleTap";
+import { useSingleTap } from "../Components/doubleTap";
 
 /** Undefined where there is nothing to mark or take back. */
 export const useMark = (block: Block | undefined) => {

@@ -9,8 +9,7 @@ export const changeLanguage =
   async (dispatch, getState, { persistence, layout }) => {
     dispatch(settingsChanged({ language, digits: null }));
     await persistence.save();
-    const isRtl = language === "ar";
-    if (getState().settings.language === language && layout.isRtl !== isRtl) layout.restart(isRtl);
+    if (getState().settings.language === language) layout.setDirection(language === "ar");
   };
 
 export const retryWrite =

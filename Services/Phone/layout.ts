@@ -1,5 +1,4 @@
 import { I18nManager } from "react-native";
-
 import Restart from "react-native-restart";
 
 import type { Layout } from "../services";
@@ -7,11 +6,11 @@ import type { Layout } from "../services";
 export const layout: Layout = {
   isRtl: I18nManager.isRTL,
   mirrorsControls: true,
-  restart: (rtl) => {
+  setDirection: (rtl) => {
     // English on an Arabic phone needs the first, and Arabic on an English phone the second.
     I18nManager.allowRTL(rtl);
     I18nManager.forceRTL(rtl);
-    Restart.restart();
+    if (rtl !== layout.isRtl) Restart.restart();
   },
 };
 

@@ -80,7 +80,7 @@ export const phoneServices = () => {
     layout: {
       isRtl: phone().isRtl,
       mirrorsControls: false,
-      restart: (isRtl) => void changePhone({ isRtl }).then(() => window.location.reload()),
+      setDirection: (isRtl) => isRtl !== phone().isRtl && changePhone({ isRtl }).then(() => window.location.reload()),
     },
     TimePicker,
   };

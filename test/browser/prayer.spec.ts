@@ -137,3 +137,28 @@ test("the toast opens the app that the rule names, and explains when it cannot",
   await expect(phone.text("Snapchat could not be opened")).toBeVisible();
   await expect(phone.text("use the app switcher")).toBeVisible();
 });
+
+test("a block that starts while a dialog is open comes first, and the dialog returns with its screen", async ({
+  phone,
+}) => {
+  await phone.start({ rules: [dhuhrRule] });
+  await phone.tab("Rules").click();
+  await phone.button("Pause rules").click();
+  await phone.radio("All rules").click();
+  await phone.openApp("instagram");
+  await phone.press("Next prayer");
+  await phone.shield.getByText("Open the app to complete").click();
+  await phone.button("I prayed").click();
+  await phone.button("Done").click();
+  await expect(phone.radio("All rules")).toBeChecked();
+});
+
+test("the shield leads to the new block, not to the Quran block that was finished before it", async ({ phone }) => {
+  const quran = sampleRule("q", { type: "quran", startTime: "08:00", durationMinutes: null, pageTarget: 1 });
+  await phone.start({ rules: [dhuhrRule, quran] });
+  await phone.button("Mark read").click();
+  await phone.openApp("instagram");
+  await phone.press("Next prayer");
+  await phone.shield.getByText("Open the app to complete").click();
+  await expect(phone.button("I prayed")).toBeEnabled();
+});

@@ -60,6 +60,7 @@ test.each(HOMES)(
       random: randomFrom(SEED * 100 + HOMES.indexOf(home)),
       trueNow: start,
       ended: new Map(),
+      kept: new Set(),
       step: 0,
     };
     const trail = [];

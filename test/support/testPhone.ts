@@ -127,7 +127,7 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
         locate: async () => phone.fix,
       },
       haptics: { tap: () => {}, success: () => {} },
-      layout: { isRtl: false, mirrorsControls: true, restart: () => {} },
+      layout: { isRtl: false, mirrorsControls: true, setDirection: () => {} },
     };
   };
 

@@ -47,7 +47,11 @@ const Mushaf = ({ opensAt, onBack, header, status, footer }: MushafProps) => {
   }
 
   return (
-    <View onAccessibilityEscape={onBack} style={[styles.fill, { backgroundColor: base, paddingBottom: bottom }]}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={onBack}
+      style={[styles.fill, { backgroundColor: base, paddingBottom: bottom }]}
+    >
       <PageHeader
         title={t("quran.surah", { name: surahName(surah ?? surahOfPage(page), language) })}
         subtitle={joined(t("quran.juz", { juz: juzOfPage(page) }), pageName, isRead && t("quran.isRead"))}

@@ -1,6 +1,6 @@
 import Label, { type LabelProps } from "../Label";
 
-const SIZES = { heading: { fontSize: 21, lineHeight: 36 }, other: { fontSize: 14, lineHeight: 22 } };
+const SIZES = { heading: { fontSize: 21, lineHeight: 37 }, other: { fontSize: 14, lineHeight: 22 } };
 
 const TightLabel = ({ style, ...rest }: LabelProps) => (
   <Label maxFontSizeMultiplier={1.3} style={[SIZES[rest.kind === "heading" ? "heading" : "other"], style]} {...rest} />

@@ -5,7 +5,7 @@ import { PAGE_COUNT } from "../../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { logPages, moveBookmark } from "../../../Redux/thunks/quran";
 import { useServices } from "../hooks";
-import { useTapGuard } from "./useTapGuard";
+import { useTapGuard } from "../doubleTap";
 
 /** With a surah, the page opens at that surah's heading. */
 export type OpenPage = (page: number, surah?: number) => void;

@@ -15,7 +15,7 @@ import { useServices, useToday, useWording } from "../hooks";
 import Label from "../Label";
 import Line from "../Line";
 import { showToast } from "../Toasts";
-import { useSingleTap } from "../useSingleTap";
+import { useSingleTap } from "../doubleTap";
 import TaskForm from "./TaskForm";
 
 interface TaskDialogProps {
