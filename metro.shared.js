@@ -8,5 +8,7 @@ module.exports = (root) => {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
+  // Escaping the Quran's letters would triple its size.
+  config.transformer.minifierConfig.output.ascii_only = false;
   return config;
 };

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import App from "../App";
@@ -23,6 +23,7 @@ const RealApp = memo(function RealApp({ services }: { services: Services }) {
 const Preview = ({ services, screenTime }: Pretend) => {
   const { front, sheet, largeText } = usePhone();
   const [showsControls, setShowsControls] = useState(false);
+  useEffect(() => void document.body.classList.toggle("large-text", largeText), [largeText]);
   const isAway = front !== "mawqut";
   const switchScreen = () => {
     setShowsControls(false);
@@ -30,7 +31,7 @@ const Preview = ({ services, screenTime }: Pretend) => {
   };
 
   return (
-    <div className="preview" data-away={isAway} data-controls={showsControls} data-large-text={largeText}>
+    <div className="preview" data-away={isAway} data-controls={showsControls}>
       <header className="bar" dir="ltr" lang="en">
         <span>
           <ClockFace /> · Blocking is simulated

@@ -106,12 +106,12 @@ body > div:not([id]):empty {
 }
 
 /* 200% text. Titles, tabs and scripture stop at 130%, as the app asks of iOS. Icons and what is in a star keep their size. */
-body:has([data-large-text="true"])
+.large-text
   :is(.phone, [aria-modal])
   :is([dir="auto"]:not([style*="material"], svg + *), .time-picker) {
   zoom: 2;
 }
-body:has([data-large-text="true"])
+.large-text
   :is(.phone, [aria-modal])
   :is(h1, [role="tab"] *, [style*="line-height"])[dir="auto"]:not([style*="material"], svg + *) {
   zoom: 1.3;

@@ -47,7 +47,7 @@ const Dropdown = <Value extends string>({ label, options, value, onChange, kind 
   // The library reverses its own rows in Arabic, undoing iOS's mirroring, so each of its rows holds one view of ours.
   return (
     <ElementDropdown
-      mode="modal"
+      mode="auto"
       data={options.map((option) => ({ ...option, unspoken: undefined }))}
       labelField="label"
       valueField="value"
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   },
   field: { borderRadius: RADIUS.card },
   words: { flex: 1 },
-  // Placed by us, since the library ignores "modal" on a wide screen.
+  // Under its field, a long list would have little room.
   list: {
     position: "absolute",
     top: "15%",
