@@ -62,7 +62,11 @@ const translatorFor = (language: Language, digits: Digits) => {
     postProcess: braces.name,
     interpolation: { alwaysFormat: true, escape: (text) => text.replaceAll("{", HIDDEN_BRACE) },
   });
-  return instance.t;
+  // Most strings take no values, and a plan or a list asks for the same few hundreds of times.
+  const translate = instance.t as (key: string, values?: object) => string;
+  const plain: Record<string, string> = {};
+  return ((key: string, values?: object) =>
+    values ? translate(key, values) : (plain[key] ??= translate(key))) as typeof instance.t;
 };
 
 export const wordingFor = ({ language, digits, uses24Hour }: WordingChoices) => {
@@ -71,6 +75,7 @@ export const wordingFor = ({ language, digits, uses24Hour }: WordingChoices) => 
 
   /** "HH:mm" on the phone's clock, without AM or PM. */
   const shortClock = (time: string) => n(uses24Hour ? time : `${+time.slice(0, 2) % 12 || 12}${time.slice(2)}`);
+  const dates: Record<string, string> = {};
   const hijriMonth = (month: number) => t(`time.hijri${month as HijriMonth}`);
 
   return {
@@ -83,7 +88,9 @@ export const wordingFor = ({ language, digits, uses24Hour }: WordingChoices) => 
     clock: (time: string) =>
       uses24Hour ? n(time) : `${shortClock(time)}\u00A0${t(time < "12:00" ? "time.am" : "time.pm")}`,
     date: (day: string, style: keyof typeof DATE_PATTERNS) =>
-      n(format(parseISO(`${day}T12:00`), DATE_PATTERNS[style], { locale: language === "ar" ? ar : enUS })),
+      (dates[day + style] ??= n(
+        format(parseISO(`${day}T12:00`), DATE_PATTERNS[style], { locale: language === "ar" ? ar : enUS }),
+      )),
     hijriMonth,
     hijri: ({ year, month, day }: { year: number; month: number; day: number }) =>
       `${n(day)} ${hijriMonth(month)} ${n(year)}`,

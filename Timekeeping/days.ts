@@ -10,7 +10,11 @@ export const DAY = 24 * HOUR;
 
 export const utcMidnightOf = (day: Day): number => Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8));
 
-export const utcDayAt = (at: number): Day => new Date(at).toISOString().slice(0, 10);
+// Writing a date out is slow, and a plan asks for the same few hundreds of times.
+const written: Record<number, Day> = {};
+
+export const utcDayAt = (at: number): Day =>
+  (written[Math.floor(at / DAY)] ??= new Date(at).toISOString().slice(0, 10));
 
 export const addDays = (day: Day, count: number): Day => utcDayAt(utcMidnightOf(day) + count * DAY);
 

@@ -1,3 +1,5 @@
+import "./idleCallbacks";
+
 import { registerRootComponent } from "expo";
 import { enableScreens } from "react-native-screens";
 

@@ -106,14 +106,12 @@ body > div:not([id]):empty {
 }
 
 /* 200% text. Titles, tabs and scripture stop at 130%, as the app asks of iOS. Icons and what is in a star keep their size. */
-.large-text
-  :is(.phone, [aria-modal])
-  :is([dir="auto"]:not([style*="material"], svg + *), .time-picker) {
+.large-text :is(.phone, [aria-modal]) :is([dir="auto"]:not([aria-hidden][style*="font-size"], svg + *), .time-picker) {
   zoom: 2;
 }
 .large-text
   :is(.phone, [aria-modal])
-  :is(h1, [role="tab"] *, [style*="line-height"])[dir="auto"]:not([style*="material"], svg + *) {
+  :is(h1, [role="tab"] *, [style*="line-height"])[dir="auto"]:not([aria-hidden][style*="font-size"], svg + *) {
   zoom: 1.3;
 }
 

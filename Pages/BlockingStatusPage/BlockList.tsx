@@ -13,7 +13,7 @@ interface BlockListProps {
   ids: string[];
 }
 
-const SHOWN = 20;
+const SHOWN = 10;
 
 const BlockList = ({ title, ids }: BlockListProps) => {
   const wording = useWording();

@@ -1,9 +1,8 @@
 import { useCallback, useRef, type RefObject } from "react";
 import type { FlatList, LayoutChangeEvent, ScrollViewProps } from "react-native";
 
-import { useReducedMotion } from "../Components/hooks";
-
 import type { Day } from "../../Timekeeping/days";
+import { useReducedMotion } from "../Components/hooks";
 
 /** Room for a day's name, its prayer times and the start of what follows. */
 const DETAIL_SHOWN = 250;

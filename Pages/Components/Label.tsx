@@ -1,4 +1,5 @@
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
 import { FONTS } from "../../Fonts";
 import type { Palette } from "../../Theme";
@@ -12,17 +13,19 @@ export interface LabelProps extends TextProps {
   typed?: boolean;
 }
 
+// A registered style is resolved once, and an inline one at every render of every label.
+const inkOf = weakMapMemoize(
+  (color: string, textAlign: TextStyle["textAlign"], writingDirection: TextStyle["writingDirection"]) =>
+    StyleSheet.create({ ink: { color, textAlign, writingDirection } }).ink,
+);
+
 const Label = ({ kind = "body", tone = "text", centered, typed, style, ...rest }: LabelProps) => {
   const start = useOwnMirroring() ? "right" : "left";
   const direction = useWording().isRtl ? "rtl" : "ltr";
   const color = usePalette()[tone];
   return (
     <Text
-      style={[
-        styles[kind],
-        { color, textAlign: centered ? "center" : start, writingDirection: typed ? undefined : direction },
-        style,
-      ]}
+      style={[styles[kind], inkOf(color, centered ? "center" : start, typed ? undefined : direction), style]}
       {...rest}
     />
   );

@@ -49,6 +49,8 @@ const RulesPage = ({ navigation }: PageProps<"Rules">) => {
       <FlatList
         data={grouped}
         initialNumToRender={8}
+        maxToRenderPerBatch={3}
+        windowSize={3}
         contentContainerStyle={sheetList}
         ListHeaderComponent={notices}
         ListHeaderComponentStyle={sheetStack}

@@ -1,11 +1,18 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { blockKey, blocksOf } from "../../Blocking/blocks";
-import { isOpen } from "../../Blocking/occurrence";
+import { isOpen, type Occurrence } from "../../Blocking/occurrence";
 import type { RootState } from "../state";
 import { selectRules, selectRulesById } from "./rules";
 
 const selectLive = ({ occurrences }: RootState) => occurrences.live;
+
+/** Each rule's live occurrences, soonest first. */
+export const selectLiveByRule = createSelector([selectLive], (live) => {
+  const byRule: Record<string, Occurrence[]> = {};
+  for (const each of live) (byRule[each.ruleId] ??= []).push(each);
+  return byRule;
+});
 
 const selectActive = createSelector([selectLive], (live) => live.filter(({ state }) => state === "active"));
 
@@ -34,13 +41,11 @@ export const selectBlockByKey = createSelector(
 
 /** Each rule that blocks today, with the occurrence that matters now: the running one, else the next, else the last. */
 export const selectTodayByRule = createSelector(
-  [selectLive, selectRules, ({ clock }: RootState) => clock.today],
-  (live, rules, today) =>
+  [selectLiveByRule, selectRules, ({ clock }: RootState) => clock.today],
+  (byRule, rules, today) =>
     rules
       .flatMap((rule) => {
-        const own = live.filter(
-          ({ ruleId, date, state }) => ruleId === rule.id && (date === today || state === "active"),
-        );
+        const own = (byRule[rule.id] ?? []).filter(({ date, state }) => date === today || state === "active");
         const current = own.find(isOpen) ?? own.at(-1);
         return current ? [{ rule, current, completed: own.filter(({ state }) => state === "completed").length }] : [];
       })

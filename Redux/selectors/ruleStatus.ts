@@ -4,6 +4,7 @@ import { windowsBetween } from "../../Blocking/windows";
 import { DAY } from "../../Timekeeping/days";
 import type { RootState } from "../state";
 import { selectIsReadFor } from "./adhkar";
+import { selectLiveByRule } from "./blocks";
 import { selectHasRoomFor, selectObstacle } from "./rules";
 import { selectWhereabouts } from "./timetable";
 
@@ -27,7 +28,7 @@ export const selectRuleStatus = (state: RootState, rule: Rule) => {
   if (obstacle) return obstacle;
   if (pausedUntil(state.rules.pause, rule.type) > now) return "paused";
 
-  const next = state.occurrences.live.find((each) => each.ruleId === rule.id && isOpen(each));
+  const next = selectLiveByRule(state)[rule.id]?.find(isOpen);
   if (next && isBlocking(next)) return "blocking";
   if (next?.handedAt === null && (state.sync.hasPlanFailed || next.state === "active")) return "unscheduled";
   return (next ?? selectUnfinishedWindows(state, rule, now, now + 8 * DAY)[0])?.startsAt ?? "unscheduled";

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, freeze, original, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
 import { finish, isOpen, occurrenceSchema, stop, type Occurrence, type Outcome } from "../../Blocking/occurrence";
@@ -24,7 +24,8 @@ export const occurrences = createSlice({
   initialState,
   reducers: {
     replanned: (state, { payload }: PayloadAction<Occurrence[]>) => {
-      state.live = payload;
+      // Frozen, so that Immer does not search it for drafts.
+      state.live = freeze(payload);
     },
     occurrencesEnded: (state, { payload }: PayloadAction<{ ids: string[]; outcome: Outcome; at: number }>) =>
       changeEach(state, (each) => (payload.ids.includes(each.id) ? finish(each, payload.outcome, payload.at) : each)),
