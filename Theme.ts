@@ -31,7 +31,7 @@ export const PALETTES = {
   brown: shadesOf("#7A4A2B"),
 };
 
-export type AppColor = keyof typeof PALETTES;
+type AppColor = keyof typeof PALETTES;
 export type Palette = (typeof PALETTES)[AppColor];
 export const APP_COLORS = Object.keys(PALETTES) as AppColor[];
 

@@ -1,4 +1,5 @@
 import type { DhikrPhrase } from "../Content/Adhkar/phrases";
+import { countCharacters } from "../Language/characters";
 import { parseWhole, tidyTyped } from "../Language/numbers";
 
 export const DHIKR_LIMITS = { target: 10_000, text: 200, days: 30 };
@@ -25,7 +26,7 @@ export const isSamePhrase = (a: string, b: string): boolean => lettersOf(a) === 
 
 export const phraseProblem = (text: string, others: DhikrPhrase[]) => {
   if (!lettersOf(text)) return "blank";
-  if (tidyPhrase(text).length > DHIKR_LIMITS.text) return "long";
+  if (countCharacters(tidyPhrase(text)) > DHIKR_LIMITS.text) return "long";
   return others.some(({ textAr, textEn }) => isSamePhrase(text, textAr) || isSamePhrase(text, textEn)) ? "known" : null;
 };
 

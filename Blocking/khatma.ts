@@ -1,7 +1,7 @@
 import { PAGE_COUNT } from "../Content/Quran/pages";
 
 /** A moment for each of some pages. */
-export type PageTimes = Record<string, number>;
+type PageTimes = Record<string, number>;
 
 /** After the last page comes the first. */
 export const pageAfter = (page: number): number => (page % PAGE_COUNT) + 1;

@@ -1,5 +1,4 @@
 import { addDays, daysBetween, type Day } from "../Timekeeping/days";
-import { hijriDateFor, RAMADAN } from "../Timekeeping/hijri";
 import { startOfDay } from "../Timekeeping/zone";
 import { countBetween } from "./khatma";
 
@@ -15,17 +14,6 @@ export const finishEstimate = (left: number, readAt: number[], today: Day, zone:
 export const daysToRead = (today: Day, finishBy: Day): number => daysBetween(today, finishBy) + 1;
 
 export const pagesADay = (left: number, days: number): number => Math.ceil(left / days);
-
-export const endOfHijriMonth = (day: Day, hijriOffset: number): Day => {
-  const thirtieth = addDays(day, 30 - hijriDateFor(day, hijriOffset).day);
-  return hijriDateFor(thirtieth, hijriOffset).day === 30 ? thirtieth : addDays(thirtieth, -1);
-};
-
-/** Of the Ramadan that is running, or else the next. */
-export const endOfRamadan = (day: Day, hijriOffset: number): Day => {
-  const end = endOfHijriMonth(day, hijriOffset);
-  return hijriDateFor(end, hijriOffset).month === RAMADAN ? end : endOfRamadan(addDays(end, 1), hijriOffset);
-};
 
 /*
 When a khatma will be finished at the user's pace, and the pace that a chosen date asks for.

@@ -6,7 +6,7 @@ interface Means {
   hasPlace: boolean;
 }
 
-export const needsPlace = ({ type, startTime, endTime }: Rule): boolean =>
+const needsPlace = ({ type, startTime, endTime }: Rule): boolean =>
   type === "prayer" || (type !== "quran" && !(startTime && endTime));
 
 /** What a rule lacks before it can block, if anything. */

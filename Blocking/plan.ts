@@ -24,7 +24,8 @@ const planned = (window: BlockWindow, known: Occurrence | undefined, now: number
 /** What remains of an occurrence that is not to block any more. One that never blocked leaves no record. */
 const retired = (known: Occurrence, now: number): Occurrence[] => {
   const isOver = known.expiresAt <= now;
-  if (known.state === "expired" && !isOver) return [];
+  // It expired under a clock that has since gone back. Beyond the plan, that clock may be the wrong one.
+  if (known.state === "expired" && !isOver && known.startsAt < now + HORIZON) return [];
   if (!isOpen(known)) return [known.lifting && isOver ? { ...known, lifting: false } : known];
   const stopped = stop(known, now);
   return stopped.blocked.length ? [{ ...stopped, state: isOver ? "expired" : "skipped", lifting: !isOver }] : [];

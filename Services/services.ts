@@ -90,5 +90,5 @@ export interface Services {
 }
 
 /*
-Everything the app asks of the phone. An entry point hands an implementation to App.
+What the app asks of the phone. An entry point hands an implementation to App.
 */

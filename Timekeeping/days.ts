@@ -35,6 +35,8 @@ export const weekFrom = (first: number): number[] => Array.from({ length: 7 }, (
 /** "YYYY-MM". */
 export const monthOf = (day: Day): string => day.slice(0, 7);
 
+export const monthsOf = (days: Day[]): string[] => [...new Set(days.map(monthOf))];
+
 /*
 Arithmetic on calendar dates. It is done in UTC, where every day has 24 hours.
 */

@@ -1,5 +1,5 @@
 import { addDays, daysFrom, monthOf, type Day } from "./days";
-import { hijriDateFor, type HijriDate } from "./hijri";
+import { hijriDateFor, RAMADAN, type HijriDate } from "./hijri";
 
 export interface CalendarDay {
   date: Day;
@@ -35,6 +35,14 @@ export const monthAround = (day: Day, isHijri: boolean, offsetDays: number): Mon
     days.push((last = { date, hijri }));
   }
   return { first, last, days };
+};
+
+export const endOfHijriMonth = (day: Day, offsetDays: number): Day => monthAround(day, true, offsetDays).last.date;
+
+/** Of the Ramadan that is running, or else the next. */
+export const endOfRamadan = (day: Day, offsetDays: number): Day => {
+  const { date, hijri } = monthAround(day, true, offsetDays).last;
+  return hijri.month === RAMADAN ? date : endOfRamadan(addDays(date, 1), offsetDays);
 };
 
 /*

@@ -14,7 +14,7 @@ export interface SunAngles {
 }
 
 /** Epoch milliseconds; null where the sun never gets there. */
-export interface SunTimes {
+interface SunTimes {
   fajr: number | null;
   sunrise: number | null;
   dhuhr: number;

@@ -10,7 +10,7 @@ export interface Coordinates {
 
 export type Timetable = (day: Day) => PrayerTimes;
 
-export interface DatedPrayer {
+interface DatedPrayer {
   prayer: Prayer;
   /** The day it belongs to, which for a late Isha is the day before it begins. */
   date: Day;

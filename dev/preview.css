@@ -105,14 +105,17 @@ body > div:not([id]):empty {
   opacity: 0;
 }
 
-/* 200% text. Titles, tabs and scripture stop at 130%, as the app asks of iOS. Icons and what is in a star keep their size. */
-.large-text :is(.phone, [aria-modal]) :is([dir="auto"]:not([aria-hidden][style*="font-size"], svg + *), .time-picker) {
+/* 200% text, within the limits that the app sets for iOS: 130% where room is fixed, and none for titles, icons and stars. */
+.large-text :where(.phone, [aria-modal]) :where([dir="auto"], .time-picker) {
   zoom: 2;
 }
 .large-text
-  :is(.phone, [aria-modal])
-  :is(h1, [role="tab"] *, [style*="line-height"])[dir="auto"]:not([aria-hidden][style*="font-size"], svg + *) {
+  :where(.phone, [aria-modal])
+  :where(h2, [role="tab"] *, [role="radio"][aria-label] *, [style*="line-height"]):where([dir="auto"]) {
   zoom: 1.3;
+}
+.large-text :where(.phone, [aria-modal]) :where(h1, [aria-hidden][style*="font-size"], svg + *) {
+  zoom: 1;
 }
 
 .system-sheet {

@@ -31,7 +31,7 @@ export const status = bilingual(
     registered: "المسجَّل لدى النظام",
     none: "لا شيء",
     unknown: "حجب لم يعد في قواعدك",
-    covered: "الحجب مضمون حتى",
+    covered: "الحجب مُجدوَل حتى",
     coveredHint: "فتح موقوت يمدّد هذه المدة.",
     span: "من {{start}} إلى {{end}}",
     noAnswer: "لم يستجب النظام. جرّب الإصلاح.",

@@ -50,10 +50,10 @@ const DayCell = ({ date, hijri, isHijri, isToday, isChosen, hasTasks, onPress }:
         { backgroundColor: isChosen ? accent : observance && base, borderColor: isToday ? accent : sheet },
       ]}
     >
-      <SteadyLabel kind="strong" tone={isChosen ? "deep" : "text"} maxFontSizeMultiplier={2} style={styles.primary}>
+      <SteadyLabel kind="strong" tone={isChosen ? "deep" : "text"} maxFontSizeMultiplier={1.3} style={styles.primary}>
         {n(isHijri ? hijri.day : gregorianDay)}
       </SteadyLabel>
-      <Label kind="caption" tone={isChosen ? "deep" : "soft"} maxFontSizeMultiplier={2} style={styles.secondary}>
+      <Label kind="caption" tone={isChosen ? "deep" : "soft"} maxFontSizeMultiplier={1.3} style={styles.secondary}>
         {n(isHijri ? gregorianDay : hijri.day)}
       </Label>
       {(observance || hasTasks) && (

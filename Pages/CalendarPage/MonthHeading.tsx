@@ -31,7 +31,7 @@ const MonthHeading = ({ month, isHijri, onTurn }: MonthHeadingProps) => {
         onPress={() => onTurn(addDays(month.first.date, -1))}
       />
       <View style={styles.names}>
-        <Label role="heading" aria-level={2} kind="heading" centered maxFontSizeMultiplier={2} style={styles.name}>
+        <Label role="heading" aria-level={2} kind="heading" centered style={styles.name}>
           {nameOf(month.first, isHijri)}
         </Label>
         <Hint centered>{span}</Hint>

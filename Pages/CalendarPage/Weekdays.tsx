@@ -15,7 +15,7 @@ const Weekdays = ({ first }: WeekdaysProps) => {
   return (
     <View aria-hidden style={styles.week}>
       {weekFrom(first).map((weekday) => (
-        <Hint key={weekday} centered maxFontSizeMultiplier={2} style={styles.letter}>
+        <Hint key={weekday} centered style={styles.letter}>
           {date(aDayOn(weekday), "weekdayLetter")}
         </Hint>
       ))}

@@ -1,5 +1,5 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectLift } from "../../Redux/selectors/blocks";
+import { selectLift, selectSyncTrouble } from "../../Redux/selectors/blocks";
 import { retrySync } from "../../Redux/thunks/blocks";
 import Button from "../Components/Button";
 import Hero from "../Components/Hero";
@@ -15,12 +15,19 @@ const AllClear = ({ isCompleted, onBack }: AllClearProps) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const lift = useAppSelector(selectLift);
+  const trouble = useAppSelector(selectSyncTrouble);
   const frame = { title: t("common.appName"), onBack };
 
-  if (lift === "failed") {
+  // A plan that Screen Time refused may have left an older block standing.
+  if (trouble && !(trouble === "plan" && isCompleted)) {
     return (
       <Page {...frame} footer={<Button label={t("common.tryAgain")} onPress={() => dispatch(retrySync())} />}>
-        <Hero icon="lock-outline" size={168} title={t("access.liftFailed")} text={t("access.liftFailedText")} />
+        <Hero
+          icon="lock-outline"
+          size={168}
+          title={t(`access.${trouble}Failed`)}
+          text={t(`access.${trouble}FailedText`)}
+        />
       </Page>
     );
   }

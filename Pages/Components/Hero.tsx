@@ -20,7 +20,7 @@ const Hero = ({ icon, filled, size = 120, title, text, children }: HeroProps) =>
     <View style={styles.star}>
       <StarBadge holds={icon} filled={filled} size={size} />
     </View>
-    <Label role="heading" kind="title" centered maxFontSizeMultiplier={1.3} style={styles.title}>
+    <Label role="heading" kind="title" centered style={styles.title}>
       {title}
     </Label>
     {!!text && (

@@ -13,6 +13,9 @@ export interface LabelProps extends TextProps {
   typed?: boolean;
 }
 
+// Text follows the phone's size up to 200%. What is large already grows less, to leave room for the rest.
+const LARGEST_SCALE: Record<string, number> = { display: 1, title: 1, heading: 1.3 };
+
 // A registered style is resolved once, and an inline one at every render of every label.
 const inkOf = weakMapMemoize(
   (color: string, textAlign: TextStyle["textAlign"], writingDirection: TextStyle["writingDirection"]) =>
@@ -25,6 +28,7 @@ const Label = ({ kind = "body", tone = "text", centered, typed, style, ...rest }
   const color = usePalette()[tone];
   return (
     <Text
+      maxFontSizeMultiplier={LARGEST_SCALE[kind] ?? 2}
       style={[styles[kind], inkOf(color, centered ? "center" : start, typed ? undefined : direction), style]}
       {...rest}
     />

@@ -5,19 +5,11 @@ import { parseWhole } from "../../Language/numbers";
 import { useWording } from "./hooks";
 import Input from "./Input";
 import Problem from "./Problem";
-import Slider from "./Slider";
+import Slider, { type SliderProps } from "./Slider";
 import Stepper from "./Stepper";
 
-interface NumberFieldProps {
-  label: string;
-  /** NaN while what is typed is not a whole number in range. */
-  value: number;
-  min: number;
-  max: number;
-  onChange: (value: number) => void;
-}
-
-const NumberField = ({ label, value, min, max, onChange }: NumberFieldProps) => {
+/** The value is NaN while what is typed is not a whole number in range. */
+const NumberField = ({ label, value, min, max, onChange }: SliderProps) => {
   const { t, n } = useWording();
   const [typed, setTyped] = useState<string | null>(null);
   const isRefused = Number.isNaN(value);

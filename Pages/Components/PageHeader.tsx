@@ -6,6 +6,7 @@ import { SPACE, TARGET } from "../../Theme";
 import { useWording } from "./hooks";
 import IconButton from "./IconButton";
 import Label from "./Label";
+import TightLabel from "./TightLabel";
 
 export interface PageHeaderProps {
   title: string;
@@ -26,15 +27,15 @@ const PageHeader = ({ title, subtitle, onBack, action, header }: PageHeaderProps
         <View style={styles.side}>
           {onBack && <IconButton icon="chevron-left" label={t("common.back")} onPress={() => onBack()} />}
         </View>
-        <Label role="heading" kind="title" centered maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Label role="heading" kind="title" centered style={styles.title}>
           {title}
         </Label>
         <View style={styles.side}>{action}</View>
       </View>
       {!!subtitle && (
-        <Label kind="small" tone="soft" centered style={styles.subtitle}>
+        <TightLabel tone="soft" centered style={styles.subtitle}>
           {subtitle}
-        </Label>
+        </TightLabel>
       )}
       {!!header && <View style={styles.extra}>{header}</View>}
     </View>

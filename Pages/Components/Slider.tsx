@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { TARGET } from "../../Theme";
 import { useOwnMirroring, usePalette } from "./hooks";
 
-interface SliderProps {
+export interface SliderProps {
   label: string;
   value: number;
   min: number;

@@ -1,6 +1,5 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectLift } from "../../Redux/selectors/blocks";
-import { selectHasAccess } from "../../Redux/selectors/rules";
+import { selectSyncTrouble } from "../../Redux/selectors/blocks";
 import { retrySync } from "../../Redux/thunks/blocks";
 import Button from "./Button";
 import { useWording } from "./hooks";
@@ -9,9 +8,7 @@ import Notice from "./Notice";
 const SyncNotice = () => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
-  const trouble = useAppSelector((state) =>
-    selectLift(state) === "failed" ? "lift" : state.sync.hasPlanFailed && selectHasAccess(state) && "plan",
-  );
+  const trouble = useAppSelector(selectSyncTrouble);
   if (!trouble) return null;
 
   return (

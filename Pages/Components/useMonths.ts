@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { monthIn, type HistoryKind } from "../../Redux/slices/history";
 import { loadMonths } from "../../Redux/thunks/history";
-import { monthOf, type Day } from "../../Timekeeping/days";
+import { monthsOf, type Day } from "../../Timekeeping/days";
 
 export interface Months {
   status: "loading" | "ready" | "failed";
@@ -12,7 +12,7 @@ export interface Months {
 
 export const useMonths = (kind: HistoryKind, days: Day[]): Months => {
   const dispatch = useAppDispatch();
-  const months = [...new Set(days.map(monthOf))];
+  const months = monthsOf(days);
   const wanted = months.join();
   const isLoaded = useAppSelector(({ history }) => months.every((month) => monthIn(history, kind, month)));
   const [refused, setRefused] = useState<string[]>([]);

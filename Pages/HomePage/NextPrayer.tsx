@@ -27,7 +27,7 @@ const NextPrayer = () => {
   return (
     <View style={styles.header}>
       <Hint centered>{t("home.dates", dates)}</Hint>
-      <Label role="heading" kind="display" centered maxFontSizeMultiplier={1.3}>
+      <Label role="heading" kind="display" centered>
         {next ? t(`worship.${nameOnDay(next.prayer, next.date)}`) : t("common.appName")}
       </Label>
       {next && (

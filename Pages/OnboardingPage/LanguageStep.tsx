@@ -23,7 +23,7 @@ const LanguageStep = ({ onDone }: Pick<StepProps, "onDone">) => {
         <StarBadge holds="mosque" filled size={128} />
         {LANGUAGES.map((language) => (
           <View accessible key={language} accessibilityLanguage={language}>
-            <Label role="heading" kind={language === "ar" ? "display" : "title"} centered maxFontSizeMultiplier={1.3}>
+            <Label role="heading" kind={language === "ar" ? "display" : "title"} centered>
               {common[language].appName}
             </Label>
             <Label tone="soft" centered>

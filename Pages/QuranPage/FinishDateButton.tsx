@@ -7,7 +7,7 @@ import { selectPagesLeft } from "../../Redux/selectors/quran";
 import { SPACE } from "../../Theme";
 import { useToday, useWording } from "../Components/hooks";
 import Icon from "../Components/Icon";
-import TightLabel from "../Components/Mushaf/TightLabel";
+import TightLabel from "../Components/TightLabel";
 import Tap from "../Components/Tap";
 import { useDayName } from "./useDayName";
 

@@ -1,12 +1,13 @@
 import { useMemo, useState } from "react";
 
-import { daysToRead, endOfHijriMonth, endOfRamadan, pagesADay } from "../../Blocking/khatmaPace";
+import { daysToRead, pagesADay } from "../../Blocking/khatmaPace";
 import { LIMITS } from "../../Blocking/rule";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectPagesLeft } from "../../Redux/selectors/quran";
 import { finishDateChosen } from "../../Redux/slices/khatma";
 import { addDays } from "../../Timekeeping/days";
+import { endOfHijriMonth, endOfRamadan } from "../../Timekeeping/months";
 import { hijriDateFor } from "../../Timekeeping/hijri";
 import Button from "../Components/Button";
 import Chips from "../Components/Chips";

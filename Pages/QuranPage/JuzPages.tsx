@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { pagesOfJuz } from "../../Content/Quran/divisions";
 import { SPACE, TARGET } from "../../Theme";
 import { useWording } from "../Components/hooks";
-import TightLabel from "../Components/Mushaf/TightLabel";
+import TightLabel from "../Components/TightLabel";
 import { useJuzProgress } from "../Components/Mushaf/useJuzProgress";
 import PageCell, { CELL_HEIGHT, COLUMNS } from "./PageCell";
 

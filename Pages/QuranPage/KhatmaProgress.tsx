@@ -5,7 +5,7 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectFinishEstimate, selectPagesLeft } from "../../Redux/selectors/quran";
 import { SPACE, TARGET } from "../../Theme";
 import { useWording } from "../Components/hooks";
-import TightLabel from "../Components/Mushaf/TightLabel";
+import TightLabel from "../Components/TightLabel";
 import ProgressBar from "../Components/ProgressBar";
 import FinishDateButton from "./FinishDateButton";
 import { useDayName } from "./useDayName";

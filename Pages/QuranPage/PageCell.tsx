@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { togglePage } from "../../Redux/thunks/quran";
 import { RADIUS } from "../../Theme";
 import { usePalette, useWording } from "../Components/hooks";
-import TightLabel from "../Components/Mushaf/TightLabel";
+import TightLabel from "../Components/TightLabel";
 import Tap from "../Components/Tap";
 
 interface PageCellProps {

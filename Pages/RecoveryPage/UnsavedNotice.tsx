@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { writeSettled } from "../../Redux/slices/storage";
+import { writeFailureDismissed } from "../../Redux/slices/storage";
 import { retryWrite } from "../../Redux/thunks/data";
 import { SPACE } from "../../Theme";
 import Button from "../Components/Button";
@@ -15,14 +15,19 @@ const UnsavedNotice = () => {
   const { deep } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const hasFailed = useAppSelector(({ storage }) => !!storage.unsaved);
+  const isChangeLost = useAppSelector(({ storage }) => storage.isChangeLost);
   useAnnouncement(hasFailed && t("recovery.unsaved"));
-  if (!hasFailed) return null;
+  if (!hasFailed && !isChangeLost) return null;
 
   return (
     <View style={[styles.strip, { backgroundColor: deep, paddingBottom: bottom }]}>
-      <Notice icon="content-save-alert-outline" title={t("recovery.unsaved")} text={t("recovery.unsavedText")}>
-        <Button kind="quiet" label={t("common.close")} onPress={() => dispatch(writeSettled())} />
-        <Button compact label={t("common.retry")} onPress={() => dispatch(retryWrite())} />
+      <Notice
+        icon="content-save-alert-outline"
+        title={t("recovery.unsaved")}
+        text={t(isChangeLost ? "recovery.changeLost" : "recovery.unsavedText")}
+      >
+        <Button kind="quiet" label={t("common.close")} onPress={() => dispatch(writeFailureDismissed())} />
+        {hasFailed && <Button compact label={t("common.retry")} onPress={() => dispatch(retryWrite())} />}
       </Notice>
     </View>
   );

@@ -28,7 +28,7 @@ const AppFields = ({ rule, change, problem, changeScope }: AppFieldsProps) => {
       <Row
         star="apps"
         title={t(`editor.${rule.scope}Pick`)}
-        detail={t("picker.count", { number: rule.appCount })}
+        detail={rule.appCount ? t("picker.count", { number: rule.appCount }) : undefined}
         end={<Icon name="chevron-right" />}
         onPress={() => picker.pick(rule, change)}
       />

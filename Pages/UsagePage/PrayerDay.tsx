@@ -25,10 +25,8 @@ const PrayerDay = ({ date, blocks }: PrayerDayProps) => {
   return (
     <View style={styles.row}>
       <Line aria-hidden style={styles.date}>
-        <Label kind="strong" maxFontSizeMultiplier={2}>
-          {n(Number(date.slice(8)))}
-        </Label>
-        <Label kind="caption" tone="soft" maxFontSizeMultiplier={2}>
+        <Label kind="strong">{n(Number(date.slice(8)))}</Label>
+        <Label kind="caption" tone="soft">
           {wording.date(date, "weekdayShort")}
         </Label>
       </Line>

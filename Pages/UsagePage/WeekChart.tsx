@@ -38,7 +38,7 @@ const WeekChart = ({ week, chosen, onChoose }: WeekChartProps) => {
             onPress={() => onChoose(day.date)}
             style={[styles.day, day.date === chosen && { backgroundColor: deep }]}
           >
-            <Label kind="caption" tone="soft" maxFontSizeMultiplier={2}>
+            <Label kind="caption" tone="soft">
               {day.triggered ? n(day.triggered) : ""}
             </Label>
             <View style={[styles.bar, { borderBottomColor: track }]}>
@@ -51,10 +51,10 @@ const WeekChart = ({ week, chosen, onChoose }: WeekChartProps) => {
                 />
               ))}
             </View>
-            <Label kind="strong" tone={day.date === chosen ? "accent" : "text"} maxFontSizeMultiplier={2}>
+            <Label kind="strong" tone={day.date === chosen ? "accent" : "text"}>
               {date(day.date, "weekdayLetter")}
             </Label>
-            <Label kind="caption" tone="soft" maxFontSizeMultiplier={2}>
+            <Label kind="caption" tone="soft">
               {n(Number(day.date.slice(8)))}
             </Label>
           </Tap>

@@ -3,7 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { blockKey, blocksOf } from "../../Blocking/blocks";
 import { isOpen, type Occurrence } from "../../Blocking/occurrence";
 import type { RootState } from "../state";
-import { selectRules, selectRulesById } from "./rules";
+import { selectHasAccess, selectRules, selectRulesById } from "./rules";
 
 const selectLive = ({ occurrences }: RootState) => occurrences.live;
 
@@ -58,6 +58,10 @@ export const selectLift = ({ occurrences, sync, clock }: RootState) => {
   if (!lifting.length) return null;
   return lifting.some(({ final }) => (final ? sync.hasLiftFailed : sync.hasPlanFailed)) ? "failed" : "waiting";
 };
+
+/** What Screen Time has not taken, if anything. Without access it holds no plan to be wrong about. */
+export const selectSyncTrouble = (state: RootState) =>
+  selectLift(state) === "failed" ? "lift" : state.sync.hasPlanFailed && selectHasAccess(state) ? "plan" : null;
 
 /*
 Occurrences as the screens show them.

@@ -1,6 +1,6 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
-import { addDays, daysFrom, monthOf, type Day } from "../../Timekeeping/days";
+import { addDays, daysFrom, monthOf, monthsOf, type Day } from "../../Timekeeping/days";
 import { monthIn } from "../slices/history";
 import { routineOn, type Routine, type Task } from "../slices/tasks";
 import type { RootState } from "../state";
@@ -53,7 +53,7 @@ export const selectEarlierTasks = createSelector([selectLive, selectToday], (liv
 
 /** Those of these days that have a one-off task. */
 export const selectDaysWithTasks = ({ tasks, history }: RootState, days: Day[]): Day[] => {
-  const archived = [...new Set(days.map(monthOf))].flatMap((month) => monthIn(history, "tasks", month) ?? []);
+  const archived = monthsOf(days).flatMap((month) => monthIn(history, "tasks", month) ?? []);
   const records = [...byId([...archived, ...tasks.live]).values()];
   const dates = new Set(records.flatMap(({ date, repeatDaily }) => (repeatDaily ? [] : date)));
   return days.filter((day) => dates.has(day));

@@ -3,7 +3,7 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { blocksOf, type Block } from "../../Blocking/blocks";
 import type { Occurrence } from "../../Blocking/occurrence";
 import { isOnRecord } from "../../Blocking/usage";
-import { addDays, daysFrom, monthOf, type Day } from "../../Timekeeping/days";
+import { addDays, daysFrom, monthsOf, type Day } from "../../Timekeeping/days";
 import { monthIn } from "../slices/history";
 import type { RootState } from "../state";
 import { selectRulesById } from "./rules";
@@ -18,7 +18,7 @@ const lastDays = (count: number) =>
 
 /** Where the occurrences of these days are kept. The live ones come last, to win over their copies in history. */
 const selectSources = ({ history, occurrences }: RootState, days: Day[]) => [
-  ...[...new Set(days.map(monthOf))].map((month) => monthIn(history, "occurrences", month)),
+  ...monthsOf(days).map((month) => monthIn(history, "occurrences", month)),
   occurrences.live,
 ];
 

@@ -7,12 +7,14 @@ interface StorageState {
   status: "loading" | "ready" | "unreadable" | "newer" | "damaged";
   damaged: string[];
   unsaved: Unsaved | null;
+  isChangeLost: boolean;
 }
 
 const initialState: StorageState = {
   status: "loading", // nothing is written or published unless it is "ready"
   damaged: [], // the documents that did not parse
   unsaved: null, // set while a failed write waits for Retry
+  isChangeLost: false, // a later change has taken the place of one that was waiting
 };
 
 export const storage = createSlice({
@@ -27,15 +29,22 @@ export const storage = createSlice({
       state.status = payload;
     },
     writeFailed: (state, { payload }: PayloadAction<Unsaved>) => {
+      state.isChangeLost ||= Object.keys(payload).some((name) => state.unsaved?.[name]);
       state.unsaved = { ...state.unsaved, ...payload };
     },
-    writeSettled: (state) => {
+    /** With the names of the refused documents that were applied after all. */
+    writeSettled: (state, { payload: applied }: PayloadAction<string[]>) => {
+      state.isChangeLost ||= Object.keys(state.unsaved ?? {}).some((name) => !applied.includes(name));
       state.unsaved = null;
+    },
+    writeFailureDismissed: (state) => {
+      state.unsaved = null;
+      state.isChangeLost = false;
     },
   },
 });
 
-export const { storageRead, storageRefused, writeFailed, writeSettled } = storage.actions;
+export const { storageRead, storageRefused, writeFailed, writeSettled, writeFailureDismissed } = storage.actions;
 
 /*
 Whether the stored data has loaded, and whether the last write held. Not stored.

@@ -1,7 +1,14 @@
 import type { Store } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
 
-import { storageRead, storageRefused, writeFailed, writeSettled, type Unsaved } from "../slices/storage";
+import {
+  storageRead,
+  storageRefused,
+  writeFailed,
+  writeFailureDismissed,
+  writeSettled,
+  type Unsaved,
+} from "../slices/storage";
 import { dataErased, documentsOf, documentsReplaced, rootReducer, type RootState } from "../state";
 import { isMonth, SLICE_NAMES, type Documents, type SliceName } from "./format";
 import { DAMAGED, type Vault } from "./vault";
@@ -54,7 +61,7 @@ export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) =
         rollBack();
         return false;
       }
-      if (getState().storage.unsaved && !Object.keys(retriable()).length) dispatch(writeSettled());
+      if (getState().storage.unsaved && !Object.keys(retriable()).length) dispatch(writeSettled([]));
       return true;
     });
 
@@ -108,8 +115,9 @@ export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) =
       }),
 
     retry: () => {
-      dispatch(documentsReplaced(retriable()));
-      dispatch(writeSettled());
+      const refused = retriable();
+      dispatch(documentsReplaced(refused));
+      dispatch(writeSettled(Object.keys(refused)));
       return save();
     },
 
@@ -121,7 +129,7 @@ export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) =
         await vault.erase();
         doubtful.clear();
         saved = documentsOf(rootReducer(undefined, dataErased()));
-        dispatch(writeSettled());
+        dispatch(writeFailureDismissed());
         dispatch(dataErased());
       }),
   };

@@ -1,5 +1,8 @@
 import type { Language } from "../../Language/wording";
+import { within } from "../../Services/within";
+import { selectHasAccess } from "../selectors/rules";
 import { settingsChanged } from "../slices/settings";
+import { LIFT_DEADLINE } from "../sync/publish";
 import { wake } from "../sync/wake";
 import type { AppThunk } from "./thunk";
 
@@ -25,12 +28,16 @@ export const continueWithoutDamaged =
     void dispatch(wake());
   };
 
-/** The listener then finds no rules, and so lifts every shield and cancels the reminders. Rejects if storage refuses. */
+/** Shields go first, because onboarding could not say that one had stayed. Rejects if Screen Time or storage refuses. */
 export const eraseData =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _, { persistence }) => {
-    await persistence.erase();
-    void dispatch(wake());
+  async (dispatch, getState, { persistence, screenTime }) => {
+    try {
+      if (selectHasAccess(getState())) await within(LIFT_DEADLINE, screenTime.cancelAll());
+      await persistence.erase();
+    } finally {
+      void dispatch(wake());
+    }
   };
 
 /*

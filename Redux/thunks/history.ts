@@ -1,4 +1,4 @@
-import { monthOf } from "../../Timekeeping/days";
+import { monthOf, monthsOf } from "../../Timekeeping/days";
 import { monthIn, monthName, monthsChanged, type HistoryKind, type HistoryRecord } from "../slices/history";
 import type { AppThunk } from "./thunk";
 
@@ -15,7 +15,7 @@ export const loadMonths =
 export const putInHistory =
   <Kind extends HistoryKind>(kind: Kind, records: HistoryRecord<Kind>[]): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { persistence }) => {
-    const months = [...new Set(records.map(({ date }) => monthOf(date)))];
+    const months = monthsOf(records.map(({ date }) => date));
     await dispatch(loadMonths(kind, months));
     const ids = new Set(records.map(({ id }) => id));
     const changed = months.map((month) => {

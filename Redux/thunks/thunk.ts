@@ -4,7 +4,7 @@ import type { Services } from "../../Services/services";
 import type { RootState } from "../state";
 import type { Persistence } from "../storage/persistence";
 
-export interface Extra extends Services {
+interface Extra extends Services {
   persistence: Persistence;
 }
 

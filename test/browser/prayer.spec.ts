@@ -162,3 +162,16 @@ test("the shield leads to the new block, not to the Quran block that was finishe
   await phone.shield.getByText("Open the app to complete").click();
   await expect(phone.button("I prayed")).toBeEnabled();
 });
+
+test("a shield left by a plan that could not be replaced leads to Try again", async ({ phone }) => {
+  await phone.start({ rules: [dhuhrRule] });
+  await expect.poll(async () => (await phone.stored("occurrences"))?.live[0].handedAt).toBeTruthy();
+  await phone.choose("Calls", "fails");
+  await phone.tab("Rules").click();
+  await phone.toggle("Dhuhr").click();
+  await phone.openApp("instagram");
+  await phone.press("Next prayer");
+  await phone.shield.getByText("Open the app to complete").click();
+  await expect(phone.heading("Blocking could not be updated")).toBeVisible();
+  await expect(phone.button("Try again")).toBeEnabled();
+});

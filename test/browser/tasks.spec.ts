@@ -156,7 +156,7 @@ test("typed text is not dropped without a question", async ({ phone }) => {
   await phone.field("Title").fill("Call Mum");
   await phone.page.mouse.click(5, 450);
   await phone.button("Cancel").click();
-  await phone.button("Keep editing").click();
+  await phone.button("Cancel").click();
   await expect(phone.field("Title")).toHaveValue("Call Mum");
   await phone.button("Cancel").click();
   await phone.button("Discard").click();

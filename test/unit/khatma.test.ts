@@ -1,4 +1,4 @@
-import { daysToRead, endOfHijriMonth, endOfRamadan, pagesADay } from "../../Blocking/khatmaPace";
+import { daysToRead, pagesADay } from "../../Blocking/khatmaPace";
 import { span } from "../../Content/Quran/divisions";
 import { sampleQuran } from "../../dev/sample/quran";
 import {
@@ -11,6 +11,7 @@ import {
 import { retryWrite } from "../../Redux/thunks/data";
 import { logPages, moveBookmark, startNewKhatma, togglePage } from "../../Redux/thunks/quran";
 import { HOUR, MINUTE } from "../../Timekeeping/days";
+import { endOfHijriMonth, endOfRamadan } from "../../Timekeeping/months";
 import { testPhone } from "../support/testPhone";
 
 jest.useFakeTimers();

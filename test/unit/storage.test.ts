@@ -132,3 +132,23 @@ test("a reset that fails half way puts back what it removed", async () => {
   await phone.settle();
   expect(phone.stored("settings")).toEqual(before);
 });
+
+test("a reset that cannot lift the shields deletes nothing", async () => {
+  const phone = await blockedPhone();
+  phone.screenTime.setBehaviour("fails");
+  await expect(phone.act(eraseData())).rejects.toThrow();
+  expect(phone.stored("rules").list).toHaveLength(1);
+});
+
+test.each([fail, () => {}])(
+  "the user is told when a later change takes the place of a refused one (%#)",
+  async (secondWrite) => {
+    const phone = await blockedPhone();
+    phone.beforeWrite = fail;
+    await phone.act(saveRule(sampleRule("first")));
+    expect(phone.state().storage.isChangeLost).toBe(false);
+    phone.beforeWrite = secondWrite;
+    await phone.act(saveRule(sampleRule("second")));
+    expect(phone.state().storage.isChangeLost).toBe(true);
+  },
+);

@@ -194,3 +194,9 @@ test("history is kept by month for the newest 400 recorded days", async () => {
   expect(days.length).toBeLessThanOrEqual(431);
   expect(phone.stored("occurrences").live.length).toBeLessThanOrEqual(4);
 });
+
+test("a clock that is set back a month and corrected loses no record", async () => {
+  const phone = await launched();
+  for (const at of ["2027-01-07T16:00", "2026-12-07T16:00", "2027-01-07T16:05"]) await phone.setClock(at);
+  expect(phone.stateOf(DHUHR)).toBe("expired");
+});

@@ -7,7 +7,7 @@ import { selectReadAmong } from "../../../Redux/selectors/quran";
 import { useWording } from "../hooks";
 import Row from "../Row";
 import { sheetList } from "../Sheet";
-import TightLabel from "./TightLabel";
+import TightLabel from "../TightLabel";
 import type { OpenPage } from "./useLeafing";
 
 interface SurahListProps {

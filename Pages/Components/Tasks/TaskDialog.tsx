@@ -12,8 +12,8 @@ import Button from "../Button";
 import Dialog from "../Dialog";
 import Hint from "../Hint";
 import { useServices, useToday, useWording } from "../hooks";
-import Label from "../Label";
 import Line from "../Line";
+import Question from "../Question";
 import { showToast } from "../Toasts";
 import { useSingleTap } from "../doubleTap";
 import TaskForm from "./TaskForm";
@@ -65,9 +65,12 @@ const TaskDialog = ({ task, day, onAdded, onClose }: TaskDialogProps) => {
   // The question takes the form's place in the same dialog, so that iOS has only one to present.
   return isDiscarding ? (
     <Dialog title={t("common.discardTitle")} onClose={() => setIsDiscarding(false)}>
-      <Label centered>{t("common.discardText")}</Label>
-      <Button label={t("common.discard")} onPress={onClose} />
-      <Button kind="quiet" label={t("tasks.keepEditing")} onPress={() => setIsDiscarding(false)} />
+      <Question
+        text={t("common.discardText")}
+        action={t("common.discard")}
+        onConfirm={onClose}
+        onCancel={() => setIsDiscarding(false)}
+      />
     </Dialog>
   ) : (
     <Dialog holdsInput title={t(task ? "tasks.editTitle" : "tasks.newTitle")} onClose={leave}>

@@ -1,4 +1,4 @@
-import Label, { type LabelProps } from "../Label";
+import Label, { type LabelProps } from "./Label";
 
 const SIZES = { heading: { fontSize: 21, lineHeight: 37 }, other: { fontSize: 14, lineHeight: 22 } };
 
@@ -9,5 +9,5 @@ const TightLabel = ({ style, ...rest }: LabelProps) => (
 export default TightLabel;
 
 /*
-Text whose room is fixed, as in the grid. Like titles and tabs, it grows only to 130%.
+Text whose room is fixed, as in the grid. Like headings and tabs, it grows only to 130%.
 */
