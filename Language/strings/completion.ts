@@ -21,11 +21,13 @@ export const completion = bilingual(
     switchBack: "Swipe along the bottom edge, or use the app switcher, to go back to the app you wanted.",
     backTo: "Back to {{app}}",
     cannotOpen: "{{app}} could not be opened",
+    skipOneText: "This block is recorded as skipped, and its rule stays on. Another block is running too.",
+    skipAll: "Skip every running block",
   },
   {
     due: "حان وقت صلاة {{prayer}}",
     soon: "اقتربت صلاة {{prayer}}",
-    began: "بدأ وقتها {{start}}، وينتهي {{end}}",
+    began: "دخل وقتها {{start}}، وينتهي {{end}}",
     begins: "يدخل وقتها {{start}}، بعد {{duration}}",
     ayahSource: "البقرة {{ayah}}",
     prayed: "صلّيت",
@@ -42,6 +44,8 @@ export const completion = bilingual(
     switchBack: "اسحب على الحافة السفلية أو استخدم مبدّل التطبيقات للعودة إلى التطبيق الذي أردته.",
     backTo: "عُد إلى {{app}}",
     cannotOpen: "تعذّر فتح {{app}}",
+    skipOneText: "يُسجَّل أنك تخطّيت هذا الحجب وتبقى قاعدته مفعَّلة، لكنّ حجبًا آخر ما زال جاريًا.",
+    skipAll: "تخطَّ كل حجب جارٍ",
   },
 );
 

@@ -29,6 +29,7 @@ export const home = bilingual(
     tasksEmpty: "No tasks",
     tasks_one: "{{count}} task",
     tasks_other: "{{count}} tasks",
+    startTimer: "Tap to start your reading’s timer",
   },
   {
     dates: "{{weekday}} {{hijri}} | {{gregorian}}",
@@ -43,9 +44,9 @@ export const home = bilingual(
     completed: "اكتملت",
     expired: "انتهى الحجب",
     skipped: "تم تخطّيها",
-    doneToday: "اكتمل منها اليوم {{number}}",
+    doneToday: "المكتمل اليوم: {{number}}",
     noRules: "لا قواعد بعد",
-    noRulesText: "أضف قاعدة لتنتظر تطبيقاتُك عبادتَك.",
+    noRulesText: "أضف قاعدة لتكون عبادتك قبل تطبيقاتك.",
     nothingToday: "لا حجب فيما بقي من اليوم",
     seeRules: "اعرض قواعدك",
     moreRules: "قواعد أخرى اليوم: {{number}}",
@@ -66,6 +67,7 @@ export const home = bilingual(
     tasks_few: "{{count}} مهام",
     tasks_many: "{{count}} مهمة",
     tasks_other: "{{count}} مهمة",
+    startTimer: "اضغط ليبدأ احتساب وقت قراءتك",
   },
 );
 

@@ -3,7 +3,7 @@ import { bilingual } from "../bilingual";
 export const pause = bilingual(
   {
     title: "Pause rules",
-    text: "Nothing is blocked or counted as missed while paused, and reminders stay silent.",
+    text: "Nothing is blocked or counted as missed while paused, and reminders stay silent. A running block is skipped.",
     scope: "What to pause",
     prayer: "Prayer rules",
     all: "All rules",
@@ -20,12 +20,12 @@ export const pause = bilingual(
   },
   {
     title: "إيقاف مؤقت",
-    text: "لا يُحجب شيء ولا يُحسب فائتًا أثناء الإيقاف، وتصمت التنبيهات.",
+    text: "لا يُحجب شيء ولا يُحسب فائتًا أثناء الإيقاف، وتتوقف التنبيهات، ويُتخطّى الحجب الجاري.",
     scope: "ما الذي يتوقف",
     prayer: "قواعد الصلاة",
     all: "كل القواعد",
     length: "المدة",
-    forDays: "أيامًا محددة",
+    forDays: "لعدة أيام",
     untilResumed: "حتى أستأنف",
     days: "الأيام",
     start: "أوقف مؤقتًا",

@@ -52,7 +52,7 @@ export const settings = bilingual(
     notifications: "الإشعارات",
     prayers: "دخول وقت الصلاة",
     blocks: "بدء الحجب",
-    tasks: "المهام ذات الوقت",
+    tasks: "المهام المحددة بوقت",
     coverage: "قبل توقف الحجب",
     notificationsOff: "إشعارات موقوت متوقفة",
     color: "لون التطبيق",

@@ -55,7 +55,7 @@ export const summary = bilingual(
     afterFajr: "بعد الفجر",
     afterAsr: "بعد العصر",
     everyDay: "كل يوم",
-    onDays: "يوم {{days}}",
+    onDays: "في {{days}}",
     morningAdhkar: "أذكار الصباح",
     eveningAdhkar: "أذكار المساء",
     forTime: "القرآن مدة {{time}}",

@@ -32,7 +32,7 @@ export const usage = bilingual(
     noPrayersText: "With a prayer rule on, each of the five prayers takes its place here.",
   },
   {
-    title: "السجل",
+    title: "سجل الحجب",
     blocks: "الحجب",
     prayers: "الصلوات",
     lastDays_zero: "آخر {{count}} يوم",

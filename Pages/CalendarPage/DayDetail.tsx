@@ -6,18 +6,16 @@ import { selectTimetable } from "../../Redux/selectors/timetable";
 import { SPACE } from "../../Theme";
 import type { CalendarDay } from "../../Timekeeping/months";
 import { observanceOn } from "../../Timekeeping/observances";
-import Button from "../Components/Button";
 import Card from "../Components/Card";
 import { useWording } from "../Components/hooks";
 import Label from "../Components/Label";
 import ListHeading from "../Components/ListHeading";
 import Notice from "../Components/Notice";
+import PlaceNotice from "../Components/PlaceNotice";
 import PrayerStrip from "../Components/PrayerStrip";
-import { useRoutes } from "../Components/routes";
 import { SIGNS } from "./signs";
 
 const DayDetail = ({ date, hijri }: CalendarDay) => {
-  const { navigate } = useRoutes();
   const wording = useWording();
   const { t, time } = wording;
   const times = useAppSelector(selectTimetable)?.(date);
@@ -34,9 +32,7 @@ const DayDetail = ({ date, hijri }: CalendarDay) => {
           </Label>
         </Card>
       ) : (
-        <Notice icon="map-marker-outline" title={t("place.missing")} text={t("place.missingText")}>
-          <Button compact kind="plain" label={t("place.choose")} onPress={() => navigate("Location")} />
-        </Notice>
+        <PlaceNotice />
       )}
       {observance && (
         <Notice icon={SIGNS[observance]} title={t(`calendar.${observance}`)} text={t(`calendar.${observance}Note`)} />

@@ -11,6 +11,7 @@ import Hero from "../Components/Hero";
 import Hint from "../Components/Hint";
 import { usePalette, useWording } from "../Components/hooks";
 import Page from "../Components/Page";
+import PlaceNotice from "../Components/PlaceNotice";
 import Scripture from "../Components/Scripture";
 import type { CompletionProps } from "./completion";
 import SkipButton from "./SkipButton";
@@ -36,6 +37,7 @@ const PrayerCompletion = ({ block, header, onBack }: CompletionProps) => {
 
   return (
     <Page title={blockTitle(block, block.rule, wording)} header={header} onBack={onBack} footer={footer}>
+      <PlaceNotice />
       <Hero icon="mosque" size={168} title={t(hasBegun ? "completion.due" : "completion.soon", { prayer })}>
         {hasBegun ? (
           <Hint centered>{t("completion.began", { start, end: moment(block.expiresAt) })}</Hint>

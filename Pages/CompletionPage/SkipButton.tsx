@@ -1,12 +1,14 @@
 import { useState, useSyncExternalStore } from "react";
 
 import type { Block } from "../../Blocking/blocks";
-import { useAppDispatch } from "../../Redux/hooks";
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectActiveBlocks } from "../../Redux/selectors/blocks";
 import { endBlocks } from "../../Redux/thunks/blocks";
 import { SECOND } from "../../Timekeeping/days";
 import Button from "../Components/Button";
 import Confirm from "../Components/Confirm";
 import { useServices, useWording } from "../Components/hooks";
+import ToggleRow from "../Components/ToggleRow";
 
 interface SkipProps {
   block: Block;
@@ -18,6 +20,9 @@ const SkipDialog = ({ block, onClose }: SkipProps & { onClose: () => void }) => 
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const { clock } = useServices();
+  const active = useAppSelector(selectActiveBlocks);
+  const [skipsAll, setSkipsAll] = useState(false);
+  const ids = (skipsAll ? active : [block]).flatMap((each) => each.ids);
   const [readyAt] = useState(() => clock.elapsed() + WAIT);
   const seconds = useSyncExternalStore(clock.everySecond, () =>
     Math.max(0, Math.ceil((readyAt - clock.elapsed()) / SECOND)),
@@ -25,12 +30,14 @@ const SkipDialog = ({ block, onClose }: SkipProps & { onClose: () => void }) => 
   return (
     <Confirm
       title={t("completion.skipTitle")}
-      text={t("completion.skipText")}
+      text={t(active.length > 1 ? "completion.skipOneText" : "completion.skipText")}
       action={seconds ? t("completion.wait", { seconds }) : t("completion.skip")}
       disabled={seconds > 0}
-      onConfirm={() => dispatch(endBlocks(block.ids, "skipped"))}
+      onConfirm={() => dispatch(endBlocks(ids, "skipped"))}
       onCancel={onClose}
-    />
+    >
+      {active.length > 1 && <ToggleRow label={t("completion.skipAll")} value={skipsAll} onChange={setSkipsAll} />}
+    </Confirm>
   );
 };
 

@@ -34,7 +34,7 @@ const PhraseDialog = ({ phrase, onClose }: PhraseDialogProps) => {
   const [text, setText] = useState(phrase ? nameOf(phrase.id) : "");
   const [typedTarget, setTypedTarget] = useState(n(phrase?.target ?? USUAL_TARGETS[0]));
   const [hasTried, setHasTried] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
+  const [question, setQuestion] = useState<"delete" | "discard" | null>(null);
   const problem = phrase?.builtIn ? null : phraseProblem(text, others);
   const target = parseTarget(typedTarget);
 
@@ -45,12 +45,21 @@ const PhraseDialog = ({ phrase, onClose }: PhraseDialogProps) => {
     onClose();
   };
 
-  if (phrase && isDeleting) {
+  const keep = () => setQuestion(null);
+  const leave = text.trim() === (phrase ? nameOf(phrase.id) : "") ? onClose : () => setQuestion("discard");
+
+  if (question === "discard") {
+    return (
+      <Dialog title={t("common.discardTitle")} onClose={keep}>
+        <Question text={t("common.discardText")} action={t("common.discard")} onConfirm={onClose} onCancel={keep} />
+      </Dialog>
+    );
+  }
+  if (phrase && question === "delete") {
     const remove = () => {
       dispatch(phraseDeleted(phrase.id));
       onClose();
     };
-    const keep = () => setIsDeleting(false);
     return (
       <Dialog title={t("dhikr.deleteTitle")} onClose={keep}>
         <Question
@@ -64,7 +73,7 @@ const PhraseDialog = ({ phrase, onClose }: PhraseDialogProps) => {
   }
 
   return (
-    <Dialog holdsInput title={t(`dhikr.${!phrase ? "add" : phrase.builtIn ? "target" : "edit"}`)} onClose={onClose}>
+    <Dialog holdsInput title={t(`dhikr.${!phrase ? "add" : phrase.builtIn ? "target" : "edit"}`)} onClose={leave}>
       {phrase?.builtIn ? (
         <Label kind="heading" centered>
           {text}
@@ -102,10 +111,10 @@ const PhraseDialog = ({ phrase, onClose }: PhraseDialogProps) => {
           kind="plain"
           icon="trash-can-outline"
           label={t("dhikr.delete")}
-          onPress={() => setIsDeleting(true)}
+          onPress={() => setQuestion("delete")}
         />
       )}
-      <Button kind="quiet" label={t("common.cancel")} onPress={onClose} />
+      <Button kind="quiet" label={t("common.cancel")} onPress={leave} />
     </Dialog>
   );
 };

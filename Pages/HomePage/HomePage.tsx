@@ -2,15 +2,15 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import AccessNotice from "../Components/AccessNotice";
+import BlockCard from "../Components/BlockCard";
 import { usePalette } from "../Components/hooks";
 import LapseNotice from "../Components/LapseNotice";
 import PauseNotice from "../Components/PauseNotice";
+import PlaceNotice from "../Components/PlaceNotice";
 import Sheet, { sheetContent } from "../Components/Sheet";
 import SyncNotice from "../Components/SyncNotice";
-import BlockCard from "./BlockCard";
 import KhatmaCard from "./KhatmaCard";
 import NextPrayer from "./NextPrayer";
-import PlaceNotice from "./PlaceNotice";
 import Tiles from "./Tiles";
 import TodaysRules from "./TodaysRules";
 import VoidAppsNotice from "./VoidAppsNotice";

@@ -17,7 +17,7 @@ const SHOWN = 5;
 const TodaysRules = () => {
   const { navigate } = useRoutes();
   const wording = useWording();
-  const { t, joined, shortTime } = wording;
+  const { t, joined, time } = wording;
   const today = useAppSelector(selectTodayByRule);
   const hasRules = useAppSelector(({ rules }) => rules.list.length > 0);
   const toRules = { detail: t("home.seeRules"), onPress: () => navigate("Rules") };
@@ -45,11 +45,12 @@ const TodaysRules = () => {
             filled={current.state === "completed"}
             title={ruleTitle(rule, wording)}
             detail={joined(
+              hasMany && worshipTitle(current, wording),
               t(`home.${isActive && !isBlocking(current) ? "unconfirmed" : current.state}`),
-              current.prayer ? hasMany && worshipTitle(current, wording) : goalOf(rule, wording),
+              !current.prayer && goalOf(rule, wording),
               hasMany && completed > 0 && t("home.doneToday", { number: completed }),
             )}
-            end={<Label>{shortTime(current.startsAt)}</Label>}
+            end={<Label kind="small">{time(current.startsAt)}</Label>}
             onPress={() =>
               isActive
                 ? navigate("Completion", { blockKey: blockKey(current) })

@@ -1,4 +1,4 @@
-import { expect, test } from "./preview";
+import { expect, sampleRule, test } from "./preview";
 
 test("a city found in Arabic can be renamed, and brings its country's method and a time-zone warning", async ({
   phone,
@@ -66,4 +66,15 @@ test("adjustments, custom angles and the night rule change the times as they are
 test("Ramadan's later Isha is labelled", async ({ phone }) => {
   await phone.start({ place: "Makkah", at: "2027-02-15T09:00", settings: { method: "UmmAlQura" } });
   await expect(phone.text("In Ramadan, Isha is two hours after Maghrib.")).toBeVisible();
+});
+
+test("a prayer's block says so when its time is still that of the city left behind", async ({ phone }) => {
+  await phone.start({
+    rules: [sampleRule("r")],
+    at: "2027-01-07T12:10",
+    phone: { location: "allowed", place: "London" },
+  });
+  await expect(phone.text("Prayer times are still for Cairo.")).toBeVisible();
+  await phone.button("Update location").click();
+  await expect(phone.text("Nothing is blocked now")).toBeVisible();
 });

@@ -175,3 +175,15 @@ test("a shield left by a plan that could not be replaced leads to Try again", as
   await expect(phone.heading("Blocking could not be updated")).toBeVisible();
   await expect(phone.button("Try again")).toBeEnabled();
 });
+
+test("blocks that run together can be skipped with one wait", async ({ phone }) => {
+  await phone.start({
+    rules: [sampleRule("all"), sampleRule("evening", { type: "eveningAdhkar" })],
+    at: "2027-01-07T15:00",
+  });
+  await phone.button("I can’t right now").click();
+  await phone.toggle("Skip every running block").click();
+  await phone.press("+1 min");
+  await phone.button("Skip and unblock").click();
+  await expect(phone.text("Your apps are open again")).toBeVisible();
+});

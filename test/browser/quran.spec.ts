@@ -220,3 +220,12 @@ test("the reader's text can be made larger", async ({ phone }) => {
   await phone.button("Done").click();
   await expect(phone.text(basmala())).toHaveCSS("font-size", `${READING_SIZE.max}px`);
 });
+
+test("a timed block that starts under a reader offers its timer", async ({ phone }) => {
+  await phone.start({ rules: [sampleRule("q", { type: "quran", durationMinutes: 2 })] });
+  await phone.tab("Quran").click();
+  await phone.button("Read page 1").click();
+  await phone.press("Next block");
+  await phone.row("Tap to start your reading’s timer").click();
+  await expect(phone.text("left to read")).toBeVisible();
+});

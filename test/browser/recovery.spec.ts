@@ -23,7 +23,7 @@ test("a failed read offers Retry and a way to end blocks, and loses nothing", as
   await phone.button("Retry").click();
   await expect(phone.text("Nothing is blocked now")).toBeVisible();
   await phone.button("Done").click();
-  await expect(phone.row("All five prayers")).toContainText("Upcoming · Asr");
+  await expect(phone.row("All five prayers")).toContainText("Asr · Upcoming");
 });
 
 test("a failed write puts the previous value back and offers Retry", async ({ phone }) => {

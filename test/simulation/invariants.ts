@@ -9,8 +9,14 @@ import { MAX_ACTIVITIES } from "../inMemoryScreenTime";
 
 const USER_SLICES = ["settings", "rules", "khatma", "pastKhatmas", "adhkar", "phrases", "dhikr", "tasks"];
 
+const parsed = new Map();
+const monthAt = (key, text) => {
+  if (parsed.get(key)?.text !== text) parsed.set(key, { text, records: JSON.parse(text) });
+  return parsed.get(key).records;
+};
+
 const storedRecords = (phone, kind) => [
-  ...[...phone.entries].flatMap(([key, text]) => (key.includes(`:${kind}:`) ? JSON.parse(text) : [])),
+  ...[...phone.entries].flatMap(([key, text]) => (key.includes(`:${kind}:`) ? monthAt(key, text) : [])),
   ...(phone.stored(kind)?.live ?? []),
 ];
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { addDays, MINUTE } from "../../Timekeeping/days";
 import { ASR_SCHOOLS, METHODS, NIGHT_RULES, TIME_NAMES } from "../../Timekeeping/methods";

@@ -4,18 +4,28 @@ import { isBlocking } from "../../Blocking/occurrence";
 import { worshipTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { selectTimedIds } from "../../Redux/selectors/quran";
 import { SPACE } from "../../Theme";
-import Card from "../Components/Card";
-import { usePalette, useWording } from "../Components/hooks";
-import Icon from "../Components/Icon";
-import Label from "../Components/Label";
-import { useRoutes } from "../Components/routes";
+import Card from "./Card";
+import { usePalette, useWording } from "./hooks";
+import Icon from "./Icon";
+import Label from "./Label";
+import { useRoutes } from "./routes";
 
-const BlockCard = () => {
+interface BlockCardProps {
+  /** Only a Quran block whose timer is waiting counts. */
+  timedOnly?: boolean;
+}
+
+const BlockCard = ({ timedOnly }: BlockCardProps) => {
   const { navigate } = useRoutes();
   const { accent } = usePalette();
   const wording = useWording();
-  const block = useAppSelector(selectActiveBlocks).find(isBlocking);
+  const block = useAppSelector((state) =>
+    selectActiveBlocks(state).find(
+      (each) => isBlocking(each) && (!timedOnly || selectTimedIds(state).includes(each.id)),
+    ),
+  );
   const isEarly = useAppSelector(({ clock }) => !!block && block.dueAt > clock.now);
   if (!block) return null;
 
@@ -30,7 +40,15 @@ const BlockCard = () => {
           {wording.t("home.blockedFor", { worship: worshipTitle(block, wording) })}
         </Label>
         <Label kind="small" tone="deep">
-          {wording.t(isEarly ? "home.wudu" : block.prayer ? "home.untilPrayed" : "home.untilRead")}
+          {wording.t(
+            timedOnly
+              ? "home.startTimer"
+              : isEarly
+                ? "home.wudu"
+                : block.prayer
+                  ? "home.untilPrayed"
+                  : "home.untilRead",
+          )}
         </Label>
       </View>
       <Icon name="chevron-right" size={28} tone="deep" />

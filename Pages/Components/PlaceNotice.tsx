@@ -1,11 +1,11 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectHasTravelled } from "../../Redux/selectors/travel";
 import { choosePlace, findPlace, keepPlace } from "../../Redux/thunks/place";
-import Button from "../Components/Button";
-import { useAttempt, useWording } from "../Components/hooks";
-import Notice from "../Components/Notice";
-import { announcePlace } from "../Components/announcePlace";
-import { useRoutes } from "../Components/routes";
+import Button from "./Button";
+import { useAttempt, useWording } from "./hooks";
+import Notice from "./Notice";
+import { announcePlace } from "./announcePlace";
+import { useRoutes } from "./routes";
 
 const PlaceNotice = () => {
   const dispatch = useAppDispatch();
