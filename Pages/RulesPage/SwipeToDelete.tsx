@@ -27,8 +27,8 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
     .onStart(() => setIsSwiping(true))
     .onUpdate(({ translationX }) => translateX.setValue(translationX))
     .onEnd(({ translationX }, isComplete) => {
-      Animated.timing(translateX, { toValue: 0, duration: 120, useNativeDriver: false }).start(() =>
-        setIsSwiping(false),
+      Animated.timing(translateX, { toValue: 0, duration: 120, useNativeDriver: false }).start(
+        ({ finished }) => finished && setIsSwiping(false),
       );
       if (isComplete && Math.abs(translationX) > FAR_ENOUGH) onSwiped();
     });

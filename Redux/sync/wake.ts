@@ -46,6 +46,8 @@ export const followPhone =
     device.onPresenceChange((presence) => void (presence === "active" ? dispatch(wake()) : persistence.save()));
     screenTime.onAuthorizationChanged((status) => {
       if (selectIsReady(getState())) dispatch(accessRead(status));
+      // Access that went and came back leaves the status as it was, and iOS without the plan.
+      dispatch(readClock());
     });
   };
 

@@ -77,7 +77,7 @@ test("one “I prayed” completes every rule for that prayer", async ({ phone }
   await phone.start({ rules: [dhuhrRule, sampleRule("all")], at: "2027-01-07T12:10" });
   await phone.button("I prayed").click();
   await phone.button("Done").click();
-  await expect(phone.row("All five prayers")).toContainText("1 completed today");
+  await expect(phone.row("All five prayers")).toContainText("1 prayed");
   await phone.openApp("instagram");
   await expect(phone.openedApp("instagram")).toBeVisible();
 });
