@@ -111,7 +111,7 @@ body > div:not([id]):empty {
 }
 .large-text
   :where(.phone, [aria-modal])
-  :where(h2, [role="tab"] *, [role="radio"][aria-label] *, [style*="line-height"]):where([dir="auto"]) {
+  :where(h2, [role="tab"] *, [aria-checked][aria-label] *, [style*="line-height"]):where([dir="auto"]) {
   zoom: 1.3;
 }
 .large-text :where(.phone, [aria-modal]) :where(h1, [aria-hidden][style*="font-size"], svg + *) {

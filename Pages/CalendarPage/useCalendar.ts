@@ -1,8 +1,9 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { settingsChanged } from "../../Redux/slices/settings";
-import type { Day } from "../../Timekeeping/days";
+import { loadMonths } from "../../Redux/thunks/history";
+import { addDays, monthsOf, type Day } from "../../Timekeeping/days";
 import { monthAround } from "../../Timekeeping/months";
 import { useToday } from "../Components/hooks";
 
@@ -17,6 +18,12 @@ export const useCalendar = () => {
 
   const anchor = turnedTo ?? today;
   const month = useMemo(() => monthAround(anchor, isHijri, offset), [anchor, isHijri, offset]);
+  // The month before is read ahead, so that turning to it draws once. A failure shows only if the user turns there.
+  useEffect(() => {
+    const before = [-1, -30].map((days) => addDays(month.first.date, days));
+    void Promise.allSettled([dispatch(loadMonths("tasks", monthsOf(before)))]);
+  }, [dispatch, month]);
+
   const find = (day: Day | null) => month.days.find(({ date }) => date === day);
   const chosen = find(tapped) ?? find(today) ?? month.first;
 

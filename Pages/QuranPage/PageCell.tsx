@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { togglePage } from "../../Redux/thunks/quran";
 import { RADIUS } from "../../Theme";
 import { usePalette, useWording } from "../Components/hooks";
-import TightLabel from "../Components/TightLabel";
+import Label from "../Components/Label";
 import Tap from "../Components/Tap";
 
 interface PageCellProps {
@@ -27,14 +27,20 @@ const PageCell = ({ page }: PageCellProps) => {
       onPress={() => dispatch(togglePage(page))}
       style={[styles.cell, { backgroundColor: isRead ? accent : base, borderColor: sheet }]}
     >
-      <TightLabel kind={isRead ? "strong" : "body"} tone={isRead ? "deep" : "text"}>
+      <Label
+        maxFontSizeMultiplier={1.3}
+        style={styles.number}
+        kind={isRead ? "strong" : "body"}
+        tone={isRead ? "deep" : "text"}
+      >
         {n(page)}
-      </TightLabel>
+      </Label>
     </Tap>
   );
 };
 
 const styles = StyleSheet.create({
+  number: { fontSize: 14 },
   // The gap between cells is their border, so no tap falls between two.
   cell: {
     alignItems: "center",

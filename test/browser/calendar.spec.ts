@@ -101,8 +101,9 @@ test("a day to come shows the daily tasks and takes a new one, which waits for i
 });
 
 test("a past month that cannot be read offers Retry, and then shows its tasks", async ({ phone }) => {
-  await open(phone, { documents });
+  await phone.start({ documents });
   await phone.choose("Storage", "readsFail");
+  await open(phone);
   await phone.button("Previous month").click();
   await day(phone, "Thursday 31 December").click();
   await expect(phone.text("Past tasks could not be read")).toBeVisible();
