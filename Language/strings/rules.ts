@@ -6,7 +6,7 @@ export const rules = bilingual(
     count: "Rules on: {{on}}",
     add: "Add rule",
     off: "Off",
-    next: "next {{moment}}",
+    next: "starts {{moment}}",
     blocking: "blocking now",
     paused: "paused",
     unscheduled: "Not scheduled yet",

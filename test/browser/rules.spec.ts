@@ -80,7 +80,7 @@ test("a prayer rule needs a place, and the draft survives going to choose one", 
   await phone.button("Choose location").click();
   await phone.button("Use my location").click();
   await phone.button("Save").click();
-  await expect(phone.row("All five prayers")).toContainText(/12 min before · next 11:49/);
+  await expect(phone.row("All five prayers")).toContainText(/12 min before · starts 11:49/);
 });
 
 test("a named rule with its own Jumu'ah lead is saved once by a double tap, and names the shield", async ({
