@@ -11,8 +11,8 @@ import { Provider } from "react-redux";
 // Ours
 import { FONT_FILES } from "./Fonts";
 import Navigation from "./Navigation";
-import Surroundings from "./Pages/Components/Surroundings";
-import Toasts from "./Pages/Components/Toasts";
+import AppProvider from "./Pages/Components/Shell/AppProvider";
+import Toasts from "./Pages/Components/Ui/Toasts";
 import ReturnToast from "./Pages/CompletionPage/ReturnToast";
 import OnboardingPage from "./Pages/OnboardingPage/OnboardingPage";
 import CrashGuard from "./Pages/RecoveryPage/CrashGuard";
@@ -72,9 +72,9 @@ const App = ({ services, onReady }: AppProps) => {
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
-          <Surroundings services={services}>
+          <AppProvider services={services}>
             <Screens onReady={onReady} />
-          </Surroundings>
+          </AppProvider>
         </Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -23,10 +23,10 @@ import TasksPage from "./Pages/TasksPage/TasksPage";
 import UsagePage from "./Pages/UsagePage/UsagePage";
 
 // Shared
-import { usePalette, useServices } from "./Pages/Components/hooks";
-import type { Routes } from "./Pages/Components/routes";
-import Scene from "./Pages/Components/Scene";
-import TabBar from "./Pages/Components/TabBar";
+import { usePalette, useServices } from "./Pages/Components/hooks/appContext";
+import type { Routes } from "./Pages/Components/Shell/routes";
+import Scene from "./Pages/Components/Shell/Scene";
+import TabBar from "./Pages/Components/Shell/TabBar";
 import { useAppDispatch } from "./Redux/hooks";
 import { followArrivals } from "./Redux/thunks/arrivals";
 import type { ReminderScreen } from "./Services/reminders";

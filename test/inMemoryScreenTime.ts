@@ -30,7 +30,7 @@ export const freshScreenTime = (): ScreenTimeState => ({
 
 export const tokenFor = (apps: string[], grant = 0): string => (apps.length ? JSON.stringify({ grant, apps }) : "");
 
-interface Surroundings {
+interface Options {
   now: () => number;
   /** The user's answers to the system's two sheets. */
   askAccess: () => Promise<boolean>;
@@ -39,7 +39,7 @@ interface Surroundings {
   onChange?: (state: ScreenTimeState) => void;
 }
 
-export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange }: Surroundings) => {
+export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange }: Options) => {
   let state = initial ?? freshScreenTime();
   const change = (changes: Partial<ScreenTimeState>) => {
     state = { ...state, ...changes };

@@ -3,17 +3,17 @@ import { View } from "react-native";
 
 import notice from "../../Content/Quran/notice.json";
 import product from "../../product.json";
-import Button from "../Components/Button";
-import Hero from "../Components/Hero";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import Icon from "../Components/Icon";
-import Label from "../Components/Label";
-import Page from "../Components/Page";
-import type { PageProps } from "../Components/routes";
-import Row from "../Components/Row";
-import Section from "../Components/Section";
-import { useLink } from "../Components/useLink";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import Icon from "../Components/Ui/Icon";
+import Label from "../Components/Ui/Label";
+import Page from "../Components/Shell/Page";
+import type { PageProps } from "../Components/Shell/routes";
+import Row from "../Components/Ui/Row";
+import Section from "../Components/Ui/Section";
+import { useLink } from "../Components/hooks/useLink";
 
 const CREDITS = [
   ["quran", "https://tanzil.net"],

@@ -5,10 +5,10 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectAdhkarRenewal, selectUsualSet } from "../../Redux/selectors/adhkar";
 import { adhkarSetPreferred } from "../../Redux/slices/adhkar";
 import AdhkarReading from "../Components/Adhkar/AdhkarReading";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import PillTabs from "../Components/PillTabs";
-import type { PageProps } from "../Components/routes";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import PillTabs from "../Components/Ui/PillTabs";
+import type { PageProps } from "../Components/Shell/routes";
 
 const AdhkarPage = ({ navigation, route }: PageProps<"Adhkar">) => {
   const { period } = route.params;

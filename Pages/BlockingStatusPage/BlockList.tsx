@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { blockTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectRulesById } from "../../Redux/selectors/rules";
-import { useWording } from "../Components/hooks";
-import ListHeading from "../Components/ListHeading";
-import Row from "../Components/Row";
-import { RULE_ICONS } from "../Components/ruleIcons";
+import { useWording } from "../Components/hooks/appContext";
+import ListHeading from "../Components/Ui/ListHeading";
+import Row from "../Components/Ui/Row";
+import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 
 interface BlockListProps {
   title: string;

@@ -5,7 +5,7 @@ import { selectObstacle, selectPause } from "../../Redux/selectors/rules";
 import { selectWording } from "../../Redux/selectors/wording";
 import type { AppThunk } from "../../Redux/thunks/thunk";
 import type { ScreenTimeReport } from "../../Services/screenTime";
-import { showToast } from "../Components/Toasts";
+import { showToast } from "../Components/Ui/Toasts";
 
 /** It leaves out every time of day as well as the place, because prayer times give a location away. */
 export const copyReport =

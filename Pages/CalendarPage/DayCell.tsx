@@ -5,10 +5,10 @@ import { RADIUS } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
 import type { CalendarDay } from "../../Timekeeping/months";
 import { observanceOn } from "../../Timekeeping/observances";
-import { usePalette, useWording } from "../Components/hooks";
-import Icon from "../Components/Icon";
-import Label from "../Components/Label";
-import Tap from "../Components/Tap";
+import { usePalette, useWording } from "../Components/hooks/appContext";
+import Icon from "../Components/Ui/Icon";
+import Label from "../Components/Ui/Label";
+import Tap from "../Components/Ui/Tap";
 import { SIGNS } from "./signs";
 
 interface DayCellProps extends CalendarDay {

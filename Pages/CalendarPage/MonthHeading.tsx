@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 
 import { addDays, type Day } from "../../Timekeeping/days";
 import type { CalendarDay, Month } from "../../Timekeeping/months";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import IconButton from "../Components/IconButton";
-import Label from "../Components/Label";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import IconButton from "../Components/Ui/IconButton";
+import Label from "../Components/Ui/Label";
 
 interface MonthHeadingProps {
   month: Month;

@@ -2,9 +2,9 @@ import { memo } from "react";
 
 import type { Month } from "../../Timekeeping/months";
 import { observanceOn } from "../../Timekeeping/observances";
-import { useWording } from "../Components/hooks";
-import Icon from "../Components/Icon";
-import Legend from "../Components/Legend";
+import { useWording } from "../Components/hooks/appContext";
+import Icon from "../Components/Ui/Icon";
+import Legend from "../Components/Ui/Legend";
 import { SIGNS } from "./signs";
 
 interface MonthKeyProps {

@@ -1,5 +1,5 @@
 import type { Observance } from "../../Timekeeping/observances";
-import type { IconName } from "../Components/Icon";
+import type { IconName } from "../Components/Ui/Icon";
 
 export const SIGNS: Record<Observance | "hasTasks", IconName> = {
   ramadan: "moon-waning-crescent",

@@ -5,7 +5,7 @@ import { settingsChanged } from "../../Redux/slices/settings";
 import { loadMonths } from "../../Redux/thunks/history";
 import { addDays, monthsOf, type Day } from "../../Timekeeping/days";
 import { monthAround } from "../../Timekeeping/months";
-import { useToday } from "../Components/hooks";
+import { useToday } from "../Components/hooks/useToday";
 
 export const useCalendar = () => {
   const dispatch = useAppDispatch();

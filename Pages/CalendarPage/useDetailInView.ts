@@ -2,7 +2,7 @@ import { useCallback, useRef, type RefObject } from "react";
 import type { FlatList, LayoutChangeEvent, ScrollViewProps } from "react-native";
 
 import type { Day } from "../../Timekeeping/days";
-import { useReducedMotion } from "../Components/hooks";
+import { useReducedMotion } from "../Components/hooks/appContext";
 
 /** Room for a day's name, its prayer times and the start of what follows. */
 const DETAIL_SHOWN = 250;

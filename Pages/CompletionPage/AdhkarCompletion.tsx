@@ -1,6 +1,6 @@
 import { blockTitle } from "../../Blocking/titles";
 import AdhkarReading from "../Components/Adhkar/AdhkarReading";
-import { useWording } from "../Components/hooks";
+import { useWording } from "../Components/hooks/appContext";
 import type { CompletionProps } from "./completion";
 import SkipButton from "./SkipButton";
 

@@ -6,9 +6,9 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectProgress } from "../../Redux/selectors/quran";
 import { SPACE } from "../../Theme";
 import { SECOND } from "../../Timekeeping/days";
-import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import ProgressBar from "../Components/ProgressBar";
+import { useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import ProgressBar from "../Components/Ui/ProgressBar";
 
 interface ReadingProgressProps {
   block: Block;

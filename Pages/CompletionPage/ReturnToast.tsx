@@ -4,7 +4,7 @@ import { RETURN_URLS } from "../../Blocking/returnApps";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectWording } from "../../Redux/selectors/wording";
 import type { AppThunk } from "../../Redux/thunks/thunk";
-import { showToast } from "../Components/Toasts";
+import { showToast } from "../Components/Ui/Toasts";
 
 const inviteBack =
   (ruleIds: string[]): AppThunk =>

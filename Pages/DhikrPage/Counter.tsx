@@ -1,8 +1,9 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectChosenPhrase, selectPhrases } from "../../Redux/selectors/dhikr";
 import { phraseChosen } from "../../Redux/slices/phrases";
-import Dropdown from "../Components/Dropdown";
-import { useKeepAwake, useWording } from "../Components/hooks";
+import Dropdown from "../Components/Forms/Dropdown";
+import { useWording } from "../Components/hooks/appContext";
+import { useKeepAwake } from "../Components/hooks/useKeepAwake";
 import CounterActions from "./CounterActions";
 import Meaning from "./Meaning";
 import Ring from "./Ring";

@@ -6,10 +6,10 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectPhraseCount } from "../../Redux/selectors/dhikr";
 import { resetDhikr, undoDhikr } from "../../Redux/thunks/dhikr";
 import { SPACE } from "../../Theme";
-import Button from "../Components/Button";
-import Confirm from "../Components/Confirm";
-import { useWording } from "../Components/hooks";
-import Line from "../Components/Line";
+import Button from "../Components/Ui/Button";
+import Confirm from "../Components/Ui/Confirm";
+import { useWording } from "../Components/hooks/appContext";
+import Line from "../Components/Ui/Line";
 import PhraseDialog from "./PhraseDialog";
 import { usePhraseName } from "./usePhraseName";
 

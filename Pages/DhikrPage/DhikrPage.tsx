@@ -1,9 +1,9 @@
 import { useState } from "react";
 
-import { useWording } from "../Components/hooks";
-import IconButton from "../Components/IconButton";
-import Page from "../Components/Page";
-import PillTabs from "../Components/PillTabs";
+import { useWording } from "../Components/hooks/appContext";
+import IconButton from "../Components/Ui/IconButton";
+import Page from "../Components/Shell/Page";
+import PillTabs from "../Components/Ui/PillTabs";
 import Counter from "./Counter";
 import History from "./History";
 import PhraseDialog from "./PhraseDialog";

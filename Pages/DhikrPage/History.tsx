@@ -3,11 +3,11 @@ import { FlatList } from "react-native";
 import { DHIKR_LIMITS } from "../../Blocking/dhikr";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectDhikrHistory } from "../../Redux/selectors/dhikr";
-import Button from "../Components/Button";
-import Hero from "../Components/Hero";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import { sheetContent } from "../Components/Sheet";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import { sheetContent } from "../Components/Ui/Sheet";
 import HistoryDay from "./HistoryDay";
 
 interface HistoryProps {

@@ -3,10 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
-import Card from "../Components/Card";
-import { useToday, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Line from "../Components/Line";
+import Card from "../Components/Ui/Card";
+import { useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
+import Label from "../Components/Ui/Label";
+import Line from "../Components/Ui/Line";
 import { usePhraseName } from "./usePhraseName";
 
 interface HistoryDayProps {

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import type { DhikrPhrase } from "../../Content/Adhkar/phrases";
-import Hint from "../Components/Hint";
-import { usePalette } from "../Components/hooks";
-import Scripture from "../Components/Scripture";
+import Hint from "../Components/Ui/Hint";
+import { usePalette } from "../Components/hooks/appContext";
+import Scripture from "../Components/Mushaf/Scripture";
 
 interface MeaningProps {
   phrase: DhikrPhrase;

@@ -9,13 +9,13 @@ import { phraseDeleted, targetChanged } from "../../Redux/slices/phrases";
 import { savePhrase } from "../../Redux/thunks/dhikr";
 
 // Parts
-import Button from "../Components/Button";
-import Chips from "../Components/Chips";
-import Dialog from "../Components/Dialog";
-import Field from "../Components/Field";
-import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Question from "../Components/Question";
+import Button from "../Components/Ui/Button";
+import Chips from "../Components/Forms/Chips";
+import Dialog from "../Components/Ui/Dialog";
+import Field from "../Components/Forms/Field";
+import { useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Question from "../Components/Ui/Question";
 import { usePhraseName } from "./usePhraseName";
 
 interface PhraseDialogProps {

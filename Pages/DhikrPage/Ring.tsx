@@ -6,10 +6,10 @@ import type { DhikrPhrase } from "../../Content/Adhkar/phrases";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectPhraseCount } from "../../Redux/selectors/dhikr";
 import { countDhikr } from "../../Redux/thunks/dhikr";
-import Hint from "../Components/Hint";
-import { usePalette, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Tap from "../Components/Tap";
+import Hint from "../Components/Ui/Hint";
+import { usePalette, useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Tap from "../Components/Ui/Tap";
 
 interface RingProps {
   phrase: DhikrPhrase;

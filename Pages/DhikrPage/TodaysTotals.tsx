@@ -10,10 +10,10 @@ import {
   selectPhrases,
 } from "../../Redux/selectors/dhikr";
 import { phraseChosen } from "../../Redux/slices/phrases";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import ListHeading from "../Components/ListHeading";
-import Row from "../Components/Row";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import ListHeading from "../Components/Ui/ListHeading";
+import Row from "../Components/Ui/Row";
 import { usePhraseName } from "./usePhraseName";
 
 const Heading = () => {

@@ -1,6 +1,6 @@
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPhrasesById } from "../../Redux/selectors/dhikr";
-import { useWording } from "../Components/hooks";
+import { useWording } from "../Components/hooks/appContext";
 
 export const usePhraseName = () => {
   const { t, language } = useWording();

@@ -1,13 +1,13 @@
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPagesRead } from "../../Redux/selectors/quran";
-import Card from "../Components/Card";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Line from "../Components/Line";
-import ProgressBar from "../Components/ProgressBar";
-import { useRoutes } from "../Components/routes";
+import Card from "../Components/Ui/Card";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Line from "../Components/Ui/Line";
+import ProgressBar from "../Components/Ui/ProgressBar";
+import { useRoutes } from "../Components/Shell/routes";
 
 const KhatmaCard = () => {
   const { navigate } = useRoutes();

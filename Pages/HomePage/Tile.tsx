@@ -1,10 +1,10 @@
 import { StyleSheet } from "react-native";
 
 import { SPACE } from "../../Theme";
-import Card from "../Components/Card";
-import Icon, { type IconName } from "../Components/Icon";
-import Label from "../Components/Label";
-import StarBadge from "../Components/StarBadge";
+import Card from "../Components/Ui/Card";
+import Icon, { type IconName } from "../Components/Ui/Icon";
+import Label from "../Components/Ui/Label";
+import StarBadge from "../Components/Ui/StarBadge";
 
 interface TileProps {
   icon: IconName;

@@ -3,10 +3,10 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectIsReadToday } from "../../Redux/selectors/adhkar";
 import { selectDhikrToday } from "../../Redux/selectors/dhikr";
 import { selectOpenTaskCount } from "../../Redux/selectors/tasks";
-import { useWording } from "../Components/hooks";
-import Line from "../Components/Line";
-import { useRoutes } from "../Components/routes";
-import { RULE_ICONS } from "../Components/ruleIcons";
+import { useWording } from "../Components/hooks/appContext";
+import Line from "../Components/Ui/Line";
+import { useRoutes } from "../Components/Shell/routes";
+import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import Tile from "./Tile";
 
 const DhikrTile = () => {

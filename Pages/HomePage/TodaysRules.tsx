@@ -6,11 +6,11 @@ import { goalOf } from "../../Blocking/summary";
 import { ruleTitle, worshipTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectTodayByRule } from "../../Redux/selectors/blocks";
-import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import { useRoutes } from "../Components/routes";
-import Row from "../Components/Row";
-import { RULE_ICONS } from "../Components/ruleIcons";
+import { useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import { useRoutes } from "../Components/Shell/routes";
+import Row from "../Components/Ui/Row";
+import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 
 const SHOWN = 5;
 

@@ -1,9 +1,9 @@
 import { useAppDispatch } from "../../Redux/hooks";
-import { announcePlace } from "../Components/announcePlace";
-import { useWording } from "../Components/hooks";
-import Page from "../Components/Page";
-import PlaceChooser from "../Components/PlaceChooser";
-import type { PageProps } from "../Components/routes";
+import { announcePlace } from "../Components/Place/announcePlace";
+import { useWording } from "../Components/hooks/appContext";
+import Page from "../Components/Shell/Page";
+import PlaceChooser from "../Components/Place/PlaceChooser";
+import type { PageProps } from "../Components/Shell/routes";
 
 const LocationPage = ({ navigation }: PageProps<"Location">) => {
   const dispatch = useAppDispatch();

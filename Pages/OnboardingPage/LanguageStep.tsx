@@ -6,11 +6,11 @@ import { LANGUAGES } from "../../Language/wording";
 import { useAppDispatch } from "../../Redux/hooks";
 import { changeLanguage } from "../../Redux/thunks/data";
 import { SPACE } from "../../Theme";
-import Button from "../Components/Button";
-import { usePalette } from "../Components/hooks";
-import Label from "../Components/Label";
-import Sheet from "../Components/Sheet";
-import StarBadge from "../Components/StarBadge";
+import Button from "../Components/Ui/Button";
+import { usePalette } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Sheet from "../Components/Ui/Sheet";
+import StarBadge from "../Components/Ui/StarBadge";
 import type { StepProps } from "./step";
 
 const LanguageStep = ({ onDone }: Pick<StepProps, "onDone">) => {

@@ -1,10 +1,10 @@
 import { useAppSelector } from "../../Redux/hooks";
-import Button from "../Components/Button";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import MethodFields from "../Components/MethodFields";
-import Page from "../Components/Page";
-import TodaysTimes from "../Components/TodaysTimes";
+import Button from "../Components/Ui/Button";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import MethodFields from "../Components/Place/MethodFields";
+import Page from "../Components/Shell/Page";
+import TodaysTimes from "../Components/Place/TodaysTimes";
 import type { StepProps } from "./step";
 
 const MethodStep = ({ frame, onDone }: StepProps) => {

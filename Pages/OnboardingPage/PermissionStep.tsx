@@ -1,9 +1,11 @@
-import Button from "../Components/Button";
-import Hero from "../Components/Hero";
-import { useAttempt, useIsMounted, useWording } from "../Components/hooks";
-import type { IconName } from "../Components/Icon";
-import Page from "../Components/Page";
-import Problem from "../Components/Problem";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
+import { useWording } from "../Components/hooks/appContext";
+import { useAttempt } from "../Components/hooks/useAttempt";
+import { useIsMounted } from "../Components/hooks/useIsMounted";
+import type { IconName } from "../Components/Ui/Icon";
+import Page from "../Components/Shell/Page";
+import Problem from "../Components/Ui/Problem";
 import type { StepProps } from "./step";
 
 interface PermissionStepProps extends StepProps {

@@ -1,4 +1,4 @@
-import type { PageHeaderProps } from "../Components/PageHeader";
+import type { PageHeaderProps } from "../Components/Shell/PageHeader";
 
 export interface StepProps {
   frame: PageHeaderProps;

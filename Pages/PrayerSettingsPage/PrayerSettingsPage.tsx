@@ -2,16 +2,17 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectTimetable } from "../../Redux/selectors/timetable";
 import { MAX_ADJUSTMENT, settingsChanged } from "../../Redux/slices/settings";
 import { NIGHT_RULES, TIME_NAMES } from "../../Timekeeping/methods";
-import Button from "../Components/Button";
-import Dropdown from "../Components/Dropdown";
-import Hint from "../Components/Hint";
-import { useToday, useWording } from "../Components/hooks";
-import MethodFields from "../Components/MethodFields";
-import Page from "../Components/Page";
-import type { PageProps } from "../Components/routes";
-import Section from "../Components/Section";
-import SignedStepper from "../Components/SignedStepper";
-import TodaysTimes from "../Components/TodaysTimes";
+import Button from "../Components/Ui/Button";
+import Dropdown from "../Components/Forms/Dropdown";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
+import MethodFields from "../Components/Place/MethodFields";
+import Page from "../Components/Shell/Page";
+import type { PageProps } from "../Components/Shell/routes";
+import Section from "../Components/Ui/Section";
+import SignedStepper from "../Components/Forms/SignedStepper";
+import TodaysTimes from "../Components/Place/TodaysTimes";
 
 const PrayerSettingsPage = ({ navigation }: PageProps<"PrayerSettings">) => {
   const dispatch = useAppDispatch();

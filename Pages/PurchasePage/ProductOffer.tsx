@@ -5,13 +5,14 @@ import { buy } from "../../Redux/thunks/subscription";
 import type { Product, PurchaseOutcome } from "../../Services/purchases";
 import { within } from "../../Services/within";
 import { SECOND } from "../../Timekeeping/days";
-import Button from "../Components/Button";
-import Card from "../Components/Card";
-import { useAttempt, useServices, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Notice from "../Components/Notice";
-import Problem from "../Components/Problem";
-import { showToast } from "../Components/Toasts";
+import Button from "../Components/Ui/Button";
+import Card from "../Components/Ui/Card";
+import { useServices, useWording } from "../Components/hooks/appContext";
+import { useAttempt } from "../Components/hooks/useAttempt";
+import Label from "../Components/Ui/Label";
+import Notice from "../Components/Ui/Notice";
+import Problem from "../Components/Ui/Problem";
+import { showToast } from "../Components/Ui/Toasts";
 
 const ProductOffer = () => {
   const dispatch = useAppDispatch();

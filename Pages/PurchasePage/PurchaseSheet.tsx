@@ -6,14 +6,14 @@ import { ruleTitle } from "../../Blocking/titles";
 import product from "../../product.json";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { offerClosed } from "../../Redux/slices/offer";
-import Button from "../Components/Button";
-import Dialog from "../Components/Dialog";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Line from "../Components/Line";
-import RestoreButton from "../Components/RestoreButton";
-import { useLink } from "../Components/useLink";
+import Button from "../Components/Ui/Button";
+import Dialog from "../Components/Ui/Dialog";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Line from "../Components/Ui/Line";
+import RestoreButton from "../Components/Subscription/RestoreButton";
+import { useLink } from "../Components/hooks/useLink";
 import ProductOffer from "./ProductOffer";
 
 const PurchaseSheet = () => {

@@ -5,10 +5,11 @@ import { daysToRead, pagesADay } from "../../Blocking/khatmaPace";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPagesLeft } from "../../Redux/selectors/quran";
 import { SPACE } from "../../Theme";
-import { useToday, useWording } from "../Components/hooks";
-import Icon from "../Components/Icon";
-import TightLabel from "../Components/TightLabel";
-import Tap from "../Components/Tap";
+import { useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
+import Icon from "../Components/Ui/Icon";
+import TightLabel from "../Components/Ui/TightLabel";
+import Tap from "../Components/Ui/Tap";
 import { useDayName } from "./useDayName";
 
 interface FinishDateButtonProps {

@@ -9,14 +9,15 @@ import { finishDateChosen } from "../../Redux/slices/khatma";
 import { addDays } from "../../Timekeeping/days";
 import { endOfHijriMonth, endOfRamadan } from "../../Timekeeping/months";
 import { hijriDateFor } from "../../Timekeeping/hijri";
-import Button from "../Components/Button";
-import Chips from "../Components/Chips";
-import Dialog from "../Components/Dialog";
-import Hint from "../Components/Hint";
-import { useToday, useWording } from "../Components/hooks";
-import Notice from "../Components/Notice";
-import NumberField from "../Components/NumberField";
-import { useRoutes } from "../Components/routes";
+import Button from "../Components/Ui/Button";
+import Chips from "../Components/Forms/Chips";
+import Dialog from "../Components/Ui/Dialog";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
+import Notice from "../Components/Ui/Notice";
+import NumberField from "../Components/Forms/NumberField";
+import { useRoutes } from "../Components/Shell/routes";
 
 interface FinishDateDialogProps {
   onClose: () => void;

@@ -4,9 +4,9 @@ import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectFinishEstimate, selectPagesLeft } from "../../Redux/selectors/quran";
 import { SPACE, TARGET } from "../../Theme";
-import { useWording } from "../Components/hooks";
-import TightLabel from "../Components/TightLabel";
-import ProgressBar from "../Components/ProgressBar";
+import { useWording } from "../Components/hooks/appContext";
+import TightLabel from "../Components/Ui/TightLabel";
+import ProgressBar from "../Components/Ui/ProgressBar";
 import FinishDateButton from "./FinishDateButton";
 import { useDayName } from "./useDayName";
 

@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { togglePage } from "../../Redux/thunks/quran";
 import { RADIUS } from "../../Theme";
-import { usePalette, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Tap from "../Components/Tap";
+import { usePalette, useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Tap from "../Components/Ui/Tap";
 
 interface PageCellProps {
   page: number;

@@ -3,11 +3,11 @@ import { View } from "react-native";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPastKhatmas } from "../../Redux/selectors/quran";
 import { dayAt } from "../../Timekeeping/zone";
-import Button from "../Components/Button";
-import Dialog from "../Components/Dialog";
-import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Row from "../Components/Row";
+import Button from "../Components/Ui/Button";
+import Dialog from "../Components/Ui/Dialog";
+import { useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Row from "../Components/Ui/Row";
 
 interface PastKhatmasDialogProps {
   onClose: () => void;

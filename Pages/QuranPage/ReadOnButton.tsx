@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectIsKhatmaComplete, selectPlace } from "../../Redux/selectors/quran";
 import { startNewKhatma } from "../../Redux/thunks/quran";
-import Button from "../Components/Button";
-import { useWording } from "../Components/hooks";
+import Button from "../Components/Ui/Button";
+import { useWording } from "../Components/hooks/appContext";
 import type { OpenPage } from "../Components/Mushaf/useLeafing";
-import { useTapGuard } from "../Components/doubleTap";
+import { useTapGuard } from "../Components/Gestures/doubleTap";
 
 interface ReadOnButtonProps {
   onOpen: OpenPage;

@@ -1,5 +1,6 @@
 import type { Day } from "../../Timekeeping/days";
-import { useToday, useWording } from "../Components/hooks";
+import { useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
 
 export const useDayName = () => {
   const { date } = useWording();

@@ -1,6 +1,6 @@
-import BlockCard from "../Components/BlockCard";
+import BlockCard from "../Components/Rules/BlockCard";
 import Mushaf from "../Components/Mushaf/Mushaf";
-import type { PageProps } from "../Components/routes";
+import type { PageProps } from "../Components/Shell/routes";
 
 const ReaderPage = ({ navigation, route }: PageProps<"Reader">) => (
   <Mushaf

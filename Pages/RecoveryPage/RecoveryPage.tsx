@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 
 import { useAppDispatch } from "../../Redux/hooks";
 import { endCurrentBlocks } from "../../Redux/thunks/blocks";
-import Button from "../Components/Button";
-import Hero from "../Components/Hero";
-import { useAttempt, useWording } from "../Components/hooks";
-import Notice from "../Components/Notice";
-import Page from "../Components/Page";
-import Problem from "../Components/Problem";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
+import { useWording } from "../Components/hooks/appContext";
+import { useAttempt } from "../Components/hooks/useAttempt";
+import Notice from "../Components/Ui/Notice";
+import Page from "../Components/Shell/Page";
+import Problem from "../Components/Ui/Problem";
 
 interface RecoveryPageProps {
   title: string;

@@ -2,9 +2,10 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { subjectOf } from "../../Redux/storage/format";
 import { wake } from "../../Redux/sync/wake";
 import { continueWithoutDamaged } from "../../Redux/thunks/data";
-import Button from "../Components/Button";
-import { useAttempt, useWording } from "../Components/hooks";
-import Problem from "../Components/Problem";
+import Button from "../Components/Ui/Button";
+import { useWording } from "../Components/hooks/appContext";
+import { useAttempt } from "../Components/hooks/useAttempt";
+import Problem from "../Components/Ui/Problem";
 import RecoveryPage from "./RecoveryPage";
 
 interface StoragePageProps {

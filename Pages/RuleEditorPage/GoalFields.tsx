@@ -1,9 +1,9 @@
 import { LIMITS, newRule } from "../../Blocking/rule";
-import Chips from "../Components/Chips";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import NumberField from "../Components/NumberField";
-import Section from "../Components/Section";
+import Chips from "../Components/Forms/Chips";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import NumberField from "../Components/Forms/NumberField";
+import Section from "../Components/Ui/Section";
 import type { DraftProps } from "./useDraft";
 
 const FIRST_GOALS = {

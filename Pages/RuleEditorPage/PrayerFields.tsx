@@ -1,12 +1,12 @@
 import { LIMITS } from "../../Blocking/rule";
 import { PRAYERS } from "../../Timekeeping/methods";
-import Button from "../Components/Button";
-import Chips from "../Components/Chips";
-import { useWording } from "../Components/hooks";
-import NumberField from "../Components/NumberField";
-import Problem from "../Components/Problem";
-import { useRoutes } from "../Components/routes";
-import Section from "../Components/Section";
+import Button from "../Components/Ui/Button";
+import Chips from "../Components/Forms/Chips";
+import { useWording } from "../Components/hooks/appContext";
+import NumberField from "../Components/Forms/NumberField";
+import Problem from "../Components/Ui/Problem";
+import { useRoutes } from "../Components/Shell/routes";
+import Section from "../Components/Ui/Section";
 import { toggled } from "./toggled";
 import type { DraftProps } from "./useDraft";
 

@@ -2,12 +2,12 @@ import type { RuleType } from "../../Blocking/rule";
 import { endsNextDay } from "../../Blocking/windows";
 import { useAppSelector } from "../../Redux/hooks";
 import { aDayOn, weekFrom } from "../../Timekeeping/days";
-import Chips from "../Components/Chips";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import Problem from "../Components/Problem";
-import Section from "../Components/Section";
-import TimeField from "../Components/TimeField";
+import Chips from "../Components/Forms/Chips";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import Problem from "../Components/Ui/Problem";
+import Section from "../Components/Ui/Section";
+import TimeField from "../Components/Forms/TimeField";
 import { toggled } from "./toggled";
 import type { DraftProps } from "./useDraft";
 

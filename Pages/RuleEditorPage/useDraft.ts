@@ -7,8 +7,9 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectRules } from "../../Redux/selectors/rules";
 import { selectWhereabouts } from "../../Redux/selectors/timetable";
 import type { PickedApps } from "../../Redux/thunks/permissions";
-import { useServices, useToday, useWording } from "../Components/hooks";
-import type { Routes } from "../Components/routes";
+import { useServices, useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
+import type { Routes } from "../Components/Shell/routes";
 
 export interface DraftProps {
   rule: Rule;

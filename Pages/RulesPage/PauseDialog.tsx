@@ -3,10 +3,10 @@ import { useState } from "react";
 import type { Pause } from "../../Blocking/rule";
 import { useAppDispatch } from "../../Redux/hooks";
 import { pauseRules } from "../../Redux/thunks/rules";
-import Chips from "../Components/Chips";
-import Confirm from "../Components/Confirm";
-import { useWording } from "../Components/hooks";
-import NumberField from "../Components/NumberField";
+import Chips from "../Components/Forms/Chips";
+import Confirm from "../Components/Ui/Confirm";
+import { useWording } from "../Components/hooks/appContext";
+import NumberField from "../Components/Forms/NumberField";
 
 interface PauseDialogProps {
   onClose: () => void;

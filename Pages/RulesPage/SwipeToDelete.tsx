@@ -3,8 +3,8 @@ import { Animated, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { SPACE } from "../../Theme";
-import { usePalette } from "../Components/hooks";
-import Icon from "../Components/Icon";
+import { usePalette } from "../Components/hooks/appContext";
+import Icon from "../Components/Ui/Icon";
 
 interface SwipeToDeleteProps {
   onSwiped: () => void;

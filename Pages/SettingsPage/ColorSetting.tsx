@@ -3,11 +3,11 @@ import { StyleSheet } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { APP_COLORS, PALETTES, RADIUS } from "../../Theme";
-import { usePalette, useWording } from "../Components/hooks";
-import Icon from "../Components/Icon";
-import Line from "../Components/Line";
-import Section from "../Components/Section";
-import Tap from "../Components/Tap";
+import { usePalette, useWording } from "../Components/hooks/appContext";
+import Icon from "../Components/Ui/Icon";
+import Line from "../Components/Ui/Line";
+import Section from "../Components/Ui/Section";
+import Tap from "../Components/Ui/Tap";
 
 const ColorSetting = () => {
   const dispatch = useAppDispatch();

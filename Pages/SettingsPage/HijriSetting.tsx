@@ -1,9 +1,10 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { MAX_HIJRI_OFFSET, settingsChanged } from "../../Redux/slices/settings";
 import { hijriDateFor } from "../../Timekeeping/hijri";
-import { useToday, useWording } from "../Components/hooks";
-import Section from "../Components/Section";
-import SignedStepper from "../Components/SignedStepper";
+import { useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
+import Section from "../Components/Ui/Section";
+import SignedStepper from "../Components/Forms/SignedStepper";
 
 const HijriSetting = () => {
   const dispatch = useAppDispatch();

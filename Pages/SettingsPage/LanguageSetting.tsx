@@ -6,11 +6,11 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectDigits } from "../../Redux/selectors/wording";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { changeLanguage } from "../../Redux/thunks/data";
-import Chips from "../Components/Chips";
-import Confirm from "../Components/Confirm";
-import Hint from "../Components/Hint";
-import { useWording } from "../Components/hooks";
-import Section from "../Components/Section";
+import Chips from "../Components/Forms/Chips";
+import Confirm from "../Components/Ui/Confirm";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import Section from "../Components/Ui/Section";
 
 const LanguageSetting = () => {
   const dispatch = useAppDispatch();

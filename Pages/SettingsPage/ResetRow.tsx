@@ -2,12 +2,13 @@ import { useState } from "react";
 
 import { useAppDispatch } from "../../Redux/hooks";
 import { eraseData } from "../../Redux/thunks/data";
-import Button from "../Components/Button";
-import Dialog from "../Components/Dialog";
-import { useAttempt, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Problem from "../Components/Problem";
-import Row from "../Components/Row";
+import Button from "../Components/Ui/Button";
+import Dialog from "../Components/Ui/Dialog";
+import { useWording } from "../Components/hooks/appContext";
+import { useAttempt } from "../Components/hooks/useAttempt";
+import Label from "../Components/Ui/Label";
+import Problem from "../Components/Ui/Problem";
+import Row from "../Components/Ui/Row";
 
 const ResetRow = () => {
   const dispatch = useAppDispatch();

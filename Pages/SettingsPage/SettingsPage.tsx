@@ -1,13 +1,13 @@
 import { View } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
-import { useWording } from "../Components/hooks";
-import Icon from "../Components/Icon";
-import Page from "../Components/Page";
-import ReadingSize from "../Components/ReadingSize";
-import type { PageProps } from "../Components/routes";
-import Row from "../Components/Row";
-import Section from "../Components/Section";
+import { useWording } from "../Components/hooks/appContext";
+import Icon from "../Components/Ui/Icon";
+import Page from "../Components/Shell/Page";
+import ReadingSize from "../Components/Mushaf/ReadingSize";
+import type { PageProps } from "../Components/Shell/routes";
+import Row from "../Components/Ui/Row";
+import Section from "../Components/Ui/Section";
 import ColorSetting from "./ColorSetting";
 import HijriSetting from "./HijriSetting";
 import LanguageSetting from "./LanguageSetting";

@@ -2,7 +2,7 @@ import { useContext, useLayoutEffect, useState } from "react";
 import { Animated, StyleSheet, View, type CellRendererProps, type LayoutChangeEvent } from "react-native";
 
 import { RADIUS, SPACE } from "../../Theme";
-import { usePalette, useReducedMotion } from "../Components/hooks";
+import { usePalette, useReducedMotion } from "../Components/hooks/appContext";
 import { DragContext, type Drag } from "./dragger";
 
 const SLIDE = 120;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { TARGET } from "../../Theme";
-import Icon from "../Components/Icon";
+import Icon from "../Components/Ui/Icon";
 import { DragContext } from "./dragger";
 
 interface DragHandleProps {

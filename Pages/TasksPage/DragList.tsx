@@ -3,8 +3,8 @@ import { FlatList, type FlatListProps } from "react-native";
 
 import { useAppDispatch } from "../../Redux/hooks";
 import { shiftTask } from "../../Redux/thunks/tasks";
-import { useServices } from "../Components/hooks";
-import { sheetList } from "../Components/Sheet";
+import { useServices } from "../Components/hooks/appContext";
+import { sheetList } from "../Components/Ui/Sheet";
 import DragCell from "./DragCell";
 import { createDragger, DragContext, type Drag } from "./dragger";
 

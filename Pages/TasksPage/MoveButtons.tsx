@@ -3,8 +3,8 @@ import { AccessibilityInfo } from "react-native";
 import { useAppDispatch } from "../../Redux/hooks";
 import type { Task } from "../../Redux/slices/tasks";
 import { shiftTask } from "../../Redux/thunks/tasks";
-import { useWording } from "../Components/hooks";
-import IconButton from "../Components/IconButton";
+import { useWording } from "../Components/hooks/appContext";
+import IconButton from "../Components/Ui/IconButton";
 
 interface MoveButtonsProps {
   task: Task;

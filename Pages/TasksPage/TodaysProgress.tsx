@@ -1,7 +1,8 @@
 import { useAppSelector } from "../../Redux/hooks";
 import { selectTodaysTasks } from "../../Redux/selectors/tasks";
-import Hint from "../Components/Hint";
-import { useToday, useWording } from "../Components/hooks";
+import Hint from "../Components/Ui/Hint";
+import { useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
 
 const TodaysProgress = () => {
   const { t, date } = useWording();

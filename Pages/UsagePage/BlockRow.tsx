@@ -2,9 +2,9 @@ import { memo } from "react";
 
 import type { Block } from "../../Blocking/blocks";
 import { blockTitle } from "../../Blocking/titles";
-import { useWording } from "../Components/hooks";
-import Row from "../Components/Row";
-import { RULE_ICONS } from "../Components/ruleIcons";
+import { useWording } from "../Components/hooks/appContext";
+import Row from "../Components/Ui/Row";
+import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import { standingOf } from "./standing";
 import { useMark } from "./useMark";
 

@@ -1,11 +1,11 @@
 import { ScrollView } from "react-native";
 
-import Button from "../Components/Button";
-import Hero from "../Components/Hero";
-import { useWording } from "../Components/hooks";
-import type { IconName } from "../Components/Icon";
-import { useRoutes } from "../Components/routes";
-import { sheetContent } from "../Components/Sheet";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
+import { useWording } from "../Components/hooks/appContext";
+import type { IconName } from "../Components/Ui/Icon";
+import { useRoutes } from "../Components/Shell/routes";
+import { sheetContent } from "../Components/Ui/Sheet";
 
 interface NoUsageProps {
   icon: IconName;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import type { Ending } from "../../Blocking/usage";
-import { usePalette } from "../Components/hooks";
+import { usePalette } from "../Components/hooks/appContext";
 
 interface PatchProps {
   ending: Ending;

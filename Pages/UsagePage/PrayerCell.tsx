@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { Block } from "../../Blocking/blocks";
 import { TARGET } from "../../Theme";
-import { useWording } from "../Components/hooks";
-import Tap from "../Components/Tap";
+import { useWording } from "../Components/hooks/appContext";
+import Tap from "../Components/Ui/Tap";
 import PrayerSign from "./PrayerSign";
 import { prayerStanding } from "./standing";
 import { useMark } from "./useMark";

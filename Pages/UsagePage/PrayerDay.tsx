@@ -5,9 +5,9 @@ import type { Block } from "../../Blocking/blocks";
 import type { Day } from "../../Timekeeping/days";
 import { PRAYERS } from "../../Timekeeping/methods";
 import { nameOnDay } from "../../Timekeeping/timetable";
-import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Line from "../Components/Line";
+import { useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Line from "../Components/Ui/Line";
 import PrayerCell from "./PrayerCell";
 
 interface PrayerDayProps {

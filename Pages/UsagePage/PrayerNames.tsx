@@ -3,8 +3,8 @@ import Svg, { Circle, Path } from "react-native-svg";
 
 import { SPACE } from "../../Theme";
 import { PRAYERS, type Prayer } from "../../Timekeeping/methods";
-import { usePalette, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
+import { usePalette, useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
 import { DATE_WIDTH } from "./PrayerDay";
 
 const HORIZON = 13;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { usePalette } from "../Components/hooks";
-import Icon, { type IconName } from "../Components/Icon";
+import { usePalette } from "../Components/hooks/appContext";
+import Icon, { type IconName } from "../Components/Ui/Icon";
 import type { PrayerStanding } from "./standing";
 
 interface PrayerSignProps {

@@ -2,12 +2,12 @@ import { useState } from "react";
 
 import { useAppSelector } from "../../Redux/hooks";
 import { CHART_DAYS, GRID_DAYS, selectChartSourceDays, selectGridDays } from "../../Redux/selectors/usage";
-import { useWording } from "../Components/hooks";
-import MonthsNotice from "../Components/MonthsNotice";
-import Page from "../Components/Page";
-import PillTabs from "../Components/PillTabs";
-import type { PageProps } from "../Components/routes";
-import { useMonths } from "../Components/useMonths";
+import { useWording } from "../Components/hooks/appContext";
+import MonthsNotice from "../Components/Notices/MonthsNotice";
+import Page from "../Components/Shell/Page";
+import PillTabs from "../Components/Ui/PillTabs";
+import type { PageProps } from "../Components/Shell/routes";
+import { useMonths } from "../Components/hooks/useMonths";
 import PrayerGrid from "./PrayerGrid";
 import Week from "./Week";
 

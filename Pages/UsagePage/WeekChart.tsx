@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { ENDINGS, type DayUsage } from "../../Blocking/usage";
 import { RADIUS, SPACE, TARGET } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
-import { usePalette, useWording } from "../Components/hooks";
-import Label from "../Components/Label";
-import Legend from "../Components/Legend";
-import Tap from "../Components/Tap";
+import { usePalette, useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
+import Legend from "../Components/Ui/Legend";
+import Tap from "../Components/Ui/Tap";
 import { figuresOf } from "./figures";
 import Patch from "./Patch";
 

@@ -2,9 +2,9 @@ import { StyleSheet, View } from "react-native";
 
 import type { DayUsage } from "../../Blocking/usage";
 import { SPACE } from "../../Theme";
-import Card from "../Components/Card";
-import { useWording } from "../Components/hooks";
-import Label from "../Components/Label";
+import Card from "../Components/Ui/Card";
+import { useWording } from "../Components/hooks/appContext";
+import Label from "../Components/Ui/Label";
 
 interface WeekTotalsProps {
   week: DayUsage[];

@@ -4,7 +4,7 @@ import { usageOn } from "../../Blocking/usage";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectChartDays, selectChartOccurrences } from "../../Redux/selectors/usage";
 import { MINUTE } from "../../Timekeeping/days";
-import { useServices } from "../Components/hooks";
+import { useServices } from "../Components/hooks/appContext";
 
 export const useWeek = () => {
   const { clock } = useServices();

@@ -1,4 +1,4 @@
-import { useWording } from "../../Pages/Components/hooks";
+import { useWording } from "../../Pages/Components/hooks/appContext";
 import type { TimePickerProps } from "../../Services/services";
 
 const TimePicker = ({ value, label, onChange }: TimePickerProps) => (

@@ -6,10 +6,10 @@ import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectAdhkarCounts, selectItemCount } from "../../../Redux/selectors/adhkar";
 import { countItem, takeBackCount } from "../../../Redux/thunks/adhkar";
 import { RADIUS, SPACE } from "../../../Theme";
-import { usePalette, useWording } from "../hooks";
-import IconButton from "../IconButton";
-import Label from "../Label";
-import Tap from "../Tap";
+import { usePalette, useWording } from "../hooks/appContext";
+import IconButton from "../Ui/IconButton";
+import Label from "../Ui/Label";
+import Tap from "../Ui/Tap";
 
 interface CountBarProps {
   period: Period;

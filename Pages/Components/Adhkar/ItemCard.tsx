@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { passageAt } from "../../../Content/Adhkar/passage";
 import { RADIUS, SPACE } from "../../../Theme";
-import Ayat from "../Ayat";
-import Card from "../Card";
-import { usePaper, useWording } from "../hooks";
-import Label from "../Label";
-import Scripture from "../Scripture";
+import Ayat from "../Mushaf/Ayat";
+import Card from "../Ui/Card";
+import { useWording } from "../hooks/appContext";
+import { usePaper } from "../hooks/usePaper";
+import Label from "../Ui/Label";
+import Scripture from "../Mushaf/Scripture";
 
 interface ItemCardProps {
   item: AdhkarItem;

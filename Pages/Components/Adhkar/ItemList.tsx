@@ -3,9 +3,10 @@ import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 
 import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { SPACE } from "../../../Theme";
-import Hero from "../Hero";
-import { useAnnouncement, useReducedMotion, useWording } from "../hooks";
-import { sheetContent, sheetStack } from "../Sheet";
+import Hero from "../Ui/Hero";
+import { useReducedMotion, useWording } from "../hooks/appContext";
+import { useAnnouncement } from "../hooks/useAnnouncement";
+import { sheetContent, sheetStack } from "../Ui/Sheet";
 import ItemCard from "./ItemCard";
 import ItemRow from "./ItemRow";
 

@@ -5,10 +5,10 @@ import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectItemCount } from "../../../Redux/selectors/adhkar";
 import { SPACE } from "../../../Theme";
-import Card from "../Card";
-import { useWording } from "../hooks";
-import Label from "../Label";
-import StarBadge from "../StarBadge";
+import Card from "../Ui/Card";
+import { useWording } from "../hooks/appContext";
+import Label from "../Ui/Label";
+import StarBadge from "../Ui/StarBadge";
 
 interface ItemRowProps {
   item: AdhkarItem;

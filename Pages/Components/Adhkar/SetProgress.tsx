@@ -4,9 +4,9 @@ import { ADHKAR, type AdhkarSet, type Period } from "../../../Content/Adhkar/adh
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectItemsRead } from "../../../Redux/selectors/adhkar";
 import { SPACE } from "../../../Theme";
-import Hint from "../Hint";
-import { useWording } from "../hooks";
-import ProgressBar from "../ProgressBar";
+import Hint from "../Ui/Hint";
+import { useWording } from "../hooks/appContext";
+import ProgressBar from "../Ui/ProgressBar";
 
 interface SetProgressProps {
   period: Period;

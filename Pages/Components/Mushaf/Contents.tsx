@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { useWording } from "../hooks";
-import Page from "../Page";
-import PillTabs from "../PillTabs";
+import { useWording } from "../hooks/appContext";
+import Page from "../Shell/Page";
+import PillTabs from "../Ui/PillTabs";
 import JuzList from "./JuzList";
 import PageJump from "./PageJump";
 import SurahList from "./SurahList";

@@ -2,8 +2,9 @@ import { useRef, useState, type ReactNode, type Ref } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACE } from "../../../Theme";
-import { usePalette, usePaper } from "../hooks";
-import Icon from "../Icon";
+import { usePalette } from "../hooks/appContext";
+import { usePaper } from "../hooks/usePaper";
+import Icon from "../Ui/Icon";
 
 interface FrameProps {
   ref: Ref<ScrollView>;

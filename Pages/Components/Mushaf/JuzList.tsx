@@ -2,9 +2,9 @@ import { memo } from "react";
 import { FlatList } from "react-native";
 
 import { AJZA, startOfJuz, surahName } from "../../../Content/Quran/divisions";
-import { useWording } from "../hooks";
-import Row from "../Row";
-import { sheetList } from "../Sheet";
+import { useWording } from "../hooks/appContext";
+import Row from "../Ui/Row";
+import { sheetList } from "../Ui/Sheet";
 import { useJuzProgress } from "./useJuzProgress";
 import type { OpenPage } from "./useLeafing";
 

@@ -4,9 +4,9 @@ import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectIsKhatmaComplete } from "../../../Redux/selectors/quran";
 import { startNewKhatma } from "../../../Redux/thunks/quran";
 import { SPACE } from "../../../Theme";
-import Button from "../Button";
-import { useWording } from "../hooks";
-import Notice from "../Notice";
+import Button from "../Ui/Button";
+import { useWording } from "../hooks/appContext";
+import Notice from "../Ui/Notice";
 
 const KhatmaNotice = () => {
   const dispatch = useAppDispatch();

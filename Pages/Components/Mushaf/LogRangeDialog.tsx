@@ -4,11 +4,11 @@ import { span } from "../../../Content/Quran/divisions";
 import { tidyTyped } from "../../../Language/numbers";
 import { useAppDispatch } from "../../../Redux/hooks";
 import { logPages } from "../../../Redux/thunks/quran";
-import Button from "../Button";
-import Dialog from "../Dialog";
-import Hint from "../Hint";
-import { useWording } from "../hooks";
-import { showToast } from "../Toasts";
+import Button from "../Ui/Button";
+import Dialog from "../Ui/Dialog";
+import Hint from "../Ui/Hint";
+import { useWording } from "../hooks/appContext";
+import { showToast } from "../Ui/Toasts";
 import PageField, { parsePage } from "./PageField";
 
 interface LogRangeDialogProps {

@@ -2,7 +2,7 @@ import { useLayoutEffect, useMemo, useRef } from "react";
 import { View, type LayoutChangeEvent, type ScrollView } from "react-native";
 
 import { ayatOnPage } from "../../../Content/Quran/pages";
-import Ayat from "../Ayat";
+import Ayat from "./Ayat";
 import Frame from "./Frame";
 import KhatmaNotice from "./KhatmaNotice";
 import SurahHeading from "./SurahHeading";

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
 import { SPACE } from "../../../Theme";
-import Button from "../Button";
-import Dialog from "../Dialog";
-import { useServices, useWording } from "../hooks";
-import IconButton from "../IconButton";
-import ReadingSize from "../ReadingSize";
+import Button from "../Ui/Button";
+import Dialog from "../Ui/Dialog";
+import { useServices, useWording } from "../hooks/appContext";
+import IconButton from "../Ui/IconButton";
+import ReadingSize from "./ReadingSize";
 import type { Leafing } from "./useLeafing";
 
 const ReaderControls = ({ page, turnTo, markRead, undoMark, canUndo, guarded }: Leafing) => {

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { surahName } from "../../../Content/Quran/divisions";
 import { basmala } from "../../../Content/Quran/pages";
 import { RADIUS, SPACE } from "../../../Theme";
-import { usePaper } from "../hooks";
-import Label from "../Label";
-import Scripture from "../Scripture";
+import { usePaper } from "../hooks/usePaper";
+import Label from "../Ui/Label";
+import Scripture from "./Scripture";
 
 interface SurahHeadingProps {
   surah: number;

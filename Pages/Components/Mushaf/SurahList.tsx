@@ -4,10 +4,10 @@ import { FlatList } from "react-native";
 import { ayahCount, firstPageOfSurah, pagesOfSurah, surahName, SURAHS } from "../../../Content/Quran/divisions";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectReadAmong } from "../../../Redux/selectors/quran";
-import { useWording } from "../hooks";
-import Row from "../Row";
-import { sheetList } from "../Sheet";
-import TightLabel from "../TightLabel";
+import { useWording } from "../hooks/appContext";
+import Row from "../Ui/Row";
+import { sheetList } from "../Ui/Sheet";
+import TightLabel from "../Ui/TightLabel";
 import type { OpenPage } from "./useLeafing";
 
 interface SurahListProps {

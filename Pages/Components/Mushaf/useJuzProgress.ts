@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { pagesOfJuz } from "../../../Content/Quran/divisions";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectReadAmong } from "../../../Redux/selectors/quran";
-import { useWording } from "../hooks";
+import { useWording } from "../hooks/appContext";
 
 export const useJuzProgress = (juz: number) => {
   const { t } = useWording();

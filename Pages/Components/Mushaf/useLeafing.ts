@@ -4,8 +4,8 @@ import { pageAfter } from "../../../Blocking/khatma";
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { logPages, moveBookmark } from "../../../Redux/thunks/quran";
-import { useServices } from "../hooks";
-import { useTapGuard } from "../doubleTap";
+import { useServices } from "../hooks/appContext";
+import { useTapGuard } from "../Gestures/doubleTap";
 
 /** With a surah, the page opens at that surah's heading. */
 export type OpenPage = (page: number, surah?: number) => void;

@@ -4,11 +4,11 @@ import { useAppSelector } from "../../../Redux/hooks";
 import type { TaskFields } from "../../../Redux/slices/tasks";
 import { HOUR } from "../../../Timekeeping/days";
 import { clockTimeAt } from "../../../Timekeeping/zone";
-import Field from "../Field";
-import Hint from "../Hint";
-import { useServices, useWording } from "../hooks";
-import TimeField from "../TimeField";
-import ToggleRow from "../ToggleRow";
+import Field from "../Forms/Field";
+import Hint from "../Ui/Hint";
+import { useServices, useWording } from "../hooks/appContext";
+import TimeField from "../Forms/TimeField";
+import ToggleRow from "../Forms/ToggleRow";
 
 interface TaskFormProps {
   fields: TaskFields;

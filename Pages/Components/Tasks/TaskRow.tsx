@@ -5,11 +5,11 @@ import { useAppDispatch } from "../../../Redux/hooks";
 import type { Task } from "../../../Redux/slices/tasks";
 import { checkTask } from "../../../Redux/thunks/tasks";
 import { SPACE } from "../../../Theme";
-import Hint from "../Hint";
-import { usePalette, useServices, useWording } from "../hooks";
-import Label from "../Label";
-import StarBadge from "../StarBadge";
-import Tap from "../Tap";
+import Hint from "../Ui/Hint";
+import { usePalette, useServices, useWording } from "../hooks/appContext";
+import Label from "../Ui/Label";
+import StarBadge from "../Ui/StarBadge";
+import Tap from "../Ui/Tap";
 
 interface TaskRowProps {
   task: Task;

@@ -3,8 +3,8 @@ import type { FlatList } from "react-native";
 
 import type { Task } from "../../../Redux/slices/tasks";
 import type { Day } from "../../../Timekeeping/days";
-import { useReducedMotion, useWording } from "../hooks";
-import { showToast } from "../Toasts";
+import { useReducedMotion, useWording } from "../hooks/appContext";
+import { showToast } from "../Ui/Toasts";
 import TaskDialog from "./TaskDialog";
 
 /** Long enough for the list to have measured a new row. */

@@ -1,0 +1,110 @@
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { Dropdown as ElementDropdown } from "react-native-element-dropdown";
+
+import { RADIUS, SPACE, TARGET } from "../../../Theme";
+import type { Option } from "./Chips";
+import { usePalette, useWording } from "../hooks/appContext";
+import Icon from "../Ui/Icon";
+import Label, { type LabelProps } from "../Ui/Label";
+
+interface DropdownProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** The style of the options' text. With one, the label is only spoken. */
+  kind?: LabelProps["kind"];
+}
+
+const Dropdown = <Value extends string>({ label, options, value, onChange, kind }: DropdownProps<Value>) => {
+  const { t } = useWording();
+  const { base, sheet, backdrop } = usePalette();
+
+  // VoiceOver cannot enter the library's list, so it gets the options as actions on the closed field.
+  const field = (
+    <View
+      accessible
+      role="button"
+      onAccessibilityTap={() => AccessibilityInfo.announceForAccessibility(t("common.howToChoose"))}
+      accessibilityActions={options.map((option) => ({ name: option.label, label: option.label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        onChange(options.find((option) => option.label === nativeEvent.actionName)?.value ?? value)
+      }
+      style={[styles.line, styles.words, styles.field, { backgroundColor: base }]}
+    >
+      <View style={styles.words}>
+        {!kind && (
+          <Label kind="caption" tone="soft">
+            {label}
+          </Label>
+        )}
+        <Label kind={kind ?? "strong"}>{options.find((option) => option.value === value)?.label}</Label>
+      </View>
+      <Icon name="chevron-down" />
+    </View>
+  );
+
+  // The library reverses its own rows in Arabic, undoing iOS's mirroring, so each of its rows holds one view of ours.
+  return (
+    <ElementDropdown
+      mode="auto"
+      data={options.map((option) => ({ ...option, unspoken: undefined }))}
+      labelField="label"
+      valueField="value"
+      itemAccessibilityLabelField="unspoken"
+      value={value}
+      onChange={(option: Option<Value>) => onChange(option.value)}
+      placeholder=""
+      inverted={false}
+      autoScroll={false}
+      activeColor={base}
+      backgroundColor={backdrop}
+      selectedTextStyle={styles.hidden}
+      placeholderStyle={styles.hidden}
+      containerStyle={[styles.list, { backgroundColor: sheet }]}
+      flatListProps={{ accessibilityLabel: label, role: "radiogroup", initialNumToRender: options.length }}
+      renderLeftIcon={() => field}
+      renderRightIcon={() => null}
+      renderItem={(option: Option<Value>) => (
+        <View role="radio" aria-checked={option.value === value} style={styles.line}>
+          <Label kind={kind} style={styles.words}>
+            {option.label}
+          </Label>
+          {option.value === value && <Icon name="check" tone="accent" />}
+        </View>
+      )}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.s,
+    minHeight: TARGET + SPACE.xs,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+  },
+  field: { borderRadius: RADIUS.card },
+  words: { flex: 1 },
+  // Under its field, a long list would have little room.
+  list: {
+    position: "absolute",
+    top: "15%",
+    left: SPACE.xl,
+    right: SPACE.xl,
+    width: "auto",
+    maxHeight: "75%",
+    borderWidth: 0,
+    borderRadius: RADIUS.card,
+    overflow: "hidden",
+  },
+  hidden: { display: "none" },
+});
+
+export default Dropdown;
+
+/*
+One choice from a long list.
+*/

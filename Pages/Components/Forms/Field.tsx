@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "../../../Theme";
+import Input, { type InputProps } from "./Input";
+import Label from "../Ui/Label";
+import Problem from "../Ui/Problem";
+
+interface FieldProps extends InputProps {
+  problem?: string | false | null;
+}
+
+const Field = ({ problem, ...rest }: FieldProps) => (
+  <View style={styles.field}>
+    <Label aria-hidden kind="small" tone="soft">
+      {rest.label}
+    </Label>
+    <Input isRefused={!!problem} {...rest} />
+    <Problem text={problem} />
+  </View>
+);
+
+const styles = StyleSheet.create({ field: { gap: SPACE.xs } });
+
+export default Field;
+
+/*
+A text field with its label above it and its problem below.
+*/

@@ -1,0 +1,27 @@
+import type { ClockTime } from "../../../Timekeeping/days";
+import { useServices, useWording } from "../hooks/appContext";
+import Label from "../Ui/Label";
+import Line from "../Ui/Line";
+
+interface TimeFieldProps {
+  label: string;
+  value: ClockTime;
+  onChange: (value: ClockTime) => void;
+}
+
+const TimeField = (props: TimeFieldProps) => {
+  const { TimePicker } = useServices();
+  const { language } = useWording();
+  return (
+    <Line spread>
+      <Label>{props.label}</Label>
+      <TimePicker {...props} language={language} />
+    </Line>
+  );
+};
+
+export default TimeField;
+
+/*
+A time of day, chosen with the phone's own picker.
+*/

@@ -1,0 +1,36 @@
+import prayerAyah from "../../../Content/Quran/prayerAyah.json";
+import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
+import { settingsChanged } from "../../../Redux/slices/settings";
+import { READING_SIZE } from "../../../Theme";
+import Card from "../Ui/Card";
+import { useWording } from "../hooks/appContext";
+import { usePaper } from "../hooks/usePaper";
+import Scripture from "./Scripture";
+import Slider from "../Forms/Slider";
+
+const ReadingSize = () => {
+  const dispatch = useAppDispatch();
+  const { t } = useWording();
+  const { paper } = usePaper();
+  const size = useAppSelector(({ settings }) => settings.readingSize);
+  return (
+    <>
+      <Slider
+        label={t("settings.readingSize")}
+        value={size}
+        min={READING_SIZE.min}
+        max={READING_SIZE.max}
+        onChange={(readingSize) => dispatch(settingsChanged({ readingSize }))}
+      />
+      <Card style={{ backgroundColor: paper }}>
+        <Scripture>{prayerAyah}</Scripture>
+      </Card>
+    </>
+  );
+};
+
+export default ReadingSize;
+
+/*
+Sets the size of scripture, with a live preview.
+*/

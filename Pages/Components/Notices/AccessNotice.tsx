@@ -1,0 +1,35 @@
+import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
+import { selectHasAccess } from "../../../Redux/selectors/rules";
+import { requestAccess } from "../../../Redux/thunks/permissions";
+import Button from "../Ui/Button";
+import { useWording } from "../hooks/appContext";
+import { useAttempt } from "../hooks/useAttempt";
+import Notice from "../Ui/Notice";
+
+const AccessNotice = () => {
+  const dispatch = useAppDispatch();
+  const { t } = useWording();
+  const [status, attempt] = useAttempt();
+  if (useAppSelector(selectHasAccess)) return null;
+
+  return (
+    <Notice
+      icon="shield-off-outline"
+      title={t("access.needed")}
+      text={t(status === "failed" ? "access.failed" : "access.why")}
+    >
+      <Button
+        compact
+        label={t("access.grant")}
+        busy={status === "busy"}
+        onPress={() => attempt(() => dispatch(requestAccess()))}
+      />
+    </Notice>
+  );
+};
+
+export default AccessNotice;
+
+/*
+Asks for Screen Time access for as long as the app lacks it.
+*/

@@ -1,0 +1,47 @@
+import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
+import { selectHasTravelled } from "../../../Redux/selectors/travel";
+import { choosePlace, findPlace, keepPlace } from "../../../Redux/thunks/place";
+import Button from "../Ui/Button";
+import { useWording } from "../hooks/appContext";
+import { useAttempt } from "../hooks/useAttempt";
+import Notice from "../Ui/Notice";
+import { announcePlace } from "../Place/announcePlace";
+import { useRoutes } from "../Shell/routes";
+
+const PlaceNotice = () => {
+  const dispatch = useAppDispatch();
+  const { navigate } = useRoutes();
+  const { t } = useWording();
+  const place = useAppSelector(({ settings }) => settings.place);
+  const hasTravelled = useAppSelector(selectHasTravelled);
+  const [status, attempt] = useAttempt();
+
+  const update = async () => {
+    const found = await dispatch(findPlace()).catch(() => null);
+    if (!found) return navigate("Location");
+    dispatch(choosePlace(found));
+    dispatch(announcePlace());
+  };
+
+  if (!place) {
+    return (
+      <Notice icon="map-marker-outline" title={t("place.missing")} text={t("place.missingText")}>
+        <Button compact label={t("place.choose")} onPress={() => navigate("Location")} />
+      </Notice>
+    );
+  }
+  return (
+    hasTravelled && (
+      <Notice icon="airplane" title={t("place.travelled")} text={t("place.travelledText", { city: place.cityName })}>
+        <Button kind="quiet" label={t("place.keep")} onPress={() => dispatch(keepPlace())} />
+        <Button compact label={t("place.update")} busy={status === "busy"} onPress={() => attempt(update)} />
+      </Notice>
+    )
+  );
+};
+
+export default PlaceNotice;
+
+/*
+Asks for a place when there is none, and offers to update it after a journey.
+*/

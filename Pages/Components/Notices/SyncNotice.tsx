@@ -1,0 +1,25 @@
+import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
+import { selectSyncTrouble } from "../../../Redux/selectors/blocks";
+import { retrySync } from "../../../Redux/thunks/blocks";
+import Button from "../Ui/Button";
+import { useWording } from "../hooks/appContext";
+import Notice from "../Ui/Notice";
+
+const SyncNotice = () => {
+  const dispatch = useAppDispatch();
+  const { t } = useWording();
+  const trouble = useAppSelector(selectSyncTrouble);
+  if (!trouble) return null;
+
+  return (
+    <Notice icon="sync-alert" title={t(`access.${trouble}Failed`)} text={t(`access.${trouble}FailedText`)}>
+      <Button compact label={t("common.tryAgain")} onPress={() => dispatch(retrySync())} />
+    </Notice>
+  );
+};
+
+export default SyncNotice;
+
+/*
+Says so when Screen Time has not taken the latest plan or lift.
+*/

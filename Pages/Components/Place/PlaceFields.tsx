@@ -1,0 +1,82 @@
+import { useState } from "react";
+
+import { countCharacters } from "../../../Language/characters";
+import { parseAxis, parsePair, type Axis } from "../../../Language/coordinates";
+import type { SavedPlace } from "../../../Redux/slices/settings";
+import { nameOfPlace } from "../../../Timekeeping/places";
+import Button from "../Ui/Button";
+import Field from "../Forms/Field";
+import Hint from "../Ui/Hint";
+import { useWording } from "../hooks/appContext";
+import ZoneNotice from "../Notices/ZoneNotice";
+
+interface PlaceFieldsProps {
+  initial: SavedPlace | null;
+  onChosen: (place: SavedPlace) => void;
+}
+
+const NAME_LIMIT = 60;
+const RANGES = { latitude: { limit: 90, example: 21.42 }, longitude: { limit: 180, example: 39.83 } };
+
+const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
+  const wording = useWording();
+  const { t, n } = wording;
+  const textsOf = (pair: Record<Axis, number> | null) => ({
+    latitude: n(pair?.latitude ?? ""),
+    longitude: n(pair?.longitude ?? ""),
+  });
+  const [name, setName] = useState(initial?.cityName ?? "");
+  const [texts, setTexts] = useState(textsOf(initial));
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const pair = parsePair(texts.latitude) ?? parsePair(texts.longitude);
+  const values = pair ?? {
+    latitude: parseAxis(texts.latitude, "latitude"),
+    longitude: parseAxis(texts.longitude, "longitude"),
+  };
+  const { latitude, longitude } = values;
+  const coordinates = latitude !== null && longitude !== null && { latitude, longitude };
+  const isNameLong = countCharacters(name.trim()) > NAME_LIMIT;
+
+  const type = (axis: Axis, text: string) => {
+    const isKeystroke = text.slice(0, -1) === texts[axis] || text === texts[axis].slice(0, -1);
+    const pasted = !isKeystroke && parsePair(text);
+    setTexts(pasted ? textsOf(pasted) : { ...texts, [axis]: text });
+  };
+  const submit = () => {
+    setWasSubmitted(true);
+    if (coordinates && !isNameLong)
+      onChosen({ ...coordinates, cityName: name.trim() || nameOfPlace(coordinates, wording) });
+  };
+
+  return (
+    <>
+      <Field
+        label={t("place.name")}
+        value={name}
+        onChangeText={setName}
+        problem={isNameLong && t("editor.longName", { limit: NAME_LIMIT })}
+      />
+      {(["latitude", "longitude"] as const).map((axis) => (
+        <Field
+          key={axis}
+          label={t(`place.${axis}`)}
+          value={texts[axis]}
+          onChangeText={(text) => type(axis, text)}
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          problem={wasSubmitted && values[axis] === null && t(`place.${axis}Refused`, RANGES[axis])}
+        />
+      ))}
+      <Hint>{t("place.pasteHint")}</Hint>
+      {coordinates && <ZoneNotice {...coordinates} />}
+      <Button label={t("place.use")} onPress={submit} />
+    </>
+  );
+};
+
+export default PlaceFields;
+
+/*
+A place's name and coordinates, as typed. Without a name it takes the nearest city's.
+*/

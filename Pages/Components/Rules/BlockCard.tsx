@@ -1,0 +1,68 @@
+import { StyleSheet, View } from "react-native";
+
+import { isBlocking } from "../../../Blocking/occurrence";
+import { worshipTitle } from "../../../Blocking/titles";
+import { useAppSelector } from "../../../Redux/hooks";
+import { selectActiveBlocks } from "../../../Redux/selectors/blocks";
+import { selectTimedIds } from "../../../Redux/selectors/quran";
+import { SPACE } from "../../../Theme";
+import Card from "../Ui/Card";
+import { usePalette, useWording } from "../hooks/appContext";
+import Icon from "../Ui/Icon";
+import Label from "../Ui/Label";
+import { useRoutes } from "../Shell/routes";
+
+interface BlockCardProps {
+  /** Only a Quran block whose timer is waiting counts. */
+  timedOnly?: boolean;
+}
+
+const BlockCard = ({ timedOnly }: BlockCardProps) => {
+  const { navigate } = useRoutes();
+  const { accent } = usePalette();
+  const wording = useWording();
+  const block = useAppSelector((state) =>
+    selectActiveBlocks(state).find(
+      (each) => isBlocking(each) && (!timedOnly || selectTimedIds(state).includes(each.id)),
+    ),
+  );
+  const isEarly = useAppSelector(({ clock }) => !!block && block.dueAt > clock.now);
+  if (!block) return null;
+
+  return (
+    <Card
+      onPress={() => navigate("Completion", { blockKey: block.key })}
+      style={[styles.card, { backgroundColor: accent }]}
+    >
+      <Icon name="lock-outline" size={28} tone="deep" />
+      <View style={styles.words}>
+        <Label kind="strong" tone="deep">
+          {wording.t("home.blockedFor", { worship: worshipTitle(block, wording) })}
+        </Label>
+        <Label kind="small" tone="deep">
+          {wording.t(
+            timedOnly
+              ? "home.startTimer"
+              : isEarly
+                ? "home.wudu"
+                : block.prayer
+                  ? "home.untilPrayed"
+                  : "home.untilRead",
+          )}
+        </Label>
+      </View>
+      <Icon name="chevron-right" size={28} tone="deep" />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: SPACE.m },
+  words: { flex: 1 },
+});
+
+export default BlockCard;
+
+/*
+Leads to the block that is running, once Screen Time has confirmed it.
+*/

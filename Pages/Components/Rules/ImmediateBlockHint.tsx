@@ -1,0 +1,27 @@
+import type { Rule } from "../../../Blocking/rule";
+import { useAppSelector } from "../../../Redux/hooks";
+import { selectWouldBlockNow } from "../../../Redux/selectors/ruleStatus";
+import Hint from "../Ui/Hint";
+import { useServices } from "../hooks/appContext";
+
+interface ImmediateBlockHintProps {
+  rule: Rule;
+  text: string;
+}
+
+const ImmediateBlockHint = ({ rule, text }: ImmediateBlockHintProps) => {
+  const { clock } = useServices();
+  return (
+    useAppSelector((state) => selectWouldBlockNow(state, rule, clock.now())) && (
+      <Hint tone="accent" centered>
+        {text}
+      </Hint>
+    )
+  );
+};
+
+export default ImmediateBlockHint;
+
+/*
+Warns, before a rule is saved, that it will block at once.
+*/

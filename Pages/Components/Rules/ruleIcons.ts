@@ -1,0 +1,13 @@
+import type { RuleType } from "../../../Blocking/rule";
+import type { IconName } from "../Ui/Icon";
+
+export const RULE_ICONS: Record<RuleType, IconName> = {
+  prayer: "mosque",
+  quran: "book-open-page-variant",
+  morningAdhkar: "weather-sunset-up",
+  eveningAdhkar: "weather-night",
+};
+
+/*
+The icon of each kind of worship.
+*/

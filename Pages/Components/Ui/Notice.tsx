@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "../../../Theme";
+import Card from "./Card";
+import { usePalette } from "../hooks/appContext";
+import Icon, { type IconName } from "./Icon";
+import Label from "./Label";
+import Line from "./Line";
+
+interface NoticeProps {
+  icon: IconName;
+  title?: string;
+  text?: string;
+  /** Compact buttons. */
+  children?: ReactNode;
+}
+
+const Notice = ({ icon, title, text, children }: NoticeProps) => (
+  <Card style={{ backgroundColor: usePalette().deep }}>
+    <View style={styles.message}>
+      <Icon name={icon} tone="accent" size={24} />
+      <View accessible role="status" style={styles.words}>
+        {!!title && <Label kind="strong">{title}</Label>}
+        {!!text && (
+          <Label kind="small" tone="soft">
+            {text}
+          </Label>
+        )}
+      </View>
+    </View>
+    {!!children && <Line style={styles.actions}>{children}</Line>}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  message: { flexDirection: "row", gap: SPACE.m },
+  words: { flex: 1 },
+  actions: { justifyContent: "flex-end" },
+});
+
+export default Notice;
+
+/*
+Something the user should know, with what they can do about it.
+*/

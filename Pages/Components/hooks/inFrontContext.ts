@@ -1,0 +1,7 @@
+import { createContext } from "react";
+
+export const InFrontContext = createContext(true);
+
+/*
+False on a screen that another one covers.
+*/
