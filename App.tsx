@@ -11,14 +11,14 @@ import { Provider } from "react-redux";
 // Ours
 import { FONT_FILES } from "./Fonts";
 import Navigation from "./Navigation";
+import ReturnToast from "./Pages/CompletionPage/ReturnToast";
 import AppProvider from "./Pages/Components/Shell/AppProvider";
 import Toasts from "./Pages/Components/Ui/Toasts";
-import ReturnToast from "./Pages/CompletionPage/ReturnToast";
 import OnboardingPage from "./Pages/OnboardingPage/OnboardingPage";
+import PurchaseSheet from "./Pages/PurchasePage/PurchaseSheet";
 import CrashGuard from "./Pages/RecoveryPage/CrashGuard";
 import StoragePage from "./Pages/RecoveryPage/StoragePage";
 import UnsavedNotice from "./Pages/RecoveryPage/UnsavedNotice";
-import PurchaseSheet from "./Pages/PurchasePage/PurchaseSheet";
 import { useAppSelector } from "./Redux/hooks";
 import { appFor } from "./Redux/store";
 import type { Services } from "./Services/services";

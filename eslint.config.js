@@ -12,6 +12,7 @@ const layers = [
   "Redux",
   "Services",
   "Blocking",
+  "Worship",
   "Timekeeping",
   "Language",
   "Content",
@@ -32,6 +33,12 @@ const zones = [
     except: [...new Set([page, "Components"])],
     message: "No page imports another page. Move what they share to Pages/Components.",
   })),
+  ...["slices", "selectors", "thunks"].map((folder, index, folders) => ({
+    target: `Redux/${folder}`,
+    from: [...folders.slice(index + 1), "sync"].map((above) => `Redux/${above}`),
+    message: "In Redux/, imports run from sync to thunks to selectors to slices.",
+  })),
+  { target: "Pages", from: "Redux/sync", message: "No page schedules anything." },
   { target: [...layers, "modules"], from: ["dev", "test", "bench"], message: "Stand-ins are handed in by dev/." },
   {
     target: [...layers.slice(1).filter((layer) => layer !== "Services"), "Services/*.ts", "dev"],
@@ -53,7 +60,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["{Blocking,Timekeeping}/**/*.ts"],
+    files: ["{Blocking,Worship,Timekeeping}/**/*.ts"],
     rules: {
       "no-restricted-imports": ["error", { patterns: ["react*", "@react*", "redux*", "@reduxjs/*", "expo*"] }],
       "no-restricted-syntax": [

@@ -1,14 +1,8 @@
 import { addDays, DAY, daysFrom, HOUR, MINUTE, weekdayOf, type Day } from "../Timekeeping/days";
 import type { Prayer } from "../Timekeeping/methods";
-import { nameOnDay, type Timetable } from "../Timekeeping/timetable";
+import { nameOnDay, type LocalTimes, type Timetable } from "../Timekeeping/timetable";
 import { dayAt, instantOf, startOfDay } from "../Timekeeping/zone";
 import { pausedUntil, type Pause, type Rule, type RuleType } from "./rule";
-
-export interface Whereabouts {
-  zone: string;
-  /** Null without coordinates. */
-  timetable: Timetable | null;
-}
 
 /** It includes `startsAt` and excludes `expiresAt`. */
 export interface BlockWindow {
@@ -42,7 +36,7 @@ const prayerSpans = (rule: Rule, date: Day, timetable: Timetable): Span[] =>
     return { prayer, startsAt: dueAt - lead * MINUTE, dueAt, expiresAt };
   });
 
-const spansOn = (rule: Rule, date: Day, { zone, timetable }: Whereabouts): Span[] => {
+const spansOn = (rule: Rule, date: Day, { zone, timetable }: LocalTimes): Span[] => {
   if (!rule.days.includes(weekdayOf(date))) return [];
   if (rule.type === "prayer") return timetable ? prayerSpans(rule, date, timetable) : [];
 
@@ -60,8 +54,8 @@ const spansOn = (rule: Rule, date: Day, { zone, timetable }: Whereabouts): Span[
   return [{ prayer: null, startsAt: start, dueAt: start, expiresAt: end > start ? end : start + HOUR }];
 };
 
-export const windowsOn = (rule: Rule, date: Day, whereabouts: Whereabouts): BlockWindow[] =>
-  spansOn(rule, date, whereabouts).map((span) => ({
+export const windowsOn = (rule: Rule, date: Day, localTimes: LocalTimes): BlockWindow[] =>
+  spansOn(rule, date, localTimes).map((span) => ({
     id: `${rule.id}_${date}${span.prayer ? `_${span.prayer}` : ""}`,
     ruleId: rule.id,
     type: rule.type,
@@ -73,12 +67,12 @@ export const windowsOn = (rule: Rule, date: Day, whereabouts: Whereabouts): Bloc
 export const windowsBetween = (
   rules: Rule[],
   pause: Pause | null,
-  whereabouts: Whereabouts,
+  localTimes: LocalTimes,
   from: number,
   to: number,
 ): BlockWindow[] =>
-  daysFrom(addDays(dayAt(whereabouts.zone, from), -1), Math.ceil((to - from) / DAY) + 3)
-    .flatMap((date) => rules.flatMap((rule) => windowsOn(rule, date, whereabouts)))
+  daysFrom(addDays(dayAt(localTimes.zone, from), -1), Math.ceil((to - from) / DAY) + 3)
+    .flatMap((date) => rules.flatMap((rule) => windowsOn(rule, date, localTimes)))
     .map((window) => ({ ...window, startsAt: Math.max(window.startsAt, pausedUntil(pause, window.type)) }))
     .filter(({ startsAt, expiresAt }) => expiresAt > from && startsAt < Math.min(to, expiresAt))
     .sort((a, b) => a.startsAt - b.startsAt);

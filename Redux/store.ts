@@ -2,15 +2,17 @@ import { configureStore, weakMapMemoize, type Store } from "@reduxjs/toolkit";
 
 import type { Services } from "../Services/services";
 import type { RootState } from "./state";
+import { documentStoreOver } from "./storage/documentStore";
 import { MIGRATIONS } from "./storage/format";
 import { persistenceFor } from "./storage/persistence";
-import { vaultOver } from "./storage/vault";
+import { followPhone } from "./sync/followPhone";
 import { syncListener } from "./sync/listener";
-import { followPhone, readClock, wake } from "./sync/wake";
+import { readClock } from "./thunks/clock";
 import type { AppDispatch } from "./thunks/thunk";
+import { wake } from "./thunks/wake";
 
 export const createApp = (services: Services, migrations = MIGRATIONS) => {
-  const persistence = persistenceFor(vaultOver(services.storage, migrations), () => store);
+  const persistence = persistenceFor(documentStoreOver(services.storage, migrations), () => store);
   const { middleware, settled } = syncListener();
   const store: Store<RootState> & { dispatch: AppDispatch } = configureStore({
     reducer: persistence.reducer,

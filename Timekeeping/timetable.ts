@@ -10,6 +10,12 @@ export interface Coordinates {
 
 export type Timetable = (day: Day) => PrayerTimes;
 
+export interface LocalTimes {
+  zone: string;
+  /** Null without coordinates. */
+  timetable: Timetable | null;
+}
+
 interface DatedPrayer {
   prayer: Prayer;
   /** The day it belongs to, which for a late Isha is the day before it begins. */

@@ -3,17 +3,17 @@ import { View } from "react-native";
 
 import notice from "../../Content/Quran/notice.json";
 import product from "../../product.json";
+import { useWording } from "../Components/hooks/appContext";
+import { useLink } from "../Components/hooks/useLink";
+import Page from "../Components/Shell/Page";
+import type { PageProps } from "../Components/Shell/routes";
 import Button from "../Components/Ui/Button";
 import Hero from "../Components/Ui/Hero";
 import Hint from "../Components/Ui/Hint";
-import { useWording } from "../Components/hooks/appContext";
 import Icon from "../Components/Ui/Icon";
 import Label from "../Components/Ui/Label";
-import Page from "../Components/Shell/Page";
-import type { PageProps } from "../Components/Shell/routes";
 import Row from "../Components/Ui/Row";
 import Section from "../Components/Ui/Section";
-import { useLink } from "../Components/hooks/useLink";
 
 const CREDITS = [
   ["quran", "https://tanzil.net"],

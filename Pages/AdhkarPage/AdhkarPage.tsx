@@ -5,10 +5,10 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectAdhkarRenewal, selectUsualSet } from "../../Redux/selectors/adhkar";
 import { adhkarSetPreferred } from "../../Redux/slices/adhkar";
 import AdhkarReading from "../Components/Adhkar/AdhkarReading";
-import Hint from "../Components/Ui/Hint";
 import { useWording } from "../Components/hooks/appContext";
-import PillTabs from "../Components/Ui/PillTabs";
 import type { PageProps } from "../Components/Shell/routes";
+import Hint from "../Components/Ui/Hint";
+import PillTabs from "../Components/Ui/PillTabs";
 
 const AdhkarPage = ({ navigation, route }: PageProps<"Adhkar">) => {
   const { period } = route.params;

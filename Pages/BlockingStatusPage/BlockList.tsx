@@ -4,9 +4,9 @@ import { blockTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectRulesById } from "../../Redux/selectors/rules";
 import { useWording } from "../Components/hooks/appContext";
+import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import ListHeading from "../Components/Ui/ListHeading";
 import Row from "../Components/Ui/Row";
-import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 
 interface BlockListProps {
   title: string;

@@ -5,18 +5,18 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectCoverageEnd } from "../../Redux/selectors/plan";
 import { repairBlocking } from "../../Redux/thunks/blocks";
 import type { ScreenTimeReport } from "../../Services/screenTime";
-import { within } from "../../Services/within";
+import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
-import AccessNotice from "../Components/Notices/AccessNotice";
-import Button from "../Components/Ui/Button";
-import Hint from "../Components/Ui/Hint";
 import { useServices, useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
-import Page from "../Components/Shell/Page";
-import Problem from "../Components/Ui/Problem";
-import type { PageProps } from "../Components/Shell/routes";
-import Row from "../Components/Ui/Row";
+import AccessNotice from "../Components/Notices/AccessNotice";
 import SyncNotice from "../Components/Notices/SyncNotice";
+import Page from "../Components/Shell/Page";
+import type { PageProps } from "../Components/Shell/routes";
+import Button from "../Components/Ui/Button";
+import Hint from "../Components/Ui/Hint";
+import Problem from "../Components/Ui/Problem";
+import Row from "../Components/Ui/Row";
 import BlockList from "./BlockList";
 import { copyReport } from "./copyReport";
 
@@ -32,7 +32,7 @@ const BlockingStatusPage = ({ navigation }: PageProps<"BlockingStatus">) => {
   const [repair, attempt] = useAttempt();
 
   useEffect(() => {
-    within(5 * SECOND, screenTime.getReport()).then(setReport, () => setReport(null));
+    withTimeout(5 * SECOND, screenTime.getReport()).then(setReport, () => setReport(null));
   }, [screenTime, sync]);
 
   const footer = (

@@ -6,13 +6,13 @@ import { selectTimetable } from "../../Redux/selectors/timetable";
 import { SPACE } from "../../Theme";
 import type { CalendarDay } from "../../Timekeeping/months";
 import { observanceOn } from "../../Timekeeping/observances";
-import Card from "../Components/Ui/Card";
 import { useWording } from "../Components/hooks/appContext";
+import PlaceNotice from "../Components/Notices/PlaceNotice";
+import PrayerStrip from "../Components/Place/PrayerStrip";
+import Card from "../Components/Ui/Card";
 import Label from "../Components/Ui/Label";
 import ListHeading from "../Components/Ui/ListHeading";
 import Notice from "../Components/Ui/Notice";
-import PlaceNotice from "../Components/Notices/PlaceNotice";
-import PrayerStrip from "../Components/Place/PrayerStrip";
 import { SIGNS } from "./signs";
 
 const DayDetail = ({ date, hijri }: CalendarDay) => {

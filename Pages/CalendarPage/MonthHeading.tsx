@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { addDays, type Day } from "../../Timekeeping/days";
 import type { CalendarDay, Month } from "../../Timekeeping/months";
-import Hint from "../Components/Ui/Hint";
 import { useWording } from "../Components/hooks/appContext";
+import Hint from "../Components/Ui/Hint";
 import IconButton from "../Components/Ui/IconButton";
 import Label from "../Components/Ui/Label";
 

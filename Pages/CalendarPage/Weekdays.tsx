@@ -2,8 +2,8 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { aDayOn, weekFrom } from "../../Timekeeping/days";
-import Hint from "../Components/Ui/Hint";
 import { useWording } from "../Components/hooks/appContext";
+import Hint from "../Components/Ui/Hint";
 
 interface WeekdaysProps {
   /** 0 is Sunday. */

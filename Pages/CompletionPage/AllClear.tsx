@@ -1,10 +1,10 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectLift, selectSyncTrouble } from "../../Redux/selectors/blocks";
 import { retrySync } from "../../Redux/thunks/blocks";
-import Button from "../Components/Ui/Button";
-import Hero from "../Components/Ui/Hero";
 import { useWording } from "../Components/hooks/appContext";
 import Page from "../Components/Shell/Page";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
 
 interface AllClearProps {
   isCompleted: boolean;

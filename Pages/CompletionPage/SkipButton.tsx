@@ -5,10 +5,10 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
 import { endBlocks } from "../../Redux/thunks/blocks";
 import { SECOND } from "../../Timekeeping/days";
+import ToggleRow from "../Components/Forms/ToggleRow";
+import { useServices, useWording } from "../Components/hooks/appContext";
 import Button from "../Components/Ui/Button";
 import Confirm from "../Components/Ui/Confirm";
-import { useServices, useWording } from "../Components/hooks/appContext";
-import ToggleRow from "../Components/Forms/ToggleRow";
 
 interface SkipProps {
   block: Block;

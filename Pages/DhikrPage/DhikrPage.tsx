@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { useWording } from "../Components/hooks/appContext";
-import IconButton from "../Components/Ui/IconButton";
 import Page from "../Components/Shell/Page";
+import IconButton from "../Components/Ui/IconButton";
 import PillTabs from "../Components/Ui/PillTabs";
 import Counter from "./Counter";
 import History from "./History";

@@ -1,12 +1,12 @@
 import { FlatList } from "react-native";
 
-import { DHIKR_LIMITS } from "../../Blocking/dhikr";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectDhikrHistory } from "../../Redux/selectors/dhikr";
+import { DHIKR_LIMITS } from "../../Worship/dhikr";
+import { useWording } from "../Components/hooks/appContext";
 import Button from "../Components/Ui/Button";
 import Hero from "../Components/Ui/Hero";
 import Hint from "../Components/Ui/Hint";
-import { useWording } from "../Components/hooks/appContext";
 import { sheetContent } from "../Components/Ui/Sheet";
 import HistoryDay from "./HistoryDay";
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
-import Card from "../Components/Ui/Card";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
+import Card from "../Components/Ui/Card";
 import Label from "../Components/Ui/Label";
 import Line from "../Components/Ui/Line";
 import { usePhraseName } from "./usePhraseName";

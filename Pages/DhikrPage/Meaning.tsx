@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import type { DhikrPhrase } from "../../Content/Adhkar/phrases";
-import Hint from "../Components/Ui/Hint";
 import { usePalette } from "../Components/hooks/appContext";
 import Scripture from "../Components/Mushaf/Scripture";
+import Hint from "../Components/Ui/Hint";
 
 interface MeaningProps {
   phrase: DhikrPhrase;

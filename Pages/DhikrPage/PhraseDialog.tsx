@@ -1,19 +1,19 @@
 import { useState } from "react";
 
 // Rules and state
-import { DHIKR_LIMITS, parseTarget, phraseProblem } from "../../Blocking/dhikr";
 import type { DhikrPhrase } from "../../Content/Adhkar/phrases";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectPhrases } from "../../Redux/selectors/dhikr";
 import { phraseDeleted, targetChanged } from "../../Redux/slices/phrases";
 import { savePhrase } from "../../Redux/thunks/dhikr";
+import { DHIKR_LIMITS, parseTarget, phraseProblem } from "../../Worship/dhikr";
 
 // Parts
-import Button from "../Components/Ui/Button";
 import Chips from "../Components/Forms/Chips";
-import Dialog from "../Components/Ui/Dialog";
 import Field from "../Components/Forms/Field";
 import { useWording } from "../Components/hooks/appContext";
+import Button from "../Components/Ui/Button";
+import Dialog from "../Components/Ui/Dialog";
 import Label from "../Components/Ui/Label";
 import Question from "../Components/Ui/Question";
 import { usePhraseName } from "./usePhraseName";

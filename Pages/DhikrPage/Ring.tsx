@@ -1,13 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { ProgressCircle } from "react-native-progress/Circle";
 
-import { roundOf } from "../../Blocking/dhikr";
 import type { DhikrPhrase } from "../../Content/Adhkar/phrases";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectPhraseCount } from "../../Redux/selectors/dhikr";
 import { countDhikr } from "../../Redux/thunks/dhikr";
-import Hint from "../Components/Ui/Hint";
+import { roundOf } from "../../Worship/dhikr";
 import { usePalette, useWording } from "../Components/hooks/appContext";
+import Hint from "../Components/Ui/Hint";
 import Label from "../Components/Ui/Label";
 import Tap from "../Components/Ui/Tap";
 

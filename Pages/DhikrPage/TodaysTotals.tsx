@@ -10,8 +10,8 @@ import {
   selectPhrases,
 } from "../../Redux/selectors/dhikr";
 import { phraseChosen } from "../../Redux/slices/phrases";
-import Hint from "../Components/Ui/Hint";
 import { useWording } from "../Components/hooks/appContext";
+import Hint from "../Components/Ui/Hint";
 import ListHeading from "../Components/Ui/ListHeading";
 import Row from "../Components/Ui/Row";
 import { usePhraseName } from "./usePhraseName";

@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import AccessNotice from "../Components/Notices/AccessNotice";
-import BlockCard from "../Components/Rules/BlockCard";
 import { usePalette } from "../Components/hooks/appContext";
+import AccessNotice from "../Components/Notices/AccessNotice";
 import LapseNotice from "../Components/Notices/LapseNotice";
 import PauseNotice from "../Components/Notices/PauseNotice";
 import PlaceNotice from "../Components/Notices/PlaceNotice";
-import Sheet, { sheetContent } from "../Components/Ui/Sheet";
 import SyncNotice from "../Components/Notices/SyncNotice";
+import BlockCard from "../Components/Rules/BlockCard";
+import Sheet, { sheetContent } from "../Components/Ui/Sheet";
 import KhatmaCard from "./KhatmaCard";
 import NextPrayer from "./NextPrayer";
 import Tiles from "./Tiles";

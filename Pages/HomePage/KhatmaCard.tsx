@@ -1,13 +1,13 @@
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPagesRead } from "../../Redux/selectors/quran";
+import { useWording } from "../Components/hooks/appContext";
+import { useRoutes } from "../Components/Shell/routes";
 import Card from "../Components/Ui/Card";
 import Hint from "../Components/Ui/Hint";
-import { useWording } from "../Components/hooks/appContext";
 import Label from "../Components/Ui/Label";
 import Line from "../Components/Ui/Line";
 import ProgressBar from "../Components/Ui/ProgressBar";
-import { useRoutes } from "../Components/Shell/routes";
 
 const KhatmaCard = () => {
   const { navigate } = useRoutes();

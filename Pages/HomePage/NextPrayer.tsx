@@ -6,12 +6,12 @@ import { selectNextPrayer } from "../../Redux/selectors/timetable";
 import { SPACE } from "../../Theme";
 import { hijriDateFor } from "../../Timekeeping/hijri";
 import { nameOnDay } from "../../Timekeeping/timetable";
-import Countdown from "../Components/Ui/Countdown";
-import Hint from "../Components/Ui/Hint";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
-import Label from "../Components/Ui/Label";
 import TodaysTimes from "../Components/Place/TodaysTimes";
+import Countdown from "../Components/Ui/Countdown";
+import Hint from "../Components/Ui/Hint";
+import Label from "../Components/Ui/Label";
 
 const NextPrayer = () => {
   const { t, date, hijri, joined } = useWording();

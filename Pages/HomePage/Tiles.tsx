@@ -4,9 +4,9 @@ import { selectIsReadToday } from "../../Redux/selectors/adhkar";
 import { selectDhikrToday } from "../../Redux/selectors/dhikr";
 import { selectOpenTaskCount } from "../../Redux/selectors/tasks";
 import { useWording } from "../Components/hooks/appContext";
-import Line from "../Components/Ui/Line";
-import { useRoutes } from "../Components/Shell/routes";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
+import { useRoutes } from "../Components/Shell/routes";
+import Line from "../Components/Ui/Line";
 import Tile from "./Tile";
 
 const DhikrTile = () => {

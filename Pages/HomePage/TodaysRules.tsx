@@ -7,10 +7,10 @@ import { ruleTitle, worshipTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectTodayByRule } from "../../Redux/selectors/blocks";
 import { useWording } from "../Components/hooks/appContext";
-import Label from "../Components/Ui/Label";
-import { useRoutes } from "../Components/Shell/routes";
-import Row from "../Components/Ui/Row";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
+import { useRoutes } from "../Components/Shell/routes";
+import Label from "../Components/Ui/Label";
+import Row from "../Components/Ui/Row";
 
 const SHOWN = 5;
 

@@ -1,9 +1,9 @@
 import { useAppSelector } from "../../Redux/hooks";
 import { selectObstacle } from "../../Redux/selectors/rules";
-import Button from "../Components/Ui/Button";
 import { useWording } from "../Components/hooks/appContext";
-import Notice from "../Components/Ui/Notice";
 import { useRoutes } from "../Components/Shell/routes";
+import Button from "../Components/Ui/Button";
+import Notice from "../Components/Ui/Notice";
 
 const VoidAppsNotice = () => {
   const { navigate } = useRoutes();

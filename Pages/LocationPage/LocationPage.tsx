@@ -1,8 +1,8 @@
 import { useAppDispatch } from "../../Redux/hooks";
-import { announcePlace } from "../Components/Place/announcePlace";
 import { useWording } from "../Components/hooks/appContext";
-import Page from "../Components/Shell/Page";
+import { announcePlace } from "../Components/Place/announcePlace";
 import PlaceChooser from "../Components/Place/PlaceChooser";
+import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
 
 const LocationPage = ({ navigation }: PageProps<"Location">) => {

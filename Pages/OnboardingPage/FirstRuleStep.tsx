@@ -3,13 +3,13 @@ import { useState } from "react";
 import { newRule } from "../../Blocking/rule";
 import { useAppDispatch } from "../../Redux/hooks";
 import { saveRule } from "../../Redux/thunks/rules";
-import Button from "../Components/Ui/Button";
-import Hero from "../Components/Ui/Hero";
 import { useServices, useWording } from "../Components/hooks/appContext";
 import ImmediateBlockHint from "../Components/Rules/ImmediateBlockHint";
-import Page from "../Components/Shell/Page";
-import Problem from "../Components/Ui/Problem";
 import { useAppPicker } from "../Components/Rules/useAppPicker";
+import Page from "../Components/Shell/Page";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
+import Problem from "../Components/Ui/Problem";
 import type { StepProps } from "./step";
 
 const FirstRuleStep = ({ frame, onDone }: StepProps) => {

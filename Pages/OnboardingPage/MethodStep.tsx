@@ -1,10 +1,10 @@
 import { useAppSelector } from "../../Redux/hooks";
-import Button from "../Components/Ui/Button";
-import Hint from "../Components/Ui/Hint";
 import { useWording } from "../Components/hooks/appContext";
 import MethodFields from "../Components/Place/MethodFields";
-import Page from "../Components/Shell/Page";
 import TodaysTimes from "../Components/Place/TodaysTimes";
+import Page from "../Components/Shell/Page";
+import Button from "../Components/Ui/Button";
+import Hint from "../Components/Ui/Hint";
 import type { StepProps } from "./step";
 
 const MethodStep = ({ frame, onDone }: StepProps) => {

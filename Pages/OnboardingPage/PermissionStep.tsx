@@ -1,10 +1,10 @@
-import Button from "../Components/Ui/Button";
-import Hero from "../Components/Ui/Hero";
 import { useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
 import { useIsMounted } from "../Components/hooks/useIsMounted";
-import type { IconName } from "../Components/Ui/Icon";
 import Page from "../Components/Shell/Page";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
+import type { IconName } from "../Components/Ui/Icon";
 import Problem from "../Components/Ui/Problem";
 import type { StepProps } from "./step";
 

@@ -2,17 +2,17 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectTimetable } from "../../Redux/selectors/timetable";
 import { MAX_ADJUSTMENT, settingsChanged } from "../../Redux/slices/settings";
 import { NIGHT_RULES, TIME_NAMES } from "../../Timekeeping/methods";
-import Button from "../Components/Ui/Button";
 import Dropdown from "../Components/Forms/Dropdown";
-import Hint from "../Components/Ui/Hint";
+import SignedStepper from "../Components/Forms/SignedStepper";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
 import MethodFields from "../Components/Place/MethodFields";
+import TodaysTimes from "../Components/Place/TodaysTimes";
 import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
+import Button from "../Components/Ui/Button";
+import Hint from "../Components/Ui/Hint";
 import Section from "../Components/Ui/Section";
-import SignedStepper from "../Components/Forms/SignedStepper";
-import TodaysTimes from "../Components/Place/TodaysTimes";
 
 const PrayerSettingsPage = ({ navigation }: PageProps<"PrayerSettings">) => {
   const dispatch = useAppDispatch();

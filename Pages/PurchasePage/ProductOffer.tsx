@@ -3,12 +3,12 @@ import { useEffect, useState } from "react";
 import { useAppDispatch } from "../../Redux/hooks";
 import { buy } from "../../Redux/thunks/subscription";
 import type { Product, PurchaseOutcome } from "../../Services/purchases";
-import { within } from "../../Services/within";
+import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
-import Button from "../Components/Ui/Button";
-import Card from "../Components/Ui/Card";
 import { useServices, useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
+import Button from "../Components/Ui/Button";
+import Card from "../Components/Ui/Card";
 import Label from "../Components/Ui/Label";
 import Notice from "../Components/Ui/Notice";
 import Problem from "../Components/Ui/Problem";
@@ -23,7 +23,7 @@ const ProductOffer = () => {
   const [status, attempt] = useAttempt();
 
   useEffect(() => {
-    if (!products) within(15 * SECOND, purchases.getProducts()).then(setProducts, () => setProducts([]));
+    if (!products) withTimeout(15 * SECOND, purchases.getProducts()).then(setProducts, () => setProducts([]));
   }, [products, purchases]);
 
   const product = products?.[0];

@@ -6,14 +6,14 @@ import { ruleTitle } from "../../Blocking/titles";
 import product from "../../product.json";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { offerClosed } from "../../Redux/slices/offer";
+import { useWording } from "../Components/hooks/appContext";
+import { useLink } from "../Components/hooks/useLink";
+import RestoreButton from "../Components/Subscription/RestoreButton";
 import Button from "../Components/Ui/Button";
 import Dialog from "../Components/Ui/Dialog";
 import Hint from "../Components/Ui/Hint";
-import { useWording } from "../Components/hooks/appContext";
 import Label from "../Components/Ui/Label";
 import Line from "../Components/Ui/Line";
-import RestoreButton from "../Components/Subscription/RestoreButton";
-import { useLink } from "../Components/hooks/useLink";
 import ProductOffer from "./ProductOffer";
 
 const PurchaseSheet = () => {

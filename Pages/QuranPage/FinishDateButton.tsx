@@ -1,15 +1,15 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 
-import { daysToRead, pagesADay } from "../../Blocking/khatmaPace";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPagesLeft } from "../../Redux/selectors/quran";
 import { SPACE } from "../../Theme";
+import { daysToRead, pagesADay } from "../../Worship/khatmaPace";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
 import Icon from "../Components/Ui/Icon";
-import TightLabel from "../Components/Ui/TightLabel";
 import Tap from "../Components/Ui/Tap";
+import TightLabel from "../Components/Ui/TightLabel";
 import { useDayName } from "./useDayName";
 
 interface FinishDateButtonProps {

@@ -1,23 +1,23 @@
 import { useMemo, useState } from "react";
 
-import { daysToRead, pagesADay } from "../../Blocking/khatmaPace";
 import { LIMITS } from "../../Blocking/rule";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectPagesLeft } from "../../Redux/selectors/quran";
 import { finishDateChosen } from "../../Redux/slices/khatma";
 import { addDays } from "../../Timekeeping/days";
-import { endOfHijriMonth, endOfRamadan } from "../../Timekeeping/months";
 import { hijriDateFor } from "../../Timekeeping/hijri";
-import Button from "../Components/Ui/Button";
+import { endOfHijriMonth, endOfRamadan } from "../../Timekeeping/months";
+import { daysToRead, pagesADay } from "../../Worship/khatmaPace";
 import Chips from "../Components/Forms/Chips";
-import Dialog from "../Components/Ui/Dialog";
-import Hint from "../Components/Ui/Hint";
+import NumberField from "../Components/Forms/NumberField";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
-import Notice from "../Components/Ui/Notice";
-import NumberField from "../Components/Forms/NumberField";
 import { useRoutes } from "../Components/Shell/routes";
+import Button from "../Components/Ui/Button";
+import Dialog from "../Components/Ui/Dialog";
+import Hint from "../Components/Ui/Hint";
+import Notice from "../Components/Ui/Notice";
 
 interface FinishDateDialogProps {
   onClose: () => void;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { pagesOfJuz } from "../../Content/Quran/divisions";
 import { SPACE, TARGET } from "../../Theme";
 import { useWording } from "../Components/hooks/appContext";
-import TightLabel from "../Components/Ui/TightLabel";
 import { useJuzProgress } from "../Components/Mushaf/useJuzProgress";
+import TightLabel from "../Components/Ui/TightLabel";
 import PageCell, { CELL_HEIGHT, COLUMNS } from "./PageCell";
 
 interface JuzPagesProps {

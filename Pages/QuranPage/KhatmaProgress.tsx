@@ -5,8 +5,8 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectFinishEstimate, selectPagesLeft } from "../../Redux/selectors/quran";
 import { SPACE, TARGET } from "../../Theme";
 import { useWording } from "../Components/hooks/appContext";
-import TightLabel from "../Components/Ui/TightLabel";
 import ProgressBar from "../Components/Ui/ProgressBar";
+import TightLabel from "../Components/Ui/TightLabel";
 import FinishDateButton from "./FinishDateButton";
 import { useDayName } from "./useDayName";
 

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPastKhatmas } from "../../Redux/selectors/quran";
 import { dayAt } from "../../Timekeeping/zone";
+import { useWording } from "../Components/hooks/appContext";
 import Button from "../Components/Ui/Button";
 import Dialog from "../Components/Ui/Dialog";
-import { useWording } from "../Components/hooks/appContext";
 import Label from "../Components/Ui/Label";
 import Row from "../Components/Ui/Row";
 

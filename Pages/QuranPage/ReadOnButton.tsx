@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectIsKhatmaComplete, selectPlace } from "../../Redux/selectors/quran";
+import { selectIsKhatmaComplete, selectReadingPosition } from "../../Redux/selectors/quran";
 import { startNewKhatma } from "../../Redux/thunks/quran";
-import Button from "../Components/Ui/Button";
+import { useTapGuard } from "../Components/Gestures/doubleTap";
 import { useWording } from "../Components/hooks/appContext";
 import type { OpenPage } from "../Components/Mushaf/useLeafing";
-import { useTapGuard } from "../Components/Gestures/doubleTap";
+import Button from "../Components/Ui/Button";
 
 interface ReadOnButtonProps {
   onOpen: OpenPage;
@@ -16,7 +16,7 @@ const ReadOnButton = ({ onOpen }: ReadOnButtonProps) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const isComplete = useAppSelector(selectIsKhatmaComplete);
-  const page = useAppSelector((state) => selectPlace(state).page);
+  const page = useAppSelector((state) => selectReadingPosition(state).page);
   const [guarded, guard] = useTapGuard();
   const startNew = () => {
     guard();

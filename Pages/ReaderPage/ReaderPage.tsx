@@ -1,5 +1,5 @@
-import BlockCard from "../Components/Rules/BlockCard";
 import Mushaf from "../Components/Mushaf/Mushaf";
+import BlockCard from "../Components/Rules/BlockCard";
 import type { PageProps } from "../Components/Shell/routes";
 
 const ReaderPage = ({ navigation, route }: PageProps<"Reader">) => (

@@ -2,8 +2,8 @@ import { Component, type ReactNode } from "react";
 
 import { useAppDispatch } from "../../Redux/hooks";
 import { offerClosed } from "../../Redux/slices/offer";
-import Button from "../Components/Ui/Button";
 import { useWording } from "../Components/hooks/appContext";
+import Button from "../Components/Ui/Button";
 import RecoveryPage from "./RecoveryPage";
 
 const Crashed = ({ onRetry }: { onRetry: () => void }) => {

@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 
 import { useAppDispatch } from "../../Redux/hooks";
 import { endCurrentBlocks } from "../../Redux/thunks/blocks";
-import Button from "../Components/Ui/Button";
-import Hero from "../Components/Ui/Hero";
 import { useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
-import Notice from "../Components/Ui/Notice";
 import Page from "../Components/Shell/Page";
+import Button from "../Components/Ui/Button";
+import Hero from "../Components/Ui/Hero";
+import Notice from "../Components/Ui/Notice";
 import Problem from "../Components/Ui/Problem";
 
 interface RecoveryPageProps {

@@ -1,10 +1,10 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { subjectOf } from "../../Redux/storage/format";
-import { wake } from "../../Redux/sync/wake";
 import { continueWithoutDamaged } from "../../Redux/thunks/data";
-import Button from "../Components/Ui/Button";
+import { wake } from "../../Redux/thunks/wake";
 import { useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
+import Button from "../Components/Ui/Button";
 import Problem from "../Components/Ui/Problem";
 import RecoveryPage from "./RecoveryPage";
 

@@ -5,9 +5,9 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { writeFailureDismissed } from "../../Redux/slices/storage";
 import { retryWrite } from "../../Redux/thunks/data";
 import { SPACE } from "../../Theme";
-import Button from "../Components/Ui/Button";
 import { usePalette, useWording } from "../Components/hooks/appContext";
 import { useAnnouncement } from "../Components/hooks/useAnnouncement";
+import Button from "../Components/Ui/Button";
 import Notice from "../Components/Ui/Notice";
 
 const UnsavedNotice = () => {

@@ -1,12 +1,12 @@
 import type { Scope } from "../../Blocking/rule";
 import Chips from "../Components/Forms/Chips";
-import Hint from "../Components/Ui/Hint";
 import { useWording } from "../Components/hooks/appContext";
+import { useAppPicker } from "../Components/Rules/useAppPicker";
+import Hint from "../Components/Ui/Hint";
 import Icon from "../Components/Ui/Icon";
 import Problem from "../Components/Ui/Problem";
 import Row from "../Components/Ui/Row";
 import Section from "../Components/Ui/Section";
-import { useAppPicker } from "../Components/Rules/useAppPicker";
 import type { DraftProps } from "./useDraft";
 
 interface AppFieldsProps extends DraftProps {

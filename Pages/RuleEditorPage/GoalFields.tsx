@@ -1,8 +1,8 @@
 import { LIMITS, newRule } from "../../Blocking/rule";
 import Chips from "../Components/Forms/Chips";
-import Hint from "../Components/Ui/Hint";
-import { useWording } from "../Components/hooks/appContext";
 import NumberField from "../Components/Forms/NumberField";
+import { useWording } from "../Components/hooks/appContext";
+import Hint from "../Components/Ui/Hint";
 import Section from "../Components/Ui/Section";
 import type { DraftProps } from "./useDraft";
 

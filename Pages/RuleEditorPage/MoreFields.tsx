@@ -3,13 +3,13 @@ import { useState } from "react";
 import { hasLongName } from "../../Blocking/problems";
 import { RETURN_APPS, type ReturnApp } from "../../Blocking/returnApps";
 import { LIMITS } from "../../Blocking/rule";
-import Button from "../Components/Ui/Button";
 import Dropdown from "../Components/Forms/Dropdown";
 import Field from "../Components/Forms/Field";
-import { useWording } from "../Components/hooks/appContext";
 import NumberField from "../Components/Forms/NumberField";
-import Section from "../Components/Ui/Section";
 import ToggleRow from "../Components/Forms/ToggleRow";
+import { useWording } from "../Components/hooks/appContext";
+import Button from "../Components/Ui/Button";
+import Section from "../Components/Ui/Section";
 import type { DraftProps } from "./useDraft";
 
 const FIRST_JUMUAH_LEAD = 45;

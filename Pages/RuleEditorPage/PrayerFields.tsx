@@ -1,11 +1,11 @@
 import { LIMITS } from "../../Blocking/rule";
 import { PRAYERS } from "../../Timekeeping/methods";
-import Button from "../Components/Ui/Button";
 import Chips from "../Components/Forms/Chips";
-import { useWording } from "../Components/hooks/appContext";
 import NumberField from "../Components/Forms/NumberField";
-import Problem from "../Components/Ui/Problem";
+import { useWording } from "../Components/hooks/appContext";
 import { useRoutes } from "../Components/Shell/routes";
+import Button from "../Components/Ui/Button";
+import Problem from "../Components/Ui/Problem";
 import Section from "../Components/Ui/Section";
 import { toggled } from "./toggled";
 import type { DraftProps } from "./useDraft";

@@ -3,11 +3,11 @@ import { endsNextDay } from "../../Blocking/windows";
 import { useAppSelector } from "../../Redux/hooks";
 import { aDayOn, weekFrom } from "../../Timekeeping/days";
 import Chips from "../Components/Forms/Chips";
-import Hint from "../Components/Ui/Hint";
+import TimeField from "../Components/Forms/TimeField";
 import { useWording } from "../Components/hooks/appContext";
+import Hint from "../Components/Ui/Hint";
 import Problem from "../Components/Ui/Problem";
 import Section from "../Components/Ui/Section";
-import TimeField from "../Components/Forms/TimeField";
 import { toggled } from "./toggled";
 import type { DraftProps } from "./useDraft";
 

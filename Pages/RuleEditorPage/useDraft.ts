@@ -5,7 +5,7 @@ import { problemsWith, type RuleProblem } from "../../Blocking/problems";
 import { hasVoidApps, newRule, type Rule, type RuleType, type Scope } from "../../Blocking/rule";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectRules } from "../../Redux/selectors/rules";
-import { selectWhereabouts } from "../../Redux/selectors/timetable";
+import { selectLocalTimes } from "../../Redux/selectors/timetable";
 import type { PickedApps } from "../../Redux/thunks/permissions";
 import { useServices, useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
@@ -30,7 +30,7 @@ export const useDraft = ({ ruleId, preset }: Routes["RuleEditor"]) => {
   const today = useToday();
   const rules = useAppSelector(selectRules);
   const grant = useAppSelector(({ access }) => access.grant);
-  const whereabouts = useAppSelector(selectWhereabouts);
+  const localTimes = useAppSelector(selectLocalTimes);
 
   const latestApps = (among: Rule[], scope: Scope) =>
     appsOf(among.findLast((each) => each.scope === scope && !hasVoidApps(each, grant)));
@@ -45,7 +45,7 @@ export const useDraft = ({ ruleId, preset }: Routes["RuleEditor"]) => {
   // Each type and scope as it was when left, so that going back to one loses nothing.
   const [left, setLeft] = useState<Rule[]>([]);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const problems = useMemo(() => problemsWith(rule, whereabouts, today), [rule, whereabouts, today]);
+  const problems = useMemo(() => problemsWith(rule, localTimes, today), [rule, localTimes, today]);
 
   const change = (changes: Partial<Rule>) => setRule((latest) => ({ ...latest, ...changes }));
   const switchTo = (changes: Partial<Rule>) => {

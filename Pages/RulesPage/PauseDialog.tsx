@@ -4,9 +4,9 @@ import type { Pause } from "../../Blocking/rule";
 import { useAppDispatch } from "../../Redux/hooks";
 import { pauseRules } from "../../Redux/thunks/rules";
 import Chips from "../Components/Forms/Chips";
-import Confirm from "../Components/Ui/Confirm";
-import { useWording } from "../Components/hooks/appContext";
 import NumberField from "../Components/Forms/NumberField";
+import { useWording } from "../Components/hooks/appContext";
+import Confirm from "../Components/Ui/Confirm";
 
 interface PauseDialogProps {
   onClose: () => void;

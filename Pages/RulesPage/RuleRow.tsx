@@ -7,12 +7,12 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectActiveRuleIds } from "../../Redux/selectors/blocks";
 import { selectRuleStatus } from "../../Redux/selectors/ruleStatus";
 import { saveRule } from "../../Redux/thunks/rules";
-import Confirm from "../Components/Ui/Confirm";
-import { useWording } from "../Components/hooks/appContext";
-import { useRoutes } from "../Components/Shell/routes";
-import Row from "../Components/Ui/Row";
-import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import Toggle from "../Components/Forms/Toggle";
+import { useWording } from "../Components/hooks/appContext";
+import { RULE_ICONS } from "../Components/Rules/ruleIcons";
+import { useRoutes } from "../Components/Shell/routes";
+import Confirm from "../Components/Ui/Confirm";
+import Row from "../Components/Ui/Row";
 import SwipeToDelete from "./SwipeToDelete";
 
 interface RuleRowProps {

@@ -1,10 +1,10 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { MAX_HIJRI_OFFSET, settingsChanged } from "../../Redux/slices/settings";
 import { hijriDateFor } from "../../Timekeeping/hijri";
+import SignedStepper from "../Components/Forms/SignedStepper";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
 import Section from "../Components/Ui/Section";
-import SignedStepper from "../Components/Forms/SignedStepper";
 
 const HijriSetting = () => {
   const dispatch = useAppDispatch();

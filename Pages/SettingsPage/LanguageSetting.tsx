@@ -7,9 +7,9 @@ import { selectDigits } from "../../Redux/selectors/wording";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { changeLanguage } from "../../Redux/thunks/data";
 import Chips from "../Components/Forms/Chips";
+import { useWording } from "../Components/hooks/appContext";
 import Confirm from "../Components/Ui/Confirm";
 import Hint from "../Components/Ui/Hint";
-import { useWording } from "../Components/hooks/appContext";
 import Section from "../Components/Ui/Section";
 
 const LanguageSetting = () => {

@@ -3,12 +3,12 @@ import { View } from "react-native";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { requestReminders } from "../../Redux/thunks/permissions";
-import Button from "../Components/Ui/Button";
+import ToggleRow from "../Components/Forms/ToggleRow";
 import { useServices, useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
+import Button from "../Components/Ui/Button";
 import Notice from "../Components/Ui/Notice";
 import Section from "../Components/Ui/Section";
-import ToggleRow from "../Components/Forms/ToggleRow";
 
 const ReminderSetting = () => {
   const dispatch = useAppDispatch();

@@ -2,10 +2,10 @@ import { useState } from "react";
 
 import { useAppDispatch } from "../../Redux/hooks";
 import { eraseData } from "../../Redux/thunks/data";
-import Button from "../Components/Ui/Button";
-import Dialog from "../Components/Ui/Dialog";
 import { useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
+import Button from "../Components/Ui/Button";
+import Dialog from "../Components/Ui/Dialog";
 import Label from "../Components/Ui/Label";
 import Problem from "../Components/Ui/Problem";
 import Row from "../Components/Ui/Row";

@@ -2,10 +2,10 @@ import { View } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
 import { useWording } from "../Components/hooks/appContext";
-import Icon from "../Components/Ui/Icon";
-import Page from "../Components/Shell/Page";
 import ReadingSize from "../Components/Mushaf/ReadingSize";
+import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
+import Icon from "../Components/Ui/Icon";
 import Row from "../Components/Ui/Row";
 import Section from "../Components/Ui/Section";
 import ColorSetting from "./ColorSetting";

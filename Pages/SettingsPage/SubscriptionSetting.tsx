@@ -1,12 +1,12 @@
 import { FREE_RULES } from "../../Blocking/rule";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { offerOpened } from "../../Redux/slices/offer";
-import Button from "../Components/Ui/Button";
 import { useWording } from "../Components/hooks/appContext";
-import Label from "../Components/Ui/Label";
-import RestoreButton from "../Components/Subscription/RestoreButton";
-import Section from "../Components/Ui/Section";
 import { useLink } from "../Components/hooks/useLink";
+import RestoreButton from "../Components/Subscription/RestoreButton";
+import Button from "../Components/Ui/Button";
+import Label from "../Components/Ui/Label";
+import Section from "../Components/Ui/Section";
 
 const MANAGE_URL = "https://apps.apple.com/account/subscriptions";
 

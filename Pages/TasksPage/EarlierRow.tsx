@@ -6,14 +6,14 @@ import { selectEarlierTasks } from "../../Redux/selectors/tasks";
 import { taskMoved, type Task } from "../../Redux/slices/tasks";
 import { checkTask } from "../../Redux/thunks/tasks";
 import { RADIUS, SPACE } from "../../Theme";
+import type { SingleTap } from "../Components/Gestures/doubleTap";
 import { usePalette, useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
+import TaskRow from "../Components/Tasks/TaskRow";
 import Icon from "../Components/Ui/Icon";
 import Label from "../Components/Ui/Label";
 import Tap from "../Components/Ui/Tap";
-import TaskRow from "../Components/Tasks/TaskRow";
 import { showToast } from "../Components/Ui/Toasts";
-import type { SingleTap } from "../Components/Gestures/doubleTap";
 
 interface EarlierRowProps {
   id: string;

@@ -1,8 +1,8 @@
 import { useAppSelector } from "../../Redux/hooks";
 import { selectTodaysTasks } from "../../Redux/selectors/tasks";
-import Hint from "../Components/Ui/Hint";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
+import Hint from "../Components/Ui/Hint";
 
 const TodaysProgress = () => {
   const { t, date } = useWording();

@@ -3,8 +3,8 @@ import { memo } from "react";
 import type { Block } from "../../Blocking/blocks";
 import { blockTitle } from "../../Blocking/titles";
 import { useWording } from "../Components/hooks/appContext";
-import Row from "../Components/Ui/Row";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
+import Row from "../Components/Ui/Row";
 import { standingOf } from "./standing";
 import { useMark } from "./useMark";
 

@@ -1,10 +1,10 @@
 import { ScrollView } from "react-native";
 
+import { useWording } from "../Components/hooks/appContext";
+import { useRoutes } from "../Components/Shell/routes";
 import Button from "../Components/Ui/Button";
 import Hero from "../Components/Ui/Hero";
-import { useWording } from "../Components/hooks/appContext";
 import type { IconName } from "../Components/Ui/Icon";
-import { useRoutes } from "../Components/Shell/routes";
 import { sheetContent } from "../Components/Ui/Sheet";
 
 interface NoUsageProps {

@@ -3,11 +3,11 @@ import { useState } from "react";
 import { useAppSelector } from "../../Redux/hooks";
 import { CHART_DAYS, GRID_DAYS, selectChartSourceDays, selectGridDays } from "../../Redux/selectors/usage";
 import { useWording } from "../Components/hooks/appContext";
+import { useMonths } from "../Components/hooks/useMonths";
 import MonthsNotice from "../Components/Notices/MonthsNotice";
 import Page from "../Components/Shell/Page";
-import PillTabs from "../Components/Ui/PillTabs";
 import type { PageProps } from "../Components/Shell/routes";
-import { useMonths } from "../Components/hooks/useMonths";
+import PillTabs from "../Components/Ui/PillTabs";
 import PrayerGrid from "./PrayerGrid";
 import Week from "./Week";
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import type { DayUsage } from "../../Blocking/usage";
 import { SPACE } from "../../Theme";
-import Card from "../Components/Ui/Card";
 import { useWording } from "../Components/hooks/appContext";
+import Card from "../Components/Ui/Card";
 import Label from "../Components/Ui/Label";
 
 interface WeekTotalsProps {

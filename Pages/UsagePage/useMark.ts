@@ -2,8 +2,8 @@ import type { Block } from "../../Blocking/blocks";
 import { canBeMarked, isMarked } from "../../Blocking/marks";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { markPrayer } from "../../Redux/thunks/usage";
-import { useServices } from "../Components/hooks/appContext";
 import { useSingleTap } from "../Components/Gestures/doubleTap";
+import { useServices } from "../Components/hooks/appContext";
 
 /** Undefined where there is nothing to mark or take back. */
 export const useMark = (block: Block | undefined) => {

@@ -1,22 +1,30 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { countsBeginAt, isRead, type AdhkarCounts } from "../../Blocking/adhkar";
 import { isOpen } from "../../Blocking/occurrence";
 import type { BlockWindow } from "../../Blocking/windows";
 import { ADHKAR, PERIODS, type AdhkarItem, type AdhkarSet, type Period } from "../../Content/Adhkar/adhkar";
 import { addDays, type Day } from "../../Timekeeping/days";
+import { countsBeginAt, isRead, type AdhkarCounts } from "../../Worship/adhkar";
 import type { RootState } from "../state";
 import { selectRules, selectRulesById } from "./rules";
-import { selectWhereabouts } from "./timetable";
+import { selectLocalTimes } from "./timetable";
 
 const NO_COUNTS: AdhkarCounts = {};
 
 const selectBeginnings = createSelector(
-  [({ clock }: RootState) => clock.today, selectWhereabouts, ({ occurrences }: RootState) => occurrences.live],
-  (today, whereabouts, live) => ({
-    morning: countsBeginAt("morning", today, whereabouts, live),
-    evening: countsBeginAt("evening", today, whereabouts, live),
-  }),
+  [({ clock }: RootState) => clock.today, selectLocalTimes, ({ occurrences }: RootState) => occurrences.live],
+  (today, localTimes, live) => {
+    const beginning = (period: Period) => {
+      const own = live.filter(({ type, date }) => type === `${period}Adhkar` && date === today);
+      return countsBeginAt(
+        period,
+        today,
+        localTimes,
+        own.map(({ startsAt }) => startsAt),
+      );
+    };
+    return { morning: beginning("morning"), evening: beginning("evening") };
+  },
 );
 
 /** When today's counts will begin, or null once they have. Moving a rule or the place does not take that back. */

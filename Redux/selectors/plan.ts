@@ -10,11 +10,11 @@ import { addDays, DAY } from "../../Timekeeping/days";
 import { startOfDay } from "../../Timekeeping/zone";
 import type { RootState } from "../state";
 import { selectRulesById, selectWorkingRules } from "./rules";
-import { selectNextPrayer, selectWhereabouts } from "./timetable";
+import { selectLocalTimes, selectNextPrayer } from "./timetable";
 import { selectWording } from "./wording";
 
 export const selectWindows = (state: RootState, from = state.clock.now, length = HORIZON) =>
-  windowsBetween(selectWorkingRules(state), state.rules.pause, selectWhereabouts(state), from, from + length);
+  windowsBetween(selectWorkingRules(state), state.rules.pause, selectLocalTimes(state), from, from + length);
 
 export const selectScheduledBlocks = (state: RootState): ScheduledBlock[] =>
   state.occurrences.live.filter(isOpen).flatMap((occurrence) => {

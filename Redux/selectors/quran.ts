@@ -1,10 +1,10 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { countBetween, latestOf, nextUnread, pageAfter } from "../../Blocking/khatma";
-import { finishEstimate } from "../../Blocking/khatmaPace";
 import type { Occurrence } from "../../Blocking/occurrence";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { MINUTE } from "../../Timekeeping/days";
+import { countBetween, latestOf, nextUnread, pageAfter } from "../../Worship/khatma";
+import { finishEstimate } from "../../Worship/khatmaPace";
 import { isSameKhatma } from "../slices/pastKhatmas";
 import type { RootState } from "../state";
 import { selectRulesById } from "./rules";
@@ -50,7 +50,7 @@ const selectOnward = createSelector(
 );
 
 /** Where the user stopped, and when. */
-export const selectPlace = (state: RootState) => {
+export const selectReadingPosition = (state: RootState) => {
   const [{ bookmark }, onward] = [state.reading, selectOnward(state)];
   return bookmark && bookmark.at > onward.at ? bookmark : onward;
 };
@@ -59,7 +59,7 @@ const countsFrom = ({ startsAt, plannedAt }: Occurrence) => Math.max(startsAt, p
 
 /** A block opens at the next unread page, or where the user stopped if they have already read during it. */
 export const selectOpeningPage = (state: RootState, occurrence: Occurrence): number => {
-  const { page, at } = selectPlace(state);
+  const { page, at } = selectReadingPosition(state);
   return at >= countsFrom(occurrence) ? page : (selectNextUnread(state) ?? page);
 };
 
@@ -87,5 +87,5 @@ export const selectEarnedByReading = (state: RootState): string[] =>
   });
 
 /*
-The khatma's figures, the user's place in the mushaf, and how far each Quran block has been read.
+The khatma's figures, the user's position in the mushaf, and how far each Quran block has been read.
 */

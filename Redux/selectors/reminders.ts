@@ -9,7 +9,7 @@ import type { RootState } from "../state";
 import { selectCoverageEnd } from "./plan";
 import { selectRulesById } from "./rules";
 import { selectTimedTasks } from "./tasks";
-import { selectWhereabouts } from "./timetable";
+import { selectLocalTimes } from "./timetable";
 import { selectWording } from "./wording";
 
 /** iOS keeps 64 pending notifications; the rest are left for the shield's. */
@@ -19,7 +19,7 @@ const PRAYER_DAYS = 12;
 type Source = (state: RootState, now: number) => Reminder[];
 
 const prayers: Source = (state, now) => {
-  const [{ zone, timetable }, { t, time, joined }] = [selectWhereabouts(state), selectWording(state)];
+  const [{ zone, timetable }, { t, time, joined }] = [selectLocalTimes(state), selectWording(state)];
   return (timetable ? prayersAfter(timetable, zone, now, PRAYER_DAYS) : [])
     .filter(({ at }) => at >= pausedUntil(state.rules.pause, "prayer"))
     .map(({ prayer, date, at }) => ({

@@ -6,10 +6,10 @@ import type { RootState } from "../state";
 import { selectIsReadFor } from "./adhkar";
 import { selectLiveByRule } from "./blocks";
 import { selectHasRoomFor, selectObstacle } from "./rules";
-import { selectWhereabouts } from "./timetable";
+import { selectLocalTimes } from "./timetable";
 
 const selectUnfinishedWindows = (state: RootState, rule: Rule, from: number, to: number) =>
-  windowsBetween([rule], state.rules.pause, selectWhereabouts(state), from, to).filter(
+  windowsBetween([rule], state.rules.pause, selectLocalTimes(state), from, to).filter(
     ({ id }) => !state.occurrences.live.some((each) => each.id === id && (each.final || each.state === "active")),
   );
 

@@ -1,10 +1,9 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
-import type { Whereabouts } from "../../Blocking/windows";
 import { daysFrom } from "../../Timekeeping/days";
 import { CONVENTIONS } from "../../Timekeeping/methods";
-import { prayersAfter, timetableFor, type Timetable } from "../../Timekeeping/timetable";
+import { prayersAfter, timetableFor, type LocalTimes, type Timetable } from "../../Timekeeping/timetable";
 import type { RootState } from "../state";
 
 const CACHED_DAYS = 7;
@@ -49,13 +48,13 @@ export const selectTimesToCache = (state: RootState) => {
   return { inputs: source.inputs, days: Object.fromEntries(week.map((day) => [day, source.compute(day)])) };
 };
 
-export const selectWhereabouts = createSelector([selectZone, selectTimetable], (zone, timetable): Whereabouts => ({
+export const selectLocalTimes = createSelector([selectZone, selectTimetable], (zone, timetable): LocalTimes => ({
   zone,
   timetable,
 }));
 
 export const selectNextPrayer = createSelector(
-  [selectWhereabouts, ({ clock }: RootState) => clock.now],
+  [selectLocalTimes, ({ clock }: RootState) => clock.now],
   ({ zone, timetable }, now) => (timetable ? prayersAfter(timetable, zone, now, 2)[0] : undefined),
 );
 

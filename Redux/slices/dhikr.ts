@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-import { DHIKR_LIMITS } from "../../Blocking/dhikr";
 import type { Day } from "../../Timekeeping/days";
+import { DHIKR_LIMITS } from "../../Worship/dhikr";
 
 export const dhikrSchema = z.object({ days: z.record(z.iso.date(), z.record(z.string(), z.int().min(1))) });
 

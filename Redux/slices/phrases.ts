@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-import { DHIKR_LIMITS } from "../../Blocking/dhikr";
+import { DHIKR_LIMITS } from "../../Worship/dhikr";
 
 export const phrasesSchema = z.object({
   own: z.array(z.object({ id: z.string(), text: z.string().min(1), isDeleted: z.boolean() })),

@@ -59,9 +59,9 @@ const put = (state: TasksState, ...records: Task[]) => {
   state.live = [...current(state).live.filter(({ id }) => !ids.has(id)), ...records];
 };
 
-const lastPlace = (state: TasksState) => {
+const lastIndex = (state: TasksState) => {
   const { live, routines } = current(state);
-  return [...live, ...routines].reduce((place, { sortIndex }) => Math.max(place, sortIndex + 1), 0);
+  return [...live, ...routines].reduce((index, { sortIndex }) => Math.max(index, sortIndex + 1), 0);
 };
 
 const endRoutine = (state: TasksState, id: string, day: Day) => {
@@ -89,7 +89,7 @@ export const tasks = createSlice({
   reducers: {
     taskAdded: (state, { payload }: PayloadAction<{ id: string; date: Day; fields: TaskFields; today: Day }>) => {
       const { id, date, fields, today } = payload;
-      const task = { ...fields, id, date, repeatDaily: false, done: false, sortIndex: lastPlace(state) };
+      const task = { ...fields, id, date, repeatDaily: false, done: false, sortIndex: lastIndex(state) };
       if (fields.repeatDaily) beginRoutine(state, task, fields, date, today);
       else put(state, task);
     },
@@ -107,11 +107,11 @@ export const tasks = createSlice({
     taskChecked: (state, { payload: { task, done } }: PayloadAction<{ task: Task; done: boolean }>) =>
       put(state, { ...task, done }),
     taskMoved: (state, { payload: { task, date } }: PayloadAction<{ task: Task; date: Day }>) =>
-      put(state, { ...task, date, sortIndex: lastPlace(state) }),
+      put(state, { ...task, date, sortIndex: lastIndex(state) }),
     tasksReordered: (state, { payload }: PayloadAction<Task[]>) => {
       put(state, ...payload.flatMap((task, sortIndex) => (task.sortIndex === sortIndex ? [] : { ...task, sortIndex })));
-      const places = new Map(payload.map((task, place) => [routineIdOf(task), place]));
-      for (const routine of state.routines) routine.sortIndex = places.get(routine.id) ?? routine.sortIndex;
+      const indexes = new Map(payload.map((task, index) => [routineIdOf(task), index]));
+      for (const routine of state.routines) routine.sortIndex = indexes.get(routine.id) ?? routine.sortIndex;
     },
     taskDeleted: (state, { payload: { task, today } }: PayloadAction<{ task: Task; today: Day }>) =>
       remove(state, task, today),

@@ -10,13 +10,13 @@ import {
   type Unsaved,
 } from "../slices/storage";
 import { dataErased, documentsOf, documentsReplaced, rootReducer, type RootState } from "../state";
+import { DAMAGED, type DocumentStore } from "./documentStore";
 import { isMonth, SLICE_NAMES, type Documents, type SliceName } from "./format";
-import { DAMAGED, type Vault } from "./vault";
 
 // These record what happened on the phone, which a failed write cannot undo. They stay, and are written again.
 const FACTS: string[] = ["access", "subscription", "occurrences", "reading", "prayerTimes"] satisfies SliceName[];
 
-export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) => {
+export const persistenceFor = (documentStore: DocumentStore, getStore: () => Store<RootState>) => {
   const getState = () => getStore().getState();
   const dispatch: Store["dispatch"] = (action) => getStore().dispatch(action);
 
@@ -53,7 +53,9 @@ export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) =
         for (const [name, value] of Object.entries(documentsOf(getState()))) {
           if (value === saved[name] && !doubtful.has(name)) continue;
           doubtful.add(name);
-          await (isMonth(name) && !(value as unknown[]).length ? vault.remove(name) : vault.write(name, value));
+          await (isMonth(name) && !(value as unknown[]).length
+            ? documentStore.remove(name)
+            : documentStore.write(name, value));
           doubtful.delete(name);
           saved[name] = value;
         }
@@ -72,20 +74,22 @@ export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) =
     timeout: 0,
     serialize: false,
     deserialize: false,
-    storage: { getItem: async () => saved, setItem: save, removeItem: vault.erase },
+    storage: { getItem: async () => saved, setItem: save, removeItem: documentStore.erase },
   };
 
   return {
     reducer: persistReducer(config, rootReducer) as unknown as typeof rootReducer,
     save,
-    storedNames: vault.names,
+    storedNames: documentStore.names,
 
     load: () =>
       inTurn(async () => {
         if (["ready", "damaged"].includes(getState().storage.status)) return;
         try {
-          if (!(await vault.open())) return void dispatch(storageRefused("newer"));
-          const read = await Promise.all(SLICE_NAMES.map(async (name) => [name, await vault.read(name)] as const));
+          if (!(await documentStore.open())) return void dispatch(storageRefused("newer"));
+          const read = await Promise.all(
+            SLICE_NAMES.map(async (name) => [name, await documentStore.read(name)] as const),
+          );
           const whole = read.filter(([, value]) => value !== undefined && value !== DAMAGED);
           saved = { ...documentsOf(getState()), ...Object.fromEntries(whole) };
           await new Promise<void>((rehydrated) => persistStore(getStore(), null, rehydrated));
@@ -97,7 +101,7 @@ export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) =
 
     /** Brings a month of history into the state. Rejects if it cannot be read. */
     loadMonth: async (name: string) => {
-      const value = saved[name] ?? (await vault.read(name)) ?? [];
+      const value = saved[name] ?? (await documentStore.read(name)) ?? [];
       if (value === DAMAGED) {
         dispatch(storageRead([...new Set([...getState().storage.damaged, name])]));
         throw new Error(`${name} is damaged`);
@@ -110,7 +114,7 @@ export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) =
     /** Moves the damaged documents to keys of their own, and goes on without them. Rejects if storage refuses. */
     setAsideDamaged: (at: number) =>
       inTurn(async () => {
-        for (const name of getState().storage.damaged) await vault.setAside(name, at);
+        for (const name of getState().storage.damaged) await documentStore.setAside(name, at);
         dispatch(storageRead([]));
       }),
 
@@ -126,7 +130,7 @@ export const persistenceFor = (vault: Vault, getStore: () => Store<RootState>) =
       inTurn(async () => {
         for (const name of Object.keys(saved)) doubtful.add(name);
         void save();
-        await vault.erase();
+        await documentStore.erase();
         doubtful.clear();
         saved = documentsOf(rootReducer(undefined, dataErased()));
         dispatch(writeFailureDismissed());

@@ -1,14 +1,15 @@
 import { createListenerMiddleware, type ListenerEffectAPI } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
+import { selectIsReady } from "../selectors/storage";
 import type { RootState } from "../state";
+import { readClock } from "../thunks/clock";
 import type { AppDispatch } from "../thunks/thunk";
 import { advance } from "./advance";
 import { archivePast } from "./archive";
 import { completeEarned } from "./earned";
 import { publishPlan } from "./publish";
 import { publishReminders } from "./remind";
-import { readClock, selectIsReady } from "./wake";
 
 type Effect = (api: ListenerEffectAPI<RootState, AppDispatch>) => void | Promise<void>;
 

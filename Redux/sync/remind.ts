@@ -1,4 +1,4 @@
-import { within } from "../../Services/within";
+import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
 import { selectReminders } from "../selectors/reminders";
 import type { AppThunk } from "../thunks/thunk";
@@ -6,7 +6,9 @@ import type { AppThunk } from "../thunks/thunk";
 export const publishReminders =
   (): AppThunk<Promise<void>> =>
   async (_, getState, { reminders, clock }) => {
-    await Promise.allSettled([within(10 * SECOND, reminders.replaceAll(selectReminders(getState(), clock.now())))]);
+    await Promise.allSettled([
+      withTimeout(10 * SECOND, reminders.replaceAll(selectReminders(getState(), clock.now()))),
+    ]);
   };
 
 /*

@@ -1,8 +1,8 @@
-import { lastCounted } from "../../Blocking/adhkar";
 import { ADHKAR, type AdhkarItem, type AdhkarSet, type Period } from "../../Content/Adhkar/adhkar";
+import { lastCounted } from "../../Worship/adhkar";
 import { selectAdhkarCounts, selectAdhkarDay, selectAdhkarRenewal, selectItemCount } from "../selectors/adhkar";
 import { adhkarCounted } from "../slices/adhkar";
-import { readClock } from "../sync/wake";
+import { readClock } from "./clock";
 import type { AppThunk } from "./thunk";
 
 const setCount =

@@ -1,6 +1,6 @@
 import type { ReminderScreen } from "../../Services/reminders";
 import { selectActiveBlocks } from "../selectors/blocks";
-import { readClock } from "../sync/wake";
+import { readClock } from "./clock";
 import type { AppThunk } from "./thunk";
 
 /** Leads to the right screen whenever the user comes into the app. Returns a function that stops it. */

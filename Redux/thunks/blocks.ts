@@ -1,9 +1,9 @@
 import { isOpen, type Outcome } from "../../Blocking/occurrence";
-import { within } from "../../Services/within";
+import { withTimeout } from "../../Services/withTimeout";
 import { occurrencesEnded } from "../slices/occurrences";
 import { retryAsked } from "../slices/sync";
-import { LIFT_DEADLINE, publishLifts } from "../sync/publish";
-import { readClock } from "../sync/wake";
+import { readClock } from "./clock";
+import { LIFT_DEADLINE, publishLifts } from "./lifts";
 import type { AppThunk } from "./thunk";
 
 /** Ends those of these occurrences that are still open. Their shields are lifted before any other work. */
@@ -27,14 +27,14 @@ export const retrySync = (): AppThunk => (dispatch) => {
 export const repairBlocking =
   (): AppThunk<Promise<void>> =>
   (dispatch, _, { screenTime }) =>
-    within(LIFT_DEADLINE, screenTime.cancelAll()).finally(() => dispatch(retrySync()));
+    withTimeout(LIFT_DEADLINE, screenTime.cancelAll()).finally(() => dispatch(retrySync()));
 
 /** Lifts whatever Screen Time is shielding, without relying on the app's own data. Rejects if it does not answer. */
 export const endCurrentBlocks =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _, { screenTime }) => {
-    const { shieldingIds } = await within(LIFT_DEADLINE, screenTime.getReport());
-    await within(LIFT_DEADLINE, Promise.all(shieldingIds.map((id) => screenTime.lift(id, "skipped"))));
+    const { shieldingIds } = await withTimeout(LIFT_DEADLINE, screenTime.getReport());
+    await withTimeout(LIFT_DEADLINE, Promise.all(shieldingIds.map((id) => screenTime.lift(id, "skipped"))));
     dispatch(readClock());
   };
 

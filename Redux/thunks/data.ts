@@ -1,10 +1,10 @@
 import type { Language } from "../../Language/wording";
-import { within } from "../../Services/within";
+import { withTimeout } from "../../Services/withTimeout";
 import { selectHasAccess } from "../selectors/rules";
 import { settingsChanged } from "../slices/settings";
-import { LIFT_DEADLINE } from "../sync/publish";
-import { wake } from "../sync/wake";
+import { LIFT_DEADLINE } from "./lifts";
 import type { AppThunk } from "./thunk";
+import { wake } from "./wake";
 
 /** The layout's direction is fixed for a run of the app, so a change of direction restarts it, once it is stored. */
 export const changeLanguage =
@@ -33,7 +33,7 @@ export const eraseData =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { persistence, screenTime }) => {
     try {
-      if (selectHasAccess(getState())) await within(LIFT_DEADLINE, screenTime.cancelAll());
+      if (selectHasAccess(getState())) await withTimeout(LIFT_DEADLINE, screenTime.cancelAll());
       await persistence.erase();
     } finally {
       void dispatch(wake());

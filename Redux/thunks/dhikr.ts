@@ -1,4 +1,4 @@
-import { isSamePhrase, tidyPhrase } from "../../Blocking/dhikr";
+import { isSamePhrase, tidyPhrase } from "../../Worship/dhikr";
 import { selectChosenPhrase, selectPhraseCount } from "../selectors/dhikr";
 import { dhikrCounted } from "../slices/dhikr";
 import { phraseSaved } from "../slices/phrases";

@@ -1,4 +1,4 @@
-import { within } from "../../Services/within";
+import { withTimeout } from "../../Services/withTimeout";
 import { HOUR, SECOND } from "../../Timekeeping/days";
 import { nameOfPlace, usualCalculationAt } from "../../Timekeeping/places";
 import type { Coordinates } from "../../Timekeeping/timetable";
@@ -15,7 +15,7 @@ const rounded = (degrees: number) => Number(degrees.toFixed(4));
 const takeFix =
   (): AppThunk<Promise<Coordinates>> =>
   async (dispatch, getState, { location, clock }) => {
-    const { latitude, longitude } = await within(FIX_DEADLINE, location.locate());
+    const { latitude, longitude } = await withTimeout(FIX_DEADLINE, location.locate());
     const fix = { latitude: rounded(latitude), longitude: rounded(longitude) };
     dispatch(located({ fix, at: clock.now(), zone: getState().clock.zone }));
     return fix;

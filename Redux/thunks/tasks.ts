@@ -48,14 +48,14 @@ export const deleteTask =
     };
   };
 
-/** Moves one of today's tasks down the list by this many places, or up if negative. */
+/** Moves one of today's tasks down the list by this many rows, or up if negative. */
 export const shiftTask =
-  (id: string, places: number): AppThunk =>
+  (id: string, rows: number): AppThunk =>
   (dispatch, getState) => {
     const ordered = [...selectTodaysTasks(getState()).values()];
     const from = ordered.findIndex((task) => task.id === id);
-    if (from < 0 || !places || !ordered[from + places]) return;
-    ordered.splice(from + places, 0, ...ordered.splice(from, 1));
+    if (from < 0 || !rows || !ordered[from + rows]) return;
+    ordered.splice(from + rows, 0, ...ordered.splice(from, 1));
     dispatch(tasksReordered(ordered));
   };
 

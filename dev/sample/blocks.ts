@@ -1,9 +1,10 @@
 import { finish, type Occurrence, type Outcome } from "../../Blocking/occurrence";
 import { replan } from "../../Blocking/plan";
 import type { Rule } from "../../Blocking/rule";
-import { windowsBetween, type Whereabouts } from "../../Blocking/windows";
+import { windowsBetween } from "../../Blocking/windows";
 import { monthName } from "../../Redux/slices/history";
 import { addDays, MINUTE, monthOf } from "../../Timekeeping/days";
+import type { LocalTimes } from "../../Timekeeping/timetable";
 import { dayAt, startOfDay } from "../../Timekeeping/zone";
 
 /** How a block ended: completed or skipped after ten minutes, expired, or nothing for one that never ran. */
@@ -13,10 +14,10 @@ export const mostlyCompleted: Ending = (_, index) =>
   index % 11 === 4 ? "expired" : index % 19 === 9 ? "skipped" : "completed";
 
 /** What is stored after these rules have run for this many days, today included. */
-export const sampleBlocks = (rules: Rule[], whereabouts: Whereabouts, days: number, now: number, endingOf: Ending) => {
-  const today = dayAt(whereabouts.zone, now);
-  const [from, archivedThrough] = [startOfDay(whereabouts.zone, addDays(today, 1 - days)), addDays(today, -2)];
-  const windows = windowsBetween(rules, null, whereabouts, from, now).filter(
+export const sampleBlocks = (rules: Rule[], localTimes: LocalTimes, days: number, now: number, endingOf: Ending) => {
+  const today = dayAt(localTimes.zone, now);
+  const [from, archivedThrough] = [startOfDay(localTimes.zone, addDays(today, 1 - days)), addDays(today, -2)];
+  const windows = windowsBetween(rules, null, localTimes, from, now).filter(
     ({ startsAt, expiresAt }) => startsAt >= from && expiresAt <= now,
   );
   const ended = replan([], windows, from).flatMap((planned, index) => {

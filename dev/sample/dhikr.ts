@@ -1,10 +1,10 @@
-import { DHIKR_LIMITS } from "../../Blocking/dhikr";
 import { ADHKAR } from "../../Content/Adhkar/adhkar";
 import type { Language } from "../../Language/wording";
 import { adhkar } from "../../Redux/slices/adhkar";
 import type { RootState } from "../../Redux/state";
 import type { Documents } from "../../Redux/storage/format";
 import { addDays, daysFrom, type Day } from "../../Timekeeping/days";
+import { DHIKR_LIMITS } from "../../Worship/dhikr";
 
 const OWN_ID = "sample-phrase";
 const OWN_TEXT = { ar: "حسبي الله ونعم الوكيل", en: "Hasbiyallahu wa ni’mal wakil" };

@@ -4,7 +4,7 @@ import { isOpen } from "../../Blocking/occurrence";
 import { HORIZON } from "../../Blocking/plan";
 import { windowsBetween } from "../../Blocking/windows";
 import { selectWorkingRules } from "../../Redux/selectors/rules";
-import { selectWhereabouts } from "../../Redux/selectors/timetable";
+import { selectLocalTimes } from "../../Redux/selectors/timetable";
 import { MAX_ACTIVITIES } from "../inMemoryScreenTime";
 
 const USER_SLICES = ["settings", "rules", "khatma", "pastKhatmas", "adhkar", "phrases", "dhikr", "tasks"];
@@ -36,7 +36,7 @@ export const INVARIANTS = {
 
   "every window that is due is blocking or was ended": ({ phone, state, shielding, isInStep, isOpenNow }) =>
     (isInStep && isOpenNow
-      ? windowsBetween(selectWorkingRules(state), state.rules.pause, selectWhereabouts(state), phone.now, phone.now + 1)
+      ? windowsBetween(selectWorkingRules(state), state.rules.pause, selectLocalTimes(state), phone.now, phone.now + 1)
       : []
     ).filter(
       ({ id }) => !shielding.includes(id) && !state.occurrences.live.some((each) => each.id === id && each.final),

@@ -1,9 +1,9 @@
-import { nextToRead } from "../../Blocking/adhkar";
 import { ADHKAR } from "../../Content/Adhkar/adhkar";
 import { sampleRule, settingsIn } from "../../dev/sample/sampleData";
 import { selectAdhkarCounts, selectIsReadToday, selectItemsRead } from "../../Redux/selectors/adhkar";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { countItem, takeBackCount } from "../../Redux/thunks/adhkar";
+import { nextToRead } from "../../Worship/adhkar";
 import { testPhone } from "../support/testPhone";
 
 jest.mock("../../Content/Quran/text.json", () => {

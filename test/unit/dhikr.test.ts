@@ -1,4 +1,3 @@
-import { parseTarget, phraseProblem, roundOf } from "../../Blocking/dhikr";
 import { BUILT_IN_PHRASES } from "../../Content/Adhkar/phrases";
 import { sampleDhikr } from "../../dev/sample/dhikr";
 import { selectItemsRead } from "../../Redux/selectors/adhkar";
@@ -11,6 +10,7 @@ import {
 } from "../../Redux/selectors/dhikr";
 import { phraseChosen, phraseDeleted } from "../../Redux/slices/phrases";
 import { countDhikr, resetDhikr, savePhrase, undoDhikr } from "../../Redux/thunks/dhikr";
+import { parseTarget, phraseProblem, roundOf } from "../../Worship/dhikr";
 import { testPhone } from "../support/testPhone";
 
 jest.useFakeTimers();

@@ -1,4 +1,3 @@
-import { daysToRead, pagesADay } from "../../Blocking/khatmaPace";
 import { span } from "../../Content/Quran/divisions";
 import { sampleQuran } from "../../dev/sample/quran";
 import {
@@ -6,12 +5,13 @@ import {
   selectNextUnread,
   selectPagesRead,
   selectPastKhatmas,
-  selectPlace,
+  selectReadingPosition,
 } from "../../Redux/selectors/quran";
 import { retryWrite } from "../../Redux/thunks/data";
 import { logPages, moveBookmark, startNewKhatma, togglePage } from "../../Redux/thunks/quran";
 import { HOUR, MINUTE } from "../../Timekeeping/days";
 import { endOfHijriMonth, endOfRamadan } from "../../Timekeeping/months";
+import { daysToRead, pagesADay } from "../../Worship/khatmaPace";
 import { testPhone } from "../support/testPhone";
 
 jest.useFakeTimers();
@@ -65,7 +65,7 @@ test("undoing a range keeps what was read before it, and never reaches into the 
 });
 
 test("the user's place follows the last page turned to, logged or reread", async () => {
-  const place = () => [selectPlace(phone.state()).page, selectNextUnread(phone.state())];
+  const place = () => [selectReadingPosition(phone.state()).page, selectNextUnread(phone.state())];
   expect(place()).toEqual([1, 1]);
   await later(logPages(span(300, 310)));
   expect(place()).toEqual([311, 311]);
@@ -105,7 +105,7 @@ describe("a new khatma", () => {
     await later(startNewKhatma());
     const readAt = [finishedAt, ...Array(603).fill(startedAt)];
     expect(phone.stored("pastKhatmas").list).toEqual([{ number: 1, startedAt, finishedAt, readAt }]);
-    expect([phone.stored("khatma").number, selectPlace(phone.state()).page]).toEqual([2, 1]);
+    expect([phone.stored("khatma").number, selectReadingPosition(phone.state()).page]).toEqual([2, 1]);
     expect(selectFinishEstimate(phone.state())).toBe("2027-01-14");
   });
 

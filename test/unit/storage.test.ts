@@ -1,9 +1,9 @@
 import { sampleRule } from "../../dev/sample/sampleData";
 import { settingsChanged } from "../../Redux/slices/settings";
-import { wake } from "../../Redux/sync/wake";
 import { endCurrentBlocks } from "../../Redux/thunks/blocks";
 import { eraseData, retryWrite } from "../../Redux/thunks/data";
 import { saveRule } from "../../Redux/thunks/rules";
+import { wake } from "../../Redux/thunks/wake";
 import { testPhone } from "../support/testPhone";
 
 jest.useFakeTimers();

@@ -7,11 +7,11 @@ import { wordingFor } from "../../Language/wording";
 import { timetableFor } from "../../Timekeeping/timetable";
 import { clockTimeAt, dayAt } from "../../Timekeeping/zone";
 
-const whereaboutsOf = (place) => ({
+const localTimesOf = (place) => ({
   zone: place.zone,
   timetable: timetableFor(place, place.zone, { method: "Egypt", asrSchool: "standard" }),
 });
-const [cairo, london] = [PLACES.Cairo, PLACES.London].map(whereaboutsOf);
+const [cairo, london] = [PLACES.Cairo, PLACES.London].map(localTimesOf);
 const nowhere = { zone: cairo.zone, timetable: null };
 
 /** "+" marks the next day. */
@@ -66,8 +66,8 @@ test.each([
   [{ type: "morningAdhkar" }, nowhere, ["startNeedsPlace", "endNeedsPlace"]],
   [{ type: "eveningAdhkar", startTime: "18:00" }, london, ["startPassesEnd"]],
   [{ type: "eveningAdhkar", startTime: "18:00", endTime: "21:00" }, london, []],
-])("the editor's check %#", (changes, whereabouts, expected) => {
-  const problems = problemsWith(sampleRule("r", changes), whereabouts, "2027-06-01");
+])("the editor's check %#", (changes, localTimes, expected) => {
+  const problems = problemsWith(sampleRule("r", changes), localTimes, "2027-06-01");
   expect(Object.keys(problems).filter((name) => problems[name])).toEqual(expected);
 });
 

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
 
-import { nextToRead } from "../../../Blocking/adhkar";
 import { ADHKAR, type AdhkarItem, type AdhkarSet, type Period } from "../../../Content/Adhkar/adhkar";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectAdhkarCounts } from "../../../Redux/selectors/adhkar";
+import { nextToRead } from "../../../Worship/adhkar";
 import { useKeepAwake } from "../hooks/useKeepAwake";
 import Page from "../Shell/Page";
 import CountBar from "./CountBar";

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
-import { lastCounted } from "../../../Blocking/adhkar";
 import { ADHKAR, type AdhkarItem, type AdhkarSet, type Period } from "../../../Content/Adhkar/adhkar";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectAdhkarCounts, selectItemCount } from "../../../Redux/selectors/adhkar";
 import { countItem, takeBackCount } from "../../../Redux/thunks/adhkar";
 import { RADIUS, SPACE } from "../../../Theme";
+import { lastCounted } from "../../../Worship/adhkar";
 import { usePalette, useWording } from "../hooks/appContext";
 import IconButton from "../Ui/IconButton";
 import Label from "../Ui/Label";

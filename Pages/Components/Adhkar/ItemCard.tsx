@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { passageAt } from "../../../Content/Adhkar/passage";
 import { RADIUS, SPACE } from "../../../Theme";
-import Ayat from "../Mushaf/Ayat";
-import Card from "../Ui/Card";
 import { useWording } from "../hooks/appContext";
 import { usePaper } from "../hooks/usePaper";
-import Label from "../Ui/Label";
+import Ayat from "../Mushaf/Ayat";
 import Scripture from "../Mushaf/Scripture";
+import Card from "../Ui/Card";
+import Label from "../Ui/Label";
 
 interface ItemCardProps {
   item: AdhkarItem;

@@ -3,9 +3,9 @@ import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 
 import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { SPACE } from "../../../Theme";
-import Hero from "../Ui/Hero";
 import { useReducedMotion, useWording } from "../hooks/appContext";
 import { useAnnouncement } from "../hooks/useAnnouncement";
+import Hero from "../Ui/Hero";
 import { sheetContent, sheetStack } from "../Ui/Sheet";
 import ItemCard from "./ItemCard";
 import ItemRow from "./ItemRow";

@@ -5,8 +5,8 @@ import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectItemCount } from "../../../Redux/selectors/adhkar";
 import { SPACE } from "../../../Theme";
-import Card from "../Ui/Card";
 import { useWording } from "../hooks/appContext";
+import Card from "../Ui/Card";
 import Label from "../Ui/Label";
 import StarBadge from "../Ui/StarBadge";
 

@@ -4,8 +4,8 @@ import { ADHKAR, type AdhkarSet, type Period } from "../../../Content/Adhkar/adh
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectItemsRead } from "../../../Redux/selectors/adhkar";
 import { SPACE } from "../../../Theme";
-import Hint from "../Ui/Hint";
 import { useWording } from "../hooks/appContext";
+import Hint from "../Ui/Hint";
 import ProgressBar from "../Ui/ProgressBar";
 
 interface SetProgressProps {

@@ -2,10 +2,10 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Dropdown as ElementDropdown } from "react-native-element-dropdown";
 
 import { RADIUS, SPACE, TARGET } from "../../../Theme";
-import type { Option } from "./Chips";
 import { usePalette, useWording } from "../hooks/appContext";
 import Icon from "../Ui/Icon";
 import Label, { type LabelProps } from "../Ui/Label";
+import type { Option } from "./Chips";
 
 interface DropdownProps<Value> {
   label: string;

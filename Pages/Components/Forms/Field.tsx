@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "../../../Theme";
-import Input, { type InputProps } from "./Input";
 import Label from "../Ui/Label";
 import Problem from "../Ui/Problem";
+import Input, { type InputProps } from "./Input";
 
 interface FieldProps extends InputProps {
   problem?: string | false | null;

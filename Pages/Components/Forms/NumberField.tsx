@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { parseWhole } from "../../../Language/numbers";
 import { useWording } from "../hooks/appContext";
-import Input from "./Input";
 import Problem from "../Ui/Problem";
+import Input from "./Input";
 import Slider, { type SliderProps } from "./Slider";
 import Stepper from "./Stepper";
 

@@ -4,8 +4,8 @@ import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectIsKhatmaComplete } from "../../../Redux/selectors/quran";
 import { startNewKhatma } from "../../../Redux/thunks/quran";
 import { SPACE } from "../../../Theme";
-import Button from "../Ui/Button";
 import { useWording } from "../hooks/appContext";
+import Button from "../Ui/Button";
 import Notice from "../Ui/Notice";
 
 const KhatmaNotice = () => {

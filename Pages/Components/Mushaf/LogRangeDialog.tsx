@@ -4,10 +4,10 @@ import { span } from "../../../Content/Quran/divisions";
 import { tidyTyped } from "../../../Language/numbers";
 import { useAppDispatch } from "../../../Redux/hooks";
 import { logPages } from "../../../Redux/thunks/quran";
+import { useWording } from "../hooks/appContext";
 import Button from "../Ui/Button";
 import Dialog from "../Ui/Dialog";
 import Hint from "../Ui/Hint";
-import { useWording } from "../hooks/appContext";
 import { showToast } from "../Ui/Toasts";
 import PageField, { parsePage } from "./PageField";
 

@@ -1,8 +1,8 @@
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
 import { parseWhole } from "../../../Language/numbers";
 import Field from "../Forms/Field";
-import { useWording } from "../hooks/appContext";
 import type { InputProps } from "../Forms/Input";
+import { useWording } from "../hooks/appContext";
 
 export const parsePage = (text: string) => parseWhole(text, 1, PAGE_COUNT);
 

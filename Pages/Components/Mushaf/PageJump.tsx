@@ -2,8 +2,8 @@ import { useState } from "react";
 
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectNextUnread } from "../../../Redux/selectors/quran";
-import Button from "../Ui/Button";
 import { useWording } from "../hooks/appContext";
+import Button from "../Ui/Button";
 import PageField, { parsePage } from "./PageField";
 import type { OpenPage } from "./useLeafing";
 

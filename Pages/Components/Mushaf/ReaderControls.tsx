@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
 import { SPACE } from "../../../Theme";
+import { useServices, useWording } from "../hooks/appContext";
 import Button from "../Ui/Button";
 import Dialog from "../Ui/Dialog";
-import { useServices, useWording } from "../hooks/appContext";
 import IconButton from "../Ui/IconButton";
 import ReadingSize from "./ReadingSize";
 import type { Leafing } from "./useLeafing";

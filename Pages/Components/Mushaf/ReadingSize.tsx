@@ -2,11 +2,11 @@ import prayerAyah from "../../../Content/Quran/prayerAyah.json";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { settingsChanged } from "../../../Redux/slices/settings";
 import { READING_SIZE } from "../../../Theme";
-import Card from "../Ui/Card";
+import Slider from "../Forms/Slider";
 import { useWording } from "../hooks/appContext";
 import { usePaper } from "../hooks/usePaper";
+import Card from "../Ui/Card";
 import Scripture from "./Scripture";
-import Slider from "../Forms/Slider";
 
 const ReadingSize = () => {
   const dispatch = useAppDispatch();

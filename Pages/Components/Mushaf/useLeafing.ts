@@ -1,11 +1,11 @@
 import { useState } from "react";
 
-import { pageAfter } from "../../../Blocking/khatma";
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { logPages, moveBookmark } from "../../../Redux/thunks/quran";
-import { useServices } from "../hooks/appContext";
+import { pageAfter } from "../../../Worship/khatma";
 import { useTapGuard } from "../Gestures/doubleTap";
+import { useServices } from "../hooks/appContext";
 
 /** With a surah, the page opens at that surah's heading. */
 export type OpenPage = (page: number, surah?: number) => void;

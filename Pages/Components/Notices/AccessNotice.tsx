@@ -1,9 +1,9 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectHasAccess } from "../../../Redux/selectors/rules";
 import { requestAccess } from "../../../Redux/thunks/permissions";
-import Button from "../Ui/Button";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
+import Button from "../Ui/Button";
 import Notice from "../Ui/Notice";
 
 const AccessNotice = () => {

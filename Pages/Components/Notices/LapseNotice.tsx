@@ -1,8 +1,8 @@
 import { ruleTitle } from "../../../Blocking/titles";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { lapseAcknowledged } from "../../../Redux/slices/rules";
-import Button from "../Ui/Button";
 import { useWording } from "../hooks/appContext";
+import Button from "../Ui/Button";
 import Notice from "../Ui/Notice";
 
 const LapseNotice = () => {

@@ -1,8 +1,8 @@
+import { useWording } from "../hooks/appContext";
+import type { Months } from "../hooks/useMonths";
 import Button from "../Ui/Button";
 import Hint from "../Ui/Hint";
-import { useWording } from "../hooks/appContext";
 import Notice from "../Ui/Notice";
-import type { Months } from "../hooks/useMonths";
 
 interface MonthsNoticeProps extends Months {
   /** Says what could not be read. */

@@ -1,8 +1,8 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectPause } from "../../../Redux/selectors/rules";
 import { pauseChanged } from "../../../Redux/slices/rules";
-import Button from "../Ui/Button";
 import { useWording } from "../hooks/appContext";
+import Button from "../Ui/Button";
 import Notice from "../Ui/Notice";
 
 const PauseNotice = () => {

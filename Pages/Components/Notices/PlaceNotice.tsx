@@ -1,12 +1,12 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectHasTravelled } from "../../../Redux/selectors/travel";
 import { choosePlace, findPlace, keepPlace } from "../../../Redux/thunks/place";
-import Button from "../Ui/Button";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
-import Notice from "../Ui/Notice";
 import { announcePlace } from "../Place/announcePlace";
 import { useRoutes } from "../Shell/routes";
+import Button from "../Ui/Button";
+import Notice from "../Ui/Notice";
 
 const PlaceNotice = () => {
   const dispatch = useAppDispatch();

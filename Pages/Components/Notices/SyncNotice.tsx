@@ -1,8 +1,8 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectSyncTrouble } from "../../../Redux/selectors/blocks";
 import { retrySync } from "../../../Redux/thunks/blocks";
-import Button from "../Ui/Button";
 import { useWording } from "../hooks/appContext";
+import Button from "../Ui/Button";
 import Notice from "../Ui/Notice";
 
 const SyncNotice = () => {

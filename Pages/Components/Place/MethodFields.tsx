@@ -1,11 +1,11 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { settingsChanged } from "../../../Redux/slices/settings";
 import { ASR_SCHOOLS, METHODS } from "../../../Timekeeping/methods";
-import AngleField from "./AngleField";
 import Chips from "../Forms/Chips";
 import Dropdown from "../Forms/Dropdown";
-import Hint from "../Ui/Hint";
 import { useWording } from "../hooks/appContext";
+import Hint from "../Ui/Hint";
+import AngleField from "./AngleField";
 
 const MethodFields = () => {
   const dispatch = useAppDispatch();

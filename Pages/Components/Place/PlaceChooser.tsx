@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import type { SavedPlace } from "../../../Redux/slices/settings";
 import { choosePlace, findPlace } from "../../../Redux/thunks/place";
-import Button from "../Ui/Button";
-import CitySearch from "./CitySearch";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
 import { useIsMounted } from "../hooks/useIsMounted";
-import PlaceFields from "./PlaceFields";
+import Button from "../Ui/Button";
 import Problem from "../Ui/Problem";
+import CitySearch from "./CitySearch";
+import PlaceFields from "./PlaceFields";
 
 interface PlaceChooserProps {
   onChosen: (place: SavedPlace) => void;

@@ -4,11 +4,11 @@ import { countCharacters } from "../../../Language/characters";
 import { parseAxis, parsePair, type Axis } from "../../../Language/coordinates";
 import type { SavedPlace } from "../../../Redux/slices/settings";
 import { nameOfPlace } from "../../../Timekeeping/places";
-import Button from "../Ui/Button";
 import Field from "../Forms/Field";
-import Hint from "../Ui/Hint";
 import { useWording } from "../hooks/appContext";
 import ZoneNotice from "../Notices/ZoneNotice";
+import Button from "../Ui/Button";
+import Hint from "../Ui/Hint";
 
 interface PlaceFieldsProps {
   initial: SavedPlace | null;

@@ -6,11 +6,11 @@ import { useAppSelector } from "../../../Redux/hooks";
 import { selectActiveBlocks } from "../../../Redux/selectors/blocks";
 import { selectTimedIds } from "../../../Redux/selectors/quran";
 import { SPACE } from "../../../Theme";
-import Card from "../Ui/Card";
 import { usePalette, useWording } from "../hooks/appContext";
+import { useRoutes } from "../Shell/routes";
+import Card from "../Ui/Card";
 import Icon from "../Ui/Icon";
 import Label from "../Ui/Label";
-import { useRoutes } from "../Shell/routes";
 
 interface BlockCardProps {
   /** Only a Quran block whose timer is waiting counts. */

@@ -3,10 +3,10 @@ import { ruleTitle } from "../../../Blocking/titles";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectActiveRuleIds } from "../../../Redux/selectors/blocks";
 import { deleteRule } from "../../../Redux/thunks/rules";
+import { useWording } from "../hooks/appContext";
 import Button from "../Ui/Button";
 import Confirm from "../Ui/Confirm";
 import Dialog from "../Ui/Dialog";
-import { useWording } from "../hooks/appContext";
 import Label from "../Ui/Label";
 
 interface DeleteRuleDialogProps {

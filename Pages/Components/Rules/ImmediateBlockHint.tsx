@@ -1,8 +1,8 @@
 import type { Rule } from "../../../Blocking/rule";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectWouldBlockNow } from "../../../Redux/selectors/ruleStatus";
-import Hint from "../Ui/Hint";
 import { useServices } from "../hooks/appContext";
+import Hint from "../Ui/Hint";
 
 interface ImmediateBlockHintProps {
   rule: Rule;

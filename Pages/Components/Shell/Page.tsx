@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACE } from "../../../Theme";
 import { usePalette } from "../hooks/appContext";
-import PageHeader, { type PageHeaderProps } from "./PageHeader";
 import Sheet, { sheetContent } from "../Ui/Sheet";
+import PageHeader, { type PageHeaderProps } from "./PageHeader";
 
 interface PageLayoutProps extends PageHeaderProps {
   /** Pill tabs. */

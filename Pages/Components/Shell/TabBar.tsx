@@ -5,8 +5,8 @@ import { SPACE } from "../../../Theme";
 import { usePalette, useWording } from "../hooks/appContext";
 import Icon, { type IconName } from "../Ui/Icon";
 import Label from "../Ui/Label";
-import { isTab, TABS, type Tab } from "./routes";
 import Tap from "../Ui/Tap";
+import { isTab, TABS, type Tab } from "./routes";
 
 const ICONS: Record<Tab, IconName> = {
   Home: "mosque",

@@ -2,9 +2,9 @@ import { useState } from "react";
 
 import { useAppDispatch } from "../../../Redux/hooks";
 import { restorePurchases } from "../../../Redux/thunks/subscription";
-import Button from "../Ui/Button";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
+import Button from "../Ui/Button";
 import Problem from "../Ui/Problem";
 import { showToast } from "../Ui/Toasts";
 

@@ -8,15 +8,15 @@ import { useAppDispatch } from "../../../Redux/hooks";
 import { MAX_TITLE, taskAdded, taskRestored, type Task, type TaskFields } from "../../../Redux/slices/tasks";
 import { deleteTask, editTask } from "../../../Redux/thunks/tasks";
 import type { Day } from "../../../Timekeeping/days";
+import { useSingleTap } from "../Gestures/doubleTap";
+import { useServices, useWording } from "../hooks/appContext";
+import { useToday } from "../hooks/useToday";
 import Button from "../Ui/Button";
 import Dialog from "../Ui/Dialog";
 import Hint from "../Ui/Hint";
-import { useServices, useWording } from "../hooks/appContext";
-import { useToday } from "../hooks/useToday";
 import Line from "../Ui/Line";
 import Question from "../Ui/Question";
 import { showToast } from "../Ui/Toasts";
-import { useSingleTap } from "../Gestures/doubleTap";
 import TaskForm from "./TaskForm";
 
 interface TaskDialogProps {

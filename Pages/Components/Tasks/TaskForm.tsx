@@ -5,10 +5,10 @@ import type { TaskFields } from "../../../Redux/slices/tasks";
 import { HOUR } from "../../../Timekeeping/days";
 import { clockTimeAt } from "../../../Timekeeping/zone";
 import Field from "../Forms/Field";
-import Hint from "../Ui/Hint";
-import { useServices, useWording } from "../hooks/appContext";
 import TimeField from "../Forms/TimeField";
 import ToggleRow from "../Forms/ToggleRow";
+import { useServices, useWording } from "../hooks/appContext";
+import Hint from "../Ui/Hint";
 
 interface TaskFormProps {
   fields: TaskFields;

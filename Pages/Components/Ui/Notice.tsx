@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "../../../Theme";
-import Card from "./Card";
 import { usePalette } from "../hooks/appContext";
+import Card from "./Card";
 import Icon, { type IconName } from "./Icon";
 import Label from "./Label";
 import Line from "./Line";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
-import Button from "./Button";
 import { useWording } from "../hooks/appContext";
+import Button from "./Button";
 import Label from "./Label";
 
 export interface QuestionProps {

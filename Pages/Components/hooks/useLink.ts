@@ -1,5 +1,5 @@
-import { useServices, useWording } from "./appContext";
 import { showToast } from "../Ui/Toasts";
+import { useServices, useWording } from "./appContext";
 
 /** Gives the press handler that opens a web address. */
 export const useLink = () => {

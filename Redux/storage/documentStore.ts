@@ -16,7 +16,7 @@ const parseJson = (text: string): unknown => {
   }
 };
 
-export const vaultOver = (storage: Storage, migrations: Migration[]) => {
+export const documentStoreOver = (storage: Storage, migrations: Migration[]) => {
   const current = migrations.length + 1;
   /** The newest format in which each document is stored. */
   const formats = new Map<string, number>();
@@ -72,7 +72,7 @@ export const vaultOver = (storage: Storage, migrations: Migration[]) => {
   };
 };
 
-export type Vault = ReturnType<typeof vaultOver>;
+export type DocumentStore = ReturnType<typeof documentStoreOver>;
 
 /*
 Reads and writes one document at a time, as JSON under a versioned key.

@@ -1,22 +1,22 @@
 import type { AdhkarItem, Period } from "../Content/Adhkar/adhkar";
 import type { Day } from "../Timekeeping/days";
+import type { LocalTimes } from "../Timekeeping/timetable";
 import { instantOf } from "../Timekeeping/zone";
-import { ADHKAR_BOUNDS, type BlockWindow, type Whereabouts } from "./windows";
 
 /** By item, in the order in which they were last counted. */
 export type AdhkarCounts = Record<string, number>;
+
+const BEGINS_AT = { morning: "fajr", evening: "asr" } as const;
 
 // These stand in for Fajr and Asr. Both are early, so that a reading at its proper time always counts.
 const WITHOUT_COORDINATES = { morning: "03:00", evening: "12:00" };
 
 /** When a day's counts begin: at Fajr or Asr, or at the start of an earlier block. */
-export const countsBeginAt = (period: Period, day: Day, { zone, timetable }: Whereabouts, blocks: BlockWindow[]) => {
-  const type = `${period}Adhkar` as const;
-  return Math.min(
-    timetable ? timetable(day)[ADHKAR_BOUNDS[type].from] : instantOf(zone, day, WITHOUT_COORDINATES[period]),
-    ...blocks.filter((block) => block.type === type && block.date === day).map(({ startsAt }) => startsAt),
+export const countsBeginAt = (period: Period, day: Day, { zone, timetable }: LocalTimes, blockStarts: number[]) =>
+  Math.min(
+    timetable ? timetable(day)[BEGINS_AT[period]] : instantOf(zone, day, WITHOUT_COORDINATES[period]),
+    ...blockStarts,
   );
-};
 
 export const isRead = ({ id, repeat }: AdhkarItem, counts: AdhkarCounts): boolean => (counts[id] ?? 0) >= repeat;
 

@@ -1,5 +1,5 @@
 /** Rejects if the work has not settled in time. The work itself goes on. */
-export const within = <T>(milliseconds: number, work: Promise<T>): Promise<T> =>
+export const withTimeout = <T>(milliseconds: number, work: Promise<T>): Promise<T> =>
   new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new Error(`No answer in ${milliseconds} ms`)), milliseconds);
     work.then(resolve, reject).finally(() => clearTimeout(timer));

@@ -1,0 +1,25 @@
+import { selectNextBoundary } from "../selectors/plan";
+import { selectIsReady } from "../selectors/storage";
+import { accessRead } from "../slices/access";
+import { readClock } from "../thunks/clock";
+import type { AppThunk } from "../thunks/thunk";
+import { wake } from "../thunks/wake";
+
+export const followPhone =
+  (): AppThunk =>
+  (dispatch, getState, { clock, device, screenTime, persistence }) => {
+    clock.everySecond(() => {
+      const [now, state] = [clock.now(), getState()];
+      if (now < state.clock.now || now >= selectNextBoundary(state)) dispatch(readClock());
+    });
+    device.onPresenceChange((presence) => void (presence === "active" ? dispatch(wake()) : persistence.save()));
+    screenTime.onAuthorizationChanged((status) => {
+      if (selectIsReady(getState())) dispatch(accessRead(status));
+      // Access that went and came back leaves the status as it was, and iOS without the plan.
+      dispatch(readClock());
+    });
+  };
+
+/*
+What wakes the store: launch, foreground, a moment at which something starts or ends, and a change of access.
+*/

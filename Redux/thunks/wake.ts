@@ -1,0 +1,29 @@
+import { withTimeout } from "../../Services/withTimeout";
+import { SECOND } from "../../Timekeeping/days";
+import { selectIsReady } from "../selectors/storage";
+import { accessRead } from "../slices/access";
+import { reminderPermissionRead } from "../slices/sync";
+import { readClock } from "./clock";
+import { checkForTravel } from "./place";
+import { applyEntitlement } from "./subscription";
+import type { AppThunk } from "./thunk";
+
+/** Asks what may have changed while the app was away. A service that does not answer leaves the stored value. */
+export const wake =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { persistence, screenTime, purchases, reminders }) => {
+    if (selectIsReady(getState())) dispatch(readClock());
+    else await persistence.load();
+    if (!selectIsReady(getState())) return;
+    void dispatch(checkForTravel());
+    const questions = [
+      screenTime.getAuthStatus().then((status) => void dispatch(accessRead(status))),
+      purchases.currentEntitlement().then((entitlement) => dispatch(applyEntitlement(entitlement))),
+      reminders.getPermission().then((permission) => void dispatch(reminderPermissionRead(permission))),
+    ];
+    await Promise.allSettled(questions.map((question) => withTimeout(8 * SECOND, question)));
+  };
+
+/*
+What launch, foreground and background refresh ask of the phone.
+*/
