@@ -1,12 +1,12 @@
 import { finish, type Occurrence } from "./occurrence";
 
 /** A prayer whose time has passed without "I prayed". */
-export const canBeMarked = ({ prayer, state, expiresAt }: Occurrence, now: number): boolean =>
-  !!prayer && (state === "expired" || state === "skipped") && expiresAt <= now;
+export const canBeMarked = ({ type, state, expiresAt }: Occurrence, now: number): boolean =>
+  type === "prayer" && (state === "expired" || state === "skipped") && expiresAt <= now;
 
 /** Only a mark completes a prayer after its window. */
-export const isMarked = ({ prayer, completedAt, expiresAt }: Occurrence): boolean =>
-  !!prayer && completedAt !== null && completedAt >= expiresAt;
+export const isMarked = ({ type, completedAt, expiresAt }: Occurrence): boolean =>
+  type === "prayer" && completedAt !== null && completedAt >= expiresAt;
 
 export const marked = (occurrence: Occurrence, now: number): Occurrence => finish(occurrence, "completed", now);
 

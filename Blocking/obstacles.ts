@@ -1,19 +1,17 @@
-import { hasVoidApps, type Rule } from "./rule";
+import { kindOf, type Rule } from "./kinds/kinds";
+import { hasVoidApps } from "./rule";
 
 interface Means {
   hasAccess: boolean;
-  grant: number;
+  revocations: number;
   hasPlace: boolean;
 }
 
-const needsPlace = ({ type, startTime, endTime }: Rule): boolean =>
-  type === "prayer" || (type !== "quran" && !(startTime && endTime));
-
 /** What a rule lacks before it can block, if anything. */
-export const obstacleTo = (rule: Rule, { hasAccess, grant, hasPlace }: Means) => {
+export const obstacleTo = (rule: Rule, { hasAccess, revocations, hasPlace }: Means) => {
   if (!hasAccess) return "access";
-  if (hasVoidApps(rule, grant)) return "apps";
-  return !hasPlace && needsPlace(rule) ? "place" : null;
+  if (hasVoidApps(rule, revocations)) return "apps";
+  return !hasPlace && kindOf(rule).needsPlace(rule) ? "place" : null;
 };
 
 /*

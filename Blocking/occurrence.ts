@@ -1,14 +1,11 @@
 import { z } from "zod";
 
-import { PRAYERS } from "../Timekeeping/methods";
-import { RULE_TYPES } from "./rule";
+import { subjectWith } from "./kinds/kinds";
 
-export const occurrenceSchema = z.object({
+export const occurrenceSchema = subjectWith({
   id: z.string(),
   ruleId: z.string(),
-  type: z.enum(RULE_TYPES),
   date: z.iso.date(),
-  prayer: z.enum(PRAYERS).nullable(),
   startsAt: z.number(),
   dueAt: z.number(),
   expiresAt: z.number(),

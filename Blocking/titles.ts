@@ -1,26 +1,17 @@
 import type { Wording } from "../Language/wording";
-import { PRAYERS } from "../Timekeeping/methods";
-import { nameOnDay } from "../Timekeeping/timetable";
-import type { Rule } from "./rule";
+import { kindOf, type Rule } from "./kinds/kinds";
 import type { BlockWindow } from "./windows";
 
-export const ruleTitle = (rule: Rule, { t, list }: Wording): string => {
-  if (rule.name) return rule.name;
-  if (rule.type === "quran" && rule.scope === "allExcept") return t("worship.quranMode");
-  if (rule.type !== "prayer") return t(`worship.${rule.type}`);
-  return rule.prayers.length === PRAYERS.length
-    ? t("worship.allPrayers")
-    : list(rule.prayers.map((prayer) => t(`worship.${prayer}`)));
-};
+export const ruleTitle = (rule: Rule, wording: Wording): string => rule.name || kindOf(rule).title(rule, wording);
 
 /** The worship that a block waits for: "Dhuhr", "Morning adhkar". */
-export const worshipTitle = ({ type, prayer, date }: BlockWindow, { t }: Wording): string =>
-  t(`worship.${prayer ? nameOnDay(prayer, date) : type}`);
+export const worshipTitle = (window: BlockWindow, wording: Wording): string =>
+  kindOf(window).worshipTitle(window, window.date, wording);
 
 /** A block under its rule's name, with the prayer where it has one. */
 export const blockTitle = (window: BlockWindow, rule: Rule | undefined, wording: Wording): string => {
   const worship = worshipTitle(window, wording);
-  if (window.prayer) return rule?.name ? wording.joined(rule.name, worship) : worship;
+  if (window.type === "prayer") return rule?.name ? wording.joined(rule.name, worship) : worship;
   return rule ? ruleTitle(rule, wording) : worship;
 };
 

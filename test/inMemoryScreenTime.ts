@@ -1,4 +1,5 @@
-import { LIMITS, type Scope } from "../Blocking/rule";
+import { LIMITS } from "../Blocking/kinds/kind";
+import type { Scope } from "../Blocking/rule";
 import type { AuthStatus, Lift, PickerText, ScheduledBlock, ScreenTime, ShieldLook } from "../Services/screenTime";
 
 export const MAX_ACTIVITIES = 19;

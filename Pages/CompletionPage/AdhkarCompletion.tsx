@@ -1,13 +1,16 @@
+import type { Block } from "../../Blocking/blocks";
+import { PERIOD_OF, type AdhkarType } from "../../Blocking/kinds/adhkar";
+import type { OfType } from "../../Blocking/kinds/kinds";
 import { blockTitle } from "../../Blocking/titles";
 import AdhkarReading from "../Components/Adhkar/AdhkarReading";
 import { useWording } from "../Components/hooks/appContext";
 import type { CompletionProps } from "./completion";
 import SkipButton from "./SkipButton";
 
-const AdhkarCompletion = ({ block, header, onBack }: CompletionProps) => (
+const AdhkarCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block, AdhkarType>>) => (
   <AdhkarReading
-    period={block.type === "morningAdhkar" ? "morning" : "evening"}
-    set={block.rule?.adhkarSet ?? "short"}
+    period={PERIOD_OF[block.type]}
+    set={block.rule?.type === block.type ? block.rule.adhkarSet : "short"}
     title={blockTitle(block, block.rule, useWording())}
     header={header}
     onBack={onBack}

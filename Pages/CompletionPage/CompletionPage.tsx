@@ -9,10 +9,8 @@ import { useTapGuard } from "../Components/Gestures/doubleTap";
 import { useWording } from "../Components/hooks/appContext";
 import SyncNotice from "../Components/Notices/SyncNotice";
 import type { PageProps } from "../Components/Shell/routes";
-import AdhkarCompletion from "./AdhkarCompletion";
 import AllClear from "./AllClear";
-import PrayerCompletion from "./PrayerCompletion";
-import QuranCompletion from "./QuranCompletion";
+import WorshipView from "./WorshipView";
 
 const CompletionPage = ({ navigation, route }: PageProps<"Completion">) => {
   const wording = useWording();
@@ -53,11 +51,9 @@ const CompletionPage = ({ navigation, route }: PageProps<"Completion">) => {
       {hasLiftFailed && <SyncNotice />}
     </>
   );
-  const Worship =
-    block.type === "prayer" ? PrayerCompletion : block.type === "quran" ? QuranCompletion : AdhkarCompletion;
   return (
     <View style={[styles.fill, guarded]}>
-      <Worship key={block.key} block={block} header={header} onBack={onBack} />
+      <WorshipView key={block.key} type={block.type} block={block} header={header} onBack={onBack} />
     </View>
   );
 };

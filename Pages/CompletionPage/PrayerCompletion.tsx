@@ -1,5 +1,7 @@
 import { StyleSheet } from "react-native";
 
+import type { Block } from "../../Blocking/blocks";
+import type { OfType } from "../../Blocking/kinds/kinds";
 import { blockTitle, worshipTitle } from "../../Blocking/titles";
 import prayerAyah from "../../Content/Quran/prayerAyah.json";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
@@ -16,7 +18,7 @@ import Hint from "../Components/Ui/Hint";
 import type { CompletionProps } from "./completion";
 import SkipButton from "./SkipButton";
 
-const PrayerCompletion = ({ block, header, onBack }: CompletionProps) => {
+const PrayerCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block, "prayer">>) => {
   const dispatch = useAppDispatch();
   const wording = useWording();
   const { t, time, moment } = wording;

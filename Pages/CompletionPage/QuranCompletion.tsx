@@ -3,6 +3,8 @@ import { useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "react-redux";
 
+import type { Block } from "../../Blocking/blocks";
+import type { OfType } from "../../Blocking/kinds/kinds";
 import { useAppDispatch } from "../../Redux/hooks";
 import { selectOpeningPage } from "../../Redux/selectors/quran";
 import type { RootState } from "../../Redux/state";
@@ -16,7 +18,7 @@ import type { CompletionProps } from "./completion";
 import ReadingProgress from "./ReadingProgress";
 import SkipButton from "./SkipButton";
 
-const QuranCompletion = ({ block, header, onBack }: CompletionProps) => {
+const QuranCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block, "quran">>) => {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const { t } = useWording();

@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 
-import type { Block } from "../../Blocking/blocks";
-
-export interface CompletionProps {
+export interface CompletionProps<Own> {
   /** Active, except that a Quran block stays once completed, so that nobody is stopped in mid-ayah. */
-  block: Block;
+  block: Own;
   /** Goes under the title: the other running blocks, and a lift that failed. Often nothing. */
   header: ReactNode;
   onBack: () => void;

@@ -37,7 +37,7 @@ const TodaysRules = () => {
     <View>
       {today.slice(0, SHOWN).map(({ rule, current, completed }) => {
         const isActive = current.state === "active";
-        const hasMany = rule.prayers.length > 1;
+        const hasMany = (rule.type === "prayer" ? rule.prayers.length : 0) > 1;
         return (
           <Row
             key={rule.id}
@@ -47,7 +47,7 @@ const TodaysRules = () => {
             detail={joined(
               hasMany && worshipTitle(current, wording),
               t(`home.${isActive && !isBlocking(current) ? "unconfirmed" : current.state}`),
-              !current.prayer && goalOf(rule, wording),
+              current.type !== "prayer" && goalOf(rule, wording),
               hasMany && completed > 0 && t("home.doneToday", { number: completed }),
             )}
             end={<Label kind="small">{time(current.startsAt)}</Label>}

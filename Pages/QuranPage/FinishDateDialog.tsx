@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 
-import { LIMITS } from "../../Blocking/rule";
+import { LIMITS } from "../../Blocking/kinds/kind";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectPagesLeft } from "../../Redux/selectors/quran";

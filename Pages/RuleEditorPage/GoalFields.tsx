@@ -1,4 +1,7 @@
-import { LIMITS, newRule } from "../../Blocking/rule";
+import { LIMITS } from "../../Blocking/kinds/kind";
+import type { Rule } from "../../Blocking/kinds/kinds";
+import type { PrayerRule } from "../../Blocking/kinds/prayer";
+import { FIRST_MINUTES } from "../../Blocking/kinds/quran";
 import Chips from "../Components/Forms/Chips";
 import NumberField from "../Components/Forms/NumberField";
 import { useWording } from "../Components/hooks/appContext";
@@ -7,11 +10,11 @@ import Section from "../Components/Ui/Section";
 import type { DraftProps } from "./useDraft";
 
 const FIRST_GOALS = {
-  durationMinutes: { durationMinutes: newRule("", "quran", 0).durationMinutes, pageTarget: null },
+  durationMinutes: { durationMinutes: FIRST_MINUTES, pageTarget: null },
   pageTarget: { durationMinutes: null, pageTarget: 2 },
 };
 
-const GoalFields = ({ rule, change }: DraftProps) => {
+const GoalFields = ({ rule, change }: DraftProps<Exclude<Rule, PrayerRule>>) => {
   const { t } = useWording();
   if (rule.type !== "quran") {
     return (

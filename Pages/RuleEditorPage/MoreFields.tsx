@@ -1,8 +1,9 @@
 import { useState } from "react";
 
+import { LIMITS } from "../../Blocking/kinds/kind";
+import type { Rule } from "../../Blocking/kinds/kinds";
 import { hasLongName } from "../../Blocking/problems";
 import { RETURN_APPS, type ReturnApp } from "../../Blocking/returnApps";
-import { LIMITS } from "../../Blocking/rule";
 import Dropdown from "../Components/Forms/Dropdown";
 import Field from "../Components/Forms/Field";
 import NumberField from "../Components/Forms/NumberField";
@@ -14,9 +15,11 @@ import type { DraftProps } from "./useDraft";
 
 const FIRST_JUMUAH_LEAD = 45;
 
-const MoreFields = ({ rule, change }: DraftProps) => {
+const MoreFields = ({ rule, change }: DraftProps<Rule>) => {
   const { t } = useWording();
-  const [isOpen, setIsOpen] = useState(!!rule.name || !!rule.returnApp || rule.jumuahLeadMinutes !== null);
+  const [isOpen, setIsOpen] = useState(
+    !!rule.name || !!rule.returnApp || (rule.type === "prayer" && rule.jumuahLeadMinutes !== null),
+  );
   if (!isOpen)
     return <Button kind="quiet" icon="chevron-down" label={t("editor.more")} onPress={() => setIsOpen(true)} />;
 
@@ -28,14 +31,14 @@ const MoreFields = ({ rule, change }: DraftProps) => {
         onChangeText={(name) => change({ name })}
         problem={hasLongName(rule) && t("editor.longName", { limit: LIMITS.name })}
       />
-      {(rule.prayers.includes("dhuhr") || rule.jumuahLeadMinutes !== null) && (
+      {rule.type === "prayer" && (rule.prayers.includes("dhuhr") || rule.jumuahLeadMinutes !== null) && (
         <ToggleRow
           label={t("editor.jumuah")}
           value={rule.jumuahLeadMinutes !== null}
           onChange={(hasOwn) => change({ jumuahLeadMinutes: hasOwn ? FIRST_JUMUAH_LEAD : null })}
         />
       )}
-      {rule.jumuahLeadMinutes !== null && (
+      {rule.type === "prayer" && rule.jumuahLeadMinutes !== null && (
         <NumberField
           label={t("editor.jumuahLead")}
           value={rule.jumuahLeadMinutes}

@@ -1,4 +1,5 @@
-import { LIMITS } from "../../Blocking/rule";
+import { LIMITS } from "../../Blocking/kinds/kind";
+import type { PrayerRule } from "../../Blocking/kinds/prayer";
 import { PRAYERS } from "../../Timekeeping/methods";
 import Chips from "../Components/Forms/Chips";
 import NumberField from "../Components/Forms/NumberField";
@@ -10,7 +11,7 @@ import Section from "../Components/Ui/Section";
 import { toggled } from "./toggled";
 import type { DraftProps } from "./useDraft";
 
-const PrayerFields = ({ rule, change, problem }: DraftProps) => {
+const PrayerFields = ({ rule, change, problem }: DraftProps<PrayerRule>) => {
   const { navigate } = useRoutes();
   const { t } = useWording();
   return (

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { RULE_TYPES } from "../../Blocking/rule";
+import { RULE_TYPES } from "../../Blocking/kinds/kinds";
 import { summaryOf } from "../../Blocking/summary";
 import { useAppDispatch } from "../../Redux/hooks";
 import { saveRule } from "../../Redux/thunks/rules";
@@ -64,11 +64,11 @@ const RuleEditorPage = ({ navigation, route }: PageProps<"RuleEditor">) => {
         />
       </Section>
       {rule.type === "prayer" ? (
-        <PrayerFields {...fields} />
+        <PrayerFields {...fields} rule={rule} />
       ) : (
         <>
-          <GoalFields {...fields} />
-          <TimeFields {...fields} type={rule.type} />
+          <GoalFields {...fields} rule={rule} />
+          <TimeFields {...fields} rule={rule} />
         </>
       )}
       <AppFields {...fields} changeScope={changeScope} />

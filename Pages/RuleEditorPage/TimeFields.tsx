@@ -1,5 +1,6 @@
-import type { RuleType } from "../../Blocking/rule";
-import { endsNextDay } from "../../Blocking/windows";
+import { endsNextDay } from "../../Blocking/kinds/clockEnd";
+import type { Rule } from "../../Blocking/kinds/kinds";
+import type { PrayerRule } from "../../Blocking/kinds/prayer";
 import { useAppSelector } from "../../Redux/hooks";
 import { aDayOn, weekFrom } from "../../Timekeeping/days";
 import Chips from "../Components/Forms/Chips";
@@ -11,17 +12,14 @@ import Section from "../Components/Ui/Section";
 import { toggled } from "./toggled";
 import type { DraftProps } from "./useDraft";
 
-interface TimeFieldsProps extends DraftProps {
-  type: Exclude<RuleType, "prayer">;
-}
-
 const FIRST_TIMES = {
   quran: { startTime: "20:30", endTime: "23:00" },
   morningAdhkar: { startTime: "07:00", endTime: "11:00" },
   eveningAdhkar: { startTime: "17:00", endTime: "21:00" },
 };
 
-const TimeFields = ({ type, rule, change, problem }: TimeFieldsProps) => {
+const TimeFields = ({ rule, change, problem }: DraftProps<Exclude<Rule, PrayerRule>>) => {
+  const { type } = rule;
   const { t, date } = useWording();
   const week = weekFrom(useAppSelector(({ clock }) => clock.firstWeekday));
   const isLate = type === "quran" && (rule.startTime ?? "") > "21:00";

@@ -1,8 +1,10 @@
 import { useMemo, useState } from "react";
 import { shallowEqual } from "react-redux";
 
+import type { CommonRule } from "../../Blocking/kinds/kind";
+import type { Rule, RuleType } from "../../Blocking/kinds/kinds";
 import { problemsWith, type RuleProblem } from "../../Blocking/problems";
-import { hasVoidApps, newRule, type Rule, type RuleType, type Scope } from "../../Blocking/rule";
+import { hasVoidApps, newRule, type Scope } from "../../Blocking/rule";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectRules } from "../../Redux/selectors/rules";
 import { selectLocalTimes } from "../../Redux/selectors/timetable";
@@ -11,17 +13,17 @@ import { useServices, useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
 import type { Routes } from "../Components/Shell/routes";
 
-export interface DraftProps {
-  rule: Rule;
-  change: (changes: Partial<Rule>) => void;
+export interface DraftProps<Own = CommonRule> {
+  rule: Own & Rule;
+  change: (changes: Partial<Own>) => void;
   /** The message for the first of these problems that applies, once Save has been tried. */
   problem: (...names: Exclude<RuleProblem, "outOfRange">[]) => string | undefined;
 }
 
-const appsOf = ({ appSelectionToken = "", appCount = 0, pickedUnderGrant = 0 }: Partial<Rule> = {}): PickedApps => ({
+const appsOf = ({ appSelectionToken = "", appCount = 0, revocationsAtPick = 0 }: Partial<Rule> = {}): PickedApps => ({
   appSelectionToken,
   appCount,
-  pickedUnderGrant,
+  revocationsAtPick,
 });
 
 export const useDraft = ({ ruleId, preset }: Routes["RuleEditor"]) => {
@@ -29,16 +31,16 @@ export const useDraft = ({ ruleId, preset }: Routes["RuleEditor"]) => {
   const { device, clock } = useServices();
   const today = useToday();
   const rules = useAppSelector(selectRules);
-  const grant = useAppSelector(({ access }) => access.grant);
+  const revocations = useAppSelector(({ access }) => access.revocations);
   const localTimes = useAppSelector(selectLocalTimes);
 
   const latestApps = (among: Rule[], scope: Scope) =>
-    appsOf(among.findLast((each) => each.scope === scope && !hasVoidApps(each, grant)));
+    appsOf(among.findLast((each) => each.scope === scope && !hasVoidApps(each, revocations)));
 
   const [saved] = useState(() => rules.find(({ id }) => id === ruleId));
   const [initial] = useState(() => {
-    if (saved && !hasVoidApps(saved, grant)) return saved;
-    const start = saved ?? { ...newRule(device.newId(), preset?.type ?? "prayer", clock.now()), ...preset };
+    if (saved && !hasVoidApps(saved, revocations)) return saved;
+    const start = saved ?? ({ ...newRule(device.newId(), preset?.type ?? "prayer", clock.now()), ...preset } as Rule);
     return { ...start, ...latestApps(rules, start.scope) };
   });
   const [rule, setRule] = useState(initial);
@@ -47,7 +49,7 @@ export const useDraft = ({ ruleId, preset }: Routes["RuleEditor"]) => {
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const problems = useMemo(() => problemsWith(rule, localTimes, today), [rule, localTimes, today]);
 
-  const change = (changes: Partial<Rule>) => setRule((latest) => ({ ...latest, ...changes }));
+  const change = (changes: Partial<Rule>) => setRule((latest) => ({ ...latest, ...changes }) as Rule);
   const switchTo = (changes: Partial<Rule>) => {
     setLeft([...left, rule]);
     change(changes);

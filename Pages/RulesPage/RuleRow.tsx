@@ -1,6 +1,6 @@
 import { memo, useState } from "react";
 
-import type { Rule } from "../../Blocking/rule";
+import type { Rule } from "../../Blocking/kinds/kinds";
 import { goalOf } from "../../Blocking/summary";
 import { ruleTitle } from "../../Blocking/titles";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { FlatList } from "react-native";
 
-import { FREE_RULES, RULE_TYPES, type Rule } from "../../Blocking/rule";
+import { RULE_TYPES, type Rule } from "../../Blocking/kinds/kinds";
+import { FREE_RULES } from "../../Blocking/rule";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPause, selectRules } from "../../Redux/selectors/rules";
 import { useWording } from "../Components/hooks/appContext";

@@ -34,7 +34,7 @@ const PrayerDay = ({ date, blocks }: PrayerDayProps) => {
         <PrayerCell
           key={prayer}
           name={joined(t(`worship.${nameOnDay(prayer, date)}`), dayName)}
-          block={blocks.find((block) => block.prayer === prayer)}
+          block={blocks.find((block) => block.type === "prayer" && block.prayer === prayer)}
         />
       ))}
     </View>
@@ -48,10 +48,7 @@ const styles = StyleSheet.create({
 
 // A mark builds every block anew, so rows are compared by what they show.
 const lookOf = ({ date, blocks }: PrayerDayProps) =>
-  JSON.stringify([
-    date,
-    blocks.map(({ prayer, state, completedAt, expiresAt }) => [prayer, state, completedAt, expiresAt]),
-  ]);
+  JSON.stringify([date, blocks.map(({ key, state, completedAt, expiresAt }) => [key, state, completedAt, expiresAt])]);
 
 export default memo(PrayerDay, (before, after) => lookOf(before) === lookOf(after));
 

@@ -15,7 +15,7 @@ const OF_READING = { ...OF_PRAYER, completed: "completed", expired: "missed" } a
 export const prayerStanding = (block: Block | undefined): PrayerStanding =>
   block ? OF_PRAYER[block.state] : "noRecord";
 
-export const standingOf = ({ prayer, state }: Block) => (prayer ? OF_PRAYER : OF_READING)[state];
+export const standingOf = ({ type, state }: Block) => (type === "prayer" ? OF_PRAYER : OF_READING)[state];
 
 /*
 The word for how a block stands. A prayer is never called missed, since the app cannot know that.

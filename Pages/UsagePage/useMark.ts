@@ -11,7 +11,7 @@ export const useMark = (block: Block | undefined) => {
   const { haptics } = useServices();
   const once = useSingleTap();
   const canMark = useAppSelector(({ clock }) => !!block && canBeMarked(block, clock.now));
-  if (!block || !(canMark || isMarked(block))) return undefined;
+  if (block?.type !== "prayer" || !(canMark || isMarked(block))) return undefined;
 
   const toggle = () => {
     void dispatch(markPrayer(block, canMark));

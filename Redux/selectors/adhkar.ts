@@ -1,5 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import type { Rule } from "../../Blocking/kinds/kinds";
 import { isOpen } from "../../Blocking/occurrence";
 import type { BlockWindow } from "../../Blocking/windows";
 import { ADHKAR, PERIODS, type AdhkarItem, type AdhkarSet, type Period } from "../../Content/Adhkar/adhkar";
@@ -55,7 +56,7 @@ const selectIsSetRead = (state: RootState, period: Period, set: AdhkarSet) => {
 
 const selectHasFullRule = (state: RootState, period: Period) =>
   selectRules(state).some(
-    ({ enabled, type, adhkarSet }) => enabled && type === `${period}Adhkar` && adhkarSet === "full",
+    (rule) => rule.enabled && rule.type === `${period}Adhkar` && "adhkarSet" in rule && rule.adhkarSet === "full",
   );
 
 /** The set that the adhkar screen opens with. */
@@ -68,16 +69,18 @@ export const selectIsReadToday = (state: RootState, period: Period): boolean =>
   selectIsSetRead(state, period, selectHasFullRule(state, period) ? "full" : "short");
 
 /** A block that outlasts its own morning or evening is ended by the next one's reading. */
-export const selectIsReadFor = (state: RootState, { type, date }: BlockWindow, set: AdhkarSet): boolean =>
+export const selectIsReadFor = (state: RootState, { type, date }: BlockWindow, rule: Rule): boolean =>
+  "adhkarSet" in rule &&
   PERIODS.some(
-    (period) => type === `${period}Adhkar` && date <= state.adhkar[period].day && selectIsSetRead(state, period, set),
+    (period) =>
+      type === `${period}Adhkar` && date <= state.adhkar[period].day && selectIsSetRead(state, period, rule.adhkarSet),
   );
 
 /** The ids of the open adhkar occurrences whose set has been read, those still to start included. */
 export const selectEarnedByAdhkar = (state: RootState): string[] =>
   state.occurrences.live.flatMap((occurrence) => {
     const rule = isOpen(occurrence) && selectRulesById(state).get(occurrence.ruleId);
-    return rule && selectIsReadFor(state, occurrence, rule.adhkarSet) ? [occurrence.id] : [];
+    return rule && selectIsReadFor(state, occurrence, rule) ? [occurrence.id] : [];
   });
 
 /*

@@ -26,7 +26,8 @@ export const selectActiveBlocks = createSelector(
   [selectActive, selectRulesById, ({ clock }: RootState) => clock.now],
   (active, rules, now) =>
     blocksOf(active, rules).sort(
-      (a, b) => Number(a.dueAt > now) - Number(b.dueAt > now) || Number(!a.prayer) - Number(!b.prayer),
+      (a, b) =>
+        Number(a.dueAt > now) - Number(b.dueAt > now) || Number(a.type !== "prayer") - Number(b.type !== "prayer"),
     ),
 );
 

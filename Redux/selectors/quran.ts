@@ -65,7 +65,8 @@ export const selectOpeningPage = (state: RootState, occurrence: Occurrence): num
 
 /** What a Quran occurrence asks for and how much of it is done, in milliseconds if it is timed and otherwise in pages. */
 export const selectProgress = (state: RootState, occurrence: Occurrence) => {
-  const rule = selectRulesById(state).get(occurrence.ruleId);
+  const found = selectRulesById(state).get(occurrence.ruleId);
+  const rule = found?.type === "quran" ? found : undefined;
   if (rule?.durationMinutes) {
     return { isTimed: true, target: rule.durationMinutes * MINUTE, done: state.reading.timers[occurrence.id] ?? 0 };
   }

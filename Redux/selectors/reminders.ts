@@ -35,12 +35,16 @@ const blocks: Source = (state) => {
   const wording = selectWording(state);
   const coming = state.occurrences.live.filter((each) => each.state === "scheduled" && each.handedAt !== null);
   return blocksOf(coming, selectRulesById(state))
-    .filter(({ prayer, startsAt, dueAt }) => !(prayer && startsAt === dueAt && state.settings.reminders.prayers))
+    .filter(
+      ({ type, startsAt, dueAt }) => !(type === "prayer" && startsAt === dueAt && state.settings.reminders.prayers),
+    )
     .map((block) => ({
       id: `block_${block.key}`,
       at: block.startsAt,
       title: blockTitle(block, block.rule, wording),
-      body: wording.t(block.prayer ? "reminders.beforePrayer" : "reminders.block", { time: wording.time(block.dueAt) }),
+      body: wording.t(block.type === "prayer" ? "reminders.beforePrayer" : "reminders.block", {
+        time: wording.time(block.dueAt),
+      }),
       screen: "Completion",
     }));
 };

@@ -1,5 +1,6 @@
+import type { Rule } from "../../Blocking/kinds/kinds";
 import { isBlocking, isOpen } from "../../Blocking/occurrence";
-import { pausedUntil, type Rule } from "../../Blocking/rule";
+import { pausedUntil } from "../../Blocking/rule";
 import { windowsBetween } from "../../Blocking/windows";
 import { DAY } from "../../Timekeeping/days";
 import type { RootState } from "../state";
@@ -18,7 +19,7 @@ export const selectWouldBlockNow = (state: RootState, rule: Rule, now: number): 
   rule.enabled &&
   !selectObstacle(state, rule) &&
   selectHasRoomFor(state, rule.id) &&
-  selectUnfinishedWindows(state, rule, now, now + 1).some((window) => !selectIsReadFor(state, window, rule.adhkarSet));
+  selectUnfinishedWindows(state, rule, now, now + 1).some((window) => !selectIsReadFor(state, window, rule));
 
 /** What a rule is doing, or when it next blocks. */
 export const selectRuleStatus = (state: RootState, rule: Rule) => {

@@ -1,7 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import type { Rule } from "../../Blocking/kinds/kinds";
 import { obstacleTo } from "../../Blocking/obstacles";
-import { FREE_RULES, type Pause, type Rule } from "../../Blocking/rule";
+import { FREE_RULES, type Pause } from "../../Blocking/rule";
 import type { RootState } from "../state";
 
 export const selectRules = ({ rules }: RootState) => rules.list;
@@ -11,8 +12,8 @@ export const selectRulesById = createSelector([selectRules], (list) => new Map(l
 export const selectHasAccess = ({ access }: RootState): boolean => access.authStatus === "approved";
 
 const selectMeans = createSelector(
-  [selectHasAccess, ({ access }: RootState) => access.grant, ({ settings }: RootState) => !!settings.place],
-  (hasAccess, grant, hasPlace) => ({ hasAccess, grant, hasPlace }),
+  [selectHasAccess, ({ access }: RootState) => access.revocations, ({ settings }: RootState) => !!settings.place],
+  (hasAccess, revocations, hasPlace) => ({ hasAccess, revocations, hasPlace }),
 );
 
 export const selectObstacle = (state: RootState, rule: Rule) => obstacleTo(rule, selectMeans(state));

@@ -57,7 +57,7 @@ export const selectGridDays = lastDays(GRID_DAYS);
 export const selectPrayerDays = createSelector(
   [selectGridDays, occurrencesOver(selectGridDays), selectRulesById, selectNow],
   (days, occurrences, rules, now): { date: Day; blocks: Block[] }[] => {
-    const prayers = occurrences.filter((each) => each.prayer && isOnRecord(each, now));
+    const prayers = occurrences.filter((each) => each.type === "prayer" && isOnRecord(each, now));
     const blocks = blocksOf(prayers, rules);
     return days.map((date) => ({ date, blocks: blocks.filter((block) => block.date === date) })).reverse();
   },

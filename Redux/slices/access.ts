@@ -3,11 +3,11 @@ import { z } from "zod";
 
 import { AUTH_STATUSES, type AuthStatus } from "../../Services/screenTime";
 
-export const accessSchema = z.object({ authStatus: z.enum(AUTH_STATUSES), grant: z.int().min(0) });
+export const accessSchema = z.object({ authStatus: z.enum(AUTH_STATUSES), revocations: z.int().min(0) });
 
 const initialState: z.infer<typeof accessSchema> = {
   authStatus: "notDetermined",
-  grant: 0, // counts revocations, each of which voids the apps picked before it
+  revocations: 0, // each one voids the apps picked before it
 };
 
 export const access = createSlice({
@@ -15,7 +15,7 @@ export const access = createSlice({
   initialState,
   reducers: {
     accessRead: (state, { payload }: PayloadAction<AuthStatus>) => {
-      if (state.authStatus === "approved" && payload !== "approved") state.grant++;
+      if (state.authStatus === "approved" && payload !== "approved") state.revocations++;
       state.authStatus = payload;
     },
   },

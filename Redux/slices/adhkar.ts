@@ -1,13 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-import { ruleSchema } from "../../Blocking/rule";
 import type { AdhkarSet, Period } from "../../Content/Adhkar/adhkar";
 
 const periodSchema = z.object({
   day: z.iso.date(),
   counts: z.record(z.string(), z.int().min(1)),
-  preferredSet: ruleSchema.shape.adhkarSet,
+  preferredSet: z.enum(["short", "full"]),
 });
 
 export const adhkarSchema = z.object({ morning: periodSchema, evening: periodSchema });

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-import { FREE_RULES, pauseSchema, ruleSchema, type Pause, type Rule } from "../../Blocking/rule";
+import { ruleSchema, type Rule } from "../../Blocking/kinds/kinds";
+import { FREE_RULES, pauseSchema, type Pause } from "../../Blocking/rule";
 import { subscriptionLapsed } from "./subscription";
 
 export const rulesSchema = z.object({

@@ -1,11 +1,12 @@
-import { LIMITS, type Rule } from "../../Blocking/rule";
+import { LIMITS } from "../../Blocking/kinds/kind";
+import type { Rule } from "../../Blocking/kinds/kinds";
 import { selectHasAccess } from "../selectors/rules";
 import { selectWording } from "../selectors/wording";
 import { accessRead } from "../slices/access";
 import { reminderPermissionRead } from "../slices/sync";
 import type { AppThunk } from "./thunk";
 
-export type PickedApps = Pick<Rule, "appSelectionToken" | "appCount" | "pickedUnderGrant">;
+export type PickedApps = Pick<Rule, "appSelectionToken" | "appCount" | "revocationsAtPick">;
 
 /** Answers whether Screen Time access was given. Rejects if the request itself fails. */
 export const requestAccess =
@@ -17,18 +18,18 @@ export const requestAccess =
 
 /** Shows the system's picker. Null when cancelled; rejects if it fails. */
 export const pickApps =
-  ({ scope, appSelectionToken, pickedUnderGrant }: Rule): AppThunk<Promise<PickedApps | null>> =>
+  ({ scope, appSelectionToken, revocationsAtPick }: Rule): AppThunk<Promise<PickedApps | null>> =>
   async (_, getState, { screenTime }) => {
     const { t } = selectWording(getState());
-    const { grant } = getState().access;
-    const picked = await screenTime.presentPicker(pickedUnderGrant === grant ? appSelectionToken : "", scope, {
+    const { revocations } = getState().access;
+    const picked = await screenTime.presentPicker(revocationsAtPick === revocations ? appSelectionToken : "", scope, {
       title: t(`picker.${scope}`),
       done: t("common.done"),
       cancel: t("common.cancel"),
       counts: Array.from({ length: LIMITS.selections + 1 }, (_, count) => t("picker.count", { number: count })),
       tooMany: t("picker.tooMany", { limit: LIMITS.selections }),
     });
-    return picked && { appSelectionToken: picked.token, appCount: picked.count, pickedUnderGrant: grant };
+    return picked && { appSelectionToken: picked.token, appCount: picked.count, revocationsAtPick: revocations };
   };
 
 export const requestReminders =

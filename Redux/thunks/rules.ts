@@ -1,4 +1,5 @@
-import type { Pause, Rule } from "../../Blocking/rule";
+import type { Rule } from "../../Blocking/kinds/kinds";
+import type { Pause } from "../../Blocking/rule";
 import { DAY } from "../../Timekeeping/days";
 import { selectActiveRuleIds } from "../selectors/blocks";
 import { selectHasRoomFor } from "../selectors/rules";

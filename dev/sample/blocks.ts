@@ -1,6 +1,6 @@
+import type { Rule } from "../../Blocking/kinds/kinds";
 import { finish, type Occurrence, type Outcome } from "../../Blocking/occurrence";
 import { replan } from "../../Blocking/plan";
-import type { Rule } from "../../Blocking/rule";
 import { windowsBetween } from "../../Blocking/windows";
 import { monthName } from "../../Redux/slices/history";
 import { addDays, MINUTE, monthOf } from "../../Timekeeping/days";

@@ -1,4 +1,5 @@
-import { newRule, RULE_TYPES, type Rule } from "../../Blocking/rule";
+import { RULE_TYPES, type Rule } from "../../Blocking/kinds/kinds";
+import { newRule } from "../../Blocking/rule";
 import type { Language } from "../../Language/wording";
 import { settings, type Settings } from "../../Redux/slices/settings";
 import type { Documents } from "../../Redux/storage/format";
@@ -37,12 +38,13 @@ export const settingsIn = (placeId: PlaceId, language: Language): Settings => {
 };
 
 /** A rule that blocks Instagram, unless told otherwise. */
-export const sampleRule = (id: string, changes: Partial<Rule> = {}): Rule => ({
-  ...newRule(id, changes.type ?? "prayer", 0),
-  appSelectionToken: tokenFor(["instagram"]),
-  appCount: 1,
-  ...changes,
-});
+export const sampleRule = (id: string, changes: Partial<Rule> = {}): Rule =>
+  ({
+    ...newRule(id, changes.type ?? "prayer", 0),
+    appSelectionToken: tokenFor(["instagram"]),
+    appCount: 1,
+    ...changes,
+  }) as Rule;
 
 export const sampleDocuments = (size: SampleSize, language: Language, now: number): Documents => {
   const chosen = settingsIn("Cairo", language);
@@ -58,7 +60,7 @@ export const sampleDocuments = (size: SampleSize, language: Language, now: numbe
   });
   return {
     settings: chosen,
-    access: { authStatus: "approved", grant: 0 },
+    access: { authStatus: "approved", revocations: 0 },
     subscription: { isSubscriber: true, waitingRuleId: null },
     rules: { list: rules, pause: null, lapsedIds: [] },
     ...sampleBlocks(

@@ -1,4 +1,4 @@
-import { RULE_TYPES } from "../../Blocking/rule";
+import { RULE_TYPES } from "../../Blocking/kinds/kinds";
 import { ADHKAR, PERIODS } from "../../Content/Adhkar/adhkar";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { PLACES } from "../../dev/phone/places";
@@ -37,7 +37,7 @@ const anyRule = ({ phone, random: { pick, between, chance } }, id, type = pick(R
     }[type] ?? (() => ({ startTime: pick([null, time()]), endTime: pick([null, time()]) }));
   const apps = {
     appSelectionToken: tokenFor(["instagram"], phone.screenTime.state().grant),
-    pickedUnderGrant: phone.state().access.grant,
+    revocationsAtPick: phone.state().access.revocations,
   };
   return sampleRule(id, { type, scope: pick(["selected", "allExcept"]), ...timing(), ...apps });
 };

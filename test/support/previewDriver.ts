@@ -68,7 +68,7 @@ export const previewDriver = (page) => {
       driver.speak(language);
       const onboarded = {
         settings: { ...settingsIn(place, language), ...settings },
-        access: { authStatus: "approved", grant: 0 },
+        access: { authStatus: "approved", revocations: 0 },
         rules: { list: rules, pause: null, lapsedIds: [] },
       };
       const granted = {

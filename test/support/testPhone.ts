@@ -11,7 +11,7 @@ import { freshScreenTime, inMemoryScreenTime } from "../inMemoryScreenTime";
 export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = [], documents = {}, entries } = {}) => {
   const onboarded = {
     settings: settingsIn(place, "en"),
-    access: { authStatus: "approved", grant: 0 },
+    access: { authStatus: "approved", revocations: 0 },
     rules: { list: rules, pause: null, lapsedIds: [] },
   };
   let run;

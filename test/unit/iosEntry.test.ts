@@ -8,7 +8,7 @@ const ZONE = "Africa/Cairo";
 const MORNING = instantOf(ZONE, "2027-01-07", "09:00");
 const ONBOARDED = entriesOf({
   settings: settingsIn("Cairo", "en"),
-  access: { authStatus: "approved", grant: 0 },
+  access: { authStatus: "approved", revocations: 0 },
   rules: { list: [sampleRule("prayers")], pause: null, lapsedIds: [] },
 });
 

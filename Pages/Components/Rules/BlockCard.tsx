@@ -45,7 +45,7 @@ const BlockCard = ({ timedOnly }: BlockCardProps) => {
               ? "home.startTimer"
               : isEarly
                 ? "home.wudu"
-                : block.prayer
+                : block.type === "prayer"
                   ? "home.untilPrayed"
                   : "home.untilRead",
           )}

@@ -1,4 +1,4 @@
-import type { Rule } from "../../../Blocking/rule";
+import type { Rule } from "../../../Blocking/kinds/kinds";
 import { ruleTitle } from "../../../Blocking/titles";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectActiveRuleIds } from "../../../Redux/selectors/blocks";

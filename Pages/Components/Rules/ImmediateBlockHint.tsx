@@ -1,4 +1,4 @@
-import type { Rule } from "../../../Blocking/rule";
+import type { Rule } from "../../../Blocking/kinds/kinds";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectWouldBlockNow } from "../../../Redux/selectors/ruleStatus";
 import { useServices } from "../hooks/appContext";

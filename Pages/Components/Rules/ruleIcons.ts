@@ -1,4 +1,4 @@
-import type { RuleType } from "../../../Blocking/rule";
+import type { RuleType } from "../../../Blocking/kinds/kinds";
 import type { IconName } from "../Ui/Icon";
 
 export const RULE_ICONS: Record<RuleType, IconName> = {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { Rule } from "../../../Blocking/rule";
+import type { Rule } from "../../../Blocking/kinds/kinds";
 import { useAppDispatch } from "../../../Redux/hooks";
 import { pickApps, requestAccess, type PickedApps } from "../../../Redux/thunks/permissions";
 import { useWording } from "../hooks/appContext";

@@ -1,7 +1,7 @@
 import type { BottomTabNavigationProp, BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 
-import type { Rule } from "../../../Blocking/rule";
+import type { Rule } from "../../../Blocking/kinds/kinds";
 
 export const TABS = ["Home", "Rules", "Quran", "Dhikr", "Settings"] as const;
 export type Tab = (typeof TABS)[number];
