@@ -35,6 +35,9 @@ type AppColor = keyof typeof PALETTES;
 export type Palette = (typeof PALETTES)[AppColor];
 export const APP_COLORS = Object.keys(PALETTES) as AppColor[];
 
+/** When the app is dark: with the phone, from Maghrib to sunrise, always or never. */
+export const APPEARANCES = ["phone", "sunset", "night", "day"] as const;
+
 /** What scripture sits on, by the phone's appearance. */
 export const PAPERS = {
   light: { paper: "#F7F5EF", ink: "#1C2121", softInk: "#525A5A" },

@@ -3,7 +3,7 @@ import { configureStore, weakMapMemoize, type Store } from "@reduxjs/toolkit";
 import type { Services } from "../Services/services";
 import type { RootState } from "./state";
 import { documentStoreOver } from "./storage/documentStore";
-import { MIGRATIONS } from "./storage/format";
+import { MIGRATIONS } from "./storage/migrations/migrations";
 import { persistenceFor } from "./storage/persistence";
 import { followPhone } from "./sync/followPhone";
 import { syncListener } from "./sync/listener";

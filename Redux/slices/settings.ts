@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { DIGITS } from "../../Language/numbers";
 import { LANGUAGES } from "../../Language/wording";
-import { APP_COLORS, READING_SIZE } from "../../Theme";
+import { APP_COLORS, APPEARANCES, READING_SIZE } from "../../Theme";
 import { ASR_SCHOOLS, METHODS, NIGHT_RULES, TIME_NAMES } from "../../Timekeeping/methods";
 
 export const MAX_ADJUSTMENT = 30;
@@ -18,6 +18,7 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGES).nullable(),
   digits: z.enum(DIGITS).nullable(),
   color: z.enum(APP_COLORS),
+  appearance: z.enum(APPEARANCES).default("phone"),
   readingSize: z.number().positive(),
   place: coordinates.extend({ cityName: z.string() }).nullable(),
   lastSeen: z.object({ zone: z.string(), fix: coordinates.nullable() }).nullable(),
@@ -39,6 +40,7 @@ const initialState: Settings = {
   language: null, // until chosen, the one whose direction the app started in
   digits: null, // the language's own
   color: "teal",
+  appearance: "phone",
   readingSize: READING_SIZE.initial,
   place: null,
   lastSeen: null, // where the phone was when the user last chose or kept the place

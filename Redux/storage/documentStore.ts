@@ -1,12 +1,9 @@
 import type { Storage } from "../../Services/services";
-import { schemaOf, type Migration } from "./format";
+import { schemaOf, type Documents } from "./format";
+import { KEY_PREFIX, keyOf, parseKey } from "./keys";
+import { latestFormat, migrate, type Migrations } from "./migrations/migrations";
 
 export const DAMAGED = Symbol("damaged");
-
-const PREFIX = "mawqut:";
-const KEY = /^mawqut:v(\d+):(.+)$/;
-
-const keyOf = (name: string, format: number) => `${PREFIX}v${format}:${name}`;
 
 const parseJson = (text: string): unknown => {
   try {
@@ -16,58 +13,75 @@ const parseJson = (text: string): unknown => {
   }
 };
 
-export const documentStoreOver = (storage: Storage, migrations: Migration[]) => {
-  const current = migrations.length + 1;
-  /** The newest format in which each document is stored. */
-  const formats = new Map<string, number>();
+/** Written after the last migrated document. Until it is there, the older format is the whole one. */
+const MIGRATED = "migrated";
 
-  const readText = (name: string) => storage.getItem(keyOf(name, formats.get(name) ?? current));
+export const documentStoreOver = (storage: Storage, migrations: Migrations) => {
+  const current = latestFormat(migrations);
+  let names = new Set<string>();
+
+  const listKeys = async () => (await storage.getAllKeys()).flatMap((key) => parseKey(key) ?? []);
+  const readText = (name: string) => storage.getItem(keyOf(name, current));
 
   const remove = async (name: string) => {
-    for (let format = 1; format <= current; format++) await storage.removeItem(keyOf(name, format));
-    formats.delete(name);
+    await storage.removeItem(keyOf(name, current));
+    names.delete(name);
+  };
+
+  const migrateFrom = async (from: number) => {
+    const [whole, texts]: [Documents, Record<string, string>] = [{}, {}];
+    for (const { key, name, format } of await listKeys()) {
+      if (format !== from || name === MIGRATED) continue;
+      const text = (await storage.getItem(key)) ?? "";
+      const value = parseJson(text);
+      if (value === DAMAGED) texts[name] = text;
+      else whole[name] = value;
+    }
+    for (const [name, value] of Object.entries(migrate(whole, from, migrations))) texts[name] ??= JSON.stringify(value);
+    for (const [name, text] of Object.entries({ ...texts, [MIGRATED]: "true" }))
+      await storage.setItem(keyOf(name, current), text);
   };
 
   return {
-    /** Finds what is stored. False if a newer version wrote any of it. */
+    /** Brings what is stored to today's format. False if a newer version wrote any of it. */
     open: async () => {
-      formats.clear();
-      for (const key of await storage.getAllKeys()) {
-        const [, format, name] = KEY.exec(key) ?? [];
-        if (name) formats.set(name, Math.max(Number(format), formats.get(name) ?? 0));
-      }
-      return [...formats.values()].every((format) => format <= current);
+      const keys = await listKeys();
+      if (keys.some(({ format }) => format > current)) return false;
+      const oldest = Math.min(current, ...keys.map(({ format }) => format));
+      const stored = Math.max(oldest, ...keys.filter(({ name }) => name === MIGRATED).map(({ format }) => format));
+      if (stored < current) await migrateFrom(stored);
+      for (const { key, format } of keys) if (format < current) await storage.removeItem(key);
+      names = new Set(
+        (stored < current ? await listKeys() : keys.filter(({ format }) => format === current)).map(({ name }) => name),
+      );
+      return true;
     },
 
-    names: () => [...formats.keys()],
+    names: () => [...names],
 
-    /** The value in today's format, undefined if there is none, or DAMAGED. Rejects if a read or a migration fails. */
+    /** Undefined if there is none, or DAMAGED. Rejects if the read fails. */
     read: async (name: string): Promise<unknown> => {
-      const format = formats.get(name);
-      if (!format) return undefined;
-      const stored = parseJson((await readText(name)) ?? "");
-      if (stored === DAMAGED) return DAMAGED;
-      const migrated = migrations.slice(format - 1).reduce((value, step) => step(name, value), stored);
-      const { success, data } = schemaOf(name).safeParse(migrated);
+      if (!names.has(name)) return undefined;
+      const { success, data } = schemaOf(name).safeParse(parseJson((await readText(name)) ?? ""));
       return success ? data : DAMAGED;
     },
 
     write: async (name: string, value: unknown) => {
       await storage.setItem(keyOf(name, current), JSON.stringify(value));
-      formats.set(name, current);
+      names.add(name);
     },
 
     remove,
 
     setAside: async (name: string, at: number) => {
       const text = await readText(name);
-      if (text) await storage.setItem(`${PREFIX}damaged:${at}:${name}`, text);
+      if (text) await storage.setItem(`${KEY_PREFIX}damaged:${at}:${name}`, text);
       await remove(name);
     },
 
     erase: async () => {
-      for (const key of await storage.getAllKeys()) if (key.startsWith(PREFIX)) await storage.removeItem(key);
-      formats.clear();
+      for (const key of await storage.getAllKeys()) if (key.startsWith(KEY_PREFIX)) await storage.removeItem(key);
+      names.clear();
     },
   };
 };

@@ -18,11 +18,6 @@ import { tasksSchema } from "../slices/tasks";
 /** Values by name: a slice ("rules") or a month of history ("tasks:2027-01"). */
 export type Documents = Record<string, unknown>;
 
-export type Migration = (name: string, value: unknown) => unknown;
-
-/** Step n turns a document of format n + 1 into format n + 2, so adding a step starts a new format. */
-export const MIGRATIONS: Migration[] = [];
-
 // Written in this order. Where one change moves something between slices, the slice that receives it comes first.
 const SLICE_SCHEMAS = {
   pastKhatmas: pastKhatmasSchema,

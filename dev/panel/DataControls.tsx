@@ -1,3 +1,4 @@
+import { keyOf } from "../../Redux/storage/keys";
 import { freshScreenTime } from "../../test/inMemoryScreenTime";
 import { clock } from "../phone/clock";
 import { changePhone, freshPhone, usePhone, type KeptPhone } from "../phone/state";
@@ -32,7 +33,7 @@ const DataControls = () => {
       />
       <button onClick={() => loadSample(SAMPLE_SIZES.usual)}>Sample data</button>
       <button onClick={() => loadSample(SAMPLE_SIZES.huge)}>Huge sample</button>
-      <button onClick={() => storage.setItem("mawqut:v1:rules", '{"list":[{').finally(reload)}>Damage the rules</button>
+      <button onClick={() => storage.setItem(keyOf("rules"), '{"list":[{').finally(reload)}>Damage the rules</button>
       <button onClick={reload}>Restart app</button>
       <button onClick={() => install({}, freshPhone())}>Fresh install</button>
     </fieldset>

@@ -3,6 +3,7 @@ import { newRule } from "../../Blocking/rule";
 import type { Language } from "../../Language/wording";
 import { settings, type Settings } from "../../Redux/slices/settings";
 import type { Documents } from "../../Redux/storage/format";
+import { keyOf } from "../../Redux/storage/keys";
 import { tokenFor } from "../../test/inMemoryScreenTime";
 import { timetableFor } from "../../Timekeeping/timetable";
 import { dayAt } from "../../Timekeeping/zone";
@@ -21,7 +22,7 @@ export const SAMPLE_SIZES = {
 export type SampleSize = typeof SAMPLE_SIZES.usual;
 
 export const entriesOf = (documents: Documents): Record<string, string> =>
-  Object.fromEntries(Object.entries(documents).map(([name, value]) => [`mawqut:v1:${name}`, JSON.stringify(value)]));
+  Object.fromEntries(Object.entries(documents).map(([name, value]) => [keyOf(name), JSON.stringify(value)]));
 
 /** Someone who has been through onboarding. */
 export const settingsIn = (placeId: PlaceId, language: Language): Settings => {

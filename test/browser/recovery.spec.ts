@@ -1,3 +1,4 @@
+import { keyOf } from "../../Redux/storage/keys";
 import { expect, sampleRule, test } from "./preview";
 
 const startBlocked = async (phone) => {
@@ -40,7 +41,7 @@ test("a failed write puts the previous value back and offers Retry", async ({ ph
 });
 
 test("damaged data is named, and the rest opens", async ({ phone }) => {
-  await phone.start({ entries: { "mawqut:v1:rules": "{" } });
+  await phone.start({ entries: { [keyOf("rules")]: "{" } });
   await expect(phone.text("This could not be opened: rules.")).toBeVisible();
   await phone.button("Continue").click();
   await expect(phone.text(/· Cairo/)).toBeVisible();

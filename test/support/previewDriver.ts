@@ -2,6 +2,7 @@ import { APP_NAMES } from "../../dev/phone/apps";
 import { PLACES } from "../../dev/phone/places";
 import { entriesOf, sampleDocuments, settingsIn } from "../../dev/sample/sampleData";
 import { wordingFor } from "../../Language/wording";
+import { keyOf } from "../../Redux/storage/keys";
 import { instantOf } from "../../Timekeeping/zone";
 import { freshScreenTime } from "../inMemoryScreenTime";
 
@@ -97,7 +98,7 @@ export const previewDriver = (page) => {
     },
 
     storedEntries: () => page.evaluate(exchange, ["mawqut", {}]),
-    stored: async (name) => JSON.parse((await driver.storedEntries())[`mawqut:v1:${name}`] ?? "null"),
+    stored: async (name) => JSON.parse((await driver.storedEntries())[keyOf(name)] ?? "null"),
     pendingReminders: async () => (await page.evaluate(exchange, ["keyval-store", {}])).phone.reminders ?? [],
     /** "tapHaptics", "successHaptics" or "awake". */
     count: (name) => page.evaluate((key) => Number(document.documentElement.dataset[key] ?? 0), name),

@@ -1,5 +1,6 @@
 import { PLACES } from "../../dev/phone/places";
 import { entriesOf, settingsIn } from "../../dev/sample/sampleData";
+import { keyOf } from "../../Redux/storage/keys";
 import { createApp } from "../../Redux/store";
 import { instantOf } from "../../Timekeeping/zone";
 import { freshScreenTime, inMemoryScreenTime } from "../inMemoryScreenTime";
@@ -39,7 +40,7 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
     }),
 
     state: () => run.store.getState(),
-    stored: (name) => JSON.parse(phone.entries.get(`mawqut:v1:${name}`) ?? "null"),
+    stored: (name) => JSON.parse(phone.entries.get(keyOf(name)) ?? "null"),
     settle: () => jest.runAllTimersAsync(),
     dispatch: (action) => run.store.dispatch(action),
     /** Gives the action's result once all is quiet, or nothing if the app stopped first. */

@@ -2,6 +2,7 @@ import { ADHKAR } from "../../Content/Adhkar/adhkar";
 import { sampleRule, settingsIn } from "../../dev/sample/sampleData";
 import { selectAdhkarCounts, selectIsReadToday, selectItemsRead } from "../../Redux/selectors/adhkar";
 import { settingsChanged } from "../../Redux/slices/settings";
+import { keyOf } from "../../Redux/storage/keys";
 import { countItem, takeBackCount } from "../../Redux/thunks/adhkar";
 import { nextToRead } from "../../Worship/adhkar";
 import { testPhone } from "../support/testPhone";
@@ -160,7 +161,7 @@ describe("counts", () => {
     const phone = await launched({ rules: [morning()] });
     phone.writes.length = 0;
     await phone.act(countItem(ADHKAR.morning.short[0]));
-    expect(phone.writes).toEqual(["mawqut:v1:adhkar"]);
+    expect(phone.writes).toEqual([keyOf("adhkar")]);
   });
 });
 

@@ -9,6 +9,7 @@ import {
   selectPhrasesById,
 } from "../../Redux/selectors/dhikr";
 import { phraseChosen, phraseDeleted } from "../../Redux/slices/phrases";
+import { keyOf } from "../../Redux/storage/keys";
 import { countDhikr, resetDhikr, savePhrase, undoDhikr } from "../../Redux/thunks/dhikr";
 import { parseTarget, phraseProblem, roundOf } from "../../Worship/dhikr";
 import { testPhone } from "../support/testPhone";
@@ -33,7 +34,7 @@ test("1,000 taps that outrun storage store exactly 1,000, under one key", async 
     await jest.advanceTimersByTimeAsync(5);
   }
   await phone.settle();
-  expect(new Set(phone.writes)).toEqual(new Set(["mawqut:v1:dhikr"]));
+  expect(new Set(phone.writes)).toEqual(new Set([keyOf("dhikr")]));
   await phone.launch();
   expect(selectDhikrToday(phone.state())).toBe(1000);
 }, 60_000);

@@ -1,4 +1,5 @@
 import { entriesOf, sampleRule, settingsIn } from "../../dev/sample/sampleData";
+import { keyOf } from "../../Redux/storage/keys";
 import { DAY, SECOND } from "../../Timekeeping/days";
 import { clockTimeAt, instantOf } from "../../Timekeeping/zone";
 import { freshScreenTime, inMemoryScreenTime } from "../inMemoryScreenTime";
@@ -117,7 +118,7 @@ describe("background refresh", () => {
     expect(await runBackgroundTask()).toBe(1);
     expect(clockTimeAt(ZONE, Math.min(...starts()))).toBe("12:01");
     expect(centre.pending.get("prayer_2027-01-07_dhuhr").trigger.date).toBe(Math.min(...starts()));
-    expect(await storage.getItem("mawqut:v1:occurrences")).toContain(schedule.mock.lastCall[0][0].id);
+    expect(await storage.getItem(keyOf("occurrences"))).toContain(schedule.mock.lastCall[0][0].id);
 
     const reach = Math.max(...starts());
     jest.setSystemTime(MORNING + DAY);
@@ -129,7 +130,7 @@ describe("background refresh", () => {
     const { runBackgroundTask, openScreens, storage } = await loadBundle(ONBOARDED);
     await openScreens();
     await runBackgroundTask();
-    expect(storage.getItem.mock.calls.filter(([key]) => key === "mawqut:v1:rules")).toHaveLength(1);
+    expect(storage.getItem.mock.calls.filter(([key]) => key === keyOf("rules"))).toHaveLength(1);
   });
 
   test("before the first unlock it changes nothing, and the next run catches up", async () => {

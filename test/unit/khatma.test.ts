@@ -7,6 +7,7 @@ import {
   selectPastKhatmas,
   selectReadingPosition,
 } from "../../Redux/selectors/quran";
+import { keyOf } from "../../Redux/storage/keys";
 import { retryWrite } from "../../Redux/thunks/data";
 import { logPages, moveBookmark, startNewKhatma, togglePage } from "../../Redux/thunks/quran";
 import { HOUR, MINUTE } from "../../Timekeeping/days";
@@ -16,7 +17,7 @@ import { testPhone } from "../support/testPhone";
 
 jest.useFakeTimers();
 
-const KEY = "mawqut:v1:khatma";
+const KEY = keyOf("khatma");
 
 let phone;
 const later = async (action, wait = MINUTE) => {

@@ -1,6 +1,7 @@
 import { span } from "../../Content/Quran/divisions";
 import { sampleRule } from "../../dev/sample/sampleData";
 import { selectOpeningPage, selectPagesRead, selectProgress } from "../../Redux/selectors/quran";
+import { keyOf } from "../../Redux/storage/keys";
 import { logPages, moveBookmark, runTimers, startNewKhatma, togglePage } from "../../Redux/thunks/quran";
 import { saveRule } from "../../Redux/thunks/rules";
 import { SECOND } from "../../Timekeeping/days";
@@ -86,7 +87,7 @@ describe("a page target", () => {
     const { phone } = await launched([byPages("q", 2)]);
     const before = Object.fromEntries(phone.entries);
     await phone.act(logPages([10, 11]));
-    const entries = { ...before, "mawqut:v1:khatma": phone.entries.get("mawqut:v1:khatma") };
+    const entries = { ...before, [keyOf("khatma")]: phone.entries.get(keyOf("khatma")) };
     const reopened = testPhone({ entries, at: "2027-01-07T20:40" });
     await reopened.launch();
     expect(reopened.stored("occurrences").live[0].state).toBe("completed");

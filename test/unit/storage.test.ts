@@ -1,5 +1,7 @@
 import { sampleRule } from "../../dev/sample/sampleData";
 import { settingsChanged } from "../../Redux/slices/settings";
+import { keyOf } from "../../Redux/storage/keys";
+import { FORMAT } from "../../Redux/storage/migrations/migrations";
 import { endCurrentBlocks } from "../../Redux/thunks/blocks";
 import { eraseData, retryWrite } from "../../Redux/thunks/data";
 import { saveRule } from "../../Redux/thunks/rules";
@@ -26,10 +28,10 @@ describe("data that does not load is never overwritten, and its plan stays with 
     [
       ["a failed read", "unreadable", (phone) => (phone.beforeRead = (key) => key.endsWith("rules") && fail())],
       ["a failed listing", "unreadable", (phone) => (phone.beforeRead = fail)],
-      ["corrupt JSON", "damaged", (phone) => phone.entries.set("mawqut:v1:rules", '{"list":[')],
-      ["JSON of the wrong shape", "damaged", (phone) => phone.entries.set("mawqut:v1:rules", '{"list":[7]}')],
-      ["a newer version's data", "newer", (phone) => phone.entries.set("mawqut:v2:rules", "{}")],
-      ["a failed migration", "unreadable", () => {}, [failingStep]],
+      ["corrupt JSON", "damaged", (phone) => phone.entries.set(keyOf("rules"), '{"list":[')],
+      ["JSON of the wrong shape", "damaged", (phone) => phone.entries.set(keyOf("rules"), '{"list":[7]}')],
+      ["a newer version's data", "newer", (phone) => phone.entries.set(keyOf("rules", FORMAT + 1), "{}")],
+      ["a failed migration", "unreadable", () => {}, { [FORMAT + 1]: [failingStep] }],
     ].map(([name, status, spoil, migrations]) => ({ name, status, spoil, migrations })),
   )("$name", async ({ status, spoil, migrations }) => {
     const phone = await blockedPhone();
@@ -62,16 +64,6 @@ test("a read that takes a minute is waited for", async () => {
   phone.beforeRead = () => wait(60_000);
   await phone.launch();
   expect([phone.state().rules.list, phone.writes]).toEqual([[sampleRule("r")], []]);
-});
-
-test("migrations run in steps, and the result is written in the new format beside the old", async () => {
-  const phone = await blockedPhone();
-  const shift = (name, value) => (name === "settings" ? { ...value, hijriOffset: value.hijriOffset + 1 } : value);
-  await phone.launch([shift, shift]);
-  await phone.act(settingsChanged({ color: "plum" }));
-  await phone.launch([shift, shift]);
-  expect(phone.state().settings).toMatchObject({ hijriOffset: 2, color: "plum" });
-  expect(phone.stored("settings").hijriOffset).toBe(0);
 });
 
 test("a failed write keeps the previous value in state and storage, and Retry applies the change", async () => {
@@ -107,7 +99,7 @@ test("a slow write is not overtaken by a later one, and a change writes only its
   await jest.advanceTimersByTimeAsync(100);
   await phone.act(settingsChanged({ color: "brown" }));
   expect(phone.stored("settings").color).toBe("brown");
-  expect(phone.writes).toEqual(["mawqut:v1:settings", "mawqut:v1:settings"]);
+  expect(phone.writes).toEqual([keyOf("settings"), keyOf("settings")]);
 });
 
 test("a reset lifts every shield, cancels reminders and leaves nothing of the user's", async () => {
@@ -118,7 +110,7 @@ test("a reset lifts every shield, cancels reminders and leaves nothing of the us
     [],
     false,
   ]);
-  expect([...phone.entries.keys()]).toEqual(["mawqut:v1:access"]);
+  expect([...phone.entries.keys()]).toEqual([keyOf("access")]);
 });
 
 test("a reset that fails half way puts back what it removed", async () => {

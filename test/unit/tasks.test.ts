@@ -3,6 +3,7 @@ import { countCharacters } from "../../Language/characters";
 import { selectEarlierTasks, selectOpenTaskCount, selectTasksOn } from "../../Redux/selectors/tasks";
 import { taskAdded, taskMoved, taskRestored } from "../../Redux/slices/tasks";
 import { schemaOf } from "../../Redux/storage/format";
+import { keyOf } from "../../Redux/storage/keys";
 import { loadMonths } from "../../Redux/thunks/history";
 import { checkTask, deleteTask, editTask, shiftTask } from "../../Redux/thunks/tasks";
 import { daysFrom } from "../../Timekeeping/days";
@@ -160,7 +161,7 @@ describe("a task in history", () => {
   });
 
   test.each(["tasks", "tasks:2027-01"])("is there once if the app stops before writing %s", async (name) => {
-    phone.beforeWrite = (key) => key === `mawqut:v1:${name}` && phone.stop();
+    phone.beforeWrite = (key) => key === keyOf(name) && phone.stop();
     void phone.dispatch(checkTask(past(), false));
     await phone.settle();
     phone.beforeWrite = () => {};

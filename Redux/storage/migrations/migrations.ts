@@ -1,0 +1,24 @@
+import type { Documents } from "../format";
+import { migrateRules } from "./format2/rules";
+import type { Migration } from "./migration";
+
+/** The steps that lead to each format from the one before. */
+export type Migrations = Record<number, Migration[]>;
+
+export const MIGRATIONS: Migrations = {
+  2: [migrateRules],
+};
+
+export const latestFormat = (migrations: Migrations): number => Math.max(...Object.keys(migrations).map(Number));
+
+export const FORMAT = latestFormat(MIGRATIONS);
+
+export const migrate = (documents: Documents, from: number, migrations = MIGRATIONS): Documents => {
+  const steps = Object.entries(migrations).flatMap(([format, own]) => (Number(format) > from ? own : []));
+  const migrated = steps.reduce((latest, step) => step(latest), documents);
+  return Object.fromEntries(Object.entries(migrated).filter(([, value]) => value !== undefined));
+};
+
+/*
+The migrations, numbered by the format that each produces.
+*/
