@@ -1,5 +1,5 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { subjectOf } from "../../Redux/storage/format";
+import { sliceOf } from "../../Redux/storage/format";
 import { continueWithoutDamaged } from "../../Redux/thunks/data";
 import { wake } from "../../Redux/thunks/wake";
 import { useWording } from "../Components/hooks/appContext";
@@ -17,7 +17,7 @@ const StoragePage = ({ status }: StoragePageProps) => {
   const { t, list } = useWording();
   const damaged = useAppSelector(({ storage }) => storage.damaged);
   const [progress, attempt] = useAttempt();
-  const subjects = list([...new Set(damaged.map((name) => t(`recovery.${subjectOf(name)}`)))]);
+  const subjects = list([...new Set(damaged.map((name) => t(`recovery.${sliceOf(name).subject ?? "settings"}`)))]);
   const isDamaged = status === "damaged";
 
   return (

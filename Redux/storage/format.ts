@@ -18,33 +18,52 @@ import { tasksSchema } from "../slices/tasks";
 /** Values by name: a slice ("rules") or a month of history ("tasks:2027-01"). */
 export type Documents = Record<string, unknown>;
 
-// Written in this order. Where one change moves something between slices, the slice that receives it comes first.
-const SLICE_SCHEMAS = {
-  pastKhatmas: pastKhatmasSchema,
-  khatma: khatmaSchema,
-  reading: readingSchema,
-  adhkar: adhkarSchema,
-  phrases: phrasesSchema,
-  dhikr: dhikrSchema,
-  tasks: tasksSchema,
-  access: accessSchema,
-  subscription: subscriptionSchema,
-  rules: rulesSchema,
-  settings: settingsSchema,
-  occurrences: occurrencesSchema,
-  prayerTimes: prayerTimesSchema,
-};
+/** What the user is told was damaged. */
+export const SUBJECTS = ["rules", "settings", "quran", "adhkar", "dhikr", "tasks", "prayers", "blocks"] as const;
+export type Subject = (typeof SUBJECTS)[number];
 
-export type SliceName = keyof typeof SLICE_SCHEMAS;
-export const SLICE_NAMES = Object.keys(SLICE_SCHEMAS) as SliceName[];
+interface StoredSlice {
+  schema: z.ZodType;
+  /** None for what the app finds out again by itself. */
+  subject?: Subject;
+  /** It records what happened on the phone, which a failed write cannot undo. It stays, and is written again. */
+  isFact?: true;
+  /** It belongs to this phone, so no backup holds it. A restore keeps this phone's, or clears it. */
+  onRestore?: "keep" | "clear";
+}
+
+// Written in this order. Where one change moves something between slices, the slice that receives it comes first.
+const STORED_SLICES = {
+  pastKhatmas: { schema: pastKhatmasSchema, subject: "quran" },
+  khatma: { schema: khatmaSchema, subject: "quran" },
+  reading: { schema: readingSchema, subject: "quran", isFact: true },
+  adhkar: { schema: adhkarSchema, subject: "adhkar" },
+  phrases: { schema: phrasesSchema, subject: "dhikr" },
+  dhikr: { schema: dhikrSchema, subject: "dhikr" },
+  tasks: { schema: tasksSchema, subject: "tasks" },
+  access: { schema: accessSchema, isFact: true, onRestore: "keep" },
+  subscription: { schema: subscriptionSchema, isFact: true, onRestore: "keep" },
+  rules: { schema: rulesSchema, subject: "rules" },
+  settings: { schema: settingsSchema, subject: "settings" },
+  occurrences: { schema: occurrencesSchema, subject: "blocks", isFact: true },
+  prayerTimes: { schema: prayerTimesSchema, isFact: true, onRestore: "clear" },
+} satisfies Record<string, StoredSlice>;
+
+export type SliceName = keyof typeof STORED_SLICES;
+export const SLICE_NAMES = Object.keys(STORED_SLICES) as SliceName[];
 
 export const isMonth = (name: string): boolean => name.includes(":");
 
-/** The slice that a document is, or is the history of. */
-export const subjectOf = (name: string) => name.split(":")[0] as SliceName;
+const sliceNameOf = (name: string) => name.split(":")[0];
+
+/** The line of the slice that a document is, or is the history of. */
+export const sliceOf = (name: string): StoredSlice => STORED_SLICES[sliceNameOf(name) as SliceName];
 
 export const schemaOf = (name: string): z.ZodType =>
-  isMonth(name) ? MONTH_SCHEMAS[subjectOf(name) as HistoryKind] : SLICE_SCHEMAS[subjectOf(name)];
+  isMonth(name) ? MONTH_SCHEMAS[sliceNameOf(name) as HistoryKind] : sliceOf(name).schema;
+
+export const isDocumentName = (name: string): boolean =>
+  Object.hasOwn(STORED_SLICES, name) || Object.hasOwn(MONTH_SCHEMAS, name.replace(/:\d{4}-\d\d$/, ""));
 
 /*
 What is stored, and in what shape (docs/stored-data.md).

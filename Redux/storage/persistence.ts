@@ -11,10 +11,7 @@ import {
 } from "../slices/storage";
 import { dataErased, documentsOf, documentsReplaced, rootReducer, type RootState } from "../state";
 import { DAMAGED, type DocumentStore } from "./documentStore";
-import { isMonth, SLICE_NAMES, type Documents, type SliceName } from "./format";
-
-// These record what happened on the phone, which a failed write cannot undo. They stay, and are written again.
-const FACTS: string[] = ["access", "subscription", "occurrences", "reading", "prayerTimes"] satisfies SliceName[];
+import { isMonth, SLICE_NAMES, sliceOf, type Documents } from "./format";
 
 export const persistenceFor = (documentStore: DocumentStore, getStore: () => Store<RootState>) => {
   const getState = () => getStore().getState();
@@ -36,18 +33,21 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
     return Object.fromEntries(standing.map(([name, { attempted }]) => [name, attempted]));
   };
 
+  let rollBacks = 0;
   const rollBack = () => {
+    rollBacks++;
     const unsaved: Unsaved = {};
     for (const [name, attempted] of Object.entries(documentsOf(getState()))) {
-      if (attempted !== saved[name] && !FACTS.includes(name)) unsaved[name] = { previous: saved[name], attempted };
+      if (attempted !== saved[name] && !sliceOf(name).isFact) unsaved[name] = { previous: saved[name], attempted };
     }
     dispatch(writeFailed(unsaved));
     dispatch(documentsReplaced(Object.fromEntries(Object.keys(unsaved).map((name) => [name, saved[name]]))));
   };
 
-  /** Writes whatever has changed, and answers whether it held. */
-  const save = () =>
-    inTurn(async () => {
+  /** Writes whatever has changed, and answers whether it held. An earlier write that fails meanwhile takes it back too. */
+  const save = () => {
+    const rollBacksBefore = rollBacks;
+    return inTurn(async () => {
       if (getState().storage.status !== "ready") return false;
       try {
         for (const [name, value] of Object.entries(documentsOf(getState()))) {
@@ -64,8 +64,9 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
         return false;
       }
       if (getState().storage.unsaved && !Object.keys(retriable()).length) dispatch(writeSettled([]));
-      return true;
+      return rollBacks === rollBacksBefore;
     });
+  };
 
   // redux-persist takes any failure to read for a fresh install, so it is started only after a good read.
   const config = {

@@ -6,19 +6,35 @@ import { LIFT_DEADLINE } from "./lifts";
 import type { AppThunk } from "./thunk";
 import { wake } from "./wake";
 
-/** The layout's direction is fixed for a run of the app, so a change of direction restarts it, once it is stored. */
+/** Answers whether every change made so far has been stored. If not, the user is already being offered Retry. */
+export const confirmStored =
+  (): AppThunk<Promise<boolean>> =>
+  (_, __, { persistence }) =>
+    persistence.save();
+
+/** The direction is fixed for a run of the app, so a change restarts it. Call this only once the language is stored. */
+export const applyDirection =
+  (): AppThunk =>
+  (_, getState, { layout }) => {
+    const { language } = getState().settings;
+    if (language) layout.setDirection(language === "ar");
+  };
+
 export const changeLanguage =
   (language: Language): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { persistence, layout }) => {
-    dispatch(settingsChanged({ language, digits: null }));
+  async (dispatch, getState, { persistence }) => {
+    dispatch(settingsChanged({ language }));
     await persistence.save();
-    if (getState().settings.language === language) layout.setDirection(language === "ar");
+    if (getState().settings.language === language) dispatch(applyDirection());
   };
 
 export const retryWrite =
-  (): AppThunk<Promise<boolean>> =>
-  (_, __, { persistence }) =>
-    persistence.retry();
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { persistence }) => {
+    const { language } = getState().settings;
+    await persistence.retry();
+    if (getState().settings.language !== language) dispatch(applyDirection());
+  };
 
 /** Rejects if storage refuses. */
 export const continueWithoutDamaged =
