@@ -19,6 +19,7 @@ import ReaderPage from "./Pages/ReaderPage/ReaderPage";
 import RuleEditorPage from "./Pages/RuleEditorPage/RuleEditorPage";
 import RulesPage from "./Pages/RulesPage/RulesPage";
 import SettingsPage from "./Pages/SettingsPage/SettingsPage";
+import TasbihPage from "./Pages/TasbihPage/TasbihPage";
 import TasksPage from "./Pages/TasksPage/TasksPage";
 import UsagePage from "./Pages/UsagePage/UsagePage";
 
@@ -75,6 +76,7 @@ const Navigation = ({ isLaunch }: NavigationProps) => {
         <Screen name="Completion" getComponent={() => CompletionPage} />
         <Screen name="Reader" getComponent={() => ReaderPage} />
         <Screen name="Adhkar" getComponent={() => AdhkarPage} />
+        <Screen name="Tasbih" getComponent={() => TasbihPage} />
         <Screen name="Tasks" getComponent={() => TasksPage} />
         <Screen name="Calendar" getComponent={() => CalendarPage} />
         <Screen name="Usage" getComponent={() => UsagePage} />

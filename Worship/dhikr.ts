@@ -2,7 +2,7 @@ import type { DhikrPhrase } from "../Content/Adhkar/phrases";
 import { countCharacters } from "../Language/characters";
 import { parseWhole, tidyTyped } from "../Language/numbers";
 
-export const DHIKR_LIMITS = { target: 10_000, text: 200, days: 30 };
+export const DHIKR_LIMITS = { target: 10_000, text: 200, phrases: 200, days: 30 };
 
 /** Counting goes on past the target in rounds. A round stays full until the tap that begins the next. */
 export const roundOf = (count: number, target: number) => {

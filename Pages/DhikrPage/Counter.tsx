@@ -1,22 +1,25 @@
+import { useState } from "react";
+
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectChosenPhrase, selectPhrases } from "../../Redux/selectors/dhikr";
 import { phraseChosen } from "../../Redux/slices/phrases";
+import PhraseText from "../Components/Dhikr/PhraseText";
 import Dropdown from "../Components/Forms/Dropdown";
 import { useWording } from "../Components/hooks/appContext";
 import { useKeepAwake } from "../Components/hooks/useKeepAwake";
-import CounterActions from "./CounterActions";
-import Meaning from "./Meaning";
-import Ring from "./Ring";
+import Button from "../Components/Ui/Button";
+import PhraseDialog from "./PhraseDialog";
 import TodaysTotals from "./TodaysTotals";
 import { usePhraseName } from "./usePhraseName";
 
 const Counter = () => {
   useKeepAwake();
   const dispatch = useAppDispatch();
-  const { t, language } = useWording();
+  const { t } = useWording();
   const nameOf = usePhraseName();
   const phrases = useAppSelector(selectPhrases);
   const phrase = useAppSelector(selectChosenPhrase);
+  const [isEditing, setIsEditing] = useState(false);
 
   return (
     <>
@@ -26,11 +29,19 @@ const Counter = () => {
         options={phrases.map(({ id }) => ({ value: id, label: nameOf(id) }))}
         value={phrase.id}
         onChange={(id) => dispatch(phraseChosen(id))}
-      />
-      <Ring phrase={phrase} />
-      {language === "en" && phrase.builtIn && <Meaning phrase={phrase} />}
-      <CounterActions phrase={phrase} />
-      <TodaysTotals />
+      >
+        <PhraseText phrase={phrase} />
+      </Dropdown>
+      <TodaysTotals>
+        <Button
+          compact
+          kind="plain"
+          icon="pencil-outline"
+          label={t(phrase.builtIn ? "dhikr.target" : "common.edit")}
+          onPress={() => setIsEditing(true)}
+        />
+      </TodaysTotals>
+      {isEditing && <PhraseDialog phrase={phrase} onClose={() => setIsEditing(false)} />}
     </>
   );
 };
@@ -38,5 +49,5 @@ const Counter = () => {
 export default Counter;
 
 /*
-The counter's parts. Those that show a count subscribe by themselves, so a tap redraws nothing else.
+What scrolls above the ring: the phrase, which opens the list of phrases, the way to its target, and today's totals.
 */

@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectPhrases } from "../../Redux/selectors/dhikr";
 import { phraseDeleted, targetChanged } from "../../Redux/slices/phrases";
 import { savePhrase } from "../../Redux/thunks/dhikr";
-import { DHIKR_LIMITS, parseTarget, phraseProblem } from "../../Worship/dhikr";
+import { DHIKR_LIMITS, isSamePhrase, parseTarget, phraseProblem } from "../../Worship/dhikr";
 
 // Parts
 import Chips from "../Components/Forms/Chips";
@@ -14,6 +14,7 @@ import Field from "../Components/Forms/Field";
 import { useWording } from "../Components/hooks/appContext";
 import Button from "../Components/Ui/Button";
 import Dialog from "../Components/Ui/Dialog";
+import Hint from "../Components/Ui/Hint";
 import Label from "../Components/Ui/Label";
 import Question from "../Components/Ui/Question";
 import { usePhraseName } from "./usePhraseName";
@@ -88,6 +89,9 @@ const PhraseDialog = ({ phrase, onClose }: PhraseDialogProps) => {
           onSubmitEditing={save}
           problem={hasTried && problem && t(`dhikr.${problem}`, { max: DHIKR_LIMITS.text })}
         />
+      )}
+      {phrase && !phrase.builtIn && !problem && !isSamePhrase(text, phrase.textAr) && (
+        <Hint>{t("dhikr.rewritten")}</Hint>
       )}
       <Field
         label={t("dhikr.target")}

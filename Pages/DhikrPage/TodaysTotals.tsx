@@ -1,4 +1,4 @@
-import { memo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { shallowEqual } from "react-redux";
 
@@ -12,14 +12,17 @@ import {
 import { phraseChosen } from "../../Redux/slices/phrases";
 import { useWording } from "../Components/hooks/appContext";
 import Hint from "../Components/Ui/Hint";
-import ListHeading from "../Components/Ui/ListHeading";
+import Label from "../Components/Ui/Label";
+import Line from "../Components/Ui/Line";
 import Row from "../Components/Ui/Row";
 import { usePhraseName } from "./usePhraseName";
 
-const Heading = () => {
-  const { t } = useWording();
-  return <ListHeading title={t("dhikr.today")} note={t("dhikr.total", { total: useAppSelector(selectDhikrToday) })} />;
-};
+interface TodaysTotalsProps {
+  /** Opposite the heading. */
+  children: ReactNode;
+}
+
+const Total = () => <Hint>{useWording().t("dhikr.total", { total: useAppSelector(selectDhikrToday) })}</Hint>;
 
 const PhraseTotal = ({ id }: { id: string }) => {
   const dispatch = useAppDispatch();
@@ -38,13 +41,21 @@ const PhraseTotal = ({ id }: { id: string }) => {
   );
 };
 
-const TodaysTotals = () => {
+const TodaysTotals = ({ children }: TodaysTotalsProps) => {
   const { t } = useWording();
   const ids = useAppSelector(selectCountedPhraseIds, shallowEqual);
-  if (!ids.length) return <Hint centered>{t("dhikr.nothingToday")}</Hint>;
   return (
     <View>
-      <Heading />
+      <Line spread>
+        <Line>
+          <Label role="heading" aria-level={2} kind="heading">
+            {t("dhikr.today")}
+          </Label>
+          {ids.length > 0 && <Total />}
+        </Line>
+        {children}
+      </Line>
+      {!ids.length && <Hint>{t("dhikr.nothingToday")}</Hint>}
       {ids.map((id) => (
         <PhraseTotal key={id} id={id} />
       ))}
@@ -52,8 +63,9 @@ const TodaysTotals = () => {
   );
 };
 
-export default memo(TodaysTotals);
+export default TodaysTotals;
 
 /*
-Each phrase counted today. A star fills at its target, and a tap takes that phrase up again.
+Each phrase counted today. A star fills at its target, and a tap takes that phrase up again. The parts that show a count
+subscribe by themselves, so a tap redraws nothing else.
 */

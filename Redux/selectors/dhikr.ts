@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { BUILT_IN_PHRASES, type DhikrPhrase } from "../../Content/Adhkar/phrases";
+import { DHIKR_LIMITS } from "../../Worship/dhikr";
 import type { RootState } from "../state";
 
 const totalOf = (counts: Record<string, number> = {}) => Object.values(counts).reduce((sum, count) => sum + count, 0);
@@ -23,6 +24,9 @@ export const selectPhrases = createSelector([selectPhrasesById, selectOwn], (byI
   const deleted = new Set(own.filter(({ isDeleted }) => isDeleted).map(({ id }) => id));
   return [...byId.values()].filter(({ id }) => !deleted.has(id));
 });
+
+export const selectHasMostPhrases = (state: RootState): boolean =>
+  selectPhrases(state).length - BUILT_IN_PHRASES.length >= DHIKR_LIMITS.phrases;
 
 export const selectChosenPhrase = createSelector(
   [selectPhrases, ({ phrases }: RootState) => phrases.chosenId],

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Dropdown as ElementDropdown } from "react-native-element-dropdown";
 
@@ -14,9 +15,11 @@ interface DropdownProps<Value> {
   onChange: (value: Value) => void;
   /** The style of the options' text. With one, the label is only spoken. */
   kind?: LabelProps["kind"];
+  /** Shows the chosen option, in place of its label. */
+  children?: ReactNode;
 }
 
-const Dropdown = <Value extends string>({ label, options, value, onChange, kind }: DropdownProps<Value>) => {
+const Dropdown = <Value extends string>({ label, options, value, onChange, kind, children }: DropdownProps<Value>) => {
   const { t } = useWording();
   const { base, sheet, backdrop } = usePalette();
 
@@ -38,7 +41,7 @@ const Dropdown = <Value extends string>({ label, options, value, onChange, kind 
             {label}
           </Label>
         )}
-        <Label kind={kind ?? "strong"}>{options.find((option) => option.value === value)?.label}</Label>
+        {children ?? <Label kind={kind ?? "strong"}>{options.find((option) => option.value === value)?.label}</Label>}
       </View>
       <Icon name="chevron-down" />
     </View>

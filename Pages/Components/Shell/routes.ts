@@ -13,8 +13,10 @@ export type Routes = Record<Tab, undefined> & {
   Completion: { blockKey?: string; arrivedAt?: number };
   Reader: { page: number };
   Adhkar: { period: "morning" | "evening" };
+  Tasbih: undefined;
   Tasks: undefined;
-  Calendar: undefined;
+  /** With a day, it opens on the timetable of that day's Hijri month. */
+  Calendar: { timetableOf: string } | undefined;
   Usage: undefined;
   Location: undefined;
   PrayerSettings: undefined;
