@@ -1,5 +1,5 @@
 import layout from "./layout.json";
-import { PAGE_COUNT, referenceAt, surahStarts } from "./pages";
+import { indexOf, PAGE_COUNT, referenceAt, type Reference } from "./pages";
 
 const PAGES_IN_JUZ = 20;
 
@@ -16,13 +16,24 @@ export const surahName = (surah: number, language: "ar" | "en"): string => layou
 
 export const ayahCount = (surah: number): number => layout.surahs[surah - 1]?.ayat ?? 0;
 
-export const firstPageOfSurah = (surah: number): number => pageAt(surahStarts[surah - 1] ?? 0);
+export const pageOf = (reference: Reference): number => pageAt(indexOf(reference));
+
+export const startOfPage = (page: number): Reference => referenceAt(layout.pages[page - 1] ?? 0);
+
+export const firstPageOfSurah = (surah: number): number => pageOf({ surah, ayah: 1 });
 
 export const pagesOfSurah = (surah: number): number[] =>
-  span(firstPageOfSurah(surah), pageAt((surahStarts[surah] ?? Infinity) - 1));
+  span(firstPageOfSurah(surah), pageOf({ surah, ayah: ayahCount(surah) }));
 
 /** The surah with which a page begins. */
-export const surahOfPage = (page: number): number => referenceAt(layout.pages[page - 1] ?? 0).surah;
+export const surahOfPage = (page: number): number => startOfPage(page).surah;
+
+/** The hizb, and how many of its quarters have gone by, if one of them begins on this page. */
+export const quarterOnPage = (page: number) => {
+  const [from = 0, until = Infinity] = layout.pages.slice(page - 1);
+  const index = layout.quarters.findIndex((start) => start >= from && start < until);
+  return index < 0 ? null : { hizb: Math.floor(index / 4) + 1, quarter: (index % 4) as 0 | 1 | 2 | 3 };
+};
 
 /** A page that two ajza share goes to the one that keeps its twenty pages. */
 export const juzOfPage = (page: number): number =>

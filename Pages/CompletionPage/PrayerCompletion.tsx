@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import type { Block } from "../../Blocking/blocks";
 import type { OfType } from "../../Blocking/kinds/kinds";
 import { blockTitle, worshipTitle } from "../../Blocking/titles";
-import prayerAyah from "../../Content/Quran/prayerAyah.json";
+import { prayerAyah } from "../../Content/Quran/prayerAyat";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { endBlocks } from "../../Redux/thunks/blocks";
 import { usePalette, useWording } from "../Components/hooks/appContext";
@@ -54,7 +54,7 @@ const PrayerCompletion = ({ block, header, onBack }: CompletionProps<OfType<Bloc
         )}
       </Hero>
       <Card>
-        <Scripture style={[styles.ayah, { color: text }]}>{prayerAyah}</Scripture>
+        <Scripture style={[styles.ayah, { color: text }]}>{prayerAyah(0).text}</Scripture>
         <Hint centered>{t("completion.ayahSource", { ayah: 238 })}</Hint>
       </Card>
     </Page>

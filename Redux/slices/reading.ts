@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
+import { EDITIONS } from "../../Content/Quran/meanings";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { clockRead } from "./clock";
 
@@ -14,6 +15,7 @@ const bookmark = z.object({
 export const readingSchema = z.object({
   bookmark: bookmark.nullable(),
   timers: z.record(z.string(), z.number().min(0)),
+  edition: z.enum(EDITIONS).nullable().default(null),
 });
 
 export type Reading = z.infer<typeof readingSchema>;
@@ -21,6 +23,7 @@ export type Reading = z.infer<typeof readingSchema>;
 const initialState: Reading = {
   bookmark: null, // the page last turned to without marking one
   timers: {}, // milliseconds read, by occurrence
+  edition: null, // until chosen, the language's own
 };
 
 export const reading = createSlice({

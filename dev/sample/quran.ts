@@ -24,7 +24,7 @@ export const sampleQuran = ({ khatmas, now }: { khatmas: number; now: number }):
   return {
     pastKhatmas: { list },
     khatma: { number: khatmas + 1, startedAt, finishBy: null, pages, logged: pages, removed: [] } satisfies Khatma,
-    reading: { bookmark: null, timers: {} } satisfies Reading,
+    reading: { bookmark: null, timers: {}, edition: null } satisfies Reading,
   };
 };
 

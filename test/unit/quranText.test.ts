@@ -12,7 +12,7 @@ import {
   SURAHS,
 } from "../../Content/Quran/divisions";
 import { ayatOfSurah, ayatOnPage, basmala, PAGE_COUNT } from "../../Content/Quran/pages";
-import prayerAyah from "../../Content/Quran/prayerAyah.json";
+import { prayerAyah } from "../../Content/Quran/prayerAyat";
 
 const pages = span(1, PAGE_COUNT);
 const ayat = pages.flatMap((page) => ayatOnPage(page).map((ayah) => ({ ...ayah, page })));
@@ -21,7 +21,7 @@ test("the 604 pages hold Tanzil's Uthmani text, unchanged", () => {
   const hash = createHash("sha256").update(ayat.map(({ text }) => text).join("\n"));
   expect([pages.length, ayat.length]).toEqual([604, 6236]);
   expect(hash.digest("hex")).toBe("3a802babd61fd0835121feea6c054e16df4809417968e1f7b58aa18cdbae6e66");
-  expect(prayerAyah).toBe(ayatOfSurah(2, 238, 238)[0].text);
+  expect(prayerAyah(0).text).toBe(ayatOfSurah(2, 238, 238)[0].text);
 });
 
 test.each([

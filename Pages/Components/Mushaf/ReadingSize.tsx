@@ -1,4 +1,4 @@
-import prayerAyah from "../../../Content/Quran/prayerAyah.json";
+import { prayerAyah } from "../../../Content/Quran/prayerAyat";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { settingsChanged } from "../../../Redux/slices/settings";
 import { READING_SIZE } from "../../../Theme";
@@ -23,7 +23,7 @@ const ReadingSize = () => {
         onChange={(readingSize) => dispatch(settingsChanged({ readingSize }))}
       />
       <Card style={{ backgroundColor: paper }}>
-        <Scripture>{prayerAyah}</Scripture>
+        <Scripture>{prayerAyah(0).text}</Scripture>
       </Card>
     </>
   );
