@@ -1,5 +1,4 @@
 import { useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
 
 // Libraries
 import { useFonts } from "expo-font";
@@ -22,7 +21,6 @@ import UnsavedNotice from "./Pages/RecoveryPage/UnsavedNotice";
 import { useAppSelector } from "./Redux/hooks";
 import { appFor } from "./Redux/store";
 import type { Services } from "./Services/services";
-import { PALETTES } from "./Theme";
 
 interface AppProps {
   services: Services;
@@ -68,7 +66,7 @@ const App = ({ services, onReady }: AppProps) => {
   useEffect(() => void refresh(), [refresh]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView>
       <StatusBar style="light" />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
@@ -80,8 +78,6 @@ const App = ({ services, onReady }: AppProps) => {
     </GestureHandlerRootView>
   );
 };
-
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: PALETTES.teal.base } });
 
 export default App;
 

@@ -1,48 +1,81 @@
 import { colord } from "colord";
 
-const shadesOf = (base: string) => {
-  const { r, g, b } = colord(base).toRgb();
-  const towards = (level: 0 | 255, share: number) =>
-    colord({ r: r + (level - r) * share, g: g + (level - g) * share, b: b + (level - b) * share }).toHex();
+const COLORS = {
+  teal: "#0A6C6E",
+  green: "#0B6B50",
+  indigo: "#39508F",
+  blue: "#155A78",
+  plum: "#6A3D6B",
+  brown: "#7A4A2B",
+};
+
+type AppColor = keyof typeof COLORS;
+export const APP_COLORS = Object.keys(COLORS) as AppColor[];
+
+/** The colour, moved by a share of the way to a grey from 0 to 255. */
+const shade = (color: string, grey: number, share: number) => {
+  const { r, g, b } = colord(color).toRgb();
+  return colord({ r: r + (grey - r) * share, g: g + (grey - g) * share, b: b + (grey - b) * share }).toHex();
+};
+
+const byDay = (color: string) => ({
+  /** Header, tab bar and cards. */
+  base: color,
+  raised: shade(color, 255, 0.09),
+  sheet: shade(color, 0, 0.22),
+  /** Fields, what is chosen, and text on the accent. */
+  deep: shade(color, 0, 0.55),
+  text: "#FFFFFF",
+  soft: shade(color, 255, 0.84),
+  accent: "#F6DFA4",
+  warning: "#FFDAD2",
+  line: "rgba(255, 255, 255, 0.16)",
+  track: "rgba(255, 255, 255, 0.24)",
+  outline: "rgba(255, 255, 255, 0.5)",
+  /** Around dialogs and dark patches, which at night have nothing darker to stand out from. */
+  edge: "transparent",
+  backdrop: "rgba(0, 0, 0, 0.6)",
+  /** What scripture sits on, with its inks and the colour of its headings and ornaments. */
+  paper: "#F7F5EF",
+  ink: "#1C2121",
+  softInk: "#525A5A",
+  ornament: color,
+});
+
+export type Palette = ReturnType<typeof byDay>;
+
+const byNight = (color: string): Palette => {
+  const [base, accent, line] = [shade(color, 12, 0.75), "#D2BD88", "rgba(255, 255, 255, 0.13)"];
   return {
-    /** Header, tab bar and cards. */
     base,
-    raised: towards(255, 0.09),
-    sheet: towards(0, 0.22),
-    /** Fields, and text on the accent. */
-    deep: towards(0, 0.55),
-    text: "#FFFFFF",
-    soft: towards(255, 0.84),
-    accent: "#F6DFA4",
-    warning: "#FFDAD2",
-    line: "rgba(255, 255, 255, 0.16)",
-    track: "rgba(255, 255, 255, 0.24)",
-    outline: "rgba(255, 255, 255, 0.5)",
-    backdrop: "rgba(0, 0, 0, 0.6)",
+    raised: shade(color, 26, 0.68),
+    sheet: shade(base, 0, 0.5),
+    deep: shade(base, 0, 0.78),
+    text: "#E6E9E7",
+    soft: shade(color, 190, 0.88),
+    accent,
+    warning: "#E8B9AF",
+    line,
+    track: "rgba(255, 255, 255, 0.18)",
+    outline: "rgba(255, 255, 255, 0.4)",
+    edge: line,
+    backdrop: "rgba(0, 0, 0, 0.72)",
+    paper: "#121718",
+    ink: "#DEDACE",
+    softInk: "#A3AAA8",
+    ornament: accent,
   };
 };
 
-export const PALETTES = {
-  teal: shadesOf("#0A6C6E"),
-  green: shadesOf("#0B6B50"),
-  indigo: shadesOf("#39508F"),
-  blue: shadesOf("#155A78"),
-  plum: shadesOf("#6A3D6B"),
-  brown: shadesOf("#7A4A2B"),
-};
+const inEveryColor = (paletteOf: (color: string) => Palette) =>
+  Object.fromEntries(APP_COLORS.map((name) => [name, paletteOf(COLORS[name])])) as Record<AppColor, Palette>;
 
-type AppColor = keyof typeof PALETTES;
-export type Palette = (typeof PALETTES)[AppColor];
-export const APP_COLORS = Object.keys(PALETTES) as AppColor[];
+export const PALETTES = inEveryColor(byDay);
+export const NIGHT_PALETTES = inEveryColor(byNight);
 
 /** When the app is dark: with the phone, from Maghrib to sunrise, always or never. */
 export const APPEARANCES = ["phone", "sunset", "night", "day"] as const;
-
-/** What scripture sits on, by the phone's appearance. */
-export const PAPERS = {
-  light: { paper: "#F7F5EF", ink: "#1C2121", softInk: "#525A5A" },
-  dark: { paper: "#161B1C", ink: "#F1EEE4", softInk: "#B9C0BE" },
-};
+export type Appearance = (typeof APPEARANCES)[number];
 
 /** The points at which scripture can be set. */
 export const READING_SIZE = { min: 18, max: 40, initial: 24 };
@@ -51,6 +84,8 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 20, xxl: 32 };
 export const RADIUS = { field: 14, card: 20, sheet: 40, pill: 28 };
 /** The least width and height of anything that can be tapped. */
 export const TARGET = 44;
+/** The width of the strip, at the screen's start side, from which a swipe goes back. */
+export const EDGE = 20;
 
 /*
 Every colour and measure of the look (LOOK.md).

@@ -1,5 +1,6 @@
 module.exports = {
   preset: "jest-expo",
+  resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
   modulePathIgnorePatterns: ["<rootDir>/build", "<rootDir>/ios"],

@@ -73,6 +73,7 @@ export interface TimePickerProps {
   value: ClockTime;
   label: string;
   language: Language;
+  accent: string;
   onChange(value: ClockTime): void;
 }
 

@@ -12,7 +12,7 @@ import Tap from "../Components/Ui/Tap";
 const ColorSetting = () => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
-  const { accent, outline } = usePalette();
+  const { text, outline } = usePalette();
   const chosen = useAppSelector(({ settings }) => settings.color);
   return (
     <Section icon="palette-outline" title={t("settings.color")}>
@@ -26,10 +26,10 @@ const ColorSetting = () => {
             onPress={() => dispatch(settingsChanged({ color }))}
             style={[
               styles.swatch,
-              { backgroundColor: PALETTES[color].base, borderColor: color === chosen ? accent : outline },
+              { backgroundColor: PALETTES[color].base, borderColor: color === chosen ? text : outline },
             ]}
           >
-            {color === chosen && <Icon name="check" tone="accent" />}
+            {color === chosen && <Icon name="check" />}
           </Tap>
         ))}
       </Line>

@@ -19,6 +19,7 @@ export const settingsSchema = z.object({
   digits: z.enum(DIGITS).nullable(),
   color: z.enum(APP_COLORS),
   appearance: z.enum(APPEARANCES).default("phone"),
+  appearanceBeforeSwitch: z.enum(APPEARANCES).optional(),
   readingSize: z.number().positive(),
   place: coordinates.extend({ cityName: z.string() }).nullable(),
   lastSeen: z.object({ zone: z.string(), fix: coordinates.nullable() }).nullable(),

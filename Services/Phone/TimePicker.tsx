@@ -1,6 +1,5 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 
-import { PALETTES } from "../../Theme";
 import { clockTimeAt, instantOf } from "../../Timekeeping/zone";
 import type { TimePickerProps } from "../services";
 import { device } from "./device";
@@ -16,12 +15,12 @@ const LOCALES = {
   ar: { h12: "ar_EG", h24: "ar_EG@hours=h23" },
 };
 
-const TimePicker = ({ value, label, language, onChange }: TimePickerProps) => (
+const TimePicker = ({ value, label, language, accent, onChange }: TimePickerProps) => (
   <DateTimePicker
     mode="time"
     display="compact"
     themeVariant="dark"
-    accentColor={PALETTES.teal.accent}
+    accentColor={accent}
     accessibilityLabel={label}
     locale={LOCALES[language][device.regional().uses24Hour ? "h24" : "h12"]}
     timeZoneName={ZONE}

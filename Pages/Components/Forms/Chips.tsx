@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { RADIUS, SPACE } from "../../../Theme";
 import { usePalette } from "../hooks/appContext";
+import { useChosenLook } from "../hooks/useChosenLook";
 import Label from "../Ui/Label";
 import Line from "../Ui/Line";
 import Tap from "../Ui/Tap";
@@ -31,7 +32,8 @@ const Chips = <Value extends string | number | boolean>({
   columns,
   scrolls,
 }: ChipsProps<Value>) => {
-  const { accent, base, sheet } = usePalette();
+  const { base, sheet } = usePalette();
+  const look = useChosenLook();
   const isMany = Array.isArray(chosen);
   const chips = (
     <Line role={isMany ? "group" : "radiogroup"} aria-label={label}>
@@ -43,13 +45,9 @@ const Chips = <Value extends string | number | boolean>({
             role={isMany ? "checkbox" : "radio"}
             aria-checked={isChosen}
             onPress={() => onPress(option.value)}
-            style={[
-              styles.chip,
-              !!columns && { minWidth: `${90 / columns}%` },
-              { backgroundColor: isChosen ? accent : scrolls ? sheet : base },
-            ]}
+            style={[styles.chip, !!columns && { minWidth: `${90 / columns}%` }, look(isChosen, scrolls ? sheet : base)]}
           >
-            <Label kind="strong" tone={isChosen ? "deep" : "text"} centered style={styles.label}>
+            <Label kind="strong" tone={isChosen ? "text" : "soft"} centered style={styles.label}>
               {option.label}
             </Label>
           </Tap>
@@ -71,7 +69,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     maxWidth: "100%",
     justifyContent: "center",
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.m - 1,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
   },

@@ -4,6 +4,7 @@ import { Dropdown as ElementDropdown } from "react-native-element-dropdown";
 
 import { RADIUS, SPACE, TARGET } from "../../../Theme";
 import { usePalette, useWording } from "../hooks/appContext";
+import { useChosenLook } from "../hooks/useChosenLook";
 import Icon from "../Ui/Icon";
 import Label, { type LabelProps } from "../Ui/Label";
 import type { Option } from "./Chips";
@@ -21,7 +22,8 @@ interface DropdownProps<Value> {
 
 const Dropdown = <Value extends string>({ label, options, value, onChange, kind, children }: DropdownProps<Value>) => {
   const { t } = useWording();
-  const { base, sheet, backdrop } = usePalette();
+  const { base, sheet, edge, backdrop } = usePalette();
+  const look = useChosenLook();
 
   // VoiceOver cannot enter the library's list, so it gets the options as actions on the closed field.
   const field = (
@@ -60,20 +62,24 @@ const Dropdown = <Value extends string>({ label, options, value, onChange, kind,
       placeholder=""
       inverted={false}
       autoScroll={false}
-      activeColor={base}
+      activeColor={sheet}
       backgroundColor={backdrop}
       selectedTextStyle={styles.hidden}
       placeholderStyle={styles.hidden}
-      containerStyle={[styles.list, { backgroundColor: sheet }]}
+      containerStyle={[styles.list, { backgroundColor: sheet, borderColor: edge }]}
       flatListProps={{ accessibilityLabel: label, role: "radiogroup", initialNumToRender: options.length }}
       renderLeftIcon={() => field}
       renderRightIcon={() => null}
       renderItem={(option: Option<Value>) => (
-        <View role="radio" aria-checked={option.value === value} style={styles.line}>
+        <View
+          role="radio"
+          aria-checked={option.value === value}
+          style={[styles.line, styles.option, look(option.value === value)]}
+        >
           <Label kind={kind} style={styles.words}>
             {option.label}
           </Label>
-          {option.value === value && <Icon name="check" tone="accent" />}
+          {option.value === value && <Icon name="check" />}
         </View>
       )}
     />
@@ -90,6 +96,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.s,
   },
   field: { borderRadius: RADIUS.card },
+  option: { borderRadius: RADIUS.field },
   words: { flex: 1 },
   // Under its field, a long list would have little room.
   list: {
@@ -99,7 +106,8 @@ const styles = StyleSheet.create({
     right: SPACE.xl,
     width: "auto",
     maxHeight: "75%",
-    borderWidth: 0,
+    padding: 6,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
     overflow: "hidden",
   },

@@ -15,12 +15,14 @@ interface SignedStepperProps {
 }
 
 const SignedStepper = ({ limit, ...rest }: SignedStepperProps) => {
-  const { n } = useWording();
+  const { t, n } = useWording();
   const { value } = rest;
+  // By itself, the Arabic-Indic zero is a dot.
+  const zero = n(0) === "0" ? "0" : t("common.zero");
   return (
     <Stepper {...rest} min={-limit} max={limit}>
-      <Label kind="strong" tone={value ? "accent" : "text"} centered style={styles.value}>
-        {`${value > 0 ? "+" : value < 0 ? "−" : ""}${n(Math.abs(value))}`}
+      <Label kind="strong" tone={value ? "text" : "soft"} centered style={styles.value}>
+        {value ? `${value > 0 ? "+" : "−"}${n(Math.abs(value))}` : zero}
       </Label>
     </Stepper>
   );

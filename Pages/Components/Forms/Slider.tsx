@@ -14,7 +14,7 @@ export interface SliderProps {
 }
 
 const Slider = ({ label, value, min, max, onChange }: SliderProps) => {
-  const { accent, track } = usePalette();
+  const { text, track } = usePalette();
   return (
     <NativeSlider
       accessibilityLabel={label}
@@ -28,9 +28,9 @@ const Slider = ({ label, value, min, max, onChange }: SliderProps) => {
       onValueChange={(slid) => slid !== value && onChange(slid)}
       tapToSeek
       inverted={useOwnMirroring()}
-      minimumTrackTintColor={accent}
+      minimumTrackTintColor={text}
       maximumTrackTintColor={track}
-      thumbTintColor={accent}
+      thumbTintColor={text}
       style={styles.slider}
     />
   );

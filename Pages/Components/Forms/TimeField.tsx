@@ -1,5 +1,5 @@
 import type { ClockTime } from "../../../Timekeeping/days";
-import { useServices, useWording } from "../hooks/appContext";
+import { usePalette, useServices, useWording } from "../hooks/appContext";
 import Label from "../Ui/Label";
 import Line from "../Ui/Line";
 
@@ -12,10 +12,11 @@ interface TimeFieldProps {
 const TimeField = (props: TimeFieldProps) => {
   const { TimePicker } = useServices();
   const { language } = useWording();
+  const { accent } = usePalette();
   return (
     <Line spread>
       <Label>{props.label}</Label>
-      <TimePicker {...props} language={language} />
+      <TimePicker {...props} language={language} accent={accent} />
     </Line>
   );
 };

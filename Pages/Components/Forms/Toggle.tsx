@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
 import { usePalette } from "../hooks/appContext";
+import { useChosenLook } from "../hooks/useChosenLook";
+import Icon from "../Ui/Icon";
 import Tap from "../Ui/Tap";
 
 export interface ToggleProps {
@@ -10,11 +12,14 @@ export interface ToggleProps {
 }
 
 const Toggle = ({ label, value, onChange }: ToggleProps) => {
-  const { accent, track, deep, text } = usePalette();
+  const { track, text, soft } = usePalette();
+  const look = useChosenLook();
   return (
     <Tap role="switch" aria-label={label} aria-checked={value} onPress={() => onChange(!value)} style={styles.target}>
-      <View style={[styles.track, value && styles.on, { backgroundColor: value ? accent : track }]}>
-        <View style={[styles.thumb, { backgroundColor: value ? deep : text }]} />
+      <View style={[styles.track, value && styles.on, look(value, track)]}>
+        <View style={[styles.thumb, !value && styles.small, { backgroundColor: value ? text : soft }]}>
+          {value && <Icon name="check-bold" size={14} tone="deep" />}
+        </View>
       </View>
     </Tap>
   );
@@ -24,7 +29,8 @@ const styles = StyleSheet.create({
   target: { justifyContent: "center" },
   track: { flexDirection: "row", width: 52, padding: 3, borderRadius: 16 },
   on: { justifyContent: "flex-end" },
-  thumb: { width: 24, height: 24, borderRadius: 12 },
+  thumb: { alignItems: "center", justifyContent: "center", width: 24, height: 24, borderRadius: 12 },
+  small: { transform: [{ scale: 0.75 }] },
 });
 
 export default Toggle;

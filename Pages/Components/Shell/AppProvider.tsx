@@ -1,11 +1,12 @@
 import { useEffect, useMemo, useState, type ReactNode } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectWording } from "../../../Redux/selectors/wording";
 import type { Services } from "../../../Services/services";
-import { PALETTES } from "../../../Theme";
+import { NIGHT_PALETTES, PALETTES } from "../../../Theme";
 import { AppContext } from "../hooks/appContext";
+import { useIsNight } from "../hooks/useIsNight";
 
 interface AppProviderProps {
   services: Services;
@@ -13,7 +14,8 @@ interface AppProviderProps {
 }
 
 const AppProvider = ({ services, children }: AppProviderProps) => {
-  const palette = useAppSelector(({ settings }) => PALETTES[settings.color]);
+  const color = useAppSelector(({ settings }) => settings.color);
+  const palette = (useIsNight() ? NIGHT_PALETTES : PALETTES)[color];
   const wording = useAppSelector(selectWording);
   const [reducesMotion, setReducesMotion] = useState(false);
   useEffect(() => {
@@ -26,8 +28,14 @@ const AppProvider = ({ services, children }: AppProviderProps) => {
     () => ({ services, palette, wording, reducesMotion }),
     [services, palette, wording, reducesMotion],
   );
-  return <AppContext value={value}>{children}</AppContext>;
+  return (
+    <AppContext value={value}>
+      <View style={[styles.ground, { backgroundColor: palette.base }]}>{children}</View>
+    </AppContext>
+  );
 };
+
+const styles = StyleSheet.create({ ground: { flex: 1 } });
 
 export default AppProvider;
 

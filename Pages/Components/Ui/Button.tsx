@@ -9,7 +9,7 @@ import Tap, { type TapProps } from "./Tap";
 interface ButtonProps extends TapProps {
   label: string;
   /** "main" is the screen's one main action. */
-  kind?: "main" | "plain" | "dark" | "quiet";
+  kind?: "main" | "outline" | "plain" | "dark" | "quiet";
   icon?: IconName;
   compact?: boolean;
   busy?: boolean;
@@ -17,14 +17,16 @@ interface ButtonProps extends TapProps {
 
 const Button = ({ label, kind = "main", icon, compact, busy, style, ...rest }: ButtonProps) => {
   const palette = usePalette();
-  const backgroundColor = { main: palette.accent, plain: palette.base, dark: palette.deep, quiet: undefined }[kind];
+  const look = {
+    main: { backgroundColor: palette.accent },
+    outline: { borderWidth: 1, borderColor: palette.outline },
+    plain: { backgroundColor: palette.base },
+    dark: { backgroundColor: palette.deep, borderWidth: 1, borderColor: palette.edge },
+    quiet: null,
+  }[kind];
   const tone = kind === "main" ? "deep" : "text";
   return (
-    <Tap
-      aria-busy={busy}
-      style={[styles.pill, !compact && kind !== "quiet" && styles.full, { backgroundColor }, style]}
-      {...rest}
-    >
+    <Tap aria-busy={busy} style={[styles.pill, !compact && kind !== "quiet" && styles.full, look, style]} {...rest}>
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (

@@ -16,7 +16,7 @@ interface DialogProps {
 }
 
 const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
-  const { sheet, raised, backdrop } = usePalette();
+  const { sheet, raised, edge, backdrop } = usePalette();
   // A block can bring Completion to the front at any moment. The dialog comes back with its own screen.
   if (!useContext(InFrontContext)) return null;
 
@@ -50,7 +50,7 @@ const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={[styles.body, { backgroundColor: sheet }]}
+          style={[styles.body, { backgroundColor: sheet, borderColor: edge }]}
           contentContainerStyle={styles.content}
         >
           {children}
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
   },
-  body: { flexGrow: 0, paddingTop: OVERLAP, borderRadius: RADIUS.pill },
+  body: { flexGrow: 0, paddingTop: OVERLAP, borderWidth: 1, borderRadius: RADIUS.pill },
   content: { gap: SPACE.m, padding: SPACE.xl },
 });
 

@@ -16,24 +16,28 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
-const Notice = ({ icon, title, text, children }: NoticeProps) => (
-  <Card style={{ backgroundColor: usePalette().deep }}>
-    <View style={styles.message}>
-      <Icon name={icon} tone="accent" size={24} />
-      <View accessible role="status" style={styles.words}>
-        {!!title && <Label kind="strong">{title}</Label>}
-        {!!text && (
-          <Label kind="small" tone="soft">
-            {text}
-          </Label>
-        )}
+const Notice = ({ icon, title, text, children }: NoticeProps) => {
+  const { deep, edge } = usePalette();
+  return (
+    <Card style={[styles.notice, { backgroundColor: deep, borderColor: edge }]}>
+      <View style={styles.message}>
+        <Icon name={icon} tone="accent" size={24} />
+        <View accessible role="status" style={styles.words}>
+          {!!title && <Label kind="strong">{title}</Label>}
+          {!!text && (
+            <Label kind="small" tone="soft">
+              {text}
+            </Label>
+          )}
+        </View>
       </View>
-    </View>
-    {!!children && <Line style={styles.actions}>{children}</Line>}
-  </Card>
-);
+      {!!children && <Line style={styles.actions}>{children}</Line>}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
+  notice: { borderWidth: 1 },
   message: { flexDirection: "row", gap: SPACE.m },
   words: { flex: 1 },
   actions: { justifyContent: "flex-end" },

@@ -32,7 +32,7 @@ const config: ToastConfig = {
       isVisible && (
         <View style={styles.toast}>
           <Notice icon={icon} title={title} text={text}>
-            {action && <Button compact label={action.label} onPress={act} />}
+            {action && <Button compact kind="outline" label={action.label} onPress={act} />}
           </Notice>
         </View>
       )

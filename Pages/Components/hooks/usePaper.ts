@@ -1,13 +1,8 @@
-import { useColorScheme } from "react-native";
-
-import { PAPERS } from "../../../Theme";
+import type { Palette } from "../../../Theme";
 import { usePalette } from "./appContext";
 
-export const usePaper = () => {
-  const { base, accent } = usePalette();
-  return useColorScheme() === "dark" ? { ...PAPERS.dark, ornament: accent } : { ...PAPERS.light, ornament: base };
-};
+export const usePaper: () => Pick<Palette, "paper" | "ink" | "softInk" | "ornament"> = usePalette;
 
 /*
-What scripture sits on, and the colour of its headings and ornaments.
+The only colours that belong on paper.
 */
