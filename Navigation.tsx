@@ -14,6 +14,7 @@ import DhikrPage from "./Pages/DhikrPage/DhikrPage";
 import HomePage from "./Pages/HomePage/HomePage";
 import LocationPage from "./Pages/LocationPage/LocationPage";
 import PrayerSettingsPage from "./Pages/PrayerSettingsPage/PrayerSettingsPage";
+import QiblaPage from "./Pages/QiblaPage/QiblaPage";
 import QuranPage from "./Pages/QuranPage/QuranPage";
 import ReaderPage from "./Pages/ReaderPage/ReaderPage";
 import RuleEditorPage from "./Pages/RuleEditorPage/RuleEditorPage";
@@ -82,6 +83,7 @@ const Navigation = ({ isLaunch }: NavigationProps) => {
         <Screen name="Usage" getComponent={() => UsagePage} />
         <Screen name="Location" getComponent={() => LocationPage} />
         <Screen name="PrayerSettings" getComponent={() => PrayerSettingsPage} />
+        <Screen name="Qibla" getComponent={() => QiblaPage} />
         <Screen name="BlockingStatus" getComponent={() => BlockingStatusPage} />
         <Screen name="About" getComponent={() => AboutPage} />
       </Navigator>

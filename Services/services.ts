@@ -47,12 +47,20 @@ export interface Device {
   newId(): string;
 }
 
+export interface Heading {
+  /** Where the top of the phone points, clockwise from true north. */
+  degrees: number;
+  isPoor: boolean;
+}
+
 export interface Location {
   isPermitted(): Promise<boolean>;
   /** Shows the system's prompt if it has not been answered. */
   requestPermission(): Promise<boolean>;
   /** One fix. It may reject or never answer. */
   locate(): Promise<Coordinates>;
+  /** Null without a sensor, permission or true north. */
+  watchHeading(listener: (heading: Heading | null) => void): Stop;
 }
 
 export interface Haptics {

@@ -1,11 +1,10 @@
 import { allCities, isArabic } from "../Content/Cities/cities";
 import type { Wording } from "../Language/wording";
+import { kilometresBetween } from "./globe";
 import type { AsrSchool, Method } from "./methods";
 import type { Coordinates } from "./timetable";
 import { offsetMinutesAt } from "./zone";
 
-const EARTH_RADIUS_KM = 6371;
-const RADIAN = Math.PI / 180;
 /** Within this distance of a large city's centre, a place takes that city's name and not its district's. */
 const CITY_KM = 12;
 const NEAR_KM = 30;
@@ -30,12 +29,6 @@ const COUNTRIES_USING: Partial<Record<Method, string>> = {
   Russia: "RU",
 };
 const HANAFI_COUNTRIES = "PK IN BD AF UZ TJ KZ KG TM RU";
-
-export const kilometresBetween = (a: Coordinates, b: Coordinates): number => {
-  const haversine = (degrees: number) => Math.sin((degrees * RADIAN) / 2) ** 2;
-  const across = Math.cos(a.latitude * RADIAN) * Math.cos(b.latitude * RADIAN) * haversine(a.longitude - b.longitude);
-  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine(a.latitude - b.latitude) + across)));
-};
 
 /** The cities within `reach(nearest)` kilometres, largest first. */
 const citiesAround = (place: Coordinates, reach: (nearest: number) => number) => {

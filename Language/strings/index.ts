@@ -15,6 +15,7 @@ export { pause } from "./pause";
 export { picker } from "./picker";
 export { place } from "./place";
 export { prayerTimes } from "./prayerTimes";
+export { qibla } from "./qibla";
 export { quran } from "./quran";
 export { recovery } from "./recovery";
 export { reminders } from "./reminders";

@@ -1,4 +1,4 @@
-import { kilometresBetween } from "../../Timekeeping/places";
+import { kilometresBetween } from "../../Timekeeping/globe";
 import type { RootState } from "../state";
 
 const JOURNEY_KM = 50;

@@ -3,6 +3,7 @@ import type { Pretend } from "../phone/services";
 import { changePhone, usePhone } from "../phone/state";
 import Choice from "./Choice";
 import ClockControls from "./ClockControls";
+import CompassControls from "./CompassControls";
 import DataControls from "./DataControls";
 
 const PLACE_NAMES = Object.fromEntries(Object.keys(PLACES).map((id) => [id, id])) as Record<PlaceId, string>;
@@ -85,6 +86,7 @@ const Controls = ({ services, screenTime }: Pretend) => {
           onChange={(entitlement) => set({ entitlement })}
         />
       </fieldset>
+      <CompassControls />
       <DataControls />
     </aside>
   );

@@ -3,6 +3,7 @@ import type { Device, Location, Presence, Services } from "../../Services/servic
 import { inMemoryScreenTime } from "../../test/inMemoryScreenTime";
 import { INSTALLED, say } from "./apps";
 import { clock } from "./clock";
+import { watchHeading } from "./compass";
 import { PLACES } from "./places";
 import { purchases } from "./purchases";
 import { deliverDue, reminders } from "./reminders";
@@ -51,6 +52,7 @@ const location: Location = {
     return location.isPermitted();
   },
   locate: () => new Promise((resolve) => phone().location === "allowed" && resolve(PLACES[phone().place])),
+  watchHeading,
 };
 
 export const phoneServices = () => {

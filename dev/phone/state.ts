@@ -11,6 +11,8 @@ export const freshPhone = () => ({
   clockOffset: 0,
   place: "Cairo" as PlaceId,
   location: "ask" as "ask" | "allowed" | "denied" | "timeout",
+  compass: "good" as "good" | "poor" | "none",
+  heading: 0,
   notifications: "undetermined" as ReminderPermission,
   reminders: [] as Reminder[],
   screenTime: freshScreenTime(),

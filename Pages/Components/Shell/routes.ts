@@ -20,6 +20,7 @@ export type Routes = Record<Tab, undefined> & {
   Usage: undefined;
   Location: undefined;
   PrayerSettings: undefined;
+  Qibla: undefined;
   BlockingStatus: undefined;
   About: undefined;
 };

@@ -1,0 +1,56 @@
+import { bilingual } from "../bilingual";
+
+export const qibla = bilingual(
+  {
+    title: "Qibla",
+    distance: "{{kilometres}} km to the Kaaba",
+    bearing: "{{degrees}}° clockwise from true north",
+    degrees: "{{degrees}}°",
+    fromNorth: "Clockwise from true north",
+    north: "N",
+    east: "E",
+    south: "S",
+    west: "W",
+    waiting: "Reading the compass…",
+    right: "Turn to your right",
+    left: "Turn to your left",
+    aligned: "You are facing the qibla",
+    hold: "Hold the phone flat, away from metal and magnets.",
+    poor: "The compass is unsure",
+    poorText: "The arrow may be well off. Step away from metal and magnets, and move the phone in a figure of eight.",
+    noSensor: "No compass reading",
+    noSensorText: "The dial does not turn. Point the top of the phone to true north, and the arrow shows the qibla.",
+    needsLocation: "The compass needs location access to find true north. Until then, the dial does not turn.",
+    useCompass: "Use the compass",
+    close: "You are close to the Kaaba",
+    closeText: "This near, a small error in your location changes the direction. Follow a mosque’s qibla if you can.",
+  },
+  {
+    title: "القبلة",
+    distance: "{{kilometres}} كم إلى الكعبة",
+    bearing: "{{degrees}}° من الشمال الجغرافي باتجاه عقارب الساعة",
+    degrees: "{{degrees}}°",
+    fromNorth: "من الشمال الجغرافي باتجاه عقارب الساعة",
+    north: "شمال",
+    east: "شرق",
+    south: "جنوب",
+    west: "غرب",
+    waiting: "جارٍ قراءة البوصلة…",
+    right: "استدر إلى يمينك",
+    left: "استدر إلى يسارك",
+    aligned: "أنت متجه إلى القبلة",
+    hold: "أمسك الهاتف أفقيًا بعيدًا عن المعادن والمغناطيس.",
+    poor: "قراءة البوصلة غير دقيقة",
+    poorText: "قد ينحرف السهم كثيرًا. ابتعد عن المعادن والمغناطيس، وحرّك الهاتف في الهواء على شكل حلقتين متصلتين.",
+    noSensor: "البوصلة غير متاحة",
+    noSensorText: "القرص ثابت لا يدور. وجّه أعلى الهاتف نحو الشمال الجغرافي ليشير السهم إلى القبلة.",
+    needsLocation: "تحتاج البوصلة إلى إذن الموقع لتعرف الشمال الجغرافي، ومن دونه يبقى القرص ثابتًا.",
+    useCompass: "استخدم البوصلة",
+    close: "أنت قريب من الكعبة",
+    closeText: "على هذا القرب يتغيّر الاتجاه بأدنى خطأ في الموقع، فاتبع قبلة أقرب مسجد إن استطعت.",
+  },
+);
+
+/*
+The direction of prayer.
+*/
