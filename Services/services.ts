@@ -78,6 +78,8 @@ export interface Layout {
 }
 
 export interface TimePickerProps {
+  /** With "date", the value is a day, "YYYY-MM-DD". */
+  mode?: "time" | "date";
   value: ClockTime;
   label: string;
   language: Language;

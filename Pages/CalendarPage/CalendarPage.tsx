@@ -2,7 +2,7 @@ import { FlatList, View } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
 import { selectTasksOn } from "../../Redux/selectors/tasks";
-import { routineIdOf } from "../../Redux/slices/tasks";
+import { routineIdOf } from "../../Redux/slices/routines";
 import { useWording } from "../Components/hooks/appContext";
 import { useMonths } from "../Components/hooks/useMonths";
 import { useToday } from "../Components/hooks/useToday";
@@ -77,8 +77,7 @@ const CalendarPage = ({ navigation }: PageProps<"Calendar">) => {
           </>
         }
         ListEmptyComponent={isWhole ? <Hint>{t("calendar.noTasks")}</Hint> : null}
-        // A daily task's past days stay as they were, apart from their check.
-        renderItem={({ item }) => <TaskRow task={item} onEdit={isPast && item.repeatDaily ? undefined : edit} />}
+        renderItem={({ item }) => <TaskRow task={item} onEdit={edit} />}
       />
       {dialog}
     </Page>

@@ -27,6 +27,7 @@ const PhraseRing = () => {
   return (
     <>
       <Ring
+        subject={id}
         count={count}
         share={counted / target}
         above={round > 1 && t("dhikr.round", { round })}

@@ -2,7 +2,7 @@ import type { Period } from "../../Content/Adhkar/adhkar";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectIsReadToday } from "../../Redux/selectors/adhkar";
 import { selectDhikrToday } from "../../Redux/selectors/dhikr";
-import { selectOpenTaskCount } from "../../Redux/selectors/tasks";
+import { selectAreTasksDone, selectOpenTaskCount } from "../../Redux/selectors/tasks";
 import { useWording } from "../Components/hooks/appContext";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import { useRoutes } from "../Components/Shell/routes";
@@ -22,10 +22,11 @@ const DhikrTile = () => {
 
 const TasksTile = () => {
   const [{ navigate }, { t }, count] = [useRoutes(), useWording(), useAppSelector(selectOpenTaskCount)];
+  const isAllDone = useAppSelector(selectAreTasksDone);
   return (
     <Tile
       icon="format-list-checks"
-      label={count ? t("home.tasks", { count }) : t("home.tasksEmpty")}
+      label={count ? t("home.tasks", { count }) : t(isAllDone ? "tasks.allDone" : "home.tasksEmpty")}
       onPress={() => navigate("Tasks")}
     />
   );

@@ -45,6 +45,7 @@ const TasbihPage = ({ navigation }: PageProps<"Tasbih">) => {
       }
       footer={
         <Ring
+          subject="tasbih"
           count={counted}
           share={counted / target}
           below={t("dhikr.of", { target })}

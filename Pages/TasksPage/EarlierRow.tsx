@@ -2,18 +2,17 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectEarlierTasks } from "../../Redux/selectors/tasks";
-import { taskMoved, type Task } from "../../Redux/slices/tasks";
-import { checkTask } from "../../Redux/thunks/tasks";
+import { selectEarlierTasks, selectLatestDay } from "../../Redux/selectors/tasks";
+import type { Task } from "../../Redux/slices/tasks";
+import { checkTask, editTask } from "../../Redux/thunks/tasks";
 import { RADIUS, SPACE } from "../../Theme";
 import type { SingleTap } from "../Components/Gestures/doubleTap";
 import { usePalette, useWording } from "../Components/hooks/appContext";
-import { useToday } from "../Components/hooks/useToday";
+import { toastOnceStored } from "../Components/Notices/toastOnceStored";
 import TaskRow from "../Components/Tasks/TaskRow";
 import Icon from "../Components/Ui/Icon";
 import Label from "../Components/Ui/Label";
 import Tap from "../Components/Ui/Tap";
-import { showToast } from "../Components/Ui/Toasts";
 
 interface EarlierRowProps {
   id: string;
@@ -26,21 +25,21 @@ const EarlierRow = ({ id, once, onEdit }: EarlierRowProps) => {
   const dispatch = useAppDispatch();
   const { base } = usePalette();
   const { t } = useWording();
-  const today = useToday();
+  const today = useAppSelector(selectLatestDay);
   const task = useAppSelector((state) => selectEarlierTasks(state).get(id));
   if (!task) return null;
 
   const finish = (check: () => void) => {
     check();
     const action = { label: t("common.undo"), onPress: () => dispatch(checkTask(task, false)) };
-    showToast({ title: t("tasks.finished"), text: task.title, action });
+    void dispatch(toastOnceStored({ title: t("tasks.finished"), text: task.title, action }));
   };
 
   return (
     <TaskRow showsDate task={task} onEdit={onEdit} onCheck={(check) => once(() => finish(check))}>
       <Tap
         aria-label={t("tasks.moveToToday", { title: task.title })}
-        onPress={() => once(() => dispatch(taskMoved({ task, date: today })))}
+        onPress={() => once(() => dispatch(editTask(task, { date: today })))}
         style={[styles.move, { backgroundColor: base }]}
       >
         <Icon name="arrow-up" size={16} />

@@ -3,11 +3,16 @@ import { useState } from "react";
 import { shallowEqual } from "react-redux";
 
 import { useAppSelector } from "../../Redux/hooks";
-import { selectEarlierTasks, selectTodaysTasks } from "../../Redux/selectors/tasks";
+import {
+  selectAreTasksDone,
+  selectEarlierTasks,
+  selectLaterTasks,
+  selectLatestDay,
+  selectTodaysTasks,
+} from "../../Redux/selectors/tasks";
 import { useSingleTap } from "../Components/Gestures/doubleTap";
 import { useWording } from "../Components/hooks/appContext";
 import { useMonths } from "../Components/hooks/useMonths";
-import { useToday } from "../Components/hooks/useToday";
 import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
 import { useTaskEditing } from "../Components/Tasks/useTaskEditing";
@@ -18,18 +23,23 @@ import IconButton from "../Components/Ui/IconButton";
 import ListHeading from "../Components/Ui/ListHeading";
 import DragList from "./DragList";
 import EarlierRow from "./EarlierRow";
+import LaterRow from "./LaterRow";
 import TodayRow from "./TodayRow";
 import TodaysProgress from "./TodaysProgress";
 
 const selectTodaysIds = createSelector([selectTodaysTasks], (tasks) => [...tasks.keys()]);
 const selectEarlierIds = createSelector([selectEarlierTasks], (tasks) => [...tasks.keys()]);
+const selectLaterIds = createSelector([selectLaterTasks], (tasks) => [...tasks.keys()]);
 
 const TasksPage = ({ navigation }: PageProps<"Tasks">) => {
   const { t } = useWording();
-  const today = useToday();
+  const today = useAppSelector(selectLatestDay);
   const ids = useAppSelector(selectTodaysIds, shallowEqual);
   const earlierIds = useAppSelector(selectEarlierIds, shallowEqual);
+  const laterIds = useAppSelector(selectLaterIds, shallowEqual);
+  const isAllDone = useAppSelector(selectAreTasksDone);
   const total = ids.length;
+  const firstLater = total + earlierIds.length;
   const { list, onScrollToIndexFailed, add, edit, dialog } = useTaskEditing(today, total);
   const once = useSingleTap();
   const [isReordering, setIsReordering] = useState(false);
@@ -56,15 +66,28 @@ const TasksPage = ({ navigation }: PageProps<"Tasks">) => {
       <DragList
         list={list}
         ids={ids}
-        data={[...ids, ...earlierIds]}
+        data={[...ids, ...earlierIds, ...laterIds]}
         onScrollToIndexFailed={onScrollToIndexFailed}
-        ListHeaderComponent={!total && earlierIds.length ? <Hint centered>{t("tasks.noneToday")}</Hint> : null}
+        ListHeaderComponent={
+          !total && firstLater + laterIds.length ? (
+            <Hint centered>{t(isAllDone ? "tasks.allDoneText" : "tasks.noneToday")}</Hint>
+          ) : null
+        }
         ListEmptyComponent={
-          <Hero icon="format-list-checks" title={t("tasks.emptyTitle")} text={t("tasks.emptyText")} />
+          isAllDone ? (
+            <Hero filled icon="check" title={t("tasks.allDone")} text={t("tasks.allDoneText")} />
+          ) : (
+            <Hero icon="format-list-checks" title={t("tasks.emptyTitle")} text={t("tasks.emptyText")} />
+          )
         }
         renderItem={({ item: id, index }) =>
           index < total ? (
             <TodayRow id={id} place={index + 1} total={total} isReordering={isReordering} onEdit={edit} />
+          ) : index >= firstLater ? (
+            <>
+              {index === firstLater && <ListHeading title={t("tasks.later")} />}
+              <LaterRow id={id} onEdit={edit} />
+            </>
           ) : (
             <>
               {index === total && <ListHeading title={t("tasks.earlier")} />}
@@ -81,5 +104,5 @@ const TasksPage = ({ navigation }: PageProps<"Tasks">) => {
 export default TasksPage;
 
 /*
-Today's tasks in the user's order, and below them what is left from earlier days.
+Today's tasks in the user's order, and below them what is left from earlier days and what is to come.
 */

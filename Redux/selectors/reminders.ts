@@ -50,9 +50,9 @@ const blocks: Source = (state) => {
 };
 
 const tasks: Source = (state) =>
-  selectTimedTasks(state).map(({ id, title, date, dueTime }) => ({
+  selectTimedTasks(state).map(({ id, title, date, at }) => ({
     id: `task_${id}_${date}`,
-    at: instantOf(state.clock.zone, date, dueTime),
+    at,
     title,
     body: selectWording(state).t("reminders.task"),
     screen: "Tasks",

@@ -2,121 +2,129 @@ import { createSlice, current, original, type PayloadAction } from "@reduxjs/too
 import { z } from "zod";
 
 import type { Day } from "../../Timekeeping/days";
+import { PRAYERS } from "../../Timekeeping/methods";
+import { routineIdOf, routineOn, routinesChanged } from "./routines";
 
-export const MAX_TITLE = 120;
+export const TASK_LIMITS = { title: 120, open: 2000 };
+
+/** What the clock said was today when a day was set. It tells a plan from the work of a wrong clock. */
+const setOn = z.iso.date().optional();
 
 export const taskSchema = z.object({
   id: z.string(),
   title: z.string().min(1),
-  dueTime: z.iso.time({ precision: -1 }).nullable(),
+  /** A time on the clock, or the prayer that it follows. */
+  dueTime: z.union([z.iso.time({ precision: -1 }), z.enum(PRAYERS)]).nullable(),
   repeatDaily: z.boolean(),
   done: z.boolean(),
   date: z.iso.date(),
-  sortIndex: z.int(),
+  datedOn: setOn,
+  /** A fraction puts a task between two others and changes neither. */
+  sortIndex: z.number(),
 });
 
 /** A daily task over a stretch of days. An edit ends one stretch and begins another with the same id. */
 const routineSchema = taskSchema.pick({ id: true, title: true, dueTime: true, sortIndex: true }).extend({
   from: z.iso.date(),
+  begunOn: setOn,
   /** The first day without it. */
   until: z.iso.date().nullable(),
-  /** It was added to a day still to come, and waits for it. Any other shows today even if the clock is set back. */
-  isPlannedAhead: z.boolean(),
+  endedOn: setOn,
 });
 
-export const tasksSchema = z.object({ live: z.array(taskSchema), routines: z.array(routineSchema) });
+export const tasksSchema = z.object({
+  live: z.array(taskSchema),
+  routines: z.array(routineSchema),
+  /** The last day on which a task left from an earlier one was finished. */
+  caughtUpOn: z.iso.date().optional(),
+});
 
 export type Task = z.infer<typeof taskSchema>;
-export type TaskFields = Pick<Task, "title" | "dueTime" | "repeatDaily">;
+export type TaskFields = Pick<Task, "title" | "dueTime" | "repeatDaily" | "date">;
 export type Routine = z.infer<typeof routineSchema>;
 export type TasksState = z.infer<typeof tasksSchema>;
 
+type Change<Rest = object> = PayloadAction<{ task: Task; today: Day } & Rest>;
+
 const initialState: TasksState = {
-  live: [], // one-off tasks, and those days of a routine that the user has touched
+  live: [], // one-off tasks, and those days of a routine that the user has checked
   routines: [],
 };
 
-/** One day of a routine, untouched. Its id comes from both, so a day never has it twice. */
-export const routineOn = ({ id, title, dueTime, sortIndex }: Routine, date: Day): Task => ({
-  id: `${id}_${date}`,
-  title,
-  dueTime,
-  repeatDaily: true,
-  done: false,
-  date,
-  sortIndex,
-});
+/** What an edit or a deletion reaches: the task, and its routine's later days, apart from those checked before today. */
+export const reachOf = (task: Task, today: Day) => (other: Task) =>
+  other.id === task.id ||
+  (other.repeatDaily && other.date > task.date && other.date >= today && routineIdOf(other) === routineIdOf(task));
 
-/** What all the days of a daily task share. A one-off task gives its own id. */
-export const routineIdOf = ({ id, repeatDaily }: Task): string => (repeatDaily ? id.replace(/_[^_]*$/, "") : id);
-
-/** Finds the records that an edit or a deletion reaches: the task itself, and its routine's days from `from` on. */
-export const reachOf = (task: Task, from: Day) => (other: Task) =>
-  other.id === task.id || (other.repeatDaily && other.date >= from && routineIdOf(other) === routineIdOf(task));
-
-const put = (state: TasksState, ...records: Task[]) => {
-  const ids = new Set(records.map(({ id }) => id));
-  state.live = [...current(state).live.filter(({ id }) => !ids.has(id)), ...records];
+const put = (state: TasksState, task: Task) => {
+  const { live } = current(state);
+  const index = live.findIndex(({ id }) => id === task.id);
+  state.live[index < 0 ? live.length : index] = task;
 };
 
 const lastIndex = (state: TasksState) => {
   const { live, routines } = current(state);
-  return [...live, ...routines].reduce((index, { sortIndex }) => Math.max(index, sortIndex + 1), 0);
+  return [...live, ...routines].reduce((index, { sortIndex }) => Math.max(index, Math.floor(sortIndex) + 1), 0);
 };
 
-const endRoutine = (state: TasksState, id: string, day: Day) => {
-  state.routines = state.routines.filter((each) => each.id !== id || each.from < day);
-  for (const each of state.routines) if (each.id === id && (!each.until || each.until > day)) each.until = day;
-};
-
-const beginRoutine = (state: TasksState, task: Task, { title, dueTime }: TaskFields, from: Day, today: Day) => {
-  const { sortIndex, date, done } = task;
-  const routine = { id: routineIdOf(task), title, dueTime, sortIndex, from, until: null, isPlannedAhead: from > today };
-  endRoutine(state, routine.id, from);
+const create = (state: TasksState, task: Task, today: Day) => {
+  const { id, title, dueTime, sortIndex, date, done } = task;
+  if (!task.repeatDaily) return put(state, task);
+  const routine = { id, title, dueTime, sortIndex, from: date, begunOn: today, until: null };
   state.routines.push(routine);
-  if (done) put(state, { ...routineOn(routine, date), done });
+  if (done) put(state, { ...routineOn(routine, date), datedOn: today, done });
 };
 
-const remove = (state: TasksState, task: Task, from: Day) => {
-  const isReached = reachOf(task, from);
-  state.live = current(state).live.filter((each) => !isReached(each));
-  if (task.repeatDaily) endRoutine(state, routineIdOf(task), from);
+const remove = (state: TasksState, task: Task, today: Day) => {
+  const [{ live, routines }, isReached] = [current(state), reachOf(task, today)];
+  state.live = live.filter((each) => !isReached(each));
+  if (task.repeatDaily) state.routines = routinesChanged(routines, task, today);
+};
+
+/** Only what differs is carried forward, so a change planned for a later day stays. */
+const editDaily = (state: TasksState, task: Task, { title, dueTime }: TaskFields, today: Day) => {
+  const changes = { ...(title !== task.title && { title }), ...(dueTime !== task.dueTime && { dueTime }) };
+  if (!Object.keys(changes).length) return;
+  const { live, routines } = current(state);
+  for (const each of [task, ...live.filter(reachOf(task, today))]) if (each.done) put(state, { ...each, ...changes });
+  state.routines = routinesChanged(routines, task, today, changes);
 };
 
 export const tasks = createSlice({
   name: "tasks",
   initialState,
   reducers: {
-    taskAdded: (state, { payload }: PayloadAction<{ id: string; date: Day; fields: TaskFields; today: Day }>) => {
+    taskAdded: (
+      state,
+      { payload }: PayloadAction<{ id: string; date: Day; fields: Omit<TaskFields, "date">; today: Day }>,
+    ) => {
       const { id, date, fields, today } = payload;
-      const task = { ...fields, id, date, repeatDaily: false, done: false, sortIndex: lastIndex(state) };
-      if (fields.repeatDaily) beginRoutine(state, task, fields, date, today);
-      else put(state, task);
+      create(state, { ...fields, id, date, datedOn: today, done: false, sortIndex: lastIndex(state) }, today);
     },
-    taskEdited: (state, { payload }: PayloadAction<{ task: Task; fields: TaskFields; today: Day }>) => {
-      const { task, fields, today } = payload;
-      if (task.repeatDaily && fields.repeatDaily) {
-        const planned = state.routines.find((each) => each.id === routineIdOf(task) && each.isPlannedAhead);
-        for (const each of state.live.filter(reachOf(task, today))) Object.assign(each, fields);
-        return beginRoutine(state, task, fields, planned && planned.from > today ? planned.from : today, today);
+    taskEdited: (state, { payload: { task, fields, today } }: Change<{ fields: TaskFields }>) => {
+      if (task.repeatDaily && fields.repeatDaily) return editDaily(state, task, fields, today);
+      const edited = { ...task, ...fields, ...(task.repeatDaily && { datedOn: today }) };
+      if (task.repeatDaily || fields.repeatDaily) remove(state, task, today);
+      create(
+        state,
+        edited.date === task.date ? edited : { ...edited, datedOn: today, sortIndex: lastIndex(state) },
+        today,
+      );
+    },
+    taskChecked: (state, { payload: { task, done, today } }: Change<{ done: boolean }>) => {
+      put(state, { ...task, done, ...(task.repeatDaily && { datedOn: today }) });
+      if (done && !task.repeatDaily && task.date < today) state.caughtUpOn = today;
+    },
+    tasksPlaced: (state, { payload }: PayloadAction<Task[]>) => {
+      for (const task of payload) {
+        if (task.done || !task.repeatDaily) put(state, task);
+        if (!task.repeatDaily) continue;
+        for (const routine of state.routines) if (routine.id === routineIdOf(task)) routine.sortIndex = task.sortIndex;
       }
-      remove(state, task, task.date);
-      if (fields.repeatDaily) beginRoutine(state, task, fields, task.date, today);
-      else put(state, { ...task, ...fields });
     },
-    taskChecked: (state, { payload: { task, done } }: PayloadAction<{ task: Task; done: boolean }>) =>
-      put(state, { ...task, done }),
-    taskMoved: (state, { payload: { task, date } }: PayloadAction<{ task: Task; date: Day }>) =>
-      put(state, { ...task, date, sortIndex: lastIndex(state) }),
-    tasksReordered: (state, { payload }: PayloadAction<Task[]>) => {
-      put(state, ...payload.flatMap((task, sortIndex) => (task.sortIndex === sortIndex ? [] : { ...task, sortIndex })));
-      const indexes = new Map(payload.map((task, index) => [routineIdOf(task), index]));
-      for (const routine of state.routines) routine.sortIndex = indexes.get(routine.id) ?? routine.sortIndex;
-    },
-    taskDeleted: (state, { payload: { task, today } }: PayloadAction<{ task: Task; today: Day }>) =>
-      remove(state, task, today),
+    taskDeleted: (state, { payload: { task, today } }: Change) => remove(state, task, today),
     taskRestored: (state, { payload: { live, routines } }: PayloadAction<TasksState>) => {
-      put(state, ...live);
+      for (const task of live) put(state, task);
       state.routines = [...state.routines.filter(({ id }) => id !== routines[0]?.id), ...routines];
     },
     tasksArchived: (state, { payload }: PayloadAction<Task[]>) => {
@@ -126,18 +134,9 @@ export const tasks = createSlice({
   },
 });
 
-export const {
-  taskAdded,
-  taskEdited,
-  taskChecked,
-  taskMoved,
-  tasksReordered,
-  taskDeleted,
-  taskRestored,
-  tasksArchived,
-} = tasks.actions;
+export const { taskAdded, taskEdited, taskChecked, tasksPlaced, taskDeleted, taskRestored, tasksArchived } =
+  tasks.actions;
 
 /*
-The tasks that are not yet history. A daily task is kept once, as a routine from which each day's task is derived, so
-nothing here changes when the date does.
+The tasks that are not yet history. Each day's daily tasks are derived, so nothing here changes when the date does.
 */

@@ -1,6 +1,6 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 
-import { clockTimeAt, instantOf } from "../../Timekeeping/zone";
+import { clockTimeAt, dayAt, instantOf } from "../../Timekeeping/zone";
 import type { TimePickerProps } from "../services";
 import { device } from "./device";
 
@@ -15,22 +15,22 @@ const LOCALES = {
   ar: { h12: "ar_EG", h24: "ar_EG@hours=h23" },
 };
 
-const TimePicker = ({ value, label, language, accent, onChange }: TimePickerProps) => (
+const TimePicker = ({ mode = "time", value, label, language, accent, onChange }: TimePickerProps) => (
   <DateTimePicker
-    mode="time"
+    mode={mode}
     display="compact"
     themeVariant="dark"
     accentColor={accent}
     accessibilityLabel={label}
     locale={LOCALES[language][device.regional().uses24Hour ? "h24" : "h12"]}
     timeZoneName={ZONE}
-    value={new Date(instantOf(ZONE, DAY, value))}
-    onValueChange={(_, picked) => onChange(clockTimeAt(ZONE, picked.getTime()))}
+    value={new Date(mode === "time" ? instantOf(ZONE, DAY, value) : instantOf(ZONE, value, "12:00"))}
+    onValueChange={(_, picked) => onChange((mode === "time" ? clockTimeAt : dayAt)(ZONE, picked.getTime()))}
   />
 );
 
 export default TimePicker;
 
 /*
-The system's time picker, always in its dark look, as every sheet of ours is dark.
+The system's picker of a time or a date, always in its dark look, as every sheet of ours is dark.
 */

@@ -14,7 +14,7 @@ interface SampleTasks {
 }
 
 const DAILY = [
-  { en: "Walk for twenty minutes", ar: "المشي عشرين دقيقة", dueTime: null },
+  { en: "Walk for twenty minutes", ar: "المشي عشرين دقيقة", dueTime: "asr" },
   { en: "Revise Surat al-Mulk", ar: "مراجعة سورة الملك", dueTime: "21:30" },
 ];
 
@@ -43,7 +43,6 @@ export const sampleTasks = ({ today, language, todayCount, pastCount }: SampleTa
     sortIndex,
     from: today,
     until: null,
-    isPlannedAhead: false,
   }));
   const todays = Array.from({ length: todayCount - routines.length }, (_, index) =>
     task("today", index, 0, index % 4 === 1),

@@ -123,6 +123,42 @@ test("the next day a daily task is open again, and an unfinished one waits under
   await expect(phone.text("0 of 2 done")).toBeVisible();
 });
 
+test("at 23:10, a task for 4:30 AM is tomorrow's and is reminded tonight, unless today is chosen", async ({
+  phone,
+}) => {
+  const reminded = async () =>
+    (await phone.pendingReminders()).filter(({ screen }) => screen === "Tasks").map(({ at }) => at);
+  await phone.start({ at: "2027-01-07T23:10" });
+  await open(phone);
+  await add(phone, "Suhoor", { time: "04:30" });
+  await expect(phone.heading("Coming up")).toBeVisible();
+  await expect(phone.row("Suhoor")).toContainText("8 January");
+  await expect.poll(reminded).toEqual([Date.parse("2027-01-08T04:30+02:00")]);
+
+  await phone.row("Suhoor").click();
+  await phone.radio("Today").click();
+  await expect(phone.text("That time has passed")).toBeVisible();
+  await phone.button("Save").click();
+  await expect(phone.text("0 of 1 done")).toBeVisible();
+});
+
+test("a task takes any day and a time after a prayer, and finishing it is all done", async ({ phone }) => {
+  await phone.start();
+  await open(phone);
+  await phone.button("Add task").click();
+  await phone.field("Title").fill("Visit Uncle");
+  await phone.field("Day").fill("2027-01-20");
+  await phone.toggle("At a set time").click();
+  await phone.radio("After Asr").click();
+  await phone.button("Save").click();
+  await expect(phone.row("Visit Uncle")).toContainText("20 January · After Asr");
+  await phone.setClock("2027-01-20T16:00");
+  await expect(phone.text("0 of 1 done")).toBeVisible();
+  await phone.checkbox("Visit Uncle").click();
+  await phone.button("Back").click();
+  await expect(phone.row("All done")).toBeVisible();
+});
+
 test("a double tap finishes one earlier task, and Undo returns it", async ({ phone }) => {
   await phone.start({ documents: sample(3) });
   await open(phone, 5);

@@ -7,9 +7,11 @@ import { usePalette, useWording } from "../hooks/appContext";
 import Hint from "../Ui/Hint";
 import IconButton from "../Ui/IconButton";
 import Label from "../Ui/Label";
-import Tap from "../Ui/Tap";
+import RapidTap from "../Ui/RapidTap";
 
 interface RingProps {
+  /** What is being counted. */
+  subject: string;
   count: number;
   /** How full it is, from 0 to 1. */
   share: number;
@@ -25,7 +27,7 @@ interface RingProps {
 const LARGEST = 250;
 const BLANK_LINE = "\u00A0";
 
-const Ring = ({ count, share, above, below, onCount, onUndo, action }: RingProps) => {
+const Ring = ({ subject, count, share, above, below, onCount, onUndo, action }: RingProps) => {
   const { t, n, joined } = useWording();
   const { accent, base, line } = usePalette();
   const { width, height } = useWindowDimensions();
@@ -35,7 +37,12 @@ const Ring = ({ count, share, above, below, onCount, onUndo, action }: RingProps
   return (
     <View style={styles.line}>
       <IconButton filled icon="undo" label={t("common.undo")} disabled={!onUndo} onPress={onUndo} />
-      <Tap aria-label={joined(t("dhikr.count"), n(count), above, below)} onPress={onCount} style={styles.area}>
+      <RapidTap
+        subject={subject}
+        aria-label={joined(t("dhikr.count"), n(count), above, below)}
+        onPress={onCount}
+        style={styles.area}
+      >
         <View
           aria-hidden
           style={[styles.disc, { width: size, height: size, padding: size / 8, backgroundColor: base }]}
@@ -66,7 +73,7 @@ const Ring = ({ count, share, above, below, onCount, onUndo, action }: RingProps
           </Label>
           <Hint {...small}>{below}</Hint>
         </View>
-      </Tap>
+      </RapidTap>
       <View style={styles.action}>{action}</View>
     </View>
   );

@@ -1,9 +1,10 @@
+import type { TimePickerProps } from "../../../Services/services";
 import type { ClockTime } from "../../../Timekeeping/days";
 import { usePalette, useServices, useWording } from "../hooks/appContext";
 import Label from "../Ui/Label";
 import Line from "../Ui/Line";
 
-interface TimeFieldProps {
+interface TimeFieldProps extends Pick<TimePickerProps, "mode"> {
   label: string;
   value: ClockTime;
   onChange: (value: ClockTime) => void;
@@ -24,5 +25,5 @@ const TimeField = (props: TimeFieldProps) => {
 export default TimeField;
 
 /*
-A time of day, chosen with the phone's own picker.
+A time of day or a date, chosen with the phone's own picker.
 */

@@ -1,67 +1,66 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { shallowEqual } from "react-redux";
+import { useTaskDraft } from "./useTaskDraft";
+import TaskDayFields from "./TaskDayFields";
+import TaskTimeFields from "./TaskTimeFields";
 
 import { countCharacters } from "../../../Language/characters";
 import { tidyTyped } from "../../../Language/numbers";
-import { useAppDispatch } from "../../../Redux/hooks";
-import { MAX_TITLE, taskAdded, taskRestored, type Task, type TaskFields } from "../../../Redux/slices/tasks";
+import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
+import { selectLatestDay } from "../../../Redux/selectors/tasks";
+import { TASK_LIMITS, taskAdded, taskRestored, type Task, type TaskFields } from "../../../Redux/slices/tasks";
 import { deleteTask, editTask } from "../../../Redux/thunks/tasks";
 import type { Day } from "../../../Timekeeping/days";
+import Field from "../Forms/Field";
+import ToggleRow from "../Forms/ToggleRow";
 import { useSingleTap } from "../Gestures/doubleTap";
 import { useServices, useWording } from "../hooks/appContext";
-import { useToday } from "../hooks/useToday";
+import { toastOnceStored } from "../Notices/toastOnceStored";
 import Button from "../Ui/Button";
 import Dialog from "../Ui/Dialog";
 import Hint from "../Ui/Hint";
 import Line from "../Ui/Line";
 import Question from "../Ui/Question";
-import { showToast } from "../Ui/Toasts";
-import TaskForm from "./TaskForm";
 
 interface TaskDialogProps {
   /** Without one, a new task is added to `day`. */
   task?: Task;
   day: Day;
-  onAdded: () => void;
+  onSaved: (fields: TaskFields) => void;
   onClose: () => void;
 }
 
-const fieldsOf = ({ title = "", dueTime = null, repeatDaily = false }: Partial<Task> = {}): TaskFields => ({
-  title,
-  dueTime,
-  repeatDaily,
-});
-
-const TaskDialog = ({ task, day, onAdded, onClose }: TaskDialogProps) => {
+const TaskDialog = ({ task, day, onSaved, onClose }: TaskDialogProps) => {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const { t, date } = useWording();
-  const today = useToday();
+  const today = useAppSelector(selectLatestDay);
   const once = useSingleTap();
-  const [typed, setTyped] = useState(fieldsOf(task));
+  const draft = useTaskDraft(task, day);
+  const { fields, tidied, change } = draft;
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [isDiscarding, setIsDiscarding] = useState(false);
 
-  const fields = { ...typed, title: typed.title.trim() };
-  const length = countCharacters(fields.title);
-  const problem = tidyTyped(fields.title)
-    ? length > MAX_TITLE && t("tasks.longTitle", { max: MAX_TITLE, length })
+  const length = countCharacters(tidied.title);
+  const problem = tidyTyped(tidied.title)
+    ? length > TASK_LIMITS.title && t("tasks.longTitle", { max: TASK_LIMITS.title, length })
     : t("tasks.blankTitle");
 
   const save = () => {
     onClose();
-    if (task) return void dispatch(editTask(task, fields));
-    dispatch(taskAdded({ id: device.newId(), date: day, fields, today }));
-    onAdded();
+    if (task) void dispatch(editTask(task, tidied));
+    else dispatch(taskAdded({ id: device.newId(), date: tidied.date, fields: tidied, today }));
+    onSaved(tidied);
   };
   const remove = (deleted: Task) => {
     onClose();
     const records = dispatch(deleteTask(deleted));
     const action = { label: t("common.undo"), onPress: () => dispatch(taskRestored(records)) };
-    showToast({ icon: "trash-can-outline", title: t("tasks.deleted"), text: deleted.title, action });
+    void dispatch(
+      toastOnceStored({ icon: "trash-can-outline", title: t("tasks.deleted"), text: deleted.title, action }),
+    );
   };
-  const leave = shallowEqual(fields, fieldsOf(task)) ? onClose : () => setIsDiscarding(true);
+  const leave = draft.isChanged ? () => setIsDiscarding(true) : onClose;
 
   // The question takes the form's place in the same dialog, so that iOS has only one to present.
   return isDiscarding ? (
@@ -75,13 +74,21 @@ const TaskDialog = ({ task, day, onAdded, onClose }: TaskDialogProps) => {
     </Dialog>
   ) : (
     <Dialog holdsInput title={t(task ? "tasks.editTitle" : "tasks.newTitle")} onClose={leave}>
-      {!task && day !== today && <Hint centered>{date(day, "weekdayDayMonth")}</Hint>}
-      <TaskForm
-        fields={typed}
+      <Field
+        autoFocus={!fields.title}
+        label={t("tasks.titleField")}
+        value={fields.title}
         problem={wasSubmitted && problem}
-        onChange={(changes) => setTyped((latest) => ({ ...latest, ...changes }))}
+        onChangeText={(title) => change({ title })}
       />
-      {task?.repeatDaily && <Hint>{t("tasks.fromToday")}</Hint>}
+      {!(task?.repeatDaily && fields.repeatDaily) && <TaskDayFields {...draft} />}
+      <TaskTimeFields {...draft} />
+      <ToggleRow
+        label={t("tasks.repeat")}
+        value={fields.repeatDaily}
+        onChange={(repeatDaily) => change({ repeatDaily })}
+      />
+      {task?.repeatDaily && <Hint>{t("tasks.fromDay", { day: date(task.date, "weekdayDayMonth") })}</Hint>}
       <Button label={t("common.save")} onPress={() => (problem ? setWasSubmitted(true) : once(save))} />
       <Line style={styles.others}>
         {task && (

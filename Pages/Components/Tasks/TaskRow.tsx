@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useDueName } from "./useDueName";
 
 import { useAppDispatch } from "../../../Redux/hooks";
 import type { Task } from "../../../Redux/slices/tasks";
@@ -14,8 +15,7 @@ import Tap from "../Ui/Tap";
 interface TaskRowProps {
   task: Task;
   showsDate?: boolean;
-  /** Without it, the task can only be checked. */
-  onEdit?: (task: Task) => void;
+  onEdit: (task: Task) => void;
   /** Decides whether the check goes ahead, and what follows it. */
   onCheck?: (check: () => void) => void;
   /** Controls at the end. */
@@ -26,7 +26,8 @@ const TaskRow = ({ task, showsDate, onEdit, onCheck, children }: TaskRowProps) =
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { line } = usePalette();
-  const { t, date, clock, joined } = useWording();
+  const { t, date, joined } = useWording();
+  const nameOf = useDueName();
   const { title, done, dueTime, repeatDaily } = task;
 
   const check = () => {
@@ -35,16 +36,8 @@ const TaskRow = ({ task, showsDate, onEdit, onCheck, children }: TaskRowProps) =
   };
   const detail = joined(
     showsDate && date(task.date, "dayMonth"),
-    dueTime && clock(dueTime),
+    dueTime && nameOf(dueTime),
     repeatDaily && t("tasks.daily"),
-  );
-  const words = (
-    <>
-      <Label kind="strong" tone={done ? "soft" : "text"} typed style={done && styles.done}>
-        {title}
-      </Label>
-      {!!detail && <Hint>{detail}</Hint>}
-    </>
   );
 
   return (
@@ -52,15 +45,12 @@ const TaskRow = ({ task, showsDate, onEdit, onCheck, children }: TaskRowProps) =
       <Tap role="checkbox" aria-label={title} aria-checked={done} onPress={onCheck ? () => onCheck(check) : check}>
         <StarBadge holds={done ? "check" : "blank"} filled={done} />
       </Tap>
-      {onEdit ? (
-        <Tap aria-label={joined(t("tasks.edit", { title }), detail)} onPress={() => onEdit(task)} style={styles.words}>
-          {words}
-        </Tap>
-      ) : (
-        <View accessible style={styles.words}>
-          {words}
-        </View>
-      )}
+      <Tap aria-label={joined(t("tasks.edit", { title }), detail)} onPress={() => onEdit(task)} style={styles.words}>
+        <Label kind="strong" tone={done ? "soft" : "text"} typed style={done && styles.done}>
+          {title}
+        </Label>
+        {!!detail && <Hint>{detail}</Hint>}
+      </Tap>
       {children}
     </View>
   );

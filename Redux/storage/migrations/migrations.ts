@@ -1,4 +1,5 @@
 import type { Documents } from "../format";
+import { migrateTasks } from "./format2/daily";
 import { migrateRules } from "./format2/rules";
 import type { Migration } from "./migration";
 
@@ -6,7 +7,7 @@ import type { Migration } from "./migration";
 export type Migrations = Record<number, Migration[]>;
 
 export const MIGRATIONS: Migrations = {
-  2: [migrateRules],
+  2: [migrateTasks, migrateRules],
 };
 
 export const latestFormat = (migrations: Migrations): number => Math.max(...Object.keys(migrations).map(Number));

@@ -6,7 +6,14 @@ jest.useFakeTimers();
 test("tasks, dhikr and adhkar stored in format 1 open whole", async () => {
   const [phone, stored] = [phoneStoredIn(1), fixtureOf(1)];
   await phone.launch();
-  expect(phone.state().tasks).toEqual(stored.tasks);
+  const since = { from: "2027-01-02", begunOn: "2027-01-02", until: null };
+  expect(phone.state().tasks).toEqual({
+    live: stored.tasks.live,
+    routines: [
+      { id: "daily-0", title: "المشي عشرين دقيقة", dueTime: null, sortIndex: 0, ...since },
+      { id: "daily-1", title: "مراجعة سورة الملك", dueTime: "21:30", sortIndex: 1, ...since },
+    ],
+  });
   expect(phone.state().dhikr).toEqual(stored.dhikr);
   expect(phone.state().phrases).toEqual(stored.phrases);
   expect(phone.state().adhkar).toEqual(stored.adhkar);
