@@ -1,85 +1,39 @@
-import { FlatList, View } from "react-native";
+import { useState } from "react";
 
-import { useAppSelector } from "../../Redux/hooks";
-import { selectTasksOn } from "../../Redux/selectors/tasks";
-import { routineIdOf } from "../../Redux/slices/routines";
 import { useWording } from "../Components/hooks/appContext";
-import { useMonths } from "../Components/hooks/useMonths";
-import { useToday } from "../Components/hooks/useToday";
-import MonthsNotice from "../Components/Notices/MonthsNotice";
 import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
-import TaskRow from "../Components/Tasks/TaskRow";
-import { useTaskEditing } from "../Components/Tasks/useTaskEditing";
-import Button from "../Components/Ui/Button";
-import Hint from "../Components/Ui/Hint";
 import IconButton from "../Components/Ui/IconButton";
-import Label from "../Components/Ui/Label";
-import Line from "../Components/Ui/Line";
 import PillTabs from "../Components/Ui/PillTabs";
-import { sheetList, sheetStack } from "../Components/Ui/Sheet";
-import DayDetail from "./DayDetail";
-import MonthGrid from "./MonthGrid";
-import MonthHeading from "./MonthHeading";
+import MonthView from "./MonthView";
+import Timetable from "./Timetable";
 import { useCalendar } from "./useCalendar";
-import { useDetailInView } from "./useDetailInView";
 
-const CalendarPage = ({ navigation }: PageProps<"Calendar">) => {
+const CalendarPage = ({ navigation, route }: PageProps<"Calendar">) => {
   const { t } = useWording();
-  const today = useToday();
-  const { isHijri, month, chosen, choose, turnTo, goToToday, setIsHijri } = useCalendar();
-  const daysSoFar = month.days.flatMap(({ date }) => (date <= today ? date : []));
-  const history = useMonths("tasks", daysSoFar);
-  const tasks = useAppSelector((state) => selectTasksOn(state, chosen.date));
-  const { list, onScrollToIndexFailed, add, edit, dialog } = useTaskEditing(chosen.date, tasks.size);
-  const { show, listProps, onMonthLayout } = useDetailInView(list, choose);
-  const isPast = chosen.date < today;
-  const isWhole = history.status === "ready" || (history.status === "loading" && !isPast);
+  const timetableOf = route.params?.timetableOf;
+  const calendar = useCalendar(timetableOf);
+  const [showsTimetable, setShowsTimetable] = useState(!!timetableOf);
 
   return (
     <Page
       ownScroll
-      title={t("calendar.title")}
-      onBack={navigation.goBack}
-      action={<IconButton icon="calendar-today" label={t("calendar.goToToday")} onPress={goToToday} />}
+      title={t(showsTimetable ? "calendar.timetable" : "calendar.title")}
+      onBack={showsTimetable && !timetableOf ? () => setShowsTimetable(false) : navigation.goBack}
+      action={<IconButton icon="calendar-today" label={t("calendar.goToToday")} onPress={calendar.goToToday} />}
       tabs={
         <PillTabs
           options={(["gregorian", "hijri"] as const).map((value) => ({ value, label: t(`calendar.${value}`) }))}
-          value={isHijri ? "hijri" : "gregorian"}
-          onChange={(value) => setIsHijri(value === "hijri")}
+          value={calendar.isHijri ? "hijri" : "gregorian"}
+          onChange={(value) => calendar.setIsHijri(value === "hijri")}
         />
       }
     >
-      <FlatList
-        ref={list}
-        {...listProps}
-        data={[...tasks.values()]}
-        keyExtractor={routineIdOf}
-        initialNumToRender={3}
-        windowSize={5}
-        contentContainerStyle={sheetList}
-        onScrollToIndexFailed={onScrollToIndexFailed}
-        ListHeaderComponentStyle={sheetStack}
-        ListHeaderComponent={
-          <>
-            <View onLayout={onMonthLayout} style={sheetStack}>
-              <MonthHeading month={month} isHijri={isHijri} onTurn={turnTo} />
-              <MonthGrid month={month} isHijri={isHijri} chosen={chosen.date} onChoose={show} />
-            </View>
-            <DayDetail {...chosen} />
-            <Line spread>
-              <Label role="heading" aria-level={2} kind="heading">
-                {t("tasks.title")}
-              </Label>
-              <Button compact icon="plus" label={t("tasks.add")} onPress={add} />
-            </Line>
-            {!isWhole && <MonthsNotice {...history} failure={t("calendar.unread")} />}
-          </>
-        }
-        ListEmptyComponent={isWhole ? <Hint>{t("calendar.noTasks")}</Hint> : null}
-        renderItem={({ item }) => <TaskRow task={item} onEdit={edit} />}
-      />
-      {dialog}
+      {showsTimetable ? (
+        <Timetable {...calendar} />
+      ) : (
+        <MonthView {...calendar} onTimetable={() => setShowsTimetable(true)} />
+      )}
     </Page>
   );
 };
@@ -87,5 +41,5 @@ const CalendarPage = ({ navigation }: PageProps<"Calendar">) => {
 export default CalendarPage;
 
 /*
-A month in both calendars, over the chosen day's prayer times and tasks.
+A month in both calendars: as a grid over the chosen day, or as a timetable.
 */

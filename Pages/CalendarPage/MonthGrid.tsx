@@ -6,6 +6,7 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectDaysWithTasks } from "../../Redux/selectors/tasks";
 import { TARGET } from "../../Theme";
 import { weekdayOf, type Day } from "../../Timekeeping/days";
+import { RAMADAN } from "../../Timekeeping/hijri";
 import type { Month } from "../../Timekeeping/months";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
@@ -27,6 +28,9 @@ const MonthGrid = ({ month, isHijri, chosen, onChoose }: MonthGridProps) => {
   const placesBefore = (weekdayOf(month.first.date) - firstWeekday + 7) % 7;
   const dates = month.days.map((day) => day.date);
   const withTasks = useAppSelector((state) => selectDaysWithTasks(state, dates), shallowEqual);
+  const isInRamadan = (index: number) => month.days[index]?.hijri.month === RAMADAN;
+  const breaksBefore = (index: number) =>
+    (placesBefore + index) % 7 === 0 || isInRamadan(index - 1) !== isInRamadan(index);
 
   return (
     <>
@@ -42,6 +46,8 @@ const MonthGrid = ({ month, isHijri, chosen, onChoose }: MonthGridProps) => {
             isToday={day.date === today}
             isChosen={day.date === chosen}
             hasTasks={withTasks.includes(day.date)}
+            opensBand={isInRamadan(index) && breaksBefore(index)}
+            closesBand={isInRamadan(index) && breaksBefore(index + 1)}
             onPress={onChoose}
           />
         ))}

@@ -7,13 +7,15 @@ import { addDays, monthsOf, type Day } from "../../Timekeeping/days";
 import { monthAround } from "../../Timekeeping/months";
 import { useToday } from "../Components/hooks/useToday";
 
-export const useCalendar = () => {
+/** With a day, it opens on that day's Hijri month and leaves the primary calendar as it is. */
+export const useCalendar = (hijriMonthOf?: Day) => {
   const dispatch = useAppDispatch();
   const today = useToday();
-  const isHijri = useAppSelector(({ settings }) => settings.isHijriPrimary);
+  const [opensInHijri, setOpensInHijri] = useState(!!hijriMonthOf);
+  const isHijri = useAppSelector(({ settings }) => settings.isHijriPrimary) || opensInHijri;
   const offset = useAppSelector(({ settings }) => settings.hijriOffset);
   // Both follow today until the user turns the month or taps a day.
-  const [turnedTo, turnTo] = useState<Day | null>(null);
+  const [turnedTo, turnTo] = useState(hijriMonthOf ?? null);
   const [tapped, choose] = useState<Day | null>(null);
 
   const anchor = turnedTo ?? today;
@@ -40,10 +42,13 @@ export const useCalendar = () => {
     setIsHijri: (isHijriPrimary: boolean) => {
       turnTo(chosen.date);
       choose(chosen.date);
+      setOpensInHijri(false);
       dispatch(settingsChanged({ isHijriPrimary }));
     },
   };
 };
+
+export type Calendar = ReturnType<typeof useCalendar>;
 
 /*
 The month on show and its chosen day, which stays chosen when the primary calendar changes.

@@ -113,6 +113,21 @@ test("a past month that cannot be read offers Retry, and then shows its tasks", 
   await expect(phone.app.getByRole("checkbox", { checked: true })).toHaveCount(5);
 });
 
+test("the timetable has every day of any month, and names suhoor and iftar in Ramadan only", async ({ phone }) => {
+  const line = (name) => phone.app.getByRole("group", { name });
+  await open(phone, {});
+  await phone.button("Month’s timetable").click();
+  await expect(line("Fajr")).toHaveCount(31);
+  await expect(line("Today")).toHaveAccessibleName(/Fajr 5:20.*Dhuhr 12:01.*Asr 2:52.*Maghrib 5:11.*Isha 6:33/);
+  await expect(phone.text("Iftar")).toHaveCount(0);
+  await turn(phone, 1);
+  await expect(phone.text("Iftar")).toBeVisible();
+  // Ramadan 1448 begins on 8 February.
+  await expect(line(/Suhoor ends · Fajr.*Iftar · Maghrib/)).toHaveCount(21);
+  await phone.button("Back").click();
+  await expect(day(phone)).toHaveCount(28);
+});
+
 test("without a place, a day asks for one", async ({ phone }) => {
   await open(phone, { settings: { place: null } });
   await expect(phone.text("No tasks on this day")).toBeVisible();

@@ -7,9 +7,12 @@ export default [
     tasks: [back, button("home.tasks", { count: 6 })],
     reorder: [button("tasks.reorder")],
     newTask: [button("tasks.add"), toggle("tasks.timed"), button("common.save")],
+    afterPrayer: [(phone) => phone.radio(phone.t("tasks.after", { prayer: phone.t("worship.asr") })).click()],
     calendar: [cancel, button("common.discard"), back, button("calendar.title")],
     hijri: [tab("calendar.hijri")],
-    usage: [back, button("usage.title")],
+    ramadan: [button("calendar.next"), button("calendar.next")],
+    timetable: [button("calendar.monthsTimetable")],
+    usage: [back, back, button("usage.title")],
     prayers: [tab("usage.prayers")],
   },
 ];

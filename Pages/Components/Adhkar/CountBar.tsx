@@ -9,7 +9,7 @@ import { lastCounted } from "../../../Worship/adhkar";
 import { usePalette, useWording } from "../hooks/appContext";
 import IconButton from "../Ui/IconButton";
 import Label from "../Ui/Label";
-import Tap from "../Ui/Tap";
+import RapidTap from "../Ui/RapidTap";
 
 interface CountBarProps {
   period: Period;
@@ -55,7 +55,11 @@ const CountBar = ({ period, set, item, onOpen, onDone }: CountBarProps) => {
         disabled={!canUndo}
         onPress={() => onOpen(dispatch(takeBackCount(period, set)))}
       />
-      <Tap onPress={press} style={[styles.target, { backgroundColor: accent }]}>
+      <RapidTap
+        subject={isCounting ? item.id : `after ${item?.id}`}
+        onPress={press}
+        style={[styles.target, { backgroundColor: accent }]}
+      >
         {isCounting ? (
           <>
             <Label {...inSize(14)}>{t("adhkar.count")}</Label>
@@ -70,7 +74,7 @@ const CountBar = ({ period, set, item, onOpen, onDone }: CountBarProps) => {
             {t(item ? "adhkar.next" : "common.done")}
           </Label>
         )}
-      </Tap>
+      </RapidTap>
     </View>
   );
 };

@@ -1,0 +1,77 @@
+import { useRef } from "react";
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
+
+import { useAppSelector } from "../../Redux/hooks";
+import { selectTimetable } from "../../Redux/selectors/timetable";
+import { SPACE } from "../../Theme";
+import { RAMADAN } from "../../Timekeeping/hijri";
+import { useWording } from "../Components/hooks/appContext";
+import { useToday } from "../Components/hooks/useToday";
+import PlaceNotice from "../Components/Notices/PlaceNotice";
+import Hint from "../Components/Ui/Hint";
+import { sheetContent } from "../Components/Ui/Sheet";
+import MonthHeading from "./MonthHeading";
+import TimetableDay from "./TimetableDay";
+import TimetableHead from "./TimetableHead";
+import type { Calendar } from "./useCalendar";
+
+/** Rows left in view above today's. */
+const LEAD_IN = 3;
+
+const Timetable = ({ month, isHijri, turnTo }: Calendar) => {
+  const { t, joined } = useWording();
+  const today = useToday();
+  const timetable = useAppSelector(selectTimetable);
+  const cityName = useAppSelector(({ settings }) => settings.place?.cityName);
+  const list = useRef<ScrollView>(null);
+  if (!timetable) {
+    return (
+      <ScrollView contentContainerStyle={sheetContent}>
+        <PlaceNotice />
+      </ScrollView>
+    );
+  }
+
+  const hasRamadan = month.days.some(({ hijri }) => hijri.month === RAMADAN);
+  const hasEstimates = month.days.some(({ date }) => timetable(date).estimated.length > 0);
+  const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    list.current?.scrollTo({ y: Math.max(0, layout.y - LEAD_IN * layout.height), animated: false });
+
+  return (
+    <>
+      <View style={styles.heading}>
+        <MonthHeading month={month} isHijri={isHijri} onTurn={turnTo} />
+      </View>
+      <View style={styles.table}>
+        <TimetableHead hasRamadan={hasRamadan} />
+      </View>
+      <ScrollView key={month.first.date} ref={list} tabIndex={0} contentContainerStyle={styles.table}>
+        {month.days.map((day) => (
+          <TimetableDay
+            key={day.date}
+            {...day}
+            times={timetable(day.date)}
+            isHijri={isHijri}
+            isToday={day.date === today}
+            onLayout={day.date === today ? bringIntoView : undefined}
+          />
+        ))}
+        <Hint centered style={styles.note}>
+          {joined(cityName, hasEstimates && t("calendar.estimates"))}
+        </Hint>
+      </ScrollView>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { padding: SPACE.xl, paddingBottom: SPACE.s },
+  table: { paddingHorizontal: SPACE.s },
+  note: { padding: SPACE.m },
+});
+
+export default Timetable;
+
+/*
+Every day's times for one month, under column names that stay in view. It opens near today.
+*/
