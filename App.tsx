@@ -10,6 +10,7 @@ import { Provider } from "react-redux";
 // Ours
 import { FONT_FILES } from "./Fonts";
 import Navigation from "./Navigation";
+import RestoredPage from "./Pages/BackupPage/RestoredPage";
 import ReturnToast from "./Pages/CompletionPage/ReturnToast";
 import AppProvider from "./Pages/Components/Shell/AppProvider";
 import Toasts from "./Pages/Components/Ui/Toasts";
@@ -33,6 +34,7 @@ const Screens = ({ onReady }: Pick<AppProps, "onReady">) => {
   const status = useAppSelector(({ storage }) => storage.status);
   const isOnboarded = useAppSelector(({ settings }) => settings.isOnboarded);
   const isOfferOpen = useAppSelector(({ offer }) => offer.isOpen);
+  const isJustRestored = useAppSelector(({ recovery }) => recovery.isJustRestored);
   const [isLaunch, setIsLaunch] = useState(true);
   if (isLaunch && status === "ready" && !isOnboarded) setIsLaunch(false);
   const isWaiting = status === "loading" || !(hasFonts || fontError);
@@ -47,6 +49,8 @@ const Screens = ({ onReady }: Pick<AppProps, "onReady">) => {
       <CrashGuard>
         {status !== "ready" ? (
           <StoragePage status={status} />
+        ) : isJustRestored ? (
+          <RestoredPage />
         ) : isOnboarded ? (
           <Navigation isLaunch={isLaunch} />
         ) : (

@@ -11,6 +11,7 @@ import { pastKhatmas } from "./slices/pastKhatmas";
 import { phrases } from "./slices/phrases";
 import { prayerTimes } from "./slices/prayerTimes";
 import { reading } from "./slices/reading";
+import { recovery } from "./slices/recovery";
 import { rules } from "./slices/rules";
 import { settings } from "./slices/settings";
 import { subscription } from "./slices/subscription";
@@ -38,6 +39,7 @@ const slices = combineSlices(
   phrases,
   prayerTimes,
   reading,
+  recovery,
   rules,
   settings,
   storage,

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { Language } from "../Language/wording";
 import type { ClockTime } from "../Timekeeping/days";
 import type { Coordinates } from "../Timekeeping/timetable";
+import type { Files } from "./files";
 import type { Purchases } from "./purchases";
 import type { Reminders } from "./reminders";
 import type { ScreenTime } from "./screenTime";
@@ -92,6 +93,7 @@ export interface Services {
   purchases: Purchases;
   reminders: Reminders;
   storage: Storage;
+  files: Files;
   clock: Clock;
   device: Device;
   location: Location;

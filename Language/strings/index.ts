@@ -2,6 +2,7 @@ export { about } from "./about";
 export { access } from "./access";
 export { adhkar } from "./adhkar";
 export { apps } from "./apps";
+export { backup } from "./backup";
 export { calendar } from "./calendar";
 export { common } from "./common";
 export { completion } from "./completion";

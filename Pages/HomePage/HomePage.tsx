@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePalette } from "../Components/hooks/appContext";
 import AccessNotice from "../Components/Notices/AccessNotice";
+import DamageNotice from "../Components/Notices/DamageNotice";
 import LapseNotice from "../Components/Notices/LapseNotice";
 import PauseNotice from "../Components/Notices/PauseNotice";
 import PlaceNotice from "../Components/Notices/PlaceNotice";
@@ -25,6 +26,7 @@ const HomePage = () => {
         <Sheet style={sheetContent}>
           <BlockCard />
           <SyncNotice />
+          <DamageNotice />
           <AccessNotice />
           <VoidAppsNotice />
           <PlaceNotice />

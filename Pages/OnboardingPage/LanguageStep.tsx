@@ -6,6 +6,7 @@ import { LANGUAGES } from "../../Language/wording";
 import { useAppDispatch } from "../../Redux/hooks";
 import { changeLanguage } from "../../Redux/thunks/data";
 import { SPACE } from "../../Theme";
+import RestoreBackupButton from "../Components/Backup/RestoreBackupButton";
 import { usePalette } from "../Components/hooks/appContext";
 import Button from "../Components/Ui/Button";
 import Label from "../Components/Ui/Label";
@@ -41,6 +42,7 @@ const LanguageStep = ({ onDone }: Pick<StepProps, "onDone">) => {
             onPress={() => dispatch(changeLanguage(language)).then(onDone)}
           />
         ))}
+        <RestoreBackupButton />
       </Sheet>
     </View>
   );

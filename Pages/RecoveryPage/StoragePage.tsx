@@ -1,34 +1,23 @@
-import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { sliceOf } from "../../Redux/storage/format";
-import { continueWithoutDamaged } from "../../Redux/thunks/data";
+import { useAppDispatch } from "../../Redux/hooks";
 import { wake } from "../../Redux/thunks/wake";
 import { useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
 import Button from "../Components/Ui/Button";
-import Problem from "../Components/Ui/Problem";
 import RecoveryPage from "./RecoveryPage";
 
 interface StoragePageProps {
-  status: "unreadable" | "newer" | "damaged";
+  status: "unreadable" | "newer";
 }
 
 const StoragePage = ({ status }: StoragePageProps) => {
   const dispatch = useAppDispatch();
-  const { t, list } = useWording();
-  const damaged = useAppSelector(({ storage }) => storage.damaged);
+  const { t } = useWording();
   const [progress, attempt] = useAttempt();
-  const subjects = list([...new Set(damaged.map((name) => t(`recovery.${sliceOf(name).subject ?? "settings"}`)))]);
-  const isDamaged = status === "damaged";
 
   return (
-    <RecoveryPage title={t(`recovery.${status}`)} text={t(`recovery.${status}Text`, { subjects })}>
-      <Problem text={progress === "failed" && t("recovery.unsaved")} />
+    <RecoveryPage title={t(`recovery.${status}`)} text={t(`recovery.${status}Text`)}>
       {status !== "newer" && (
-        <Button
-          label={t(isDamaged ? "common.continue" : "common.retry")}
-          busy={progress === "busy"}
-          onPress={() => attempt(() => dispatch(isDamaged ? continueWithoutDamaged() : wake()))}
-        />
+        <Button label={t("common.retry")} busy={progress === "busy"} onPress={() => attempt(() => dispatch(wake()))} />
       )}
     </RecoveryPage>
   );
@@ -37,5 +26,5 @@ const StoragePage = ({ status }: StoragePageProps) => {
 export default StoragePage;
 
 /*
-Says why the stored data did not open whole.
+Says why the stored data did not open.
 */

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useAppDispatch } from "../../Redux/hooks";
 import { eraseData } from "../../Redux/thunks/data";
+import { useBackUp } from "../Components/Backup/useBackUp";
 import { useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
 import Button from "../Components/Ui/Button";
@@ -15,9 +16,10 @@ const ResetRow = () => {
   const { t } = useWording();
   const [question, setQuestion] = useState<"reset" | "resetAgain" | null>(null);
   const [status, attempt] = useAttempt();
+  const backUp = useBackUp();
   const close = () => setQuestion(null);
 
-  // The second time the main button keeps the data, so a double tap cannot answer both questions.
+  // "Keep my data" comes up under the finger that tapped Continue, so a double tap cannot answer both questions.
   return (
     <>
       <Row
@@ -31,19 +33,21 @@ const ResetRow = () => {
           <Label centered>{t(`settings.${question}Text`)}</Label>
           {question === "reset" ? (
             <>
-              <Button label={t("common.continue")} onPress={() => setQuestion("resetAgain")} />
+              <Problem text={backUp.problem} />
+              <Button label={t("backup.makeFirst")} busy={backUp.isBusy} onPress={backUp.start} />
+              <Button kind="dark" label={t("common.continue")} onPress={() => setQuestion("resetAgain")} />
               <Button kind="quiet" label={t("common.cancel")} onPress={close} />
             </>
           ) : (
             <>
-              <Button label={t("settings.keepData")} onPress={close} />
+              <Problem text={status === "failed" && t("settings.resetFailed")} />
               <Button
                 kind="dark"
                 label={t("settings.resetConfirm")}
                 busy={status === "busy"}
                 onPress={() => attempt(() => dispatch(eraseData()))}
               />
-              <Problem text={status === "failed" && t("settings.resetFailed")} />
+              <Button label={t("settings.keepData")} onPress={close} />
             </>
           )}
         </Dialog>
@@ -55,5 +59,5 @@ const ResetRow = () => {
 export default ResetRow;
 
 /*
-Deletes everything, after asking twice.
+Deletes everything, after offering a backup and asking twice.
 */

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
+import BackupRows from "../Components/Backup/BackupRows";
 import { useWording } from "../Components/hooks/appContext";
 import ReadingSize from "../Components/Mushaf/ReadingSize";
 import Page from "../Components/Shell/Page";
@@ -68,6 +69,7 @@ const SettingsPage = ({ navigation: { navigate } }: PageProps<"Settings">) => {
             end={onward}
             onPress={() => navigate("About")}
           />
+          <BackupRows />
           <ResetRow />
         </View>
       </Section>

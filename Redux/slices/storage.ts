@@ -4,15 +4,13 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 export type Unsaved = Record<string, { previous: unknown; attempted: unknown }>;
 
 interface StorageState {
-  status: "loading" | "ready" | "unreadable" | "newer" | "damaged";
-  damaged: string[];
+  status: "loading" | "ready" | "unreadable" | "newer";
   unsaved: Unsaved | null;
   isChangeLost: boolean;
 }
 
 const initialState: StorageState = {
   status: "loading", // nothing is written or published unless it is "ready"
-  damaged: [], // the documents that did not parse
   unsaved: null, // set while a failed write waits for Retry
   isChangeLost: false, // a later change has taken the place of one that was waiting
 };
@@ -21,9 +19,8 @@ export const storage = createSlice({
   name: "storage",
   initialState,
   reducers: {
-    storageRead: (state, { payload: damaged }: PayloadAction<string[]>) => {
-      state.status = damaged.length ? "damaged" : "ready";
-      state.damaged = damaged;
+    storageRead: (state) => {
+      state.status = "ready";
     },
     storageRefused: (state, { payload }: PayloadAction<"unreadable" | "newer">) => {
       state.status = payload;

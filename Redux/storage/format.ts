@@ -10,6 +10,7 @@ import { pastKhatmasSchema } from "../slices/pastKhatmas";
 import { phrasesSchema } from "../slices/phrases";
 import { prayerTimesSchema } from "../slices/prayerTimes";
 import { readingSchema } from "../slices/reading";
+import { recoverySchema } from "../slices/recovery";
 import { rulesSchema } from "../slices/rules";
 import { settingsSchema } from "../slices/settings";
 import { subscriptionSchema } from "../slices/subscription";
@@ -34,6 +35,7 @@ interface StoredSlice {
 
 // Written in this order. Where one change moves something between slices, the slice that receives it comes first.
 const STORED_SLICES = {
+  recovery: { schema: recoverySchema, isFact: true, onRestore: "clear" },
   pastKhatmas: { schema: pastKhatmasSchema, subject: "quran" },
   khatma: { schema: khatmaSchema, subject: "quran" },
   reading: { schema: readingSchema, subject: "quran", isFact: true },

@@ -1,6 +1,7 @@
 import type { Store } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
 
+import { damageFound } from "../slices/recovery";
 import {
   storageRead,
   storageRefused,
@@ -10,8 +11,9 @@ import {
   type Unsaved,
 } from "../slices/storage";
 import { dataErased, documentsOf, documentsReplaced, rootReducer, type RootState } from "../state";
-import { DAMAGED, type DocumentStore } from "./documentStore";
+import type { DocumentStore } from "./documentStore";
 import { isMonth, SLICE_NAMES, sliceOf, type Documents } from "./format";
+import { initialDocuments, type Losses } from "./salvage";
 
 export const persistenceFor = (documentStore: DocumentStore, getStore: () => Store<RootState>) => {
   const getState = () => getStore().getState();
@@ -68,6 +70,37 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
     });
   };
 
+  /** Nothing is lost if it fails, and the next one carries on. */
+  const tidy = async () => {
+    if (await save()) await Promise.allSettled([inTurn(documentStore.tidy)]);
+  };
+
+  /** Gives those that exist, and what damage has cost. Rejects if a read fails. */
+  const read = async (names: string[]) => {
+    const [documents, losses]: [Documents, Losses] = [{}, {}];
+    const readOne = async (name: string) => {
+      const found = await documentStore.read(name);
+      if (found) documents[name] = found.value;
+      if (found?.damage) losses[name] = found.damage.lost;
+    };
+    await Promise.all(names.map(readOne));
+    return { documents, losses };
+  };
+
+  const replaceAll = async (documents: Documents) => {
+    await documentStore.replaceAll(documents);
+    doubtful.clear();
+    dispatch(writeFailureDismissed());
+  };
+
+  /** All or nothing. Rejects if storage refuses. */
+  const erase = () =>
+    inTurn(async () => {
+      await replaceAll({});
+      saved = initialDocuments();
+      dispatch(dataErased());
+    });
+
   // redux-persist takes any failure to read for a fresh install, so it is started only after a good read.
   const config = {
     key: "mawqut",
@@ -75,26 +108,28 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
     timeout: 0,
     serialize: false,
     deserialize: false,
-    storage: { getItem: async () => saved, setItem: save, removeItem: documentStore.erase },
+    storage: { getItem: async () => saved, setItem: save, removeItem: erase },
   };
 
   return {
     reducer: persistReducer(config, rootReducer) as unknown as typeof rootReducer,
     save,
+    tidy,
+    erase,
     storedNames: documentStore.names,
 
     load: () =>
       inTurn(async () => {
-        if (["ready", "damaged"].includes(getState().storage.status)) return;
+        if (getState().storage.status === "ready") return;
         try {
-          if (!(await documentStore.open())) return void dispatch(storageRefused("newer"));
-          const read = await Promise.all(
-            SLICE_NAMES.map(async (name) => [name, await documentStore.read(name)] as const),
-          );
-          const whole = read.filter(([, value]) => value !== undefined && value !== DAMAGED);
-          saved = { ...documentsOf(getState()), ...Object.fromEntries(whole) };
+          const migrationLosses = await documentStore.open();
+          if (!migrationLosses) return void dispatch(storageRefused("newer"));
+          const { documents, losses } = await read(SLICE_NAMES);
+          saved = { ...documentsOf(getState()), ...documents };
           await new Promise<void>((rehydrated) => persistStore(getStore(), null, rehydrated));
-          dispatch(storageRead(read.filter(([, value]) => value === DAMAGED).map(([name]) => name)));
+          dispatch(damageFound({ ...migrationLosses, ...losses }));
+          dispatch(storageRead());
+          void tidy();
         } catch {
           dispatch(storageRefused("unreadable"));
         }
@@ -102,21 +137,30 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
 
     /** Brings a month of history into the state. Rejects if it cannot be read. */
     loadMonth: async (name: string) => {
-      const value = saved[name] ?? (await documentStore.read(name)) ?? [];
-      if (value === DAMAGED) {
-        dispatch(storageRead([...new Set([...getState().storage.damaged, name])]));
-        throw new Error(`${name} is damaged`);
-      }
       if (name in saved) return;
-      saved[name] = value;
-      dispatch(documentsReplaced({ [name]: value }));
+      await inTurn(async () => {
+        if (name in saved) return;
+        const { documents, losses } = await read([name]);
+        saved[name] = documents[name] ?? [];
+        dispatch(documentsReplaced({ [name]: saved[name] }));
+        dispatch(damageFound(losses));
+      });
     },
 
-    /** Moves the damaged documents to keys of their own, and goes on without them. Rejects if storage refuses. */
-    setAsideDamaged: (at: number) =>
+    /** The months that the state does not hold. Rejects if one cannot be read. */
+    readUnloaded: () =>
       inTurn(async () => {
-        for (const name of getState().storage.damaged) await documentStore.setAside(name, at);
-        dispatch(storageRead([]));
+        const { documents, losses } = await read(documentStore.names().filter((name) => !(name in saved)));
+        dispatch(damageFound(losses));
+        return documents;
+      }),
+
+    /** Puts these in place of everything. All or nothing; rejects if storage refuses. */
+    restore: (documents: Documents) =>
+      inTurn(async () => {
+        await replaceAll(documents);
+        saved = Object.fromEntries(Object.keys(documentsOf(getState())).map((name) => [name, documents[name] ?? []]));
+        dispatch(documentsReplaced({ ...saved }));
       }),
 
     retry: () => {
@@ -125,18 +169,6 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
       dispatch(writeSettled(Object.keys(refused)));
       return save();
     },
-
-    /** Rejects if storage refuses; what the state holds is then written back. */
-    erase: () =>
-      inTurn(async () => {
-        for (const name of Object.keys(saved)) doubtful.add(name);
-        void save();
-        await documentStore.erase();
-        doubtful.clear();
-        saved = documentsOf(rootReducer(undefined, dataErased()));
-        dispatch(writeFailureDismissed());
-        dispatch(dataErased());
-      }),
   };
 };
 

@@ -12,7 +12,10 @@ export const followPhone =
       const [now, state] = [clock.now(), getState()];
       if (now < state.clock.now || now >= selectNextBoundary(state)) dispatch(readClock());
     });
-    device.onPresenceChange((presence) => void (presence === "active" ? dispatch(wake()) : persistence.save()));
+    device.onPresenceChange((presence) => {
+      if (presence === "active") void dispatch(wake());
+      else void (presence === "background" ? persistence.tidy() : persistence.save());
+    });
     screenTime.onAuthorizationChanged((status) => {
       if (selectIsReady(getState())) dispatch(accessRead(status));
       // Access that went and came back leaves the status as it was, and iOS without the plan.

@@ -36,14 +36,6 @@ export const retryWrite =
     if (getState().settings.language !== language) dispatch(applyDirection());
   };
 
-/** Rejects if storage refuses. */
-export const continueWithoutDamaged =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, _, { persistence, clock }) => {
-    await persistence.setAsideDamaged(clock.now());
-    void dispatch(wake());
-  };
-
 /** Shields go first, because onboarding could not say that one had stayed. Rejects if Screen Time or storage refuses. */
 export const eraseData =
   (): AppThunk<Promise<void>> =>

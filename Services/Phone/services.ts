@@ -5,6 +5,7 @@ import { purchases } from "../../modules/store-billing";
 import type { Services } from "../services";
 import { clock } from "./clock";
 import { device } from "./device";
+import { files } from "./files";
 import { haptics } from "./haptics";
 import { layout } from "./layout";
 import { location } from "./location";
@@ -16,6 +17,7 @@ export const services: Services = {
   purchases,
   reminders,
   storage: AsyncStorage,
+  files,
   clock,
   device,
   location,

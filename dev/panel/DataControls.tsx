@@ -1,4 +1,4 @@
-import { keyOf } from "../../Redux/storage/keys";
+import { copyKeyOf, keyOf } from "../../Redux/storage/keys";
 import { freshScreenTime } from "../../test/inMemoryScreenTime";
 import { clock } from "../phone/clock";
 import { changePhone, freshPhone, usePhone, type KeptPhone } from "../phone/state";
@@ -12,6 +12,12 @@ const install = async (entries: Record<string, string>, changes: Partial<KeptPho
   await Promise.all([replaceStorage(entries), changePhone(changes)]);
   reload();
 };
+
+/** Cuts the end off each. */
+const damageRules = (keys: string[]) =>
+  Promise.all(keys.map(async (key) => storage.setItem(key, (await storage.getItem(key))?.slice(0, -60) ?? ""))).finally(
+    reload,
+  );
 
 const DataControls = () => {
   const phone = usePhone();
@@ -33,7 +39,8 @@ const DataControls = () => {
       />
       <button onClick={() => loadSample(SAMPLE_SIZES.usual)}>Sample data</button>
       <button onClick={() => loadSample(SAMPLE_SIZES.huge)}>Huge sample</button>
-      <button onClick={() => storage.setItem(keyOf("rules"), '{"list":[{').finally(reload)}>Damage the rules</button>
+      <button onClick={() => damageRules([keyOf("rules")])}>Damage the rules</button>
+      <button onClick={() => damageRules([keyOf("rules"), copyKeyOf(keyOf("rules"))])}>Damage their copy too</button>
       <button onClick={reload}>Restart app</button>
       <button onClick={() => install({}, freshPhone())}>Fresh install</button>
     </fieldset>

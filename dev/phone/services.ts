@@ -4,6 +4,7 @@ import { inMemoryScreenTime } from "../../test/inMemoryScreenTime";
 import { INSTALLED, say } from "./apps";
 import { clock } from "./clock";
 import { watchHeading } from "./compass";
+import { files } from "./files";
 import { PLACES } from "./places";
 import { purchases } from "./purchases";
 import { deliverDue, reminders } from "./reminders";
@@ -75,6 +76,7 @@ export const phoneServices = () => {
     purchases,
     reminders,
     storage,
+    files,
     clock,
     device,
     location,

@@ -4,6 +4,7 @@ import type { Language } from "../../Language/wording";
 import { settings, type Settings } from "../../Redux/slices/settings";
 import type { Documents } from "../../Redux/storage/format";
 import { keyOf } from "../../Redux/storage/keys";
+import { entriesFor, wholeLayout } from "../../Redux/storage/layout";
 import { tokenFor } from "../../test/inMemoryScreenTime";
 import { timetableFor } from "../../Timekeeping/timetable";
 import { dayAt } from "../../Timekeeping/zone";
@@ -22,7 +23,11 @@ export const SAMPLE_SIZES = {
 export type SampleSize = typeof SAMPLE_SIZES.usual;
 
 export const entriesOf = (documents: Documents): Record<string, string> =>
-  Object.fromEntries(Object.entries(documents).map(([name, value]) => [keyOf(name), JSON.stringify(value)]));
+  Object.fromEntries(
+    Object.entries(documents).flatMap(([name, value]) =>
+      Object.values(entriesFor(keyOf(name), wholeLayout(value))).flat(),
+    ),
+  );
 
 /** Someone who has been through onboarding. */
 export const settingsIn = (placeId: PlaceId, language: Language): Settings => {

@@ -1,4 +1,3 @@
-import { keyOf } from "../../Redux/storage/keys";
 import { expect, sampleRule, test } from "./preview";
 
 const startBlocked = async (phone) => {
@@ -40,11 +39,30 @@ test("a failed write puts the previous value back and offers Retry", async ({ ph
   await expect.poll(async () => (await phone.stored("rules")).list[0].enabled).toBe(false);
 });
 
-test("damaged data is named, and the rest opens", async ({ phone }) => {
-  await phone.start({ entries: { [keyOf("rules")]: "{" } });
-  await expect(phone.text("This could not be opened: rules.")).toBeVisible();
-  await phone.button("Continue").click();
+test("a damaged rule is named in a notice, while its neighbour goes on blocking", async ({ phone }) => {
+  await phone.start({ rules: [sampleRule("bad", { name: "Bad", leadMinutes: 61 }), sampleRule("r")] });
+  await phone.restart();
+  await expect(phone.text("Please check rules (1 entry).")).toBeVisible();
+  await phone.button("OK").click();
+  await phone.restart();
   await expect(phone.text(/· Cairo/)).toBeVisible();
+  await expect(phone.text("Some data was damaged")).toBeHidden();
+  await phone.setClock("2027-01-07T12:10");
+  await phone.openApp("instagram");
+  await expect(phone.shield).toBeVisible();
+});
+
+test("Retry after a failed change of language changes the direction too", async ({ phone }) => {
+  await phone.start({ language: "ar" });
+  await phone.tab(phone.t("tabs.Settings")).click();
+  await phone.choose("Storage", "writesFail");
+  await phone.radio(phone.t("settings.en")).click();
+  await phone.button(phone.t("settings.reload")).click();
+  await expect(phone.text(phone.t("recovery.unsaved"))).toBeVisible();
+  await phone.choose("Storage", "works");
+  await phone.button(phone.t("common.retry")).click();
+  await expect(phone.page.locator("html")).toHaveAttribute("dir", "ltr");
+  await expect(phone.tab("Settings")).toBeVisible();
 });
 
 test("a screen that throws gives way to one from which a block can be ended", async ({ phone }) => {

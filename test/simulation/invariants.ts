@@ -6,19 +6,11 @@ import { windowsBetween } from "../../Blocking/windows";
 import { selectWorkingRules } from "../../Redux/selectors/rules";
 import { selectLocalTimes } from "../../Redux/selectors/timetable";
 import { MAX_ACTIVITIES } from "../inMemoryScreenTime";
+import { historyIn } from "../support/storedDocuments";
 
 const USER_SLICES = ["settings", "rules", "khatma", "pastKhatmas", "adhkar", "phrases", "dhikr", "tasks"];
 
-const parsed = new Map();
-const monthAt = (key, text) => {
-  if (parsed.get(key)?.text !== text) parsed.set(key, { text, records: JSON.parse(text) });
-  return parsed.get(key).records;
-};
-
-const storedRecords = (phone, kind) => [
-  ...[...phone.entries].flatMap(([key, text]) => (key.includes(`:${kind}:`) ? monthAt(key, text) : [])),
-  ...(phone.stored(kind)?.live ?? []),
-];
+const storedRecords = (phone, kind) => [...historyIn(phone.entries, kind), ...(phone.stored(kind)?.live ?? [])];
 
 /** Each gives what breaks its promise. They are checked after every step. */
 export const INVARIANTS = {
@@ -56,7 +48,7 @@ export const INVARIANTS = {
         !isDeepStrictEqual(phone.stored(name), state[name]),
     ),
 
-  "stored data always opens": ({ state }) => state.storage.damaged,
+  "stored data always opens": ({ state }) => Object.keys(state.recovery.losses),
 
   "the platform's limits are kept": ({ phone, state, isInStep }) => {
     const { blocks } = phone.screenTime.state();

@@ -2,9 +2,9 @@ import { APP_NAMES } from "../../dev/phone/apps";
 import { PLACES } from "../../dev/phone/places";
 import { entriesOf, sampleDocuments, settingsIn } from "../../dev/sample/sampleData";
 import { wordingFor } from "../../Language/wording";
-import { keyOf } from "../../Redux/storage/keys";
 import { instantOf } from "../../Timekeeping/zone";
 import { freshScreenTime } from "../inMemoryScreenTime";
+import { documentIn } from "./storedDocuments";
 
 /** Runs in the page: writes entries to one of the preview's two databases, and gives back all that it holds. */
 const exchange = ([database, entries]) =>
@@ -98,7 +98,7 @@ export const previewDriver = (page) => {
     },
 
     storedEntries: () => page.evaluate(exchange, ["mawqut", {}]),
-    stored: async (name) => JSON.parse((await driver.storedEntries())[keyOf(name)] ?? "null"),
+    stored: async (name) => documentIn(new Map(Object.entries(await driver.storedEntries())), name),
     pendingReminders: async () => (await page.evaluate(exchange, ["keyval-store", {}])).phone.reminders ?? [],
     /** "tapHaptics", "successHaptics" or "awake". */
     count: (name) => page.evaluate((key) => Number(document.documentElement.dataset[key] ?? 0), name),

@@ -1,9 +1,10 @@
 import { PLACES } from "../../dev/phone/places";
 import { entriesOf, settingsIn } from "../../dev/sample/sampleData";
-import { keyOf } from "../../Redux/storage/keys";
+import { parseKey } from "../../Redux/storage/keys";
 import { createApp } from "../../Redux/store";
 import { instantOf } from "../../Timekeeping/zone";
 import { freshScreenTime, inMemoryScreenTime } from "../inMemoryScreenTime";
+import { documentIn } from "./storedDocuments";
 
 /**
  * A phone with no screen, on which the real store runs, stops and starts again. It needs Jest's fake timers.
@@ -27,7 +28,11 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
     fix: null,
     reminders: [],
     entries: new Map(Object.entries(entries ?? entriesOf({ ...onboarded, ...documents }))),
-    /** The key of every write so far. */
+    /** The direction of the next run. */
+    isRtl: false,
+    /** The file last shared, which is also the one that gets chosen. */
+    file: null,
+    /** The key of every write so far, copies aside. */
     writes: [],
     /** Awaited before each read or write, with its key. They can throw, wait or stop the app. */
     beforeRead: () => {},
@@ -40,7 +45,7 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
     }),
 
     state: () => run.store.getState(),
-    stored: (name) => JSON.parse(phone.entries.get(keyOf(name)) ?? "null"),
+    stored: (name) => documentIn(phone.entries, name),
     settle: () => jest.runAllTimersAsync(),
     dispatch: (action) => run.store.dispatch(action),
     /** Gives the action's result once all is quiet, or nothing if the app stopped first. */
@@ -82,7 +87,7 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
     const write = async (key, change) => {
       await phone.beforeWrite(key);
       if (own.isStopped) return new Promise(() => {});
-      phone.writes.push(key);
+      if (!parseKey(key)?.isCopy) phone.writes.push(key);
       change();
     };
     const read = async (key, value) => (await phone.beforeRead(key), value());
@@ -128,7 +133,11 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
         locate: async () => phone.fix,
       },
       haptics: { tap: () => {}, success: () => {} },
-      layout: { isRtl: false, mirrorsControls: true, setDirection: () => {} },
+      layout: { isRtl: phone.isRtl, mirrorsControls: true, setDirection: (isRtl) => (phone.isRtl = isRtl) },
+      files: {
+        share: async (name, text) => (phone.file = { name, size: Buffer.byteLength(text), text: async () => text }),
+        choose: async () => phone.file,
+      },
     };
   };
 

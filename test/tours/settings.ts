@@ -5,7 +5,7 @@ export default [
   { rules: fourRules, entries: { [keyOf("dhikr")]: "{" } },
   {
     damaged: [],
-    top: [button("common.continue"), tab("tabs.Settings")],
+    top: [button("common.ok"), tab("tabs.Settings")],
     language: [(phone) => phone.radio(phone.t(phone.wording.isRtl ? "settings.en" : "settings.ar")).click()],
     location: [cancel, row("place.title")],
     prayerTimes: [back, row("prayerTimes.title")],

@@ -4,6 +4,7 @@ import { DAY, SECOND } from "../../Timekeeping/days";
 import { clockTimeAt, instantOf } from "../../Timekeeping/zone";
 import { freshScreenTime, inMemoryScreenTime } from "../inMemoryScreenTime";
 import { notificationCentre } from "../support/notificationCentre";
+import { documentIn } from "../support/storedDocuments";
 
 const ZONE = "Africa/Cairo";
 const MORNING = instantOf(ZONE, "2027-01-07", "09:00");
@@ -118,7 +119,8 @@ describe("background refresh", () => {
     expect(await runBackgroundTask()).toBe(1);
     expect(clockTimeAt(ZONE, Math.min(...starts()))).toBe("12:01");
     expect(centre.pending.get("prayer_2027-01-07_dhuhr").trigger.date).toBe(Math.min(...starts()));
-    expect(await storage.getItem(keyOf("occurrences"))).toContain(schedule.mock.lastCall[0][0].id);
+    const entries = new Map(await storage.multiGet(await storage.getAllKeys()));
+    expect(JSON.stringify(documentIn(entries, "occurrences"))).toContain(schedule.mock.lastCall[0][0].id);
 
     const reach = Math.max(...starts());
     jest.setSystemTime(MORNING + DAY);

@@ -1,6 +1,7 @@
 import { FORMAT } from "../../Redux/storage/migrations/migrations";
 import { fixtureOf, phoneStoredIn } from "../support/fixtures";
 import { testPhone } from "../support/testPhone";
+import { stopAfterWrites } from "../support/usedPhone";
 
 jest.useFakeTimers();
 
@@ -26,10 +27,11 @@ test("steps run in order, and can rename, split and merge documents", async () =
 
 test("a migration that is killed at any write is finished at the next launch", async () => {
   const stored = fixtureOf(1);
-  for (let writes = 0; writes < 40; writes++) {
+  for (let allowed = 0, wasStopped = true; wasStopped; allowed++) {
     const phone = phoneStoredIn(1);
-    phone.beforeWrite = () => phone.writes.length >= writes && phone.stop();
+    stopAfterWrites(phone, allowed);
     await phone.launch();
+    wasStopped = !phone.isRunning();
     phone.beforeWrite = () => {};
     await phone.launch();
     expect(phone.state().rules.list.map(({ id }) => id)).toEqual(stored.rules.list.map(({ id }) => id));

@@ -3,10 +3,11 @@ import { settingsChanged } from "../../Redux/slices/settings";
 import { keyOf } from "../../Redux/storage/keys";
 import { FORMAT } from "../../Redux/storage/migrations/migrations";
 import { endCurrentBlocks } from "../../Redux/thunks/blocks";
-import { eraseData, retryWrite } from "../../Redux/thunks/data";
+import { changeLanguage, confirmStored, eraseData, retryWrite } from "../../Redux/thunks/data";
 import { saveRule } from "../../Redux/thunks/rules";
 import { wake } from "../../Redux/thunks/wake";
 import { testPhone } from "../support/testPhone";
+import { stopAfterWrites } from "../support/usedPhone";
 
 jest.useFakeTimers();
 
@@ -28,8 +29,6 @@ describe("data that does not load is never overwritten, and its plan stays with 
     [
       ["a failed read", "unreadable", (phone) => (phone.beforeRead = (key) => key.endsWith("rules") && fail())],
       ["a failed listing", "unreadable", (phone) => (phone.beforeRead = fail)],
-      ["corrupt JSON", "damaged", (phone) => phone.entries.set(keyOf("rules"), '{"list":[')],
-      ["JSON of the wrong shape", "damaged", (phone) => phone.entries.set(keyOf("rules"), '{"list":[7]}')],
       ["a newer version's data", "newer", (phone) => phone.entries.set(keyOf("rules", FORMAT + 1), "{}")],
       ["a failed migration", "unreadable", () => {}, { [FORMAT + 1]: [failingStep] }],
     ].map(([name, status, spoil, migrations]) => ({ name, status, spoil, migrations })),
@@ -110,19 +109,61 @@ test("a reset lifts every shield, cancels reminders and leaves nothing of the us
     [],
     false,
   ]);
-  expect([...phone.entries.keys()]).toEqual([keyOf("access")]);
+  expect([...phone.entries.values()].join()).not.toMatch(/Cairo|instagram|dhuhr/);
 });
 
-test("a reset that fails half way puts back what it removed", async () => {
+test("a reset that storage refuses deletes nothing, even if the refused write reads back", async () => {
   const phone = await blockedPhone();
-  const before = phone.stored("settings");
-  phone.beforeWrite = jest
-    .fn()
-    .mockImplementationOnce(() => {})
-    .mockImplementationOnce(fail);
-  await expect(phone.act(eraseData())).rejects.toThrow();
-  await phone.settle();
-  expect(phone.stored("settings")).toEqual(before);
+  phone.beforeWrite = (key) => (phone.entries.set(key, '{"heads":[],"kept":[]}'), fail());
+  await expect(phone.dispatch(eraseData())).rejects.toThrow();
+  phone.beforeWrite = () => {};
+  await phone.act(settingsChanged({ color: "plum" }));
+  await phone.launch();
+  expect([phone.state().settings.color, phone.state().rules.list]).toEqual(["plum", [sampleRule("r")]]);
+});
+
+test("a reset that is killed at any write is finished at the next launch", async () => {
+  for (let allowed = 1, wasStopped = true; wasStopped; allowed++) {
+    const phone = await blockedPhone();
+    stopAfterWrites(phone, allowed);
+    await phone.act(eraseData());
+    wasStopped = !phone.isRunning();
+    phone.beforeWrite = () => {};
+    await phone.launch();
+    expect([phone.state().settings.isOnboarded, phone.screenTime.isShielded("instagram")]).toEqual([false, false]);
+    expect([...phone.entries.values()].join()).not.toMatch(/Cairo|instagram|dhuhr/);
+  }
+});
+
+describe("the language", () => {
+  test("sets the direction only once it is stored, by Retry too", async () => {
+    const phone = await blockedPhone();
+    phone.beforeWrite = fail;
+    await phone.act(changeLanguage("ar"));
+    await phone.act(retryWrite());
+    expect(phone.isRtl).toBe(false);
+    phone.beforeWrite = () => {};
+    await phone.act(retryWrite());
+    expect([phone.stored("settings").language, phone.isRtl]).toEqual(["ar", true]);
+  });
+
+  test("leaves the chosen digits alone", async () => {
+    const phone = await blockedPhone();
+    await phone.act(settingsChanged({ digits: "western" }));
+    for (const language of ["ar", "en", "ar"]) await phone.act(changeLanguage(language));
+    expect(phone.stored("settings").digits).toBe("western");
+  });
+});
+
+test("a change is not confirmed if an earlier write fails and takes it back", async () => {
+  const phone = await blockedPhone();
+  phone.beforeWrite = jest.fn().mockImplementationOnce(() => wait(5000).then(fail));
+  phone.dispatch(settingsChanged({ color: "plum" }));
+  await jest.advanceTimersByTimeAsync(100);
+  phone.dispatch(settingsChanged({ hijriOffset: 1 }));
+  expect(await phone.act(confirmStored())).toBe(false);
+  phone.dispatch(settingsChanged({ hijriOffset: 1 }));
+  expect(await phone.act(confirmStored())).toBe(true);
 });
 
 test("a reset that cannot lift the shields deletes nothing", async () => {

@@ -8,6 +8,7 @@ import { choosePlace } from "../../Redux/thunks/place";
 import { deleteRule, pauseRules, saveRule } from "../../Redux/thunks/rules";
 import { addDays, DAY, HOUR, MINUTE } from "../../Timekeeping/days";
 import { clockTimeAt } from "../../Timekeeping/zone";
+import { historyIn } from "../support/storedDocuments";
 import { testPhone } from "../support/testPhone";
 
 jest.useFakeTimers();
@@ -188,8 +189,7 @@ test("an idle app, and a launch that finds nothing changed, write nothing", asyn
 test("history is kept by month for the newest 400 recorded days", async () => {
   const phone = await launched({ rules: [sampleRule("r", { prayers: ["dhuhr"] })] });
   for (let day = 0; day < 460; day += 2) await phone.setClock(phone.now + 2 * DAY - HOUR / 4);
-  const months = [...phone.entries].filter(([key]) => key.includes("occurrences:"));
-  const days = months.flatMap(([, text]) => JSON.parse(text));
+  const days = historyIn(phone.entries, "occurrences");
   expect(days.length).toBeGreaterThanOrEqual(400);
   expect(days.length).toBeLessThanOrEqual(431);
   expect(phone.stored("occurrences").live.length).toBeLessThanOrEqual(4);

@@ -1,0 +1,62 @@
+import { z } from "zod";
+
+import { sliceOf, type Documents } from "../format";
+import { keysOf, parseJson } from "../json";
+import { isFields } from "../migrations/migration";
+import { FORMAT, migrate } from "../migrations/migrations";
+import { salvageAll, type Losses } from "../salvage";
+
+export const MAX_BACKUP_MB = 20;
+
+const APP = "Mawqut";
+
+/** Each is the key of its message. */
+export type Refusal = "empty" | "cutShort" | "damaged" | "foreign" | "newer" | "tooLarge" | "unreadable";
+
+export interface Backup {
+  madeAt: number;
+  /** In today's format. */
+  documents: Documents;
+  losses: Losses;
+}
+
+const fileSchema = z.object({
+  format: z.int().min(1),
+  madeAt: z.iso.datetime(),
+  documents: z.looseObject({ settings: z.looseObject({}) }),
+});
+
+const carried = <Value>(byName: Record<string, Value>) =>
+  Object.fromEntries(Object.entries(byName).filter(([name]) => !sliceOf(name).onRestore));
+
+/** JSON with each record of a list on one line. Indenting those too would add half to its size. */
+const readable = (value: unknown, indent = ""): string => {
+  const inner = `${indent}\t`;
+  const block = (lines: string[]) => (lines.length ? `\n${inner}${lines.join(`,\n${inner}`)}\n${indent}` : "");
+  if (isFields(value))
+    return `{${block(keysOf(value).map((key) => `${JSON.stringify(key)}: ${readable(value[key], inner)}`))}}`;
+  if (Array.isArray(value) && value.some(isFields)) return `[${block(value.map((each) => JSON.stringify(each)))}]`;
+  return JSON.stringify(value);
+};
+
+export const backupText = (documents: Documents, at: number): string =>
+  `${readable({ app: APP, format: FORMAT, madeAt: new Date(at).toISOString(), documents: carried(documents) })}\n`;
+
+export const parseBackup = (text: string): Backup | Refusal => {
+  // Trimming also takes off a byte-order mark.
+  const json = text.trim();
+  if (!json) return "empty";
+  const file = parseJson(json);
+  if (file === undefined && json.startsWith("{") && json.includes(`"${APP}"`))
+    return json.endsWith("\n}") ? "damaged" : "cutShort";
+  if (!isFields(file) || file.app !== APP) return "foreign";
+  if (Number(file.format) > FORMAT) return "newer";
+  const { data } = fileSchema.safeParse(file);
+  if (!data) return "damaged";
+  const { documents, losses } = salvageAll(migrate(data.documents, data.format));
+  return { madeAt: Date.parse(data.madeAt), documents: carried(documents), losses: carried(losses) };
+};
+
+/*
+Writes and reads the backup file.
+*/

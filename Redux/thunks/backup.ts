@@ -1,0 +1,52 @@
+import { restoreFinished } from "../slices/recovery";
+import { documentsOf } from "../state";
+import { backupText, MAX_BACKUP_MB, parseBackup, type Backup, type Refusal } from "../storage/backup/backupFile";
+import { restoredOn, withoutThisPhone } from "../storage/backup/transfer";
+import { applyDirection } from "./data";
+import { requestReminders } from "./permissions";
+import type { AppThunk } from "./thunk";
+import { wake } from "./wake";
+
+/** Rejects if a month cannot be read, or the file cannot be written. */
+export const backUp =
+  (): AppThunk<Promise<void>> =>
+  async (_, getState, { persistence, files, clock }) => {
+    const months = await persistence.readUnloaded();
+    const text = backupText({ ...documentsOf(withoutThisPhone(getState())), ...months }, clock.now());
+    await files.share(`Mawqut-${getState().clock.today}.json`, text);
+  };
+
+/** Changes nothing. Null when cancelled. */
+export const chooseBackup =
+  (): AppThunk<Promise<Backup | Refusal | null>> =>
+  async (_, __, { files }) => {
+    try {
+      const file = await files.choose();
+      return file && (file.size > MAX_BACKUP_MB * 1e6 ? "tooLarge" : parseBackup(await file.text()));
+    } catch {
+      return "unreadable";
+    }
+  };
+
+/** All or nothing. Rejects if storage refuses. */
+export const restoreBackup =
+  ({ documents }: Backup): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { persistence }) => {
+    await persistence.restore(documentsOf(restoredOn(getState(), documents)));
+    void dispatch(wake());
+    dispatch(applyDirection());
+  };
+
+/** A restore takes the place of onboarding, so it asks for notifications too. */
+export const finishRestore =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { persistence }) => {
+    if (getState().sync.reminderPermission === "undetermined") await Promise.allSettled([dispatch(requestReminders())]);
+    dispatch(restoreFinished());
+    // The app may have been killed before the restore could do this.
+    if (await persistence.save()) dispatch(applyDirection());
+  };
+
+/*
+Making a backup, and restoring one.
+*/
