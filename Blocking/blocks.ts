@@ -1,5 +1,6 @@
-import type { Rule } from "./kinds/kinds";
-import type { Occurrence } from "./occurrence";
+import { firmest, type Firmness } from "./firmness";
+import { kindOf, type Rule } from "./kinds/kinds";
+import { ranOut, type Occurrence } from "./occurrence";
 
 /** One act of worship that apps wait for. Several rules for the same prayer make one block. */
 export type Block = Occurrence & {
@@ -8,26 +9,29 @@ export type Block = Occurrence & {
   ids: string[];
   /** Undefined once the rule is deleted, and where several rules share the block. */
   rule: Rule | undefined;
+  /** That of its firmest rule. */
+  firmness: Firmness;
 };
 
-// A shared block is in the first of these states that any of its occurrences is in.
-const PRECEDENCE: Occurrence["state"][] = ["active", "completed", "scheduled", "expired", "skipped"];
+// A block is in the first of these states that any of its occurrences is in.
+const PRECEDENCE = ["active", "completed", "scheduled", "heldToEnd", "skipped", "expired"];
 
-const rank = ({ state, handedAt }: Occurrence) => PRECEDENCE.indexOf(state) * 2 + Number(handedAt === null);
-
-export const blockKey = (occurrence: Occurrence): string =>
-  occurrence.type === "prayer" ? `${occurrence.date}_${occurrence.prayer}` : occurrence.id;
+const rank = (occurrence: Occurrence) =>
+  PRECEDENCE.indexOf(ranOut(occurrence) && occurrence.wasHeldToEnd ? "heldToEnd" : occurrence.state) * 4 +
+  Number(occurrence.shieldedSince === null) * 2 +
+  Number(kindOf(occurrence).owesNothing(occurrence));
 
 export const blocksOf = (occurrences: Occurrence[], rules: Map<string, Rule>): Block[] => {
   const blocks = new Map<string, Block>();
   for (const occurrence of occurrences) {
-    const key = blockKey(occurrence);
-    const known = blocks.get(key);
-    blocks.set(key, {
+    const [known, rule] = [blocks.get(occurrence.blockKey), rules.get(occurrence.ruleId)];
+    blocks.set(occurrence.blockKey, {
       ...(known && rank(known) <= rank(occurrence) ? known : occurrence),
-      key,
+      key: occurrence.blockKey,
       ids: [...(known?.ids ?? []), occurrence.id],
-      rule: known ? undefined : rules.get(occurrence.ruleId),
+      name: !known || known.name === occurrence.name ? occurrence.name : "",
+      rule: !known || known.rule === rule ? rule : undefined,
+      firmness: firmest([known?.firmness, rule?.firmness]),
     });
   }
   return [...blocks.values()];

@@ -1,59 +1,94 @@
 import { z } from "zod";
+import type { BlockWindow } from "./windows";
 
+import { isSamePrayer } from "../Worship/prayers";
 import { subjectWith } from "./kinds/kinds";
 
 export const occurrenceSchema = subjectWith({
+  /** Its window's id, with "~2" and so on where the window has been begun before. */
   id: z.string(),
+  /** Shared by the occurrences that the user meets as one block. */
+  blockKey: z.string(),
   ruleId: z.string(),
+  name: z.string(),
+  zone: z.string(),
   date: z.iso.date(),
   startsAt: z.number(),
   dueAt: z.number(),
   expiresAt: z.number(),
+  /** One that something other than the user cut short is "expired" too, with `endedAt` before `expiresAt`. */
   state: z.enum(["scheduled", "active", "completed", "expired", "skipped"]),
-  /** Set by completion and by "I can't right now". Anything else can be planned again. */
+  endedAt: z.number().nullable(),
+  /** Completed, or skipped with "I can't right now", so its window is not begun again. */
   final: z.boolean(),
-  completedAt: z.number().nullable(),
-  plannedAt: z.number(),
-  /** Since when Screen Time has had this window. Null until it confirms, and again once the block is over. */
-  handedAt: z.number().nullable(),
-  /** The block is over for us, but Screen Time has not yet confirmed that its shield is gone. */
+  /** It is over for us, but Screen Time has not yet confirmed that its shield is gone. */
   lifting: z.boolean(),
-  /** The finished stretches, [from, to], in which it blocked. */
+  /** These three come from Screen Time's journal. */
   blocked: z.array(z.tuple([z.number(), z.number()])),
+  shieldedSince: z.number().nullable(),
+  wasHeldToEnd: z.boolean(),
+  later: z.object({ until: z.number(), times: z.int() }).optional(),
+  /** It began under a clock that seemed to be behind, and goes if that is put right. */
+  isDoubtful: z.literal(true).optional(),
 });
 
 export type Occurrence = z.infer<typeof occurrenceSchema>;
 export type Outcome = "completed" | "skipped";
 
-export const isOpen = ({ state }: Occurrence): boolean => state === "scheduled" || state === "active";
+export const isActive = ({ state }: Occurrence): boolean => state === "active";
 
 /** Active, and confirmed by Screen Time. */
-export const isBlocking = ({ state, handedAt }: Occurrence): boolean => state === "active" && handedAt !== null;
+export const isBlocking = ({ state, shieldedSince }: Occurrence): boolean =>
+  state === "active" && shieldedSince !== null;
 
-/** Every stretch in which it has blocked up to `now`. */
-export const blockedUntil = ({ blocked, handedAt, startsAt, expiresAt }: Occurrence, now: number) => {
-  const from = Math.max(startsAt, handedAt ?? Infinity);
-  const latest: Occurrence["blocked"] = from <= now && from < expiresAt ? [[from, Math.min(now, expiresAt)]] : [];
-  return [...blocked, ...latest];
+export const isPostponed = ({ later }: Occurrence, now: number): boolean => !!later && later.until > now;
+
+export const ranOut = ({ state, endedAt, expiresAt }: Occurrence): boolean =>
+  state === "expired" && endedAt === expiresAt;
+
+export const windowIdOf = (id: string): string => id.replace(/~\d+$/, "");
+
+const isSameBlock = (a: BlockWindow, b: BlockWindow) =>
+  a.date === b.date &&
+  (a.type === "prayer" && b.type === "prayer"
+    ? isSamePrayer(a, b)
+    : a.type === b.type && a.ruleId === b.ruleId && a.startsAt === b.startsAt);
+
+/** A window's next occurrence, after those on record. */
+export const occurrenceFor = (window: BlockWindow, known: Occurrence[]): Occurrence => {
+  const taken = new Set(known.flatMap(({ id, ruleId }) => (ruleId === window.ruleId ? id : [])));
+  let id = window.id;
+  for (let attempt = 2; taken.has(id); attempt++) id = `${window.id}~${attempt}`;
+  return {
+    ...window,
+    id,
+    blockKey: known.find((each) => isSameBlock(each, window))?.blockKey ?? id,
+    state: "scheduled",
+    endedAt: null,
+    final: false,
+    lifting: false,
+    blocked: [],
+    shieldedSince: null,
+    wasHeldToEnd: false,
+  };
 };
 
-/** Closes its running stretch at `at`. */
-export const stop = (occurrence: Occurrence, at: number): Occurrence => ({
+/** Every stretch in which it has blocked up to `now`. */
+export const blockedUntil = ({ blocked, shieldedSince, expiresAt }: Occurrence, now: number): Occurrence["blocked"] =>
+  shieldedSince === null ? blocked : [...blocked, [shieldedSince, Math.max(shieldedSince, Math.min(now, expiresAt))]];
+
+export const cutShort = (occurrence: Occurrence, state: Outcome | "expired", at: number): Occurrence => ({
   ...occurrence,
-  handedAt: null,
-  blocked: blockedUntil(occurrence, at)
-    .filter(([from]) => from <= at)
-    .map(([from, to]) => [from, Math.min(to, at)]),
+  state,
+  endedAt: at,
+  lifting: true,
 });
 
 export const finish = (occurrence: Occurrence, outcome: Outcome, at: number): Occurrence => ({
-  ...stop(occurrence, at),
-  state: outcome,
+  ...cutShort(occurrence, outcome, at),
   final: true,
-  completedAt: outcome === "completed" ? at : null,
-  lifting: isOpen(occurrence),
 });
 
 /*
-One rule on one day (and for one prayer): what is recorded of it, and how it ends.
+One window of one rule, as it was lived: what is recorded of it, and how it ends.
 */

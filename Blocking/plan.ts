@@ -1,53 +1,80 @@
 import { HOUR } from "../Timekeeping/days";
-import { isOpen, stop, type Occurrence } from "./occurrence";
+import { isSamePrayer } from "../Worship/prayers";
+import { cutShort, finish, isActive, occurrenceFor, ranOut, windowIdOf, type Occurrence } from "./occurrence";
 import type { BlockWindow } from "./windows";
 
 export const HORIZON = 48 * HOUR;
 
-const planned = (window: BlockWindow, known: Occurrence | undefined, now: number): Occurrence => {
-  const state = window.startsAt <= now ? "active" : "scheduled";
-  if (!known) {
-    const record = { final: false, completedAt: null, plannedAt: now, handedAt: null, lifting: false, blocked: [] };
-    return { ...window, state, ...record };
+/** Whether an occurrence is of this window, though the window's times may since have moved. */
+export const isOf = (occurrence: Occurrence, window: BlockWindow): boolean =>
+  occurrence.ruleId === window.ruleId &&
+  windowIdOf(occurrence.id) === window.id &&
+  (occurrence.type === "prayer" && window.type === "prayer"
+    ? isSamePrayer(occurrence, window)
+    : occurrence.type === window.type);
+
+/** A skip holds for the window as it was. One that has been moved to later blocks again. */
+const settles = ({ state, final, endedAt }: Occurrence, { startsAt }: BlockWindow) =>
+  state === "active" || state === "completed" || (final && startsAt <= (endedAt ?? Infinity));
+
+/** The windows that still need an occurrence. */
+export const unsettled = (windows: BlockWindow[], live: Occurrence[]): BlockWindow[] =>
+  windows.filter((window) => !live.some((each) => isOf(each, window) && settles(each, window)));
+
+interface Moment {
+  now: number;
+  /** Those that should block now. */
+  windows: BlockWindow[];
+  isDone: (occurrence: Occurrence) => boolean;
+  /** The user has just edited or paused its rule. Only then is a block that this ends a skip. */
+  isByUser: (occurrence: Occurrence) => boolean;
+  /** A change of place, zone or times does not shorten it. */
+  holdsFirm: (occurrence: Occurrence) => boolean;
+  isClockDoubted: boolean;
+}
+
+const carriedOn = (active: Occurrence, { now, windows, isDone, isByUser, holdsFirm }: Moment): Occurrence => {
+  if (active.expiresAt <= now) return { ...active, state: "expired", endedAt: active.expiresAt };
+  if (isDone(active)) return finish(active, "completed", now);
+
+  const window = windows.find((each) => isOf(active, each));
+  const isShortened = !window || window.expiresAt < active.expiresAt;
+  if (isShortened && !isByUser(active) && active.startsAt <= now && holdsFirm(active)) return active;
+  if (!window) return cutShort(active, isByUser(active) ? "skipped" : "expired", now);
+  const moved = {
+    ...active,
+    ...window,
+    id: active.id,
+    zone: window.dueAt === active.dueAt ? active.zone : window.zone,
+  };
+  return JSON.stringify(moved) === JSON.stringify(active) ? active : moved;
+};
+
+/** Brings the begun occurrences up to this moment. Whatever did not change keeps its identity, the list included. */
+export const advanceOccurrences = (live: Occurrence[], moment: Moment): Occurrence[] => {
+  const next = live.map((each) => (isActive(each) ? carriedOn(each, moment) : each));
+  for (const window of unsettled(moment.windows, next)) {
+    next.push({ ...occurrenceFor(window, next), state: "active", ...(moment.isClockDoubted && { isDoubtful: true }) });
   }
-  const stands =
-    isOpen(known) &&
-    known.startsAt === window.startsAt &&
-    known.dueAt === window.dueAt &&
-    known.expiresAt === window.expiresAt &&
-    // A record from the future was made under a wrong clock.
-    (known.handedAt ?? known.plannedAt) <= now;
-  if (stands) return known.state === state ? known : { ...known, state };
-  return { ...stop(known, now), ...window, state, lifting: false, plannedAt: Math.min(known.plannedAt, now) };
+  return next.every((each, index) => each === live[index]) ? live : next;
 };
 
-/** What remains of an occurrence that is not to block any more. One that never blocked leaves no record. */
-const retired = (known: Occurrence, now: number): Occurrence[] => {
-  const isOver = known.expiresAt <= now;
-  // It expired under a clock that has since gone back. Beyond the plan, that clock may be the wrong one.
-  if (known.state === "expired" && !isOver && known.startsAt < now + HORIZON) return [];
-  if (!isOpen(known)) return [known.lifting && isOver ? { ...known, lifting: false } : known];
-  const stopped = stop(known, now);
-  return stopped.blocked.length ? [{ ...stopped, state: isOver ? "expired" : "skipped", lifting: !isOver }] : [];
-};
-
-/**
- * Brings the occurrences in line with the windows that should block from `now` on. Whatever did not change keeps its
- * identity, the list included.
- */
-export const replan = (occurrences: Occurrence[], windows: BlockWindow[], now: number): Occurrence[] => {
-  const wanted = new Map(windows.map((window) => [window.id, window]));
-  const next = occurrences.flatMap((known) => {
-    const window = wanted.get(known.id);
-    wanted.delete(known.id);
-    return window && !known.final ? [planned(window, known, now)] : retired(known, now);
-  });
-  for (const window of wanted.values()) next.push(planned(window, undefined, now));
-
-  const isSame = next.length === occurrences.length && next.every((each, index) => each === occurrences[index]);
-  return isSame ? occurrences : next.sort((a, b) => a.startsAt - b.startsAt);
+/** What is left of an occurrence once a clock that ran ahead is set back to `now`. */
+export const takenBack = (occurrence: Occurrence, now: number): Occurrence[] => {
+  const { startsAt, endedAt, final, blocked, later } = occurrence;
+  if (startsAt > now) return [];
+  if ((endedAt ?? Infinity) <= now) return [occurrence];
+  return [
+    {
+      ...occurrence,
+      ...(final ? { endedAt: now } : ranOut(occurrence) && { state: "active", endedAt: null }),
+      blocked: blocked.filter(([from]) => from < now).map(([from, to]) => [from, Math.min(to, now)]),
+      wasHeldToEnd: false,
+      ...(later && { later: { ...later, until: now } }),
+    },
+  ];
 };
 
 /*
-The occurrence engine: the one place where an occurrence is created, becomes active, expires or is dropped.
+The occurrence engine: the one place where an occurrence begins, completes, expires or is cut short.
 */

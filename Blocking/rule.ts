@@ -1,13 +1,8 @@
-import { z } from "zod";
-
 import { kindOf, type Rule, type RuleType } from "./kinds/kinds";
 
 export const FREE_RULES = 3;
 
-export const pauseSchema = z.object({ scope: z.enum(["prayer", "all"]), until: z.number().nullable() });
-
 export type Scope = Rule["scope"];
-export type Pause = z.infer<typeof pauseSchema>;
 
 export const newRule = <Type extends RuleType>(id: string, type: Type, createdAt: number) =>
   kindOf({ type }).create({
@@ -15,7 +10,11 @@ export const newRule = <Type extends RuleType>(id: string, type: Type, createdAt
     name: "",
     enabled: true,
     days: [0, 1, 2, 3, 4, 5, 6],
+    ramadanOf: null,
+    firmness: "standard",
+    locksPhone: false,
     scope: "selected",
+    blocksWebsites: false,
     appSelectionToken: "",
     appCount: 0,
     revocationsAtPick: 0,
@@ -23,13 +22,21 @@ export const newRule = <Type extends RuleType>(id: string, type: Type, createdAt
     createdAt,
   });
 
+export type PickedApps = Pick<Rule, "appSelectionToken" | "appCount" | "revocationsAtPick">;
+
+export const appsOf = ({
+  appSelectionToken = "",
+  appCount = 0,
+  revocationsAtPick = 0,
+}: Partial<Rule> = {}): PickedApps => ({ appSelectionToken, appCount, revocationsAtPick });
+
+/** What a new rule is offered: the apps of the latest rule that has its scope. */
+export const latestApps = (rules: Rule[], scope: Scope, revocations: number): PickedApps =>
+  appsOf(rules.findLast((each) => each.scope === scope && !hasVoidApps(each, revocations)));
+
 export const hasVoidApps = (rule: Rule, revocations: number): boolean =>
   rule.appCount > 0 && rule.revocationsAtPick !== revocations;
 
-/** When a pause lets rules of this type block again: -Infinity if it does not hold them, Infinity until resumed. */
-export const pausedUntil = (pause: Pause | null, type: RuleType): number =>
-  pause && (pause.scope === "all" || type === "prayer") ? (pause.until ?? Infinity) : -Infinity;
-
 /*
-A new rule, and the pause that can hold it.
+A new rule, the free limit, and whether a rule still has its apps.
 */

@@ -9,11 +9,10 @@ export const worshipTitle = (window: BlockWindow, wording: Wording): string =>
   kindOf(window).worshipTitle(window, window.date, wording);
 
 /** A block under its rule's name, with the prayer where it has one. */
-export const blockTitle = (window: BlockWindow, rule: Rule | undefined, wording: Wording): string => {
-  const worship = worshipTitle(window, wording);
-  if (window.type === "prayer") return rule?.name ? wording.joined(rule.name, worship) : worship;
-  return rule ? ruleTitle(rule, wording) : worship;
-};
+export const blockTitle = (window: BlockWindow, wording: Wording): string =>
+  window.type === "prayer"
+    ? wording.joined(window.name, worshipTitle(window, wording))
+    : window.name || worshipTitle(window, wording);
 
 /*
 What rules and their blocks are called, on screens, shields and reminders alike.

@@ -1,8 +1,11 @@
-import { addDays, MINUTE, type Day } from "../Timekeeping/days";
+import { addDays, daysBetween, MINUTE, type Day } from "../Timekeeping/days";
 import { startOfDay } from "../Timekeeping/zone";
-import { blockedUntil, type Occurrence } from "./occurrence";
+import type { DuePrayer } from "../Worship/prayers";
+import { blocksOf, type Block } from "./blocks";
+import { kindOf } from "./kinds/kinds";
+import { blockedUntil, ranOut, type Occurrence } from "./occurrence";
 
-export const ENDINGS = ["completed", "missed", "skipped"] as const;
+export const ENDINGS = ["completed", "kept", "missed", "skipped"] as const;
 export type Ending = (typeof ENDINGS)[number];
 
 export interface DayUsage extends Record<Ending | "triggered" | "minutes", number> {
@@ -11,38 +14,60 @@ export interface DayUsage extends Record<Ending | "triggered" | "minutes", numbe
 
 type Stretches = Occurrence["blocked"];
 
-const wasTriggered = (occurrence: Occurrence, now: number) => blockedUntil(occurrence, now).length > 0;
+const wasTriggered = ({ blocked, shieldedSince }: Occurrence) => blocked.length > 0 || shieldedSince !== null;
 
 /** It has blocked, or the user has ended it. Any other has no place in Usage. */
-export const isOnRecord = (occurrence: Occurrence, now: number): boolean =>
-  occurrence.final || (occurrence.state !== "scheduled" && wasTriggered(occurrence, now));
+export const isOnRecord = (occurrence: Occurrence): boolean => occurrence.final || wasTriggered(occurrence);
 
-/** How much of the time from `start` to `end` these stretches cover. They come sorted by their starts. */
-const coveredBy = (stretches: Stretches, start: number, end: number) => {
-  let [covered, reached] = [0, start];
-  for (const [from, to] of stretches) {
-    covered += Math.max(0, Math.min(to, end) - Math.max(from, reached));
+/** Null while it runs, and for a block with no verdict. A prayer's follows its mark, which can come later or be taken back. */
+export const endingOf = (block: Block, isPrayed: (due: DuePrayer) => boolean): Ending | null => {
+  if (block.type === "prayer" ? isPrayed(block) : block.state === "completed") return "completed";
+  if (block.state === "skipped") return "skipped";
+  if (!ranOut(block) || !block.wasHeldToEnd) return null;
+  return kindOf(block).owesNothing(block) ? "kept" : "missed";
+};
+
+/** Overlaps count once. */
+const coveredBy = (stretches: Stretches) => {
+  let [covered, reached] = [0, -Infinity];
+  for (const [from, to] of stretches.sort((a, b) => a[0] - b[0])) {
+    covered += Math.max(0, to - Math.max(from, reached));
     reached = Math.max(reached, to);
   }
   return covered;
 };
 
+/** Each stretch is cut at midnight in the zone where it passed, so a journey changes no past day. */
+const minutesOn = (date: Day, occurrences: Occurrence[], now: number) => {
+  const stretches = occurrences.flatMap((each): Stretches => {
+    if (Math.abs(daysBetween(each.date, date)) > 1) return [];
+    const [start, end] = [startOfDay(each.zone, date), startOfDay(each.zone, addDays(date, 1))];
+    return blockedUntil(each, now).map(([from, to]) => [Math.max(from, start), Math.min(to, end)]);
+  });
+  return Math.round(coveredBy(stretches.filter(([from, to]) => from < to)) / MINUTE);
+};
+
 /** A block counts on the day it belongs to, and its minutes on the days in which they passed. */
-export const usageOn = (days: Day[], occurrences: Occurrence[], zone: string, now: number): DayUsage[] => {
-  const stretches = occurrences.flatMap((each) => blockedUntil(each, now)).sort((a, b) => a[0] - b[0]);
-  return days.map((date) => {
-    const own = occurrences.filter((each) => each.date === date && isOnRecord(each, now));
-    const count = (state: Occurrence["state"]) => own.filter((each) => each.state === state).length;
+export const usageOn = (
+  days: Day[],
+  occurrences: Occurrence[],
+  isPrayed: (due: DuePrayer) => boolean,
+  now: number,
+): DayUsage[] =>
+  days.map((date) => {
+    const own = occurrences.filter((each) => each.date === date && isOnRecord(each));
+    const endings = blocksOf(own, new Map()).map((block) => endingOf(block, isPrayed));
+    const count = (ending: Ending) => endings.filter((each) => each === ending).length;
     return {
       date,
-      triggered: own.filter((each) => wasTriggered(each, now)).length,
+      triggered: new Set(own.filter(wasTriggered).map(({ blockKey }) => blockKey)).size,
       completed: count("completed"),
-      missed: count("expired"),
+      kept: count("kept"),
+      missed: count("missed"),
       skipped: count("skipped"),
-      minutes: Math.round(coveredBy(stretches, startOfDay(zone, date), startOfDay(zone, addDays(date, 1))) / MINUTE),
+      minutes: minutesOn(date, occurrences, now),
     };
   });
-};
 
 /*
 What the blocks of each day came to: how many began, how they ended, and for how long apps were blocked.

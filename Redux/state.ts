@@ -4,18 +4,23 @@ import { combineSlices, createAction, type Reducer } from "@reduxjs/toolkit";
 import { access } from "./slices/access";
 import { adhkar } from "./slices/adhkar";
 import { dhikr } from "./slices/dhikr";
+import { errors } from "./slices/errors";
 import { history } from "./slices/history";
 import { khatma } from "./slices/khatma";
+import { mosque } from "./slices/mosque";
 import { occurrences } from "./slices/occurrences";
 import { pastKhatmas } from "./slices/pastKhatmas";
 import { phrases } from "./slices/phrases";
+import { prayers } from "./slices/prayers";
 import { prayerTimes } from "./slices/prayerTimes";
+import { ramadan } from "./slices/ramadan";
 import { reading } from "./slices/reading";
 import { recovery } from "./slices/recovery";
 import { rules } from "./slices/rules";
 import { settings } from "./slices/settings";
 import { subscription } from "./slices/subscription";
 import { tasks } from "./slices/tasks";
+import { timeline } from "./slices/timeline";
 
 // For this run only
 import { clock } from "./slices/clock";
@@ -31,13 +36,17 @@ const slices = combineSlices(
   adhkar,
   clock,
   dhikr,
+  errors,
   history,
   khatma,
+  mosque,
   occurrences,
   offer,
   pastKhatmas,
   phrases,
+  prayers,
   prayerTimes,
+  ramadan,
   reading,
   recovery,
   rules,
@@ -46,6 +55,7 @@ const slices = combineSlices(
   subscription,
   sync,
   tasks,
+  timeline,
   travel,
 );
 

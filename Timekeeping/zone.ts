@@ -12,7 +12,11 @@ const offsetReader = (timeZone: string) => {
   });
   // Hermes mislabels the output of formatToParts, so the numbers are read from the text.
   const read = (at: number) => {
-    const [day, month = 1, year = 0, hour, minute] = (formatter.format(at).match(/\d+/g) ?? []).map(Number);
+    const text = formatter.format(at);
+    const [day, month = 1, year = 0, written = 0, minute] = (text.match(/\d+/g) ?? []).map(Number);
+    // It can also ignore hourCycle.
+    const [period] = /[ap](?=\.?m)/.exec(text.toLowerCase()) ?? [];
+    const hour = period ? (written % 12) + (period === "p" ? 12 : 0) : written % 24;
     return Date.UTC(year, month - 1, day, hour, minute) / MINUTE - Math.floor(at / MINUTE);
   };
   const atMidnight: Record<number, number> = {};

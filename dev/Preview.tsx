@@ -21,7 +21,7 @@ const RealApp = memo(function RealApp({ services }: { services: Services }) {
 });
 
 const Preview = ({ services, screenTime }: Pretend) => {
-  const { front, sheet, largeText } = usePhone();
+  const { front, sheet, largeText, run } = usePhone();
   const [showsControls, setShowsControls] = useState(false);
   useEffect(() => void document.body.classList.toggle("large-text", largeText), [largeText]);
   const isAway = front !== "mawqut";
@@ -31,7 +31,7 @@ const Preview = ({ services, screenTime }: Pretend) => {
   };
 
   return (
-    <div className="preview" data-away={isAway} data-controls={showsControls}>
+    <div className="preview" data-away={isAway} data-running={!!run} data-controls={showsControls}>
       <header className="bar" dir="ltr" lang="en">
         <span>
           <ClockFace /> · Blocking is simulated
@@ -42,11 +42,13 @@ const Preview = ({ services, screenTime }: Pretend) => {
         </button>
       </header>
       <main className="phone" inert={isAway || !!sheet}>
-        <RealApp services={services} />
+        {run?.hasScreens && <RealApp key={run.number} services={run.services} />}
       </main>
       {isAway && (
         <button className="over-phone away" onClick={switchScreen}>
-          {say("Mawqut is in the background. Tap to open it.", "موقوت في الخلفية. اضغط لفتحه.")}
+          {run
+            ? say("Mawqut is in the background. Tap to open it.", "موقوت في الخلفية. اضغط لفتحه.")
+            : say("Mawqut is not running. Tap to open it.", "موقوت مغلق. اضغط لفتحه.")}
         </button>
       )}
       {sheet && <div className="over-phone">{sheet}</div>}

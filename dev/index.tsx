@@ -3,6 +3,7 @@ import "./idleCallbacks";
 import { registerRootComponent } from "expo";
 import { enableScreens } from "react-native-screens";
 
+import { launchWhenOpened } from "./phone/runs";
 import { phoneServices } from "./phone/services";
 import { loadPhone } from "./phone/state";
 import Preview from "./Preview";
@@ -15,6 +16,7 @@ void loadPhone().then(({ isRtl }) => {
   document.documentElement.dir = isRtl ? "rtl" : "ltr";
   document.documentElement.lang = isRtl ? "ar" : "en";
   const pretend = phoneServices();
+  launchWhenOpened(pretend.services);
   registerRootComponent(() => <Preview {...pretend} />);
 });
 

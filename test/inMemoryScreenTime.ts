@@ -1,38 +1,19 @@
 import { LIMITS } from "../Blocking/kinds/kind";
 import type { Scope } from "../Blocking/rule";
-import type { AuthStatus, Lift, PickerText, ScheduledBlock, ScreenTime, ShieldLook } from "../Services/screenTime";
+import type { AuthStatus, Lift, PickerText, ScreenTime, ScreenTimeReport } from "../Services/screenTime";
+import { canBlock, isRegistered, playedUntil, standing, withoutPlan, woken } from "./screenTime/monitor";
+import { freshScreenTime, storedDay, type ScreenTimeState } from "./screenTime/state";
 
-export const MAX_ACTIVITIES = 19;
-export const MAX_STORES = 50;
-const KEPT_LIFTS = 200;
+export { freshScreenTime };
+
 const TAP_LIFE = 120_000;
 const ALWAYS_OPEN = ["phone", "mawqut"];
-
-export interface ScreenTimeState {
-  status: AuthStatus;
-  /** Counts revocations. A token from before one selects nothing. */
-  grant: number;
-  behaviour: "works" | "fails" | "hangs";
-  blocks: ScheduledBlock[];
-  coveredUntil: number | null;
-  shield: ShieldLook | null;
-  lifted: Lift[];
-}
-
-export const freshScreenTime = (): ScreenTimeState => ({
-  status: "notDetermined",
-  grant: 0,
-  behaviour: "works",
-  blocks: [],
-  coveredUntil: null,
-  shield: null,
-  lifted: [],
-});
 
 export const tokenFor = (apps: string[], grant = 0): string => (apps.length ? JSON.stringify({ grant, apps }) : "");
 
 interface Options {
   now: () => number;
+  isInBackground?: () => boolean;
   /** The user's answers to the system's two sheets. */
   askAccess: () => Promise<boolean>;
   askApps: (chosen: string[], scope: Scope, text: PickerText) => Promise<string[] | null>;
@@ -40,7 +21,7 @@ interface Options {
   onChange?: (state: ScreenTimeState) => void;
 }
 
-export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange }: Options) => {
+export const inMemoryScreenTime = ({ now, isInBackground, askAccess, askApps, initial, onChange }: Options) => {
   let state = initial ?? freshScreenTime();
   const change = (changes: Partial<ScreenTimeState>) => {
     state = { ...state, ...changes };
@@ -62,22 +43,38 @@ export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange 
     const { grant, apps } = JSON.parse(token || "{}");
     return grant === state.grant ? apps : [];
   };
-  const standing = (blocks: ScheduledBlock[]) =>
-    blocks.filter(({ id, expiresAt }) => expiresAt > now() && !state.lifted.some((lift) => lift.id === id));
-
-  /** iOS has 50 stores, one for each rule that is active. */
-  const shielding = () => {
-    const active = standing(state.blocks).filter(({ startsAt }) => startsAt <= now());
-    const stored = [...new Set(active.map(({ ruleId }) => ruleId))].slice(0, MAX_STORES);
-    return active.filter(({ ruleId }) => stored.includes(ruleId));
+  const current = () => {
+    const played = playedUntil(state, now());
+    if (played !== state) change(played);
+    return state;
   };
-
-  const report = () => ({
-    scheduledIds: standing(state.blocks).map(({ id }) => id),
-    shieldingIds: shielding().map(({ id }) => id),
-    coveredUntil: state.coveredUntil,
-    lifted: state.lifted,
+  /** Wakes before the change too, so that what has already passed is judged by the plan that it passed under. */
+  const wakeWith = (changes: () => Partial<ScreenTimeState>, by: "app" | "shield" = "app") => {
+    const how = { raises: by === "shield" || !isInBackground?.(), registers: by === "app" || state.topUps === "work" };
+    state = woken(current(), now(), { ...how, raises: false });
+    change({ ...woken({ ...state, ...changes() }, now(), how), playedTo: now() });
+  };
+  const withLifts = (ids: string[], outcome: Lift["outcome"]) => ({
+    lifted: [
+      ...state.lifted,
+      ...ids.filter((id) => !state.lifted.some((lift) => lift.id === id)).map((id) => ({ id, outcome, at: now() })),
+    ],
   });
+
+  const report = (): ScreenTimeReport => {
+    const { stores, lifted, journal, accessLostAt, gap, errors } = current();
+    const coming = standing(state, now()).filter(canBlock);
+    return {
+      scheduledIds: coming.filter((block) => isRegistered(state, block)).map(({ id }) => id),
+      shieldingIds: stores.map(({ id }) => id),
+      coveredUntil: coming.find((block) => !isRegistered(state, block))?.startsAt ?? null,
+      lifted,
+      journal,
+      accessLostAt,
+      gap,
+      errors,
+    };
+  };
 
   const call =
     <Args extends unknown[], Result>(work: (...args: Args) => Result | Promise<Result>) =>
@@ -91,8 +88,11 @@ export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange 
   };
 
   const setStatus = (status: AuthStatus) => {
-    const isRevoked = state.status === "approved" && status !== "approved";
-    change({ status, ...(isRevoked && { grant: state.grant + 1, blocks: [], coveredUntil: null }) });
+    const isRevoked = current().status === "approved" && status !== "approved";
+    change({
+      status,
+      ...(isRevoked && { grant: state.grant + 1, activities: [], hasDailyActivity: false, stores: [] }),
+    });
   };
 
   const service: ScreenTime = {
@@ -108,30 +108,42 @@ export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange 
       while (apps && apps.length > LIMITS.selections);
       return apps && { token: tokenFor(apps, state.grant), count: apps.length };
     }),
-    scheduleOccurrences: call((plan, shield) => {
+    scheduleOccurrences: call((blocks, shield, { rules, days, endsAt }) => {
       needAccess();
-      const windowOf = ({ startsAt, expiresAt }: ScheduledBlock) => `${startsAt}-${expiresAt}`;
-      const wanted = standing(plan).sort((a, b) => a.startsAt - b.startsAt || a.expiresAt - b.expiresAt);
-      const registered = [...new Set(wanted.map(windowOf))].slice(0, MAX_ACTIVITIES);
-      const blocks = wanted.filter((block) => registered.includes(windowOf(block)));
-      change({ blocks, shield, coveredUntil: wanted[blocks.length]?.startsAt ?? null });
+      const reserve = { rules, endsAt, days: days.filter((day) => day.length).map((day) => storedDay(day)) };
+      wakeWith(() => ({ blocks, shield, reserve, hasDailyActivity: true }));
       return report();
     }),
-    lift: call((id, outcome) => {
-      if (!state.lifted.some((lift) => lift.id === id))
-        change({ lifted: [...state.lifted, { id, outcome, at: now() }].slice(-KEPT_LIFTS) });
+    lift: call((id, outcome) => wakeWith(() => withLifts([id], outcome))),
+    postpone: call((ids, until) =>
+      wakeWith(() => ({
+        postponed: [
+          ...state.postponed.filter(({ id }) => !ids.includes(id)),
+          ...ids.map((id) => ({ id, at: now(), until })),
+        ],
+      })),
+    ),
+    forget: call((ids) => {
+      const [{ lifted, journal, postponed }, gone] = [current(), new Set(ids)];
+      const stays = ({ id }: { id: string }) => !gone.has(id);
+      change({
+        lifted: lifted.filter(stays),
+        postponed: postponed.filter(stays),
+        journal: journal.filter((entry) => stays(entry) || entry.shieldedSince !== null),
+      });
     }),
-    cancelAll: call(() => change({ blocks: [], coveredUntil: null })),
-    getReport: call(report),
+    cancelAll: call(() => wakeWith(() => withoutPlan(state, now()))),
+    getReport: call(() => (wakeWith(() => ({})), report())),
     onShieldShown: (listener) => (shieldListeners.add(listener), announceTap(), () => shieldListeners.delete(listener)),
     onAuthorizationChanged: (listener) => (statusListeners.add(listener), () => statusListeners.delete(listener)),
   };
 
   return {
     service,
-    state: () => state,
+    state: current,
     report,
     setBehaviour: (behaviour: ScreenTimeState["behaviour"]) => change({ behaviour }),
+    setFaults: (faults: Partial<Pick<ScreenTimeState, "callbacks" | "topUps">>) => (current(), change(faults)),
     /** Grants, denies or revokes in the phone's Settings. An app in the background hears no event. */
     setStatus: (status: AuthStatus, { silently = false } = {}) => {
       setStatus(status);
@@ -139,13 +151,22 @@ export const inMemoryScreenTime = ({ now, askAccess, askApps, initial, onChange 
     },
     isShielded: (app: string) =>
       !ALWAYS_OPEN.includes(app) &&
-      shielding().some(({ token, scope }) => appsIn(token).includes(app) === (scope === "selected")),
+      current().stores.some(({ token, scope }) => appsIn(token).includes(app) === (scope === "selected")),
     /** Like the real shield, it names every running block: it cannot tell which of them holds this app. */
-    shieldTitle: () => [...new Set(shielding().map(({ title }) => title))].join(state.shield?.separator),
+    shieldTitle: () => [...new Set(current().stores.map(({ title }) => title))].join(state.shield?.separator),
+    nextStart: () => standing(current(), now()).find(({ startsAt }) => startsAt > now())?.startsAt,
     pressShieldButton: () => {
-      tap = { id: shielding()[0]?.id ?? "", at: now() };
+      wakeWith(() => ({}), "shield");
+      tap = { id: state.stores[0]?.id ?? "", at: now() };
       announceTap();
     },
+    /** "I prayed" where the shield has it, and otherwise "Close". */
+    pressSecondButton: () =>
+      wakeWith(
+        () =>
+          withLifts(state.stores.find(({ prayed }) => prayed && prayed.from <= now())?.prayed?.ids ?? [], "completed"),
+        "shield",
+      ),
   };
 };
 

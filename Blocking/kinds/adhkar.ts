@@ -1,15 +1,14 @@
 import { z } from "zod";
 
-import { addDays, HOUR } from "../../Timekeeping/days";
-import { instantOf } from "../../Timekeeping/zone";
-import { clockEndOn } from "./clockEnd";
+import { ADHKAR_SETS } from "../../Content/Adhkar/adhkar";
+import { anchorOn, endOn } from "./bounds";
 import { clockTime, commonRule, type Kind } from "./kind";
 
 export const PERIOD_OF = { morningAdhkar: "morning", eveningAdhkar: "evening" } as const;
 
 export type AdhkarType = keyof typeof PERIOD_OF;
 
-const BOUNDS = {
+export const ADHKAR_BOUNDS = {
   morningAdhkar: { from: "fajr", until: "dhuhr", after: "summary.afterFajr" },
   eveningAdhkar: { from: "asr", until: "isha", after: "summary.afterAsr" },
 } as const;
@@ -18,7 +17,7 @@ const ownFields = commonRule.extend({
   /** Null to follow Fajr or Asr. */
   startTime: clockTime.nullable(),
   endTime: clockTime.nullable(),
-  adhkarSet: z.enum(["short", "full"]),
+  adhkarSet: z.enum(ADHKAR_SETS),
 });
 
 export const adhkarRule = <Type extends AdhkarType>(type: Type) => ownFields.extend({ type: z.literal(type) });
@@ -29,30 +28,25 @@ export type AdhkarRule<Type = AdhkarType> = z.infer<typeof ownFields> & { type: 
 
 export const adhkarKind = <Type extends AdhkarType>(type: Type): Kind<AdhkarRule<Type>, { type: Type }> => {
   const name: AdhkarType = type;
-  const { from, until, after } = BOUNDS[name];
+  const { from, until, after } = ADHKAR_BOUNDS[name];
   return {
+    worship: "adhkar",
     create: (common) => ({ ...common, type, startTime: null, endTime: null, adhkarSet: "short" }),
     needsPlace: ({ startTime, endTime }) => !(startTime && endTime),
-    spansOn: (rule, date, { zone, timetable }) => {
-      const times = timetable?.(date);
-      const start = rule.startTime ? instantOf(zone, date, rule.startTime) : times?.[from];
-      const end = clockEndOn(rule, date, zone) ?? times?.[until];
-      if (start === undefined || end === undefined) return [];
-      const startsAt = from === "fajr" ? Math.max(start, times?.fajr ?? start) : start;
-      return [{ type, startsAt, dueAt: startsAt, expiresAt: end > startsAt ? end : startsAt + HOUR }];
+    spansOn: ({ startTime, endTime }, date, context) => {
+      const start = anchorOn(startTime ?? from, date, context);
+      const expiresAt = endOn(startTime ?? from, endTime ?? until, date, context);
+      if (start === undefined || expiresAt === undefined) return [];
+      const startsAt = from === "fajr" ? Math.max(start, anchorOn(from, date, context) ?? start) : start;
+      return [{ type, startsAt, dueAt: startsAt, expiresAt }];
     },
     partOf: () => null,
-    problems: ({ startTime, endTime }, { zone, timetable }, today) => ({
+    owesNothing: () => false,
+    asksLess: (edited, saved) => ADHKAR_SETS.indexOf(edited.adhkarSet) < ADHKAR_SETS.indexOf(saved.adhkarSet),
+    problems: ({ startTime, endTime }, { timetable }) => ({
       startNeedsPlace: !timetable && !startTime,
       endNeedsPlace: !timetable && !endTime,
       endEqualsStart: !!startTime && startTime === endTime,
-      startPassesEnd:
-        !!timetable &&
-        !!startTime &&
-        !endTime &&
-        Array.from({ length: 74 }, (_, index) => addDays(today, index * 5)).some(
-          (day) => instantOf(zone, day, startTime) >= timetable(day)[until],
-        ),
     }),
     title: (_, { t }) => t(`worship.${name}`),
     worshipTitle: (_, __, { t }) => t(`worship.${name}`),

@@ -3,9 +3,21 @@ import { z } from "zod";
 import type { Wording } from "../../Language/wording";
 import type { Day } from "../../Timekeeping/days";
 import type { LocalTimes } from "../../Timekeeping/timetable";
+import type { Mosque } from "../../Worship/mosque";
+import { FIRMNESSES } from "../firmness";
+import type { Worship } from "../pause";
 import { RETURN_APPS } from "../returnApps";
 
-export const LIMITS = { leadMinutes: 60, durationMinutes: 120, pageTarget: 20, name: 40, selections: 50 };
+export const LIMITS = {
+  leadMinutes: 60,
+  durationMinutes: 120,
+  pageTarget: 20,
+  name: 40,
+  selections: 50,
+  enabledRules: 50,
+  congregationMinutes: 60,
+  quietMinutes: 180,
+};
 
 export const clockTime = z.iso.time({ precision: -1 });
 
@@ -17,7 +29,14 @@ export const commonRule = z.object({
   enabled: z.boolean(),
   /** 0 is Sunday. */
   days: z.array(z.int().min(0).max(6)),
+  /** The Hijri year, for a rule that lasts for one Ramadan. */
+  ramadanOf: z.int().nullable().default(null),
+  firmness: z.enum(FIRMNESSES).default("standard"),
+  /** For a Firm rule: during its blocks no app can be deleted, and the clock cannot be changed. */
+  locksPhone: z.boolean().default(false),
   scope: z.enum(["selected", "allExcept"]),
+  /** For "all apps except". */
+  blocksWebsites: z.boolean().default(false),
   /** Opaque. Empty when nothing is selected. */
   appSelectionToken: z.string(),
   appCount: z.int().min(0),
@@ -29,6 +48,14 @@ export const commonRule = z.object({
 
 export type CommonRule = z.infer<typeof commonRule>;
 
+/** All that a rule's times depend on, apart from the rule. */
+export interface RuleContext extends LocalTimes {
+  mosque: Mosque;
+  hijriOffset: number;
+  /** Time to eat before Maghrib's block, in the Ramadan of one Hijri year. */
+  iftar: { year: number; minutes: number } | null;
+}
+
 /** It includes `startsAt` and excludes `expiresAt`. */
 export interface Span {
   startsAt: number;
@@ -38,18 +65,23 @@ export interface Span {
 }
 
 /** Each is the key of its message in the editor's strings. */
-export type KindProblem =
-  "noPlace" | "noPrayer" | "startNeedsPlace" | "endNeedsPlace" | "startPassesEnd" | "endEqualsStart";
+export type KindProblem = "noPlace" | "noPrayer" | "startNeedsPlace" | "endNeedsPlace" | "noIqama" | "endEqualsStart";
 
 /** A kind of rule. `Subject` says which worship one of its windows is for, and is kept in history. */
 export interface Kind<Own, Subject> {
+  /** What a pause must hold to hold it. */
+  worship: Worship;
   create(common: CommonRule): Own;
   needsPlace(rule: Own): boolean;
-  spansOn(rule: Own, date: Day, local: LocalTimes): (Subject & Span)[];
+  spansOn(rule: Own, date: Day, context: RuleContext): (Subject & Span)[];
   /** What tells apart the windows that one rule has on one day. */
   partOf(subject: Subject): string | null;
+  /** Its block ends by itself with nothing left undone, so running out is no miss. */
+  owesNothing(subject: Subject): boolean;
+  /** Whether an edit asks for less worship than before. */
+  asksLess(edited: Own, saved: Own): boolean;
   /** Each reason why the rule cannot be saved, and whether it applies. */
-  problems(rule: Own, local: LocalTimes, today: Day): Partial<Record<KindProblem, boolean>>;
+  problems(rule: Own, context: RuleContext): Partial<Record<KindProblem, boolean>>;
   title(rule: Own, wording: Wording): string;
   worshipTitle(subject: Subject, date: Day, wording: Wording): string;
   /** The whole rule in one sentence, around the words for its apps and its days. */

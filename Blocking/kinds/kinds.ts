@@ -3,12 +3,14 @@ import { prayerKind, prayerRule, prayerSubject } from "./prayer";
 import { quranKind, quranRule, quranSubject } from "./quran";
 import { adhkarKind, adhkarRule, adhkarSubject } from "./adhkar";
 import type { Kind } from "./kind";
+import { quietKind, quietRule, quietSubject } from "./quiet";
 
 export const ruleSchema = z.discriminatedUnion("type", [
   prayerRule,
   quranRule,
   adhkarRule("morningAdhkar"),
   adhkarRule("eveningAdhkar"),
+  quietRule,
 ]);
 
 /** A record about one worship: its kind's subject, and these fields. */
@@ -18,6 +20,7 @@ export const subjectWith = <Shape extends z.ZodRawShape>(shape: Shape) =>
     z.object({ ...shape, ...quranSubject.shape }),
     z.object({ ...shape, ...adhkarSubject("morningAdhkar").shape }),
     z.object({ ...shape, ...adhkarSubject("eveningAdhkar").shape }),
+    z.object({ ...shape, ...quietSubject.shape }),
   ]);
 
 export type Rule = z.infer<typeof ruleSchema>;
@@ -33,6 +36,7 @@ const KINDS: { [Type in RuleType]: KindOf<Type> } = {
   quran: quranKind,
   morningAdhkar: adhkarKind("morningAdhkar"),
   eveningAdhkar: adhkarKind("eveningAdhkar"),
+  quiet: quietKind,
 };
 
 export const RULE_TYPES = Object.keys(KINDS) as RuleType[];

@@ -1,8 +1,12 @@
 import { z } from "zod";
-import { commonRule, LIMITS, type Kind } from "./kind";
-import { PRAYERS } from "../../Timekeeping/methods";
-import { nameOnDay } from "../../Timekeeping/timetable";
-import { addDays, MINUTE } from "../../Timekeeping/days";
+import { commonRule, LIMITS, type Kind, type RuleContext, type Span } from "./kind";
+import { PRAYERS, type Prayer } from "../../Timekeeping/methods";
+import { aDayOn, MINUTE, type Day } from "../../Timekeeping/days";
+import { nameOnDay, type Timetable } from "../../Timekeeping/timetable";
+import { endOfPrayer } from "../../Worship/prayers";
+import { iqamaAt } from "../../Worship/mosque";
+import { ramadanYearOn } from "../../Worship/ramadan";
+import type { Wording } from "../../Language/wording";
 
 const leadMinutes = z.int().min(0).max(LIMITS.leadMinutes);
 
@@ -11,41 +15,112 @@ export const prayerRule = commonRule.extend({
   prayers: z.array(z.enum(PRAYERS)),
   leadMinutes,
   jumuahLeadMinutes: leadMinutes.nullable(),
+  /** What the lead is counted back from. */
+  startsFrom: z.enum(["adhan", "iqama"]).default("adhan"),
+  /** The block ends by itself this long after the iqama. Null to wait for "I prayed". */
+  congregationMinutes: z.int().min(1).max(LIMITS.congregationMinutes).nullable().default(null),
 });
 
-export const prayerSubject = z.object({ type: z.literal("prayer"), prayer: z.enum(PRAYERS) });
+export const prayerSubject = z.object({
+  type: z.literal("prayer"),
+  prayer: z.enum(PRAYERS),
+  endsByItself: z.literal(true).optional(),
+});
 
 export type PrayerRule = z.infer<typeof prayerRule>;
+type PrayerSubject = z.infer<typeof prayerSubject>;
 
-const ENDS_AT = { fajr: "sunrise", dhuhr: "asr", asr: "maghrib", maghrib: "isha" } as const;
+/** What Jumu'ah's congregation lasts beyond the others. */
+export const KHUTBA_MINUTES = 30;
 
-export const prayerKind: Kind<PrayerRule, z.infer<typeof prayerSubject>> = {
-  create: (common) => ({ ...common, type: "prayer", prayers: [...PRAYERS], leadMinutes: 0, jumuahLeadMinutes: null }),
-  needsPlace: () => true,
-  spansOn: (rule, date, { timetable }) =>
-    timetable
-      ? rule.prayers.map((prayer) => {
-          const dueAt = timetable(date)[prayer];
-          const lead = (nameOnDay(prayer, date) === "jumuah" ? rule.jumuahLeadMinutes : null) ?? rule.leadMinutes;
-          const expiresAt = prayer === "isha" ? timetable(addDays(date, 1)).fajr : timetable(date)[ENDS_AT[prayer]];
-          return { type: "prayer", prayer, startsAt: dueAt - lead * MINUTE, dueAt, expiresAt };
-        })
-      : [],
-  partOf: ({ prayer }) => prayer,
-  problems: ({ prayers }, { timetable }) => ({ noPlace: !timetable, noPrayer: !prayers.length }),
-  title: ({ prayers }, { t, list }) =>
-    prayers.length === PRAYERS.length ? t("worship.allPrayers") : list(prayers.map((prayer) => t(`worship.${prayer}`))),
-  worshipTitle: ({ prayer }, date, { t }) => t(`worship.${nameOnDay(prayer, date)}`),
-  summary: (rule, { apps }, wording) => {
-    const { t, duration } = wording;
-    const prayers = rule.prayers.length % PRAYERS.length ? prayerKind.title(rule, wording) : t("summary.eachPrayer");
-    return rule.leadMinutes
-      ? t("summary.beforePrayer", { apps, prayers, lead: duration(rule.leadMinutes) })
-      : t("summary.atPrayer", { apps, prayers });
-  },
-  goal: ({ leadMinutes: count }, { t }) => (count ? t("summary.lead", { count }) : t("summary.onTime")),
+const spanOf = (
+  rule: PrayerRule,
+  prayer: Prayer,
+  date: Day,
+  context: RuleContext,
+  timetable: Timetable,
+): PrayerSubject & Span => {
+  const { mosque, zone, iftar, hijriOffset } = context;
+  const [dueAt, end] = [timetable(date)[prayer], endOfPrayer(timetable, date, prayer)];
+  const isJumuah = nameOnDay(prayer, date) === "jumuah";
+  // An iqama that the season has pushed out of the prayer's time must not cost the block.
+  const stated = iqamaAt(mosque, { date, prayer, dueAt }, zone);
+  const iqama = stated < end ? stated : dueAt;
+
+  const lead = (isJumuah ? rule.jumuahLeadMinutes : null) ?? rule.leadMinutes;
+  const start = (rule.startsFrom === "iqama" ? iqama : dueAt) - lead * MINUTE;
+  const waitsForIftar = prayer === "maghrib" && iftar && ramadanYearOn(date, hijriOffset) === iftar.year;
+  const startsAt = waitsForIftar ? Math.max(start, dueAt + iftar.minutes * MINUTE) : start;
+
+  const span = { type: "prayer", prayer, startsAt, dueAt, expiresAt: end } as const;
+  if (rule.congregationMinutes === null) return span;
+  const length = (rule.congregationMinutes + (isJumuah ? KHUTBA_MINUTES : 0)) * MINUTE;
+  return { ...span, endsByItself: true, expiresAt: Math.min(end, Math.max(iqama, startsAt) + length) };
 };
 
+const startOf = ({ startsFrom }: PrayerRule, lead: number, prayers: string, { t, duration }: Wording) =>
+  lead
+    ? t(`summary.${startsFrom}Before`, { prayers, lead: duration(lead) })
+    : t(`summary.${startsFrom}At`, { prayers });
+
+export const prayerKind: Kind<PrayerRule, PrayerSubject> = {
+  worship: "prayer",
+  create: (common) => ({
+    ...common,
+    type: "prayer",
+    prayers: [...PRAYERS],
+    leadMinutes: 0,
+    jumuahLeadMinutes: null,
+    startsFrom: "adhan",
+    congregationMinutes: null,
+  }),
+  needsPlace: () => true,
+  spansOn: (rule, date, context) => {
+    const { timetable } = context;
+    return timetable ? rule.prayers.map((prayer) => spanOf(rule, prayer, date, context, timetable)) : [];
+  },
+  partOf: ({ prayer }) => prayer,
+  owesNothing: ({ endsByItself }) => !!endsByItself,
+  asksLess: () => false,
+  problems: (rule, { timetable, mosque }) => ({
+    noPlace: !timetable,
+    noPrayer: !rule.prayers.length,
+    noIqama: followsMosque(rule) && !Object.keys(mosque.iqama).length,
+  }),
+  title: ({ prayers }, { t, list }) =>
+    prayers.length === PRAYERS.length
+      ? t("worship.allPrayers")
+      : list(prayers.map((prayer) => t(`worship.${prayer}`))) || t("worship.prayer"),
+  worshipTitle: ({ prayer }, date, { t }) => t(`worship.${nameOnDay(prayer, date)}`),
+  summary: (rule, { apps, days }, wording) => {
+    const { t } = wording;
+    const prayers = rule.prayers.length % PRAYERS.length ? prayerKind.title(rule, wording) : t("summary.eachPrayer");
+    const start = [startOf(rule, rule.leadMinutes, prayers, wording), rule.days.length % 7 && days]
+      .filter(Boolean)
+      .join(" ");
+    const sentence = t(rule.congregationMinutes === null ? "summary.untilPrayed" : "summary.untilCongregation", {
+      apps,
+      start,
+    });
+    return hasJumuah(rule) && rule.jumuahLeadMinutes !== null
+      ? `${sentence} ${t("summary.onFriday", { start: startOf(rule, rule.jumuahLeadMinutes, t("worship.jumuah"), wording) })}`
+      : sentence;
+  },
+  goal: (rule, wording) => leadInWords(rule, rule.leadMinutes, wording),
+};
+
+export const followsMosque = (rule: PrayerRule): boolean =>
+  rule.startsFrom === "iqama" || rule.congregationMinutes !== null;
+
+export const hasJumuah = ({ prayers, days }: PrayerRule): boolean =>
+  prayers.includes("dhuhr") && days.some((day) => nameOnDay("dhuhr", aDayOn(day)) === "jumuah");
+
+/** "15 min before the adhan". */
+export const leadInWords = ({ startsFrom }: PrayerRule, count: number, { t }: Wording): string =>
+  count
+    ? t("summary.lead", { count, call: t(`summary.${startsFrom}`) })
+    : t("summary.onTime", { call: t(`summary.${startsFrom}`) });
+
 /*
-A rule that blocks around chosen prayers until they are prayed.
+A rule that blocks around chosen prayers, until they are prayed or the congregation ends.
 */

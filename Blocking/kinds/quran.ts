@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { addDays, HOUR } from "../../Timekeeping/days";
 import { instantOf, startOfDay } from "../../Timekeeping/zone";
-import { clockEndOn } from "./clockEnd";
+import { endOn } from "./bounds";
 import { clockTime, commonRule, LIMITS, type Kind } from "./kind";
 
 export const quranRule = commonRule.extend({
@@ -19,7 +19,10 @@ export type QuranRule = z.infer<typeof quranRule>;
 
 export const FIRST_MINUTES = 10;
 
+export const READY_QURAN_RULES: Partial<QuranRule>[] = [{ durationMinutes: null, pageTarget: 2 }];
+
 export const quranKind: Kind<QuranRule, z.infer<typeof quranSubject>> = {
+  worship: "quran",
   create: (common) => ({
     ...common,
     type: "quran",
@@ -29,12 +32,18 @@ export const quranKind: Kind<QuranRule, z.infer<typeof quranSubject>> = {
     pageTarget: null,
   }),
   needsPlace: () => false,
-  spansOn: (rule, date, { zone }) => {
+  spansOn: (rule, date, context) => {
+    const { zone } = context;
     const startsAt = instantOf(zone, date, rule.startTime);
-    const expiresAt = clockEndOn(rule, date, zone) ?? Math.max(startOfDay(zone, addDays(date, 1)), startsAt + 3 * HOUR);
+    const expiresAt =
+      (rule.endTime ? endOn(rule.startTime, rule.endTime, date, context) : undefined) ??
+      Math.max(startOfDay(zone, addDays(date, 1)), startsAt + 3 * HOUR);
     return [{ type: "quran", isQuranMode: rule.scope === "allExcept", startsAt, dueAt: startsAt, expiresAt }];
   },
   partOf: () => null,
+  owesNothing: () => false,
+  asksLess: (edited, saved) =>
+    (["durationMinutes", "pageTarget"] as const).some((goal) => (edited[goal] ?? 0) < (saved[goal] ?? 0)),
   problems: ({ startTime, endTime }) => ({ endEqualsStart: startTime === endTime }),
   title: ({ scope }, { t }) => t(scope === "allExcept" ? "worship.quranMode" : "worship.quran"),
   worshipTitle: ({ isQuranMode }, _, { t }) => t(isQuranMode ? "worship.quranMode" : "worship.quran"),

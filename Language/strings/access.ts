@@ -8,9 +8,12 @@ export const access = bilingual(
     failed:
       "iOS did not give access. Check that this iPhone has a passcode, is online and is signed in to iCloud, then try again.",
     planFailed: "Blocking could not be updated",
-    planFailedText: "Your rules are saved, and Mawqut will keep trying.",
     liftFailed: "Still blocked",
     liftFailedText: "iOS has not lifted the block yet. What you did is recorded.",
+    ranOut: "Blocking ran out while Mawqut was closed",
+    ranOutText: "From {{moment}}, some blocks did not start. Opening Mawqut has renewed them.",
+    planFailedText:
+      "Your rules are saved, and Mawqut will keep trying. Meanwhile iOS may go on with what it held before.",
   },
   {
     needed: "يلزم إذن «مدة استخدام الجهاز»",
@@ -19,9 +22,11 @@ export const access = bilingual(
     failed:
       "لم يمنح النظام الإذن. تأكّد من وجود رمز دخول واتصال بالإنترنت ومن تسجيل الدخول إلى حساب أبل، ثم حاول مرة أخرى.",
     planFailed: "تعذّر تحديث الحجب",
-    planFailedText: "قواعدك محفوظة، وسيواصل موقوت المحاولة.",
     liftFailed: "ما زالت التطبيقات محجوبة",
     liftFailedText: "لم يرفع النظام الحجب بعد، وما فعلته مسجَّل.",
+    ranOut: "توقّف الحجب وموقوت مغلق",
+    ranOutText: "لم يبدأ بعض الحجب منذ {{moment}}، وقد تجدّد بفتح موقوت.",
+    planFailedText: "قواعدك محفوظة، وسيواصل موقوت المحاولة. وقد يستمر النظام حتى ذلك الحين على ما كان لديه.",
   },
 );
 

@@ -2,22 +2,26 @@ import { bilingual } from "../bilingual";
 
 export const reminders = bilingual(
   {
-    beforePrayer: "It begins at {{time}}. Your apps are blocked until you have prayed.",
-    block: "It is time to read. Your apps open when you finish.",
     task: "It is time for this task.",
     coverageTitle: "Open Mawqut to keep blocking",
-    coverage: "iOS holds only the next two days of blocks. Opening the app renews them.",
-    pauseTitle: "Your pause has ended",
-    pause: "Open Mawqut to carry on, or to pause for longer.",
+    prayer: "It begins at {{time}}. Your apps wait for your prayer.",
+    quran: "It is time to read. Your apps open when you finish.",
+    adhkar: "It is time for your adhkar. Your apps open when you finish.",
+    quiet: "Your apps rest until {{end}}.",
+    coverage: "The blocks that iOS holds are about to run out. Opening the app renews them.",
+    pauseTitle: "Your pause ends tonight",
+    pause: "Your rules resume by themselves. Open Mawqut to pause for longer.",
   },
   {
-    beforePrayer: "يدخل وقتها {{time}}. تطبيقاتك محجوبة حتى تصلّي.",
-    block: "حان وقت القراءة، وتُفتح تطبيقاتك حين تفرغ.",
     task: "حان وقت هذه المهمة.",
     coverageTitle: "افتح موقوت ليستمر الحجب",
-    coverage: "لا يحتفظ النظام إلا بحجب اليومين القادمين، وفتح التطبيق يجدّده.",
-    pauseTitle: "انتهى الإيقاف المؤقت",
-    pause: "افتح موقوت للمتابعة أو لتمديد الإيقاف.",
+    prayer: "يدخل وقتها {{time}}، وتطبيقاتك محجوبة من أجل صلاتك.",
+    quran: "حان وقت القراءة، وتُفتح تطبيقاتك حين تفرغ.",
+    adhkar: "حان وقت أذكارك، وتُفتح تطبيقاتك حين تفرغ.",
+    quiet: "تطبيقاتك محجوبة حتى {{end}}.",
+    coverage: "يوشك ما لدى النظام من حجب أن ينفد، وفتح التطبيق يجدّده.",
+    pauseTitle: "ينتهي الإيقاف المؤقت الليلة",
+    pause: "تعود قواعدك وحدها. افتح موقوت إن أردت تمديد الإيقاف.",
   },
 );
 

@@ -11,8 +11,6 @@ export const status = bilingual(
     registered: "Registered with iOS",
     none: "Nothing",
     unknown: "A block that is no longer in your rules",
-    covered: "Covered until",
-    coveredHint: "Opening Mawqut extends this.",
     span: "{{start}} to {{end}}",
     noAnswer: "iOS did not answer. Try Repair.",
     repair: "Repair",
@@ -20,6 +18,9 @@ export const status = bilingual(
     copy: "Copy report",
     copied: "Report copied",
     copiedText: "It holds no location, prayer times or names.",
+    covered: "How far ahead",
+    coveredHint: "{{days}} days are planned. iOS holds them until {{moment}}, and is handed more as they pass.",
+    coveredWhole: "iOS holds every block of the next {{days}} days.",
   },
   {
     title: "حالة الحجب",
@@ -31,8 +32,6 @@ export const status = bilingual(
     registered: "المسجَّل لدى النظام",
     none: "لا شيء",
     unknown: "حجب لم يعد في قواعدك",
-    covered: "الحجب مُجدوَل حتى",
-    coveredHint: "فتح موقوت يمدّد هذه المدة.",
     span: "من {{start}} إلى {{end}}",
     noAnswer: "لم يستجب النظام. جرّب الإصلاح.",
     repair: "إصلاح",
@@ -40,6 +39,9 @@ export const status = bilingual(
     copy: "انسخ التقرير",
     copied: "نُسخ التقرير",
     copiedText: "ليس فيه موقع ولا مواقيت ولا أسماء.",
+    covered: "مدى الجدولة",
+    coveredHint: "الحجب مخطَّط لمدة {{days}} يومًا. لدى النظام منه ما يكفي حتى {{moment}}، ويُسلَّم الباقي تباعًا.",
+    coveredWhole: "لدى النظام كل الحجب لمدة {{days}} يومًا.",
   },
 );
 

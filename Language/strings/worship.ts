@@ -15,6 +15,9 @@ export const worship = bilingual(
     morningAdhkar: "Morning adhkar",
     eveningAdhkar: "Evening adhkar",
     allPrayers: "All five prayers",
+    quiet: "Quiet time",
+    sleep: "Sleep",
+    tarawih: "Tarawih",
   },
   {
     fajr: "الفجر",
@@ -30,6 +33,9 @@ export const worship = bilingual(
     morningAdhkar: "أذكار الصباح",
     eveningAdhkar: "أذكار المساء",
     allPrayers: "الصلوات الخمس",
+    quiet: "وقت هدوء",
+    sleep: "النوم",
+    tarawih: "التراويح",
   },
 );
 

@@ -1,8 +1,10 @@
 import { View } from "react-native";
 
 import { blockTitle } from "../../Blocking/titles";
+import { windowsOn } from "../../Blocking/windows";
 import { useAppSelector } from "../../Redux/hooks";
-import { selectRulesById } from "../../Redux/selectors/rules";
+import { selectLive, selectUpcoming } from "../../Redux/selectors/occurrences";
+import { selectRuleContext, selectRules } from "../../Redux/selectors/rules";
 import { useWording } from "../Components/hooks/appContext";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import ListHeading from "../Components/Ui/ListHeading";
@@ -18,23 +20,25 @@ const SHOWN = 10;
 const BlockList = ({ title, ids }: BlockListProps) => {
   const wording = useWording();
   const { t, n, moment } = wording;
-  const live = useAppSelector(({ occurrences }) => occurrences.live);
-  const rules = useAppSelector(selectRulesById);
+  const known = [...useAppSelector(selectLive), ...useAppSelector(selectUpcoming)];
+  const rules = useAppSelector(selectRules);
+  const context = useAppSelector(selectRuleContext);
+  /** One beyond the 48 hours has no occurrence yet, so it is worked out from the date in its id. */
+  const windowWith = (id: string) => {
+    const [date] = /\d{4}-\d\d-\d\d(?=_|$)/.exec(id) ?? [];
+    return [
+      ...known,
+      ...(date ? rules.flatMap((rule) => (id.startsWith(rule.id) ? windowsOn(rule, date, context) : [])) : []),
+    ].find((each) => each.id === id);
+  };
   return (
     <View>
       <ListHeading title={title} note={ids.length ? n(ids.length) : t("status.none")} />
       {ids.slice(0, SHOWN).map((id) => {
-        const block = live.find((each) => each.id === id);
+        const block = windowWith(id);
         if (!block) return <Row key={id} star="help" title={t("status.unknown")} />;
         const span = t("status.span", { start: moment(block.startsAt), end: wording.time(block.expiresAt) });
-        return (
-          <Row
-            key={id}
-            star={RULE_ICONS[block.type]}
-            title={blockTitle(block, rules.get(block.ruleId), wording)}
-            detail={span}
-          />
-        );
+        return <Row key={id} star={RULE_ICONS[block.type]} title={blockTitle(block, wording)} detail={span} />;
       })}
     </View>
   );

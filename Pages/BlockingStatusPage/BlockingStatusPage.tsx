@@ -2,8 +2,9 @@ import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectCoverageEnd } from "../../Redux/selectors/plan";
+import { RESERVE_DAYS } from "../../Redux/selectors/plan";
 import { repairBlocking } from "../../Redux/thunks/blocks";
+import { noted } from "../../Redux/thunks/errors";
 import type { ScreenTimeReport } from "../../Services/screenTime";
 import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
@@ -22,18 +23,19 @@ import { copyReport } from "./copyReport";
 
 const BlockingStatusPage = ({ navigation }: PageProps<"BlockingStatus">) => {
   const dispatch = useAppDispatch();
-  const { t, moment, joined } = useWording();
+  const { t, moment } = useWording();
   const { screenTime } = useServices();
   const authStatus = useAppSelector(({ access }) => access.authStatus);
   const sync = useAppSelector((state) => state.sync);
-  const coverageEnd = useAppSelector(selectCoverageEnd);
   // Undefined until iOS answers, and null if it does not.
   const [report, setReport] = useState<ScreenTimeReport | null>();
   const [repair, attempt] = useAttempt();
 
   useEffect(() => {
-    withTimeout(5 * SECOND, screenTime.getReport()).then(setReport, () => setReport(null));
-  }, [screenTime, sync]);
+    dispatch(noted("getReport", withTimeout(5 * SECOND, screenTime.getReport()))).then(setReport, () =>
+      setReport(null),
+    );
+  }, [dispatch, screenTime, sync]);
 
   const footer = (
     <>
@@ -59,11 +61,14 @@ const BlockingStatusPage = ({ navigation }: PageProps<"BlockingStatus">) => {
           title={t("status.access")}
           detail={t(`status.${authStatus}`)}
         />
-        {!!report?.scheduledIds.length && coverageEnd !== undefined && (
+        {!!report?.scheduledIds.length && (
           <Row
             star="calendar-clock-outline"
             title={t("status.covered")}
-            detail={joined(moment(report.coveredUntil ?? coverageEnd), t("status.coveredHint"))}
+            detail={t(report.coveredUntil ? "status.coveredHint" : "status.coveredWhole", {
+              days: RESERVE_DAYS,
+              moment: moment(report.coveredUntil ?? 0),
+            })}
           />
         )}
       </View>

@@ -1,10 +1,12 @@
 import { setStringAsync } from "expo-clipboard";
 
 import product from "../../product.json";
+import { selectUpcoming } from "../../Redux/selectors/occurrences";
 import { selectObstacle, selectPause } from "../../Redux/selectors/rules";
 import { selectWording } from "../../Redux/selectors/wording";
 import type { AppThunk } from "../../Redux/thunks/thunk";
 import type { ScreenTimeReport } from "../../Services/screenTime";
+import { utcDayAt } from "../../Timekeeping/days";
 import { showToast } from "../Components/Ui/Toasts";
 
 /** It leaves out every time of day as well as the place, because prayer times give a location away. */
@@ -12,7 +14,7 @@ export const copyReport =
   (report: ScreenTimeReport | null | undefined): AppThunk<Promise<void>> =>
   async (_, getState) => {
     const state = getState();
-    const { access, sync, rules, occurrences } = state;
+    const { access, sync, rules, occurrences, errors } = state;
     const { t } = selectWording(state);
     const facts = {
       version: product.version,
@@ -23,13 +25,17 @@ export const copyReport =
       paused: !!selectPause(state),
       registered: report?.scheduledIds.length ?? null,
       shielding: report?.shieldingIds.length ?? null,
+      errors: [...errors.list, ...(report?.errors ?? [])]
+        .sort((a, b) => a.at - b.at)
+        .map(({ at, where, cause }) => `${utcDayAt(at)} ${where}: ${cause}`),
       rules: rules.list.map((rule) => ({
         type: rule.type,
         enabled: rule.enabled,
         scope: rule.scope,
         apps: rule.appCount,
         lacks: selectObstacle(state, rule),
-        blocks: occurrences.live
+        firmness: rule.firmness,
+        blocks: [...occurrences.live, ...selectUpcoming(state)]
           .filter(({ ruleId }) => ruleId === rule.id)
           .map(({ id, date, state: standing }) =>
             [

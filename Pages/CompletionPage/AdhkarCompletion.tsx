@@ -5,16 +5,16 @@ import { blockTitle } from "../../Blocking/titles";
 import AdhkarReading from "../Components/Adhkar/AdhkarReading";
 import { useWording } from "../Components/hooks/appContext";
 import type { CompletionProps } from "./completion";
-import SkipButton from "./SkipButton";
+import WaysOut from "./WaysOut";
 
 const AdhkarCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block, AdhkarType>>) => (
   <AdhkarReading
     period={PERIOD_OF[block.type]}
     set={block.rule?.type === block.type ? block.rule.adhkarSet : "short"}
-    title={blockTitle(block, block.rule, useWording())}
+    title={blockTitle(block, useWording())}
     header={header}
     onBack={onBack}
-    footer={<SkipButton block={block} />}
+    footer={<WaysOut block={block} onDone={onBack} />}
   />
 );
 

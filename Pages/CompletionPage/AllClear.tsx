@@ -1,6 +1,6 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectLift, selectSyncTrouble } from "../../Redux/selectors/blocks";
-import { retrySync } from "../../Redux/thunks/blocks";
+import { planRequested } from "../../Redux/slices/sync";
 import { useWording } from "../Components/hooks/appContext";
 import Page from "../Components/Shell/Page";
 import Button from "../Components/Ui/Button";
@@ -21,7 +21,7 @@ const AllClear = ({ isCompleted, onBack }: AllClearProps) => {
   // A plan that Screen Time refused may have left an older block standing.
   if (trouble && !(trouble === "plan" && isCompleted)) {
     return (
-      <Page {...frame} footer={<Button label={t("common.tryAgain")} onPress={() => dispatch(retrySync())} />}>
+      <Page {...frame} footer={<Button label={t("common.tryAgain")} onPress={() => dispatch(planRequested())} />}>
         <Hero
           icon="lock-outline"
           size={168}

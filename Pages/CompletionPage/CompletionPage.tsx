@@ -1,64 +1,76 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-
-import { blockTitle } from "../../Blocking/titles";
-import { useAppSelector } from "../../Redux/hooks";
-import { selectActiveBlocks, selectBlockByKey, selectLift } from "../../Redux/selectors/blocks";
-import Chips from "../Components/Forms/Chips";
-import { useTapGuard } from "../Components/Gestures/doubleTap";
-import { useWording } from "../Components/hooks/appContext";
-import SyncNotice from "../Components/Notices/SyncNotice";
-import type { PageProps } from "../Components/Shell/routes";
 import AllClear from "./AllClear";
 import WorshipView from "./WorshipView";
 
-const CompletionPage = ({ navigation, route }: PageProps<"Completion">) => {
-  const wording = useWording();
-  const active = useAppSelector(selectActiveBlocks);
-  const hasLiftFailed = useAppSelector((state) => selectLift(state) === "failed");
-  const [shownKey, setShownKey] = useState(route.params.blockKey);
-  const [arrivedAt, setArrivedAt] = useState(route.params.arrivedAt);
-  const [guarded, guard] = useTapGuard();
-  const last = useAppSelector((state) => selectBlockByKey(state, shownKey));
+import type { Block } from "../../Blocking/blocks";
+import { kindOf } from "../../Blocking/kinds/kinds";
+import { isActive, isPostponed } from "../../Blocking/occurrence";
+import type { Worship } from "../../Blocking/pause";
+import { blockTitle } from "../../Blocking/titles";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectActiveBlocks, selectBlockByKey, selectLift } from "../../Redux/selectors/blocks";
+import { selectNow } from "../../Redux/selectors/clock";
+import Chips from "../Components/Forms/Chips";
+import { useWording } from "../Components/hooks/appContext";
+import SyncNotice from "../Components/Notices/SyncNotice";
+import type { PageProps } from "../Components/Shell/routes";
+import Hint from "../Components/Ui/Hint";
 
-  const isStillReading = last?.type === "quran" && last.state === "completed";
-  const block = last?.state === "active" || isStillReading ? last : active[0];
-  if (route.params.arrivedAt !== arrivedAt) {
-    // Someone who comes back into the app has left a finished block behind.
-    setArrivedAt(route.params.arrivedAt);
-    if (last?.state !== "active") setShownKey(undefined);
-  } else if (block && block.key !== shownKey) {
-    // The next block's button appears under a finger that may still be tapping.
-    if (shownKey) guard();
-    setShownKey(block.key);
-  }
+/** Whether a block that is over stays on screen: a prayer to be confirmed, and a text so that nobody is stopped in mid-ayah. */
+const STAYS: Record<Worship, (block: Block) => boolean> = {
+  prayer: ({ state }) => state === "completed",
+  quran: ({ state }) => state !== "skipped",
+  adhkar: ({ state }) => state === "expired",
+  quiet: () => false,
+};
+
+const CompletionPage = ({ navigation, route: { params } }: PageProps<"Completion">) => {
+  const wording = useWording();
+  const { t, time } = wording;
+  const active = useAppSelector(selectActiveBlocks);
+  const now = useAppSelector(selectNow);
+  const hasLiftFailed = useAppSelector((state) => selectLift(state) === "failed");
+  const [shown, setShown] = useState({ params, key: params.blockKey });
+  const last = useAppSelector((state) => selectBlockByKey(state, shown.key));
+  const show = (key: string | undefined) => setShown({ params, key });
+
+  const block = last && (isActive(last) || STAYS[kindOf(last).worship](last)) ? last : active[0];
+  // Someone who comes back into the app has left a finished block behind.
+  if (params !== shown.params) show(params.blockKey ?? (last && isActive(last) ? last.key : undefined));
+  else if (block && block.key !== shown.key) show(block.key);
 
   const onBack = () => navigation.goBack();
   if (!block) return <AllClear isCompleted={last?.state === "completed"} onBack={onBack} />;
 
   const hasOthers = active.some(({ key }) => key !== block.key);
-  const header = (hasOthers || hasLiftFailed) && (
+  const note =
+    block.state === "expired"
+      ? t("completion.ranOut")
+      : isActive(block) &&
+        block.later &&
+        isPostponed(block, now) &&
+        t("completion.openUntil", { time: time(block.later.until) });
+  const header = (hasOthers || hasLiftFailed || !!note) && (
     <>
       {hasOthers && (
         <Chips
           scrolls
-          label={wording.t("completion.blocks")}
-          options={active.map((each) => ({ value: each.key, label: blockTitle(each, each.rule, wording) }))}
+          label={t("completion.blocks")}
+          options={active.map((each) => ({ value: each.key, label: blockTitle(each, wording) }))}
           chosen={block.key}
-          onPress={setShownKey}
+          onPress={show}
         />
+      )}
+      {!!note && (
+        <Hint role="status" centered>
+          {note}
+        </Hint>
       )}
       {hasLiftFailed && <SyncNotice />}
     </>
   );
-  return (
-    <View style={[styles.fill, guarded]}>
-      <WorshipView key={block.key} type={block.type} block={block} header={header} onBack={onBack} />
-    </View>
-  );
+  return <WorshipView key={block.key} type={block.type} block={block} header={header} onBack={onBack} />;
 };
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export default CompletionPage;
 

@@ -1,48 +1,51 @@
-import { StyleSheet } from "react-native";
-
 import type { Block } from "../../Blocking/blocks";
 import type { OfType } from "../../Blocking/kinds/kinds";
+import { isActive } from "../../Blocking/occurrence";
 import { blockTitle, worshipTitle } from "../../Blocking/titles";
-import { prayerAyah } from "../../Content/Quran/prayerAyat";
-import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { endBlocks } from "../../Redux/thunks/blocks";
-import { usePalette, useWording } from "../Components/hooks/appContext";
-import Scripture from "../Components/Mushaf/Scripture";
+import { useAppSelector } from "../../Redux/hooks";
+import { useWording } from "../Components/hooks/appContext";
 import PlaceNotice from "../Components/Notices/PlaceNotice";
+import PrayedButton from "../Components/Prayers/PrayedButton";
 import Page from "../Components/Shell/Page";
-import Button from "../Components/Ui/Button";
-import Card from "../Components/Ui/Card";
+import { useRoutes } from "../Components/Shell/routes";
 import Countdown from "../Components/Ui/Countdown";
 import Hero from "../Components/Ui/Hero";
 import Hint from "../Components/Ui/Hint";
+import IconButton from "../Components/Ui/IconButton";
+import AyahCard from "./AyahCard";
+import CombineButton from "./CombineButton";
 import type { CompletionProps } from "./completion";
-import SkipButton from "./SkipButton";
+import PrayerDone from "./PrayerDone";
+import WaysOut from "./WaysOut";
 
-const PrayerCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block, "prayer">>) => {
-  const dispatch = useAppDispatch();
+const PrayerCompletion = (props: CompletionProps<OfType<Block, "prayer">>) => {
+  const { block, header, onBack } = props;
+  const { navigate } = useRoutes();
   const wording = useWording();
   const { t, time, moment } = wording;
-  const { text } = usePalette();
   const hasBegun = useAppSelector(({ clock }) => block.dueAt <= clock.now);
-  const [prayer, start] = [worshipTitle(block, wording), time(block.dueAt)];
+  if (!isActive(block)) return <PrayerDone {...props} />;
 
+  const [prayer, start] = [worshipTitle(block, wording), time(block.dueAt)];
   const footer = (
     <>
-      <Button
-        label={t("completion.prayed")}
-        disabled={!hasBegun}
-        onPress={() => dispatch(endBlocks(block.ids, "completed"))}
-      />
-      <SkipButton block={block} />
+      <PrayedButton due={block} />
+      <WaysOut block={block} onDone={onBack} />
     </>
   );
+  const qibla = <IconButton icon="compass-outline" label={t("qibla.title")} onPress={() => navigate("Qibla")} />;
 
   return (
-    <Page title={blockTitle(block, block.rule, wording)} header={header} onBack={onBack} footer={footer}>
+    <Page title={blockTitle(block, wording)} header={header} action={qibla} onBack={onBack} footer={footer}>
       <PlaceNotice />
-      <Hero icon="mosque" size={168} title={t(hasBegun ? "completion.due" : "completion.soon", { prayer })}>
+      <Hero icon="mosque" title={t(hasBegun ? "completion.due" : "completion.soon", { prayer })}>
         {hasBegun ? (
-          <Hint centered>{t("completion.began", { start, end: moment(block.expiresAt) })}</Hint>
+          <Hint centered>
+            {t(block.endsByItself ? "completion.beganAtMosque" : "completion.began", {
+              start,
+              end: moment(block.expiresAt),
+            })}
+          </Hint>
         ) : (
           <Countdown
             kind="small"
@@ -53,15 +56,11 @@ const PrayerCompletion = ({ block, header, onBack }: CompletionProps<OfType<Bloc
           />
         )}
       </Hero>
-      <Card>
-        <Scripture style={[styles.ayah, { color: text }]}>{prayerAyah(0).text}</Scripture>
-        <Hint centered>{t("completion.ayahSource", { ayah: 238 })}</Hint>
-      </Card>
+      <AyahCard date={block.date} prayer={block.prayer} />
+      <CombineButton block={block} />
     </Page>
   );
 };
-
-const styles = StyleSheet.create({ ayah: { fontSize: 21, lineHeight: 52 } });
 
 export default PrayerCompletion;
 

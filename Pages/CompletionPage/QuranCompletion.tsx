@@ -16,7 +16,7 @@ import Button from "../Components/Ui/Button";
 import Line from "../Components/Ui/Line";
 import type { CompletionProps } from "./completion";
 import ReadingProgress from "./ReadingProgress";
-import SkipButton from "./SkipButton";
+import WaysOut from "./WaysOut";
 
 const QuranCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block, "quran">>) => {
   const dispatch = useAppDispatch();
@@ -29,11 +29,7 @@ const QuranCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block
   const footer = (
     <Line style={styles.footer}>
       <Button kind="quiet" label={t("quran.fromPaper")} onPress={() => setIsLogging(true)} />
-      {block.state === "completed" ? (
-        <Button kind="quiet" icon="check" label={t("common.done")} onPress={onBack} />
-      ) : (
-        <SkipButton block={block} />
-      )}
+      <WaysOut block={block} onDone={onBack} />
     </Line>
   );
 

@@ -3,6 +3,7 @@ import type { CompletionProps } from "./completion";
 import PrayerCompletion from "./PrayerCompletion";
 import QuranCompletion from "./QuranCompletion";
 import AdhkarCompletion from "./AdhkarCompletion";
+import QuietCompletion from "./QuietCompletion";
 
 import type { Block } from "../../Blocking/blocks";
 import type { OfType, RuleType } from "../../Blocking/kinds/kinds";
@@ -12,6 +13,7 @@ const VIEWS: { [Type in RuleType]: ComponentType<CompletionProps<OfType<Block, T
   quran: QuranCompletion,
   morningAdhkar: AdhkarCompletion,
   eveningAdhkar: AdhkarCompletion,
+  quiet: QuietCompletion,
 };
 
 const WorshipView = <Type extends RuleType>(props: CompletionProps<OfType<Block, Type>> & { type: Type }) => {

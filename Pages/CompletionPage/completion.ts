@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 export interface CompletionProps<Own> {
-  /** Active, except that a Quran block stays once completed, so that nobody is stopped in mid-ayah. */
+  /** Active, except that a reading stays once it is over, so that nobody is stopped in mid-ayah. */
   block: Own;
   /** Goes under the title: the other running blocks, and a lift that failed. Often nothing. */
   header: ReactNode;

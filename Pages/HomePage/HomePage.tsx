@@ -8,10 +8,11 @@ import LapseNotice from "../Components/Notices/LapseNotice";
 import PauseNotice from "../Components/Notices/PauseNotice";
 import PlaceNotice from "../Components/Notices/PlaceNotice";
 import SyncNotice from "../Components/Notices/SyncNotice";
-import BlockCard from "../Components/Rules/BlockCard";
 import Sheet, { sheetContent } from "../Components/Ui/Sheet";
+import GapNotice from "./GapNotice";
+import Headline from "./Headline";
 import KhatmaCard from "./KhatmaCard";
-import NextPrayer from "./NextPrayer";
+import MainAction from "./MainAction";
 import Tiles from "./Tiles";
 import TodaysRules from "./TodaysRules";
 import VoidAppsNotice from "./VoidAppsNotice";
@@ -22,13 +23,14 @@ const HomePage = () => {
   return (
     <View style={[styles.page, { backgroundColor: base, paddingTop: top }]}>
       <ScrollView contentContainerStyle={styles.content}>
-        <NextPrayer />
+        <Headline />
         <Sheet style={sheetContent}>
-          <BlockCard />
+          <MainAction />
           <SyncNotice />
           <DamageNotice />
           <AccessNotice />
           <VoidAppsNotice />
+          <GapNotice />
           <PlaceNotice />
           <PauseNotice />
           <LapseNotice />

@@ -60,6 +60,7 @@ const Tiles = () => {
       <Line>
         <AdhkarTile period="morning" />
         <AdhkarTile period="evening" />
+        <Tile icon="compass-outline" label={t("qibla.title")} onPress={() => navigate("Qibla")} />
       </Line>
     </>
   );

@@ -1,15 +1,16 @@
+import { Fragment, useState } from "react";
 import { View } from "react-native";
 
-import { blockKey } from "../../Blocking/blocks";
-import { isBlocking } from "../../Blocking/occurrence";
 import { goalOf } from "../../Blocking/summary";
 import { ruleTitle, worshipTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
-import { selectTodayByRule } from "../../Redux/selectors/blocks";
+import { isToCome, selectRulesToday } from "../../Redux/selectors/today";
 import { useWording } from "../Components/hooks/appContext";
+import AddRuleDialog from "../Components/Rules/AddRuleDialog";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import { useRoutes } from "../Components/Shell/routes";
-import Label from "../Components/Ui/Label";
+import Hint from "../Components/Ui/Hint";
+import ListHeading from "../Components/Ui/ListHeading";
 import Row from "../Components/Ui/Row";
 
 const SHOWN = 5;
@@ -18,45 +19,45 @@ const TodaysRules = () => {
   const { navigate } = useRoutes();
   const wording = useWording();
   const { t, joined, time } = wording;
-  const today = useAppSelector(selectTodayByRule);
+  const today = useAppSelector(selectRulesToday);
   const hasRules = useAppSelector(({ rules }) => rules.list.length > 0);
+  const [isAdding, setIsAdding] = useState(false);
   const toRules = { detail: t("home.seeRules"), onPress: () => navigate("Rules") };
 
   if (!hasRules)
     return (
-      <Row
-        star="plus"
-        title={t("home.noRules")}
-        detail={t("home.noRulesText")}
-        onPress={() => navigate("RuleEditor", {})}
-      />
+      <>
+        <Row star="plus" title={t("home.noRules")} detail={t("home.noRulesText")} onPress={() => setIsAdding(true)} />
+        {isAdding && <AddRuleDialog onClose={() => setIsAdding(false)} />}
+      </>
     );
   if (!today.length) return <Row star="shield-moon-outline" title={t("home.nothingToday")} {...toRules} />;
 
   return (
     <View>
-      {today.slice(0, SHOWN).map(({ rule, current, completed }) => {
-        const isActive = current.state === "active";
-        const hasMany = (rule.type === "prayer" ? rule.prayers.length : 0) > 1;
+      {today.slice(0, SHOWN).map((each, index) => {
+        const { rule, window, blockKey, status } = each;
+        const before = today[index - 1];
         return (
-          <Row
-            key={rule.id}
-            star={current.state === "completed" ? "check" : RULE_ICONS[rule.type]}
-            filled={current.state === "completed"}
-            title={ruleTitle(rule, wording)}
-            detail={joined(
-              hasMany && worshipTitle(current, wording),
-              t(`home.${isActive && !isBlocking(current) ? "unconfirmed" : current.state}`),
-              current.type !== "prayer" && goalOf(rule, wording),
-              hasMany && completed > 0 && t("home.doneToday", { number: completed }),
+          <Fragment key={rule.id}>
+            {(!before || isToCome(before) !== isToCome(each)) && (
+              <ListHeading title={t(isToCome(each) ? "home.toCome" : "home.earlier")} />
             )}
-            end={<Label kind="small">{time(current.startsAt)}</Label>}
-            onPress={() =>
-              isActive
-                ? navigate("Completion", { blockKey: blockKey(current) })
-                : navigate("RuleEditor", { ruleId: rule.id })
-            }
-          />
+            <Row
+              star={status === "completed" ? "check" : RULE_ICONS[rule.type]}
+              filled={status === "completed" || status === "kept"}
+              title={ruleTitle(rule, wording)}
+              detail={joined(
+                rule.type === "prayer" && rule.prayers.length > 1 && worshipTitle(window, wording),
+                t(`home.${status}`),
+                rule.type !== "prayer" && goalOf(rule, wording),
+              )}
+              end={<Hint>{time(window.startsAt)}</Hint>}
+              onPress={() =>
+                blockKey ? navigate("Completion", { blockKey }) : navigate("RuleEditor", { ruleId: rule.id })
+              }
+            />
+          </Fragment>
         );
       })}
       {today.length > SHOWN && (

@@ -1,94 +1,112 @@
+import { useStore } from "react-redux";
+import { useDraft } from "./useDraft";
 import { useState } from "react";
+import Outlook from "./Outlook";
+import Group from "./Group";
+import AppsRow from "./AppsRow";
+import KindRows from "./KindRows";
+import FirmnessRow from "./FirmnessRow";
+import OtherRows from "./OtherRows";
 
-import { RULE_TYPES } from "../../Blocking/kinds/kinds";
+import { FIRMNESS } from "../../Blocking/firmness";
+import { LIMITS } from "../../Blocking/kinds/kind";
+import type { Rule } from "../../Blocking/kinds/kinds";
+import { hasLongName } from "../../Blocking/problems";
 import { summaryOf } from "../../Blocking/summary";
-import { useAppDispatch } from "../../Redux/hooks";
+import { ruleTitle } from "../../Blocking/titles";
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectIsFull } from "../../Redux/selectors/rules";
+import { selectEffectOnRunning } from "../../Redux/selectors/ruleStatus";
+import type { RootState } from "../../Redux/state";
 import { saveRule } from "../../Redux/thunks/rules";
-import Chips from "../Components/Forms/Chips";
-import { useWording } from "../Components/hooks/appContext";
+import DiscardConfirm from "../Components/Forms/DiscardConfirm";
+import { useServices, useWording } from "../Components/hooks/appContext";
 import DeleteRuleDialog from "../Components/Rules/DeleteRuleDialog";
-import ImmediateBlockHint from "../Components/Rules/ImmediateBlockHint";
+import PatientConfirm from "../Components/Rules/PatientConfirm";
+import { useAppPicker } from "../Components/Rules/useAppPicker";
 import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
 import Button from "../Components/Ui/Button";
-import Confirm from "../Components/Ui/Confirm";
+import IconButton from "../Components/Ui/IconButton";
 import Problem from "../Components/Ui/Problem";
-import Section from "../Components/Ui/Section";
-import AppFields from "./AppFields";
-import GoalFields from "./GoalFields";
-import MoreFields from "./MoreFields";
-import PrayerFields from "./PrayerFields";
-import TimeFields from "./TimeFields";
-import { useDraft } from "./useDraft";
 
 const RuleEditorPage = ({ navigation, route }: PageProps<"RuleEditor">) => {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const { clock } = useServices();
   const wording = useWording();
   const { t } = wording;
+  const picker = useAppPicker();
   const { fields, saved, isChanged, isRefused, submit, changeType, changeScope } = useDraft(route.params);
-  const { rule } = fields;
-  const [question, setQuestion] = useState<"discard" | "delete" | null>(null);
+  const { rule, change } = fields;
+  const isFull = useAppSelector((state) => rule.enabled && selectIsFull(state, rule.id));
+  const [question, setQuestion] = useState<"discard" | "delete" | "ends" | "weakens" | null>(null);
+  const dismiss = () => setQuestion(null);
 
   const leave = () => navigation.isFocused() && navigation.goBack();
-  const save = () => {
-    if (!submit()) return;
+  const commit = (draft: Rule) => {
     leave();
-    dispatch(saveRule({ ...rule, name: rule.name.trim() }));
+    dispatch(saveRule({ ...draft, name: draft.name.trim() }));
+  };
+  const save = (draft: Rule, mayPick: boolean) => {
+    const problems = submit(draft);
+    const effect = selectEffectOnRunning(store.getState(), draft, clock.now());
+    if (!problems.length) return effect ? setQuestion(effect) : commit(draft);
+    if (!mayPick || !problems.every((name) => name === "noApp" || name === "voidApps")) return;
+    void picker.pick(draft, (apps) => {
+      change(apps);
+      save({ ...draft, ...apps }, false);
+    });
   };
 
   const footer = (
     <>
-      {isRefused ? (
-        <Problem text={t("editor.check")} />
+      {isFull || isRefused ? (
+        <Problem text={isFull ? t("rules.full", { limit: LIMITS.enabledRules }) : t("editor.check")} />
       ) : (
-        <ImmediateBlockHint rule={rule} text={t("editor.blocksAtOnce")} />
+        <Outlook rule={rule} />
       )}
-      <Button label={t("common.save")} onPress={save} />
+      <Button
+        label={t(isFull ? "editor.saveOff" : "common.save")}
+        busy={picker.isBusy}
+        onPress={() => save(rule, true)}
+      />
     </>
   );
 
   return (
     <Page
-      title={t(saved ? "editor.editTitle" : "editor.newTitle")}
+      title={ruleTitle(hasLongName(rule) ? { ...rule, name: "" } : rule, wording)}
       subtitle={summaryOf(rule, wording)}
       onBack={isChanged ? () => setQuestion("discard") : leave}
+      action={
+        saved && <IconButton icon="trash-can-outline" label={t("rules.delete")} onPress={() => setQuestion("delete")} />
+      }
       footer={footer}
     >
-      <Section title={t("editor.type")}>
-        <Chips
-          columns={2}
-          label={t("editor.type")}
-          options={RULE_TYPES.map((value) => ({ value, label: t(`worship.${value}`) }))}
-          chosen={rule.type}
-          onPress={changeType}
-        />
-      </Section>
-      {rule.type === "prayer" ? (
-        <PrayerFields {...fields} rule={rule} />
-      ) : (
-        <>
-          <GoalFields {...fields} rule={rule} />
-          <TimeFields {...fields} rule={rule} />
-        </>
-      )}
-      <AppFields {...fields} changeScope={changeScope} />
-      <MoreFields {...fields} />
-      {saved && (
-        <Button kind="quiet" icon="trash-can-outline" label={t("rules.delete")} onPress={() => setQuestion("delete")} />
-      )}
+      <Group>
+        <AppsRow {...fields} picker={picker} changeScope={changeScope} />
+      </Group>
+      <Group>
+        <KindRows {...fields} type={rule.type} />
+        <FirmnessRow {...fields} />
+      </Group>
+      <Group>
+        <OtherRows {...fields} changeType={changeType} />
+      </Group>
 
-      {saved && question === "delete" && (
-        <DeleteRuleDialog rule={saved} onClose={() => setQuestion(null)} onDeleted={leave} />
-      )}
-      {question === "discard" && (
-        <Confirm
-          title={t("common.discardTitle")}
-          text={t("common.discardText")}
-          action={t("common.discard")}
-          onConfirm={leave}
-          onCancel={() => setQuestion(null)}
+      {saved && question === "delete" && <DeleteRuleDialog rule={saved} onClose={dismiss} onDeleted={leave} />}
+      {saved && (question === "ends" || question === "weakens") && (
+        <PatientConfirm
+          title={t("editor.runningTitle")}
+          text={t(`editor.${question}Running`)}
+          action={t("editor.saveAnyway")}
+          wait={FIRMNESS[saved.firmness].changeWait}
+          onConfirm={() => commit(rule)}
+          onCancel={dismiss}
         />
       )}
+      {question === "discard" && <DiscardConfirm onConfirm={leave} onCancel={dismiss} />}
     </Page>
   );
 };
@@ -96,5 +114,5 @@ const RuleEditorPage = ({ navigation, route }: PageProps<"RuleEditor">) => {
 export default RuleEditorPage;
 
 /*
-Creates or edits a rule, and sums it up in one sentence as it changes.
+Creates or edits a rule, and sums it up in one sentence as it changes. Save asks for the apps if only they are missing.
 */

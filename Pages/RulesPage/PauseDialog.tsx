@@ -1,12 +1,19 @@
 import { useState } from "react";
 
-import type { Pause } from "../../Blocking/rule";
-import { useAppDispatch } from "../../Redux/hooks";
+import { FIRMNESS } from "../../Blocking/firmness";
+import { kindOf } from "../../Blocking/kinds/kinds";
+import { PAUSABLE, type Pausable } from "../../Blocking/pause";
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectRunningFirmness } from "../../Redux/selectors/blocks";
 import { pauseRules } from "../../Redux/thunks/rules";
+import { addDays } from "../../Timekeeping/days";
 import Chips from "../Components/Forms/Chips";
 import NumberField from "../Components/Forms/NumberField";
+import { toggled } from "../Components/Forms/toggled";
 import { useWording } from "../Components/hooks/appContext";
-import Confirm from "../Components/Ui/Confirm";
+import { useToday } from "../Components/hooks/useToday";
+import PatientConfirm from "../Components/Rules/PatientConfirm";
+import Hint from "../Components/Ui/Hint";
 
 interface PauseDialogProps {
   onClose: () => void;
@@ -16,30 +23,38 @@ const MAX_DAYS = 60;
 
 const PauseDialog = ({ onClose }: PauseDialogProps) => {
   const dispatch = useAppDispatch();
-  const { t } = useWording();
-  const [scope, setScope] = useState<Pause["scope"]>("prayer");
+  const { t, list, date } = useWording();
+  const [holds, setHolds] = useState<Pausable[]>(["prayer"]);
+  const today = useToday();
+  const hasPlace = useAppSelector(({ settings }) => !!settings.place);
+  const firmness = useAppSelector((state) =>
+    selectRunningFirmness(state, (rule) => holds.includes(kindOf(rule).worship)),
+  );
   const [hasEnd, setHasEnd] = useState(true);
   const [days, setDays] = useState(7);
 
   const start = () => {
-    dispatch(pauseRules(scope, hasEnd ? days : null));
+    dispatch(pauseRules(holds, hasEnd ? days : null));
     onClose();
   };
 
   return (
-    <Confirm
+    <PatientConfirm
+      wait={FIRMNESS[firmness].changeWait}
       title={t("pause.title")}
-      text={t("pause.text")}
+      text={
+        holds.length ? t("pause.text", { what: list(holds.map((each) => t(`pause.${each}`))) }) : t("pause.nothing")
+      }
       action={t("pause.start")}
-      disabled={hasEnd && !days}
+      disabled={!holds.length || (hasEnd && !days)}
       onConfirm={start}
       onCancel={onClose}
     >
       <Chips
         label={t("pause.scope")}
-        options={(["prayer", "all"] as const).map((value) => ({ value, label: t(`pause.${value}`) }))}
-        chosen={scope}
-        onPress={setScope}
+        options={PAUSABLE.map((value) => ({ value, label: t(`pause.${value}`) }))}
+        chosen={holds}
+        onPress={(each) => setHolds(toggled(PAUSABLE, holds, each))}
       />
       <Chips
         label={t("pause.length")}
@@ -51,7 +66,14 @@ const PauseDialog = ({ onClose }: PauseDialogProps) => {
         onPress={setHasEnd}
       />
       {hasEnd && <NumberField label={t("pause.days")} value={days} min={1} max={MAX_DAYS} onChange={setDays} />}
-    </Confirm>
+      {hasEnd && !!days && (
+        <Hint centered>
+          {t(hasPlace ? "pause.endsAtFajr" : "pause.endsAtMidnight", {
+            day: date(addDays(today, days), "weekdayDayMonth"),
+          })}
+        </Hint>
+      )}
+    </PatientConfirm>
   );
 };
 

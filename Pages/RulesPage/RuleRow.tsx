@@ -1,18 +1,24 @@
 import { memo, useState } from "react";
+import { useStore } from "react-redux";
 
+import { FIRMNESS } from "../../Blocking/firmness";
+import { LIMITS } from "../../Blocking/kinds/kind";
 import type { Rule } from "../../Blocking/kinds/kinds";
 import { goalOf } from "../../Blocking/summary";
 import { ruleTitle } from "../../Blocking/titles";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectActiveRuleIds } from "../../Redux/selectors/blocks";
+import { selectIsFull } from "../../Redux/selectors/rules";
 import { selectRuleStatus } from "../../Redux/selectors/ruleStatus";
+import type { RootState } from "../../Redux/state";
 import { saveRule } from "../../Redux/thunks/rules";
 import Toggle from "../Components/Forms/Toggle";
 import { useWording } from "../Components/hooks/appContext";
+import PatientConfirm from "../Components/Rules/PatientConfirm";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import { useRoutes } from "../Components/Shell/routes";
-import Confirm from "../Components/Ui/Confirm";
 import Row from "../Components/Ui/Row";
+import { showToast } from "../Components/Ui/Toasts";
 import SwipeToDelete from "./SwipeToDelete";
 
 interface RuleRowProps {
@@ -20,21 +26,26 @@ interface RuleRowProps {
   onDelete: (rule: Rule) => void;
 }
 
+const WARNINGS: ReturnType<typeof selectRuleStatus>[] = ["access", "apps", "place", "unscheduled", "stillBlocking"];
+
 const RuleRow = ({ rule, onDelete }: RuleRowProps) => {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const { navigate } = useRoutes();
   const wording = useWording();
   const { t, joined, moment } = wording;
   const status = useAppSelector((state) => selectRuleStatus(state, rule));
-  const isActive = useAppSelector((state) => selectActiveRuleIds(state).has(rule.id));
+  const isRunning = useAppSelector((state) => selectActiveRuleIds(state).has(rule.id));
   const [isConfirming, setIsConfirming] = useState(false);
 
   const title = ruleTitle(rule, wording);
-  const warns = status === "access" || status === "apps" || status === "place" || status === "unscheduled";
+  const warns = WARNINGS.includes(status);
   const standing = typeof status === "number" ? t("rules.next", { moment: moment(status) }) : t(`rules.${status}`);
   const turn = (enabled: boolean) => {
     setIsConfirming(false);
-    dispatch(saveRule({ ...rule, enabled }));
+    if (enabled && selectIsFull(store.getState(), rule.id))
+      showToast({ icon: "alert-circle-outline", title: t("rules.full", { limit: LIMITS.enabledRules }) });
+    else dispatch(saveRule({ ...rule, enabled }));
   };
 
   return (
@@ -48,13 +59,14 @@ const RuleRow = ({ rule, onDelete }: RuleRowProps) => {
             warns={warns}
             onPress={() => !isSwiping && navigate("RuleEditor", { ruleId: rule.id })}
             control={
-              <Toggle label={title} value={rule.enabled} onChange={isActive ? () => setIsConfirming(true) : turn} />
+              <Toggle label={title} value={rule.enabled} onChange={isRunning ? () => setIsConfirming(true) : turn} />
             }
           />
         )}
       </SwipeToDelete>
       {isConfirming && (
-        <Confirm
+        <PatientConfirm
+          wait={FIRMNESS[rule.firmness].changeWait}
           title={t("rules.disableTitle")}
           text={t("rules.disableText", { rule: title })}
           action={t("rules.disable")}

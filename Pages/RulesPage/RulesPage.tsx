@@ -10,9 +10,9 @@ import AccessNotice from "../Components/Notices/AccessNotice";
 import LapseNotice from "../Components/Notices/LapseNotice";
 import PauseNotice from "../Components/Notices/PauseNotice";
 import SyncNotice from "../Components/Notices/SyncNotice";
+import AddRuleDialog from "../Components/Rules/AddRuleDialog";
 import DeleteRuleDialog from "../Components/Rules/DeleteRuleDialog";
 import Page from "../Components/Shell/Page";
-import type { PageProps } from "../Components/Shell/routes";
 import Button from "../Components/Ui/Button";
 import Hero from "../Components/Ui/Hero";
 import ListHeading from "../Components/Ui/ListHeading";
@@ -29,12 +29,13 @@ const notices = (
   </>
 );
 
-const RulesPage = ({ navigation }: PageProps<"Rules">) => {
+const RulesPage = () => {
   const { t } = useWording();
   const rules = useAppSelector(selectRules);
   const isSubscriber = useAppSelector(({ subscription }) => subscription.isSubscriber);
   const isPaused = useAppSelector((state) => !!selectPause(state));
   const [deleting, setDeleting] = useState<Rule | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
   const [isPausing, setIsPausing] = useState(false);
 
   const on = rules.filter(({ enabled }) => enabled).length;
@@ -45,7 +46,7 @@ const RulesPage = ({ navigation }: PageProps<"Rules">) => {
       ownScroll
       title={t("tabs.Rules")}
       subtitle={isSubscriber ? t("rules.count", { on }) : t("rules.freeCount", { on, limit: FREE_RULES })}
-      footer={<Button icon="plus" label={t("rules.add")} onPress={() => navigation.navigate("RuleEditor", {})} />}
+      footer={<Button icon="plus" label={t("rules.add")} onPress={() => setIsAdding(true)} />}
     >
       <FlatList
         data={grouped}
@@ -74,6 +75,7 @@ const RulesPage = ({ navigation }: PageProps<"Rules">) => {
         )}
       />
       {deleting && <DeleteRuleDialog rule={deleting} onClose={() => setDeleting(null)} />}
+      {isAdding && <AddRuleDialog onClose={() => setIsAdding(false)} />}
       {isPausing && <PauseDialog onClose={() => setIsPausing(false)} />}
     </Page>
   );

@@ -20,7 +20,8 @@ const hatching = (width: number, height: number) =>
 
 const Patch = ({ ending, width, height }: PatchProps) => {
   const { accent, soft } = usePalette();
-  const look = ending === "completed" ? { backgroundColor: accent, borderColor: accent } : { borderColor: soft };
+  const fill = { completed: accent, kept: soft, missed: undefined, skipped: undefined }[ending];
+  const look = { backgroundColor: fill, borderColor: fill ?? soft };
   return (
     <View style={[styles.patch, { width, height }, look]}>
       {ending === "skipped" && (
@@ -40,5 +41,5 @@ const styles = StyleSheet.create({
 export default Patch;
 
 /*
-A piece of a bar: solid for completed, hollow for missed and hatched for skipped, so that colour is not needed.
+A piece of a bar: solid for completed or kept, hollow for missed and hatched for skipped, so that colour is not needed.
 */

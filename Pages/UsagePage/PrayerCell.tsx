@@ -1,42 +1,47 @@
 import { StyleSheet, View } from "react-native";
 
-import type { Block } from "../../Blocking/blocks";
-import { TARGET } from "../../Theme";
-import { useWording } from "../Components/hooks/appContext";
+import { nameOnDay } from "../../Timekeeping/timetable";
+import type { DuePrayer } from "../../Worship/prayers";
+import { usePalette, useWording } from "../Components/hooks/appContext";
+import { usePrayerMark } from "../Components/Prayers/usePrayerMark";
+import Icon from "../Components/Ui/Icon";
 import Tap from "../Components/Ui/Tap";
-import PrayerSign from "./PrayerSign";
-import { prayerStanding } from "./standing";
-import { useMark } from "./useMark";
 
-interface PrayerCellProps {
-  /** The prayer and its day. */
-  name: string;
-  block: Block | undefined;
-}
+const SIZE = 34;
 
-const PrayerCell = ({ name, block }: PrayerCellProps) => {
-  const { t, joined } = useWording();
-  const mark = useMark(block);
-  const standing = prayerStanding(block);
-  const label = joined(name, t(`usage.${standing}`));
-  const sign = <PrayerSign standing={standing} size={36} />;
-  return mark ? (
-    <Tap role="checkbox" aria-label={label} aria-checked={mark.isSet} onPress={mark.toggle} style={styles.cell}>
-      {sign}
+const PrayerCell = ({ date, prayer }: Omit<DuePrayer, "dueAt">) => {
+  const wording = useWording();
+  const { t, joined } = wording;
+  const { accent, base } = usePalette();
+  const { standing, toggle } = usePrayerMark(date, prayer);
+  const isPrayed = standing === "prayed";
+  return (
+    <Tap
+      role="checkbox"
+      aria-label={joined(
+        t(`worship.${nameOnDay(prayer, date)}`),
+        wording.date(date, "weekdayDayMonth"),
+        t(`usage.${standing}`),
+      )}
+      aria-checked={isPrayed}
+      disabled={standing === "coming"}
+      onPress={toggle}
+      style={styles.cell}
+    >
+      <View style={[styles.sign, { backgroundColor: isPrayed ? accent : base }]}>
+        {isPrayed && <Icon name="check" size={18} tone="deep" />}
+      </View>
     </Tap>
-  ) : (
-    <View accessible role="img" aria-label={label} style={styles.cell}>
-      {sign}
-    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: "center", justifyContent: "center", minHeight: TARGET },
+  cell: { flex: 1, alignItems: "center", justifyContent: "center" },
+  sign: { alignItems: "center", justifyContent: "center", width: SIZE, height: SIZE, borderRadius: SIZE / 3 },
 });
 
 export default PrayerCell;
 
 /*
-One prayer of one day. If it was not confirmed in its time, a tap marks it as prayed and another takes that back.
+One prayer of one day. A tap marks it as prayed, and another takes that back.
 */

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useAppSelector } from "../../Redux/hooks";
-import { CHART_DAYS, GRID_DAYS, selectChartSourceDays, selectGridDays } from "../../Redux/selectors/usage";
+import { CHART_DAYS, GRID_DAYS, selectChartSourceDays } from "../../Redux/selectors/usage";
 import { useWording } from "../Components/hooks/appContext";
 import { useMonths } from "../Components/hooks/useMonths";
 import MonthsNotice from "../Components/Notices/MonthsNotice";
@@ -12,17 +12,17 @@ import PrayerGrid from "./PrayerGrid";
 import Week from "./Week";
 
 const VIEWS = {
-  blocks: { Content: Week, count: CHART_DAYS, selectDays: selectChartSourceDays },
-  prayers: { Content: PrayerGrid, count: GRID_DAYS, selectDays: selectGridDays },
+  week: { Content: Week, count: CHART_DAYS },
+  prayers: { Content: PrayerGrid, count: GRID_DAYS },
 };
 
 const UsagePage = ({ navigation }: PageProps<"Usage">) => {
   const { t } = useWording();
-  const [view, setView] = useState<keyof typeof VIEWS>("blocks");
-  const { Content, count, selectDays } = VIEWS[view];
-  const history = useMonths("occurrences", useAppSelector(selectDays));
-  const isReady = history.status === "ready";
-  const options = (["blocks", "prayers"] as const).map((value) => ({ value, label: t(`usage.${value}`) }));
+  const [view, setView] = useState<keyof typeof VIEWS>("week");
+  const { Content, count } = VIEWS[view];
+  const history = useMonths("occurrences", useAppSelector(selectChartSourceDays));
+  const isReady = view === "prayers" || history.status === "ready";
+  const options = (["week", "prayers"] as const).map((value) => ({ value, label: t(`usage.${value}`) }));
 
   return (
     <Page

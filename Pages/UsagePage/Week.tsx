@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, ScrollView, StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
 import { selectBlocksOn } from "../../Redux/selectors/usage";
@@ -7,12 +7,13 @@ import { SPACE } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
+import Hero from "../Components/Ui/Hero";
 import Hint from "../Components/Ui/Hint";
 import ListHeading from "../Components/Ui/ListHeading";
-import { sheetList, sheetStack } from "../Components/Ui/Sheet";
+import { sheetContent, sheetList, sheetStack } from "../Components/Ui/Sheet";
 import BlockRow from "./BlockRow";
 import { figuresOf, isBlank } from "./figures";
-import NoUsage from "./NoUsage";
+import PrayersKept from "./PrayersKept";
 import { useWeek } from "./useWeek";
 import WeekChart from "./WeekChart";
 import WeekTotals from "./WeekTotals";
@@ -27,16 +28,23 @@ const Week = () => {
   const blocks = useAppSelector((state) => selectBlocksOn(state, day?.date ?? today));
 
   if (!day || week.every(isBlank))
-    return <NoUsage icon="chart-bar" title={t("usage.emptyTitle")} text={t("usage.emptyText")} />;
+    return (
+      <ScrollView tabIndex={0} contentContainerStyle={sheetContent}>
+        <PrayersKept />
+        <Hero icon="chart-bar" size={88} title={t("usage.emptyTitle")} text={t("usage.emptyText")} />
+      </ScrollView>
+    );
   return (
     <FlatList
       data={blocks}
-      initialNumToRender={3}
+      initialNumToRender={1}
       windowSize={3}
       contentContainerStyle={sheetList}
       ListHeaderComponentStyle={sheetStack}
       ListHeaderComponent={
         <>
+          <PrayersKept />
+          <ListHeading title={t("usage.blocks")} />
           <WeekTotals week={week} />
           <WeekChart week={week} chosen={day.date} onChoose={choose} />
           <View>

@@ -24,7 +24,8 @@ const WeekChart = ({ week, chosen, onChoose }: WeekChartProps) => {
   const { deep, track } = usePalette();
   const wording = useWording();
   const { t, n, date, joined } = wording;
-  const unit = BAR.height / Math.max(LEAST_SCALE, ...week.map((day) => day.completed + day.missed + day.skipped));
+  const unit =
+    BAR.height / Math.max(LEAST_SCALE, ...week.map((day) => ENDINGS.reduce((sum, ending) => sum + day[ending], 0)));
 
   return (
     <>
@@ -61,7 +62,7 @@ const WeekChart = ({ week, chosen, onChoose }: WeekChartProps) => {
         ))}
       </View>
       <Legend
-        entries={ENDINGS.map((ending) => ({
+        entries={ENDINGS.filter((ending) => ending !== "kept" || week.some(({ kept }) => kept)).map((ending) => ({
           sign: <Patch ending={ending} width={14} height={14} />,
           name: t(`usage.${ending}`),
         }))}

@@ -1,13 +1,12 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import type { Rule } from "../../Blocking/kinds/kinds";
-import { isOpen } from "../../Blocking/occurrence";
 import type { BlockWindow } from "../../Blocking/windows";
 import { ADHKAR, PERIODS, type AdhkarItem, type AdhkarSet, type Period } from "../../Content/Adhkar/adhkar";
 import { addDays, type Day } from "../../Timekeeping/days";
 import { countsBeginAt, isRead, type AdhkarCounts } from "../../Worship/adhkar";
 import type { RootState } from "../state";
-import { selectRules, selectRulesById } from "./rules";
+import { selectRules } from "./rules";
 import { selectLocalTimes } from "./timetable";
 
 const NO_COUNTS: AdhkarCounts = {};
@@ -75,13 +74,6 @@ export const selectIsReadFor = (state: RootState, { type, date }: BlockWindow, r
     (period) =>
       type === `${period}Adhkar` && date <= state.adhkar[period].day && selectIsSetRead(state, period, rule.adhkarSet),
   );
-
-/** The ids of the open adhkar occurrences whose set has been read, those still to start included. */
-export const selectEarnedByAdhkar = (state: RootState): string[] =>
-  state.occurrences.live.flatMap((occurrence) => {
-    const rule = isOpen(occurrence) && selectRulesById(state).get(occurrence.ruleId);
-    return rule && selectIsReadFor(state, occurrence, rule) ? [occurrence.id] : [];
-  });
 
 /*
 What has been read of this morning's and this evening's adhkar, and the blocks that it ends.

@@ -1,64 +1,63 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { blockKey, blocksOf } from "../../Blocking/blocks";
-import { isOpen, type Occurrence } from "../../Blocking/occurrence";
+import { blocksOf, type Block } from "../../Blocking/blocks";
+import { firmest, FIRMNESS, LAST_CALL, LATER_MINUTES, type Firmness } from "../../Blocking/firmness";
+import type { Rule } from "../../Blocking/kinds/kinds";
+import { isPostponed } from "../../Blocking/occurrence";
+import { MINUTE } from "../../Timekeeping/days";
+import { endOfPrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
+import { selectNow } from "./clock";
+import { selectActive, selectLive } from "./occurrences";
 import { selectHasAccess, selectRules, selectRulesById } from "./rules";
-
-const selectLive = ({ occurrences }: RootState) => occurrences.live;
-
-/** Each rule's live occurrences, soonest first. */
-export const selectLiveByRule = createSelector([selectLive], (live) => {
-  const byRule: Record<string, Occurrence[]> = {};
-  for (const each of live) (byRule[each.ruleId] ??= []).push(each);
-  return byRule;
-});
-
-const selectActive = createSelector([selectLive], (live) => live.filter(({ state }) => state === "active"));
+import { selectTimetable } from "./timetable";
 
 export const selectActiveRuleIds = createSelector(
   [selectActive],
   (active) => new Set(active.map(({ ruleId }) => ruleId)),
 );
 
+/** That of the firmest rule that is running. */
+export const selectRunningFirmness = (state: RootState, among: (rule: Rule) => boolean = () => true): Firmness =>
+  firmest(
+    selectRules(state).flatMap((rule) => (selectActiveRuleIds(state).has(rule.id) && among(rule) ? rule.firmness : [])),
+  );
+
 /** Those that can be completed now come first, and a prayer before the rest. */
-export const selectActiveBlocks = createSelector(
-  [selectActive, selectRulesById, ({ clock }: RootState) => clock.now],
-  (active, rules, now) =>
-    blocksOf(active, rules).sort(
-      (a, b) =>
-        Number(a.dueAt > now) - Number(b.dueAt > now) || Number(a.type !== "prayer") - Number(b.type !== "prayer"),
-    ),
-);
+export const selectActiveBlocks = createSelector([selectActive, selectRulesById, selectNow], (active, rules, now) => {
+  const rank = (block: Block) =>
+    Number(block.type === "quiet") * 8 +
+    Number(block.dueAt > now) * 4 +
+    Number(isPostponed(block, now)) * 2 +
+    Number(block.type !== "prayer");
+  return blocksOf(active, rules).sort((a, b) => rank(a) - rank(b));
+});
 
 export const selectBlockByKey = createSelector(
-  [selectLive, selectRulesById, (_: RootState, key: string | undefined) => key],
-  (live, rules, key) =>
+  [selectActiveBlocks, selectLive, selectRulesById, (_: RootState, key: string | undefined) => key],
+  (active, live, rules, key) =>
+    active.find((block) => block.key === key) ??
     blocksOf(
-      live.filter((each) => blockKey(each) === key),
+      live.filter(({ blockKey }) => blockKey === key),
       rules,
     )[0],
 );
 
-/** Each rule that blocks today, with the occurrence that matters now: the running one, else the next, else the last. */
-export const selectTodayByRule = createSelector(
-  [selectLiveByRule, selectRules, ({ clock }: RootState) => clock.today],
-  (byRule, rules, today) =>
-    rules
-      .flatMap((rule) => {
-        const own = (byRule[rule.id] ?? []).filter(({ date, state }) => date === today || state === "active");
-        const current = own.find(isOpen) ?? own.at(-1);
-        return current ? [{ rule, current, completed: own.filter(({ state }) => state === "completed").length }] : [];
-      })
-      .sort((a, b) => a.current.startsAt - b.current.startsAt),
-);
+/** The occurrences of a block that "Later" would open, and the minutes that it may be for. */
+export const selectLater = (state: RootState, block: Block, now: number) => {
+  const ids = selectActive(state).flatMap((each) => {
+    const { laters } = FIRMNESS[selectRulesById(state).get(each.ruleId)?.firmness ?? "firm"];
+    return each.blockKey === block.key && !isPostponed(each, now) && (each.later?.times ?? 0) < laters ? each.id : [];
+  });
+  const timetable = selectTimetable(state);
+  const limit =
+    block.type === "prayer" && timetable ? endOfPrayer(timetable, block.date, block.prayer) - LAST_CALL : Infinity;
+  return { ids, minutes: LATER_MINUTES.filter((minutes) => ids.length && now + minutes * MINUTE <= limit) };
+};
 
 /** Where the shields of ended blocks stand: all gone (null), being lifted, or still up after a failure. */
-export const selectLift = ({ occurrences, sync, clock }: RootState) => {
-  const lifting = occurrences.live.filter((each) => each.lifting && each.startsAt <= clock.now);
-  if (!lifting.length) return null;
-  return lifting.some(({ final }) => (final ? sync.hasLiftFailed : sync.hasPlanFailed)) ? "failed" : "waiting";
-};
+export const selectLift = ({ occurrences, sync }: RootState) =>
+  occurrences.live.some(({ lifting }) => lifting) ? (sync.hasLiftFailed ? "failed" : "waiting") : null;
 
 /** What Screen Time has not taken, if anything. Without access it holds no plan to be wrong about. */
 export const selectSyncTrouble = (state: RootState) =>

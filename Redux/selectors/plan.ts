@@ -1,68 +1,94 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 
-import { isOpen } from "../../Blocking/occurrence";
-import { HORIZON } from "../../Blocking/plan";
+import { noteOf, windowOf } from "../../Blocking/journal";
+import type { Rule } from "../../Blocking/kinds/kinds";
 import { blockTitle } from "../../Blocking/titles";
-import { windowsBetween } from "../../Blocking/windows";
-import type { ScheduledBlock, ShieldLook } from "../../Services/screenTime";
+import { windowsOn, type BlockWindow } from "../../Blocking/windows";
+import type { Wording } from "../../Language/wording";
+import type { PlannedWindow, RuleTerms, ScheduledBlock, ShieldLook } from "../../Services/screenTime";
 import { PALETTES } from "../../Theme";
-import { addDays, DAY } from "../../Timekeeping/days";
-import { startOfDay } from "../../Timekeeping/zone";
+import type { Day } from "../../Timekeeping/days";
+import { isSamePrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
-import { selectRulesById, selectWorkingRules } from "./rules";
-import { selectLocalTimes, selectNextPrayer } from "./timetable";
+import { selectActive, selectUpcoming } from "./occurrences";
+import { selectRuleContext, selectRulesById, selectWorkingRules } from "./rules";
 import { selectWording } from "./wording";
 
-export const selectWindows = (state: RootState, from = state.clock.now, length = HORIZON) =>
-  windowsBetween(selectWorkingRules(state), state.rules.pause, selectLocalTimes(state), from, from + length);
+export const RESERVE_DAYS = 90;
 
-export const selectScheduledBlocks = (state: RootState): ScheduledBlock[] =>
-  state.occurrences.live.filter(isOpen).flatMap((occurrence) => {
-    const { id, ruleId, startsAt, expiresAt } = occurrence;
-    const rule = selectRulesById(state).get(ruleId);
-    const title = blockTitle(occurrence, rule, selectWording(state));
-    return rule ? [{ id, ruleId, startsAt, expiresAt, token: rule.appSelectionToken, scope: rule.scope, title }] : [];
+const termsOf = weakMapMemoize((rule: Rule): RuleTerms => ({
+  ruleId: rule.id,
+  token: rule.appSelectionToken,
+  scope: rule.scope,
+  blocksWebsites: rule.blocksWebsites,
+  locksPhone: rule.locksPhone && rule.firmness === "firm",
+  isQuiet: rule.type === "quiet",
+}));
+
+/** One "I prayed" settles a prayer for every rule, so the shield offers it only where no Firm rule shares the prayer. */
+const toPlanned = (windows: BlockWindow[], rules: Map<string, Rule>, wording: Wording): PlannedWindow[] => {
+  const firmnessOf = ({ ruleId }: BlockWindow) => rules.get(ruleId)?.firmness;
+  return windows.map((window) => {
+    const { id, ruleId, startsAt, expiresAt } = window;
+    const planned = { id, ruleId, startsAt, expiresAt, title: blockTitle(window, wording), note: noteOf(window) };
+    if (window.type !== "prayer" || firmnessOf(window) !== "gentle") return planned;
+    const sharing = windows.filter(
+      (each) => each.type === "prayer" && each.date === window.date && isSamePrayer(each, window),
+    );
+    return sharing.some((each) => firmnessOf(each) === "firm")
+      ? planned
+      : { ...planned, prayed: { from: window.dueAt, ids: sharing.map((each) => each.id) } };
   });
+};
 
-export const selectShieldLook = (state: RootState): ShieldLook => {
-  const { t } = selectWording(state);
-  return {
-    color: PALETTES[state.settings.color].base,
+export const selectScheduledBlocks = (state: RootState): ScheduledBlock[] => {
+  const [rules, open] = [selectRulesById(state), [...selectActive(state), ...selectUpcoming(state)]];
+  return toPlanned(open.map(windowOf), rules, selectWording(state)).flatMap((window) => {
+    const rule = rules.get(window.ruleId);
+    return rule ? { ...window, ...termsOf(rule) } : [];
+  });
+};
+
+export const selectRuleTerms = (state: RootState): RuleTerms[] => selectWorkingRules(state).map(termsOf);
+
+/** Gives a day's windows, working each day out once for as long as the rules stand. */
+export const selectDayPlanner = createSelector(
+  [selectWorkingRules, ({ rules }: RootState) => rules.pause, selectRuleContext, selectWording],
+  (rules, pause, context, wording) => {
+    const byId = new Map(rules.map((rule) => [rule.id, rule]));
+    const known: Record<Day, PlannedWindow[]> = {};
+    return (day: Day) =>
+      (known[day] ??= toPlanned(
+        rules.flatMap((rule) => windowsOn(rule, day, context, pause)),
+        byId,
+        wording,
+      ));
+  },
+  { memoize: lruMemoize },
+);
+
+export const selectShieldLook = createSelector(
+  [
+    selectWording,
+    ({ settings }: RootState) => settings.color,
+    ({ settings }: RootState) => settings.reminders.coverage,
+  ],
+  ({ t }, color, warns): ShieldLook => ({
+    color: PALETTES[color].base,
     generalTitle: t("shield.generalTitle"),
     separator: t("common.separator"),
     body: t("shield.body"),
     openButton: t("shield.open"),
+    quietBody: t("shield.quietBody"),
+    quietButton: t("shield.quietOpen"),
+    ownAppBody: t("shield.ownApp"),
     closeButton: t("common.close"),
+    prayedButton: t("completion.prayed"),
     notificationBody: t("shield.notification"),
-  };
-};
-
-/** When the first block that Screen Time does not hold is due to start. Undefined if there is none to come. */
-export const selectCoverageEnd = (state: RootState): number | undefined => {
-  const { occurrences, clock } = state;
-  const planEnd = clock.now + HORIZON;
-  const first =
-    occurrences.live.find((each) => each.state === "scheduled" && each.handedAt === null) ??
-    selectWindows(state, planEnd, 7 * DAY).find(({ startsAt }) => startsAt >= planEnd);
-  return first?.startsAt;
-};
-
-/** The next moment at which anything starts, ends or is due. */
-export const selectNextBoundary = createSelector(
-  [
-    ({ clock }: RootState) => clock,
-    ({ occurrences }: RootState) => occurrences.live,
-    ({ rules }: RootState) => rules.pause?.until,
-    ({ sync }: RootState) => sync.retryAt,
-    selectNextPrayer,
-  ],
-  ({ now, zone, today }, live, pauseEnd, retryAt, nextPrayer) => {
-    const edges = live.flatMap(({ startsAt, dueAt, expiresAt }) => [startsAt, dueAt, expiresAt]);
-    const moments = [...edges, startOfDay(zone, addDays(today, 1)), pauseEnd ?? 0, retryAt, nextPrayer?.at ?? 0];
-    return Math.min(...moments.filter((at) => at > now));
-  },
+    warning: warns ? { title: t("reminders.coverageTitle"), body: t("reminders.coverage") } : null,
+  }),
 );
 
 /*
-The plan: what should block in the next 48 hours, in the form that Screen Time takes.
+The plan in the form that Screen Time takes.
 */

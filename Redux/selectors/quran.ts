@@ -1,6 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import type { QuranRule } from "../../Blocking/kinds/quran";
 import type { Occurrence } from "../../Blocking/occurrence";
+import type { BlockWindow } from "../../Blocking/windows";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { MINUTE } from "../../Timekeeping/days";
 import { countBetween, latestOf, nextUnread, pageAfter } from "../../Worship/khatma";
@@ -55,22 +57,23 @@ export const selectReadingPosition = (state: RootState) => {
   return bookmark && bookmark.at > onward.at ? bookmark : onward;
 };
 
-const countsFrom = ({ startsAt, plannedAt }: Occurrence) => Math.max(startsAt, plannedAt);
-
 /** A block opens at the next unread page, or where the user stopped if they have already read during it. */
 export const selectOpeningPage = (state: RootState, occurrence: Occurrence): number => {
   const { page, at } = selectReadingPosition(state);
-  return at >= countsFrom(occurrence) ? page : (selectNextUnread(state) ?? page);
+  return at >= occurrence.startsAt ? page : (selectNextUnread(state) ?? page);
 };
 
 /** What a Quran occurrence asks for and how much of it is done, in milliseconds if it is timed and otherwise in pages. */
-export const selectProgress = (state: RootState, occurrence: Occurrence) => {
-  const found = selectRulesById(state).get(occurrence.ruleId);
+export const selectProgress = (
+  state: RootState,
+  occurrence: BlockWindow,
+  found = selectRulesById(state).get(occurrence.ruleId),
+) => {
   const rule = found?.type === "quran" ? found : undefined;
   if (rule?.durationMinutes) {
     return { isTimed: true, target: rule.durationMinutes * MINUTE, done: state.reading.timers[occurrence.id] ?? 0 };
   }
-  const done = countBetween(Object.values(state.khatma.logged), countsFrom(occurrence), occurrence.expiresAt);
+  const done = countBetween(Object.values(state.khatma.logged), occurrence.startsAt, occurrence.expiresAt);
   return { isTimed: false, target: rule?.pageTarget ?? Infinity, done };
 };
 
@@ -80,12 +83,10 @@ const selectRunning = ({ occurrences }: RootState) =>
 export const selectTimedIds = (state: RootState): string[] =>
   selectRunning(state).flatMap((each) => (selectProgress(state, each).isTimed ? [each.id] : []));
 
-/** The ids of the active Quran occurrences whose time or pages have been read. */
-export const selectEarnedByReading = (state: RootState): string[] =>
-  selectRunning(state).flatMap((each) => {
-    const { done, target } = selectProgress(state, each);
-    return done >= target ? [each.id] : [];
-  });
+export const selectIsQuranRead = (state: RootState, window: BlockWindow, rule: QuranRule): boolean => {
+  const { done, target } = selectProgress(state, window, rule);
+  return done >= target;
+};
 
 /*
 The khatma's figures, the user's position in the mushaf, and how far each Quran block has been read.

@@ -1,38 +1,67 @@
-import type { Rule } from "../../Blocking/kinds/kinds";
-import { isBlocking, isOpen } from "../../Blocking/occurrence";
-import { pausedUntil } from "../../Blocking/rule";
-import { windowsBetween } from "../../Blocking/windows";
+import { kindOf, type Rule } from "../../Blocking/kinds/kinds";
+import { isActive, isBlocking, isPostponed } from "../../Blocking/occurrence";
+import { isOf, unsettled } from "../../Blocking/plan";
+import { isWeaker } from "../../Blocking/weakening";
+import { windowsBetween, type BlockWindow } from "../../Blocking/windows";
 import { DAY } from "../../Timekeeping/days";
 import type { RootState } from "../state";
-import { selectIsReadFor } from "./adhkar";
-import { selectLiveByRule } from "./blocks";
-import { selectHasRoomFor, selectObstacle } from "./rules";
-import { selectLocalTimes } from "./timetable";
+import { selectIsDone } from "./done";
+import { selectActive, selectUpcoming } from "./occurrences";
+import { selectHasRoomFor, selectObstacle, selectPause, selectRuleContext, selectRulesById } from "./rules";
 
-const selectUnfinishedWindows = (state: RootState, rule: Rule, from: number, to: number) =>
-  windowsBetween([rule], state.rules.pause, selectLocalTimes(state), from, to).filter(
-    ({ id }) => !state.occurrences.live.some((each) => each.id === id && (each.final || each.state === "active")),
+const selectWindowsOf = (state: RootState, rule: Rule, from: number, to: number) =>
+  windowsBetween([rule], state.rules.pause, selectRuleContext(state), from, to);
+
+const selectStillToBlock = (state: RootState, rule: Rule, from: number, to: number) =>
+  unsettled(selectWindowsOf(state, rule, from, to), state.occurrences.live).filter(
+    (window) => !selectIsDone(state, window, rule),
   );
+
+/** The next block that this rule would begin. It may be one whose time has come. */
+export const selectNextWindow = (state: RootState, rule: Rule, now: number): BlockWindow | undefined =>
+  selectStillToBlock(state, rule, now, now + DAY)[0] ??
+  selectStillToBlock(state, rule, now, now + (rule.ramadanOf ? 30 : 8) * DAY)[0];
 
 /** Whether saving this rule would start a block that is not running yet. */
 export const selectWouldBlockNow = (state: RootState, rule: Rule, now: number): boolean =>
   rule.enabled &&
   !selectObstacle(state, rule) &&
   selectHasRoomFor(state, rule.id) &&
-  selectUnfinishedWindows(state, rule, now, now + 1).some((window) => !selectIsReadFor(state, window, rule));
+  selectStillToBlock(state, rule, now, now + 1).length > 0;
+
+/** What saving this edit would do to the rule's running block. */
+export const selectEffectOnRunning = (state: RootState, edited: Rule, now: number): "ends" | "weakens" | null => {
+  const [saved, running] = [
+    selectRulesById(state).get(edited.id),
+    selectActive(state).filter(({ ruleId }) => ruleId === edited.id),
+  ];
+  if (!saved || !running.length) return null;
+  const windows = selectWindowsOf(state, edited, now, now + 1);
+  const ends = running.map((each) => (windows.find((window) => isOf(each, window))?.expiresAt ?? NaN) - each.expiresAt);
+  if (ends.some(Number.isNaN)) return "ends";
+  return isWeaker(edited, saved) || ends.some((shift) => shift < 0) ? "weakens" : null;
+};
+
+/** Whether Screen Time is known to hold this rule as it now stands. */
+export const selectIsConfirmed = ({ sync }: RootState, rule: Rule): boolean =>
+  sync.confirmed ? sync.confirmed.rules.includes(rule) : !sync.hasPlanFailed;
 
 /** What a rule is doing, or when it next blocks. */
 export const selectRuleStatus = (state: RootState, rule: Rule) => {
   const { now } = state.clock;
+  const own = state.occurrences.live.filter(({ ruleId }) => ruleId === rule.id);
+  if (own.some(({ lifting }) => lifting)) return state.sync.hasLiftFailed ? "stillBlocking" : "sending";
   if (!rule.enabled) return "off";
   const obstacle = selectObstacle(state, rule);
   if (obstacle) return obstacle;
-  if (pausedUntil(state.rules.pause, rule.type) > now) return "paused";
+  if (selectPause(state)?.holds.includes(kindOf(rule).worship)) return "paused";
+  if (!selectIsConfirmed(state, rule)) return state.sync.hasPlanFailed ? "unscheduled" : "sending";
 
-  const next = selectLiveByRule(state)[rule.id]?.find(isOpen);
-  if (next && isBlocking(next)) return "blocking";
-  if (next?.handedAt === null && (state.sync.hasPlanFailed || next.state === "active")) return "unscheduled";
-  return (next ?? selectUnfinishedWindows(state, rule, now, now + 8 * DAY)[0])?.startsAt ?? "unscheduled";
+  const running = own.filter(isActive);
+  if (running.some(isBlocking)) return "blocking";
+  if (running.length) return running.every((each) => isPostponed(each, now)) ? "later" : "due";
+  const next = selectUpcoming(state).find(({ ruleId }) => ruleId === rule.id) ?? selectNextWindow(state, rule, now);
+  return next?.startsAt ?? "idle";
 };
 
 /*

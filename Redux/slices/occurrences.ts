@@ -1,72 +1,49 @@
-import { createSlice, freeze, original, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
+import { createSlice, current, freeze, type PayloadAction } from "@reduxjs/toolkit";
+import { clockCaughtUp, clockCorrected } from "./timeline";
 
-import { finish, isOpen, occurrenceSchema, stop, type Occurrence, type Outcome } from "../../Blocking/occurrence";
-import type { ScreenTimeReport } from "../../Services/screenTime";
+import { occurrenceSchema, type Occurrence } from "../../Blocking/occurrence";
+import { takenBack } from "../../Blocking/plan";
 
-export const occurrencesSchema = z.object({ live: z.array(occurrenceSchema), archivedThrough: z.iso.date() });
+export const occurrencesSchema = z.object({
+  live: z.array(occurrenceSchema),
+  journalFrom: z.number().default(0),
+  falseAfter: z.number().nullable().default(null),
+});
 
-type OccurrencesState = z.infer<typeof occurrencesSchema>;
-
-const initialState: OccurrencesState = {
-  live: [], // from yesterday to the end of the plan, soonest first
-  archivedThrough: "1970-01-01", // the latest date moved to history
+const initialState: z.infer<typeof occurrencesSchema> = {
+  live: [], // those that have begun and are not yet in history
+  journalFrom: 0, // what Screen Time recorded as ending before this happened under a clock that was behind
+  falseAfter: null, // history still holds occurrences from after this, which a clock that ran ahead produced
 };
-
-const changeEach = (draft: OccurrencesState, change: (occurrence: Occurrence) => Occurrence) =>
-  original(draft)?.live.forEach((occurrence, index) => {
-    const changed = change(occurrence);
-    if (changed !== occurrence) draft.live[index] = changed;
-  });
 
 export const occurrences = createSlice({
   name: "occurrences",
   initialState,
   reducers: {
-    replanned: (state, { payload }: PayloadAction<Occurrence[]>) => {
+    occurrencesChanged: (state, { payload }: PayloadAction<Occurrence[]>) => {
       // Frozen, so that Immer does not search it for drafts.
       state.live = freeze(payload);
     },
-    occurrencesEnded: (state, { payload }: PayloadAction<{ ids: string[]; outcome: Outcome; at: number }>) =>
-      changeEach(state, (each) => (payload.ids.includes(each.id) ? finish(each, payload.outcome, payload.at) : each)),
-    liftsConfirmed: (state, { payload }: PayloadAction<string[]>) =>
-      changeEach(state, (each) => (each.lifting && payload.includes(each.id) ? { ...each, lifting: false } : each)),
-    planConfirmed: (state, { payload: { report, at } }: PayloadAction<{ report: ScreenTimeReport; at: number }>) => {
-      const held = new Set([...report.scheduledIds, ...report.shieldingIds]);
-      const lifts = new Map(report.lifted.map((lift) => [lift.id, lift]));
-      changeEach(state, (each) => {
-        const lift = lifts.get(each.id);
-        if (each.final) return each;
-        if (lift) return { ...finish(each, lift.outcome, lift.at), lifting: false };
-        if (!isOpen(each)) return each.lifting && !held.has(each.id) ? { ...each, lifting: false } : each;
-        if (held.has(each.id) === (each.handedAt !== null)) return each;
-        return held.has(each.id) ? { ...each, handedAt: at } : stop(each, at);
-      });
-    },
-    occurrencesAmended: (state, { payload }: PayloadAction<Occurrence[]>) =>
-      changeEach(state, (each) => payload.find(({ id }) => id === each.id) ?? each),
-    occurrencesArchived: (state, { payload }: PayloadAction<Occurrence[]>) => {
-      const archived = new Set(payload);
-      state.live = original(state)?.live.filter((each) => !archived.has(each)) ?? [];
-      for (const { date } of payload) if (date > state.archivedThrough) state.archivedThrough = date;
-    },
-    occurrencesRecalled: (state, { payload }: PayloadAction<Occurrence[]>) => {
-      const finals = new Map(payload.filter(({ final }) => final).map((each) => [each.id, each]));
-      changeEach(state, (each) => (each.final ? each : (finals.get(each.id) ?? each)));
+    falseHistoryRemoved: (state) => {
+      state.falseAfter = null;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(clockCorrected, (state, { payload: { now } }) => ({
+        live: current(state).live.flatMap((each) => takenBack(each, now)),
+        journalFrom: Math.min(state.journalFrom, now),
+        falseAfter: Math.min(state.falseAfter ?? now, now),
+      }))
+      .addCase(clockCaughtUp, (state, { payload }) => {
+        state.live = current(state).live.filter(({ isDoubtful, expiresAt }) => !isDoubtful || expiresAt > payload);
+        state.journalFrom = payload;
+      }),
 });
 
-export const {
-  replanned,
-  occurrencesEnded,
-  liftsConfirmed,
-  planConfirmed,
-  occurrencesAmended,
-  occurrencesArchived,
-  occurrencesRecalled,
-} = occurrences.actions;
+export const { occurrencesChanged, falseHistoryRemoved } = occurrences.actions;
 
 /*
-The occurrences around today, and what Screen Time has confirmed of them.
+The occurrences of the last day or two. Those still to come are derived from the rules.
 */

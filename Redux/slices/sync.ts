@@ -1,16 +1,17 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { Rule } from "../../Blocking/kinds/kinds";
 import type { ReminderPermission } from "../../Services/reminders";
 import { SECOND } from "../../Timekeeping/days";
-import { liftsConfirmed, planConfirmed } from "./occurrences";
 
 const RETRY_AFTER = 30 * SECOND;
 
 interface SyncState {
   hasPlanFailed: boolean;
   hasLiftFailed: boolean;
-  confirmedAt: number;
+  confirmed: { rules: Rule[] } | null;
   retryAt: number;
+  requests: number;
   release: { ruleIds: string[] } | null;
   reminderPermission: ReminderPermission | null;
 }
@@ -18,8 +19,9 @@ interface SyncState {
 const initialState: SyncState = {
   hasPlanFailed: false,
   hasLiftFailed: false,
-  confirmedAt: 0, // when Screen Time last took a plan
+  confirmed: null, // the rules of the last plan that Screen Time took
   retryAt: 0,
+  requests: 0, // each has the plan handed over again, changed or not
   release: null, // the latest lifts that left nothing blocked
   reminderPermission: null, // not read yet
 };
@@ -28,16 +30,24 @@ export const sync = createSlice({
   name: "sync",
   initialState,
   reducers: {
+    planConfirmed: (state, { payload: rules }: PayloadAction<Rule[]>) => {
+      state.confirmed = { rules };
+      state.hasPlanFailed = false;
+    },
     planFailed: (state, { payload: at }: PayloadAction<number>) => {
       state.hasPlanFailed = true;
       state.retryAt = at + RETRY_AFTER;
+    },
+    liftsConfirmed: (state) => {
+      state.hasLiftFailed = false;
     },
     liftFailed: (state, { payload: at }: PayloadAction<number>) => {
       state.hasLiftFailed = true;
       state.retryAt = at + RETRY_AFTER;
     },
-    retryAsked: (state) => {
+    planRequested: (state) => {
       state.hasPlanFailed = state.hasLiftFailed = false;
+      state.requests++;
     },
     appsReleased: (state, { payload: ruleIds }: PayloadAction<string[]>) => {
       state.release = { ruleIds };
@@ -46,18 +56,17 @@ export const sync = createSlice({
       state.reminderPermission = payload;
     },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(planConfirmed, (state, { payload }) => {
-        state.confirmedAt = payload.at;
-        state.hasPlanFailed = false;
-      })
-      .addCase(liftsConfirmed, (state) => {
-        state.hasLiftFailed = false;
-      }),
 });
 
-export const { planFailed, liftFailed, retryAsked, appsReleased, reminderPermissionRead } = sync.actions;
+export const {
+  planConfirmed,
+  planFailed,
+  liftsConfirmed,
+  liftFailed,
+  planRequested,
+  appsReleased,
+  reminderPermissionRead,
+} = sync.actions;
 
 /*
 How the last calls to Screen Time and reminders went. Not stored.

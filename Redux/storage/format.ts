@@ -1,14 +1,19 @@
 import type { z } from "zod";
 
+import { timelineSchema } from "../../Timekeeping/timeline";
+import { mosqueSchema } from "../../Worship/mosque";
 import { accessSchema } from "../slices/access";
 import { adhkarSchema } from "../slices/adhkar";
 import { dhikrSchema } from "../slices/dhikr";
+import { errorsSchema } from "../slices/errors";
 import { MONTH_SCHEMAS, type HistoryKind } from "../slices/history";
 import { khatmaSchema } from "../slices/khatma";
 import { occurrencesSchema } from "../slices/occurrences";
 import { pastKhatmasSchema } from "../slices/pastKhatmas";
 import { phrasesSchema } from "../slices/phrases";
+import { prayersSchema } from "../slices/prayers";
 import { prayerTimesSchema } from "../slices/prayerTimes";
+import { ramadanSchema } from "../slices/ramadan";
 import { readingSchema } from "../slices/reading";
 import { recoverySchema } from "../slices/recovery";
 import { rulesSchema } from "../slices/rules";
@@ -45,10 +50,15 @@ const STORED_SLICES = {
   tasks: { schema: tasksSchema, subject: "tasks" },
   access: { schema: accessSchema, isFact: true, onRestore: "keep" },
   subscription: { schema: subscriptionSchema, isFact: true, onRestore: "keep" },
+  prayers: { schema: prayersSchema, subject: "prayers", isFact: true },
+  mosque: { schema: mosqueSchema, subject: "settings" },
+  ramadan: { schema: ramadanSchema, subject: "settings" },
   rules: { schema: rulesSchema, subject: "rules" },
   settings: { schema: settingsSchema, subject: "settings" },
   occurrences: { schema: occurrencesSchema, subject: "blocks", isFact: true },
   prayerTimes: { schema: prayerTimesSchema, isFact: true, onRestore: "clear" },
+  timeline: { schema: timelineSchema, isFact: true, onRestore: "clear" },
+  errors: { schema: errorsSchema, isFact: true, onRestore: "keep" },
 } satisfies Record<string, StoredSlice>;
 
 export type SliceName = keyof typeof STORED_SLICES;

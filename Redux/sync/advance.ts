@@ -1,19 +1,50 @@
-import { replan } from "../../Blocking/plan";
-import { selectWindows } from "../selectors/plan";
+import type { UnknownAction } from "@reduxjs/toolkit";
+
+import { kindOf } from "../../Blocking/kinds/kinds";
+import { advanceOccurrences } from "../../Blocking/plan";
+import { selectIsClockBehind } from "../selectors/clock";
+import { selectIsDone } from "../selectors/done";
+import { selectOwedWindows } from "../selectors/occurrences";
+import { selectSpentRuleIds } from "../selectors/ramadan";
+import { selectWorkingRules } from "../selectors/rules";
 import { selectTimesToCache } from "../selectors/timetable";
-import { replanned } from "../slices/occurrences";
 import { prayerTimesCached } from "../slices/prayerTimes";
+import { pauseChanged, ruleSaved, rulesEnded } from "../slices/rules";
+import { changeOccurrences } from "../thunks/occurrences";
 import type { AppThunk } from "../thunks/thunk";
 
-export const advance = (): AppThunk => (dispatch, getState) => {
+/** `cause` is the action that called for it. */
+export const advance =
+  (cause: UnknownAction): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    const [state, now] = [getState(), clock.now()];
+    const rules = selectWorkingRules(state);
+    dispatch(
+      changeOccurrences((live) =>
+        advanceOccurrences(live, {
+          now,
+          isByUser: (occurrence) =>
+            (ruleSaved.match(cause) && cause.payload.id === occurrence.ruleId) ||
+            (pauseChanged.match(cause) && !!cause.payload?.holds.includes(kindOf(occurrence).worship)),
+          windows: selectOwedWindows(state).filter(({ startsAt, expiresAt }) => startsAt <= now && now < expiresAt),
+          isDone: (occurrence) => selectIsDone(state, occurrence),
+          holdsFirm: ({ ruleId }) => rules.some(({ id, firmness }) => id === ruleId && firmness === "firm"),
+          isClockDoubted: selectIsClockBehind(state),
+        }),
+      ),
+    );
+  };
+
+export const endSpentRules = (): AppThunk => (dispatch, getState) => {
+  const ids = selectSpentRuleIds(getState());
+  if (ids.length) dispatch(rulesEnded(ids));
+};
+
+export const cachePrayerTimes = (): AppThunk => (dispatch, getState) => {
   const times = selectTimesToCache(getState());
   if (times) dispatch(prayerTimesCached(times));
-
-  const state = getState();
-  const live = replan(state.occurrences.live, selectWindows(state), state.clock.now);
-  if (live !== state.occurrences.live) dispatch(replanned(live));
 };
 
 /*
-Brings prayer times and occurrences up to the clock's last reading.
+Brings occurrences, rules and prayer times up to the present.
 */

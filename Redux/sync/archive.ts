@@ -1,55 +1,80 @@
-import { isOpen } from "../../Blocking/occurrence";
-import { addDays, monthOf } from "../../Timekeeping/days";
+import { isActive, type Occurrence } from "../../Blocking/occurrence";
+import { isOnRecord } from "../../Blocking/usage";
+import { addDays, DAY, monthOf, utcDayAt } from "../../Timekeeping/days";
+import { possibleReturns } from "../../Timekeeping/timeline";
+import { selectIsClockBehind } from "../selectors/clock";
 import { selectTasksToArchive } from "../selectors/tasks";
 import { monthIn, monthName, monthsChanged } from "../slices/history";
-import { occurrencesArchived, occurrencesRecalled } from "../slices/occurrences";
+import { falseHistoryRemoved } from "../slices/occurrences";
 import { tasksArchived } from "../slices/tasks";
 import { loadMonths, putInHistory } from "../thunks/history";
+import { changeOccurrences } from "../thunks/occurrences";
 import type { AppThunk } from "../thunks/thunk";
 
 const KEPT_DAYS = 400;
 
-/** Days are counted in records, so a wrong clock deletes nothing. */
-const dropOldestDays =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { persistence }) => {
+const storedMonths =
+  (): AppThunk<string[]> =>
+  (_, __, { persistence }) => {
     const prefix = monthName("occurrences", "");
-    const months = persistence
-      .storedNames()
-      .flatMap((name) => (name.startsWith(prefix) ? [name.slice(prefix.length)] : []));
-    if (months.length * 31 <= KEPT_DAYS) return;
-    const days = new Set((await dispatch(loadMonths("occurrences", months))).map(({ date }) => date));
-    const dropped = [...days].sort().slice(0, -KEPT_DAYS);
-    for (const month of new Set(dropped.map(monthOf))) {
-      const kept = monthIn(getState().history, "occurrences", month)?.filter(({ date }) => !dropped.includes(date));
-      if (kept) dispatch(monthsChanged({ [monthName("occurrences", month)]: kept }));
+    return persistence.storedNames().flatMap((name) => (name.startsWith(prefix) ? [name.slice(prefix.length)] : []));
+  };
+
+const dropFromHistory =
+  (months: string[], isDropped: (occurrence: Occurrence) => boolean): AppThunk =>
+  (dispatch, getState) => {
+    for (const month of months) {
+      const records = monthIn(getState().history, "occurrences", month);
+      if (records?.some(isDropped))
+        dispatch(monthsChanged({ [monthName("occurrences", month)]: records.filter((each) => !isDropped(each)) }));
     }
   };
 
-/** Records leave the live slices only once their month is stored. What cannot be moved now waits for the next run. */
-export const archivePast = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const moveOccurrences = async () => {
-    const { occurrences, clock } = getState();
-    const yesterday = addDays(clock.today, -1);
-    const past = occurrences.live.filter((each) => each.date < yesterday && !isOpen(each) && !each.lifting);
-    if (!past.length || !(await dispatch(putInHistory("occurrences", past)))) return;
-    dispatch(occurrencesArchived(past));
-    if (past.some(({ date }) => monthOf(date) !== monthOf(occurrences.archivedThrough)))
-      await dispatch(dropOldestDays());
-  };
-  const moveTasks = async () => {
-    const past = selectTasksToArchive(getState());
-    if (past.length && (await dispatch(putInHistory("tasks", past)))) dispatch(tasksArchived(past));
-  };
-  if (!getState().storage.unsaved) await Promise.allSettled([moveOccurrences(), moveTasks()]);
+/** Days are counted in records, so a wrong clock deletes nothing. */
+const dropOldestDays = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const months = dispatch(storedMonths());
+  if (months.length * 31 <= KEPT_DAYS) return;
+  const trustedUntil = Math.min(...possibleReturns(getState().timeline));
+  const records = (await dispatch(loadMonths("occurrences", months))).filter(({ startsAt }) => startsAt < trustedUntil);
+  const oldest = [...new Set(records.map(({ date }) => date))].sort().at(-KEPT_DAYS) ?? "";
+  dispatch(dropFromHistory(months, ({ date }) => date < oldest));
 };
 
-/** When a clock that ran ahead is corrected, the plan covers archived days again. What ended there stays ended. */
-export const recallArchived = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const { live, archivedThrough } = getState().occurrences;
-  const months = live.filter((each) => isOpen(each) && each.date <= archivedThrough).map(({ date }) => monthOf(date));
-  if (getState().clock.today <= archivedThrough) await dispatch(loadMonths("tasks", [monthOf(getState().clock.today)]));
-  if (months.length) dispatch(occurrencesRecalled(await dispatch(loadMonths("occurrences", months))));
+const dropFalseHistory =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { persistence }) => {
+    const { falseAfter } = getState().occurrences;
+    if (falseAfter === null) return;
+    const months = dispatch(storedMonths()).filter((month) => month >= monthOf(utcDayAt(falseAfter - 2 * DAY)));
+    await dispatch(loadMonths("occurrences", months));
+    dispatch(dropFromHistory(months, ({ startsAt }) => startsAt > falseAfter));
+    if (await persistence.save()) dispatch(falseHistoryRemoved());
+  };
+
+/** Records leave the live slice only once their month is stored. Call it once Screen Time's journal has been taken in. */
+export const archiveOccurrences = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(dropFalseHistory());
+  const state = getState();
+  if (state.occurrences.falseAfter !== null || selectIsClockBehind(state) || state.storage.unsaved) return;
+
+  // What has ended around a moment to which the clock may return stays, so that it does not begin again.
+  const returns = possibleReturns(state.timeline);
+  const isPast = (each: Occurrence) =>
+    each.date < addDays(state.clock.today, -1) &&
+    !isActive(each) &&
+    !each.lifting &&
+    !returns.some((at) => each.startsAt <= at && at < each.expiresAt);
+  const past = new Set(state.occurrences.live.filter(isPast));
+  if (!past.size) return;
+  const months = dispatch(storedMonths()).length;
+  if (!(await dispatch(putInHistory("occurrences", [...past].filter(isOnRecord))))) return;
+  dispatch(changeOccurrences((live) => live.filter((each) => !past.has(each))));
+  if (dispatch(storedMonths()).length > months) await dispatch(dropOldestDays());
+};
+
+export const archiveTasks = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const past = getState().storage.unsaved ? [] : selectTasksToArchive(getState());
+  if (past.length && (await dispatch(putInHistory("tasks", past)))) dispatch(tasksArchived(past));
 };
 
 /*

@@ -1,6 +1,7 @@
-import { selectNextBoundary } from "../selectors/plan";
+import { selectNextBoundary } from "../selectors/occurrences";
 import { selectIsReady } from "../selectors/storage";
 import { accessRead } from "../slices/access";
+import { planRequested } from "../slices/sync";
 import { readClock } from "../thunks/clock";
 import type { AppThunk } from "../thunks/thunk";
 import { wake } from "../thunks/wake";
@@ -19,7 +20,7 @@ export const followPhone =
     screenTime.onAuthorizationChanged((status) => {
       if (selectIsReady(getState())) dispatch(accessRead(status));
       // Access that went and came back leaves the status as it was, and iOS without the plan.
-      dispatch(readClock());
+      dispatch(planRequested());
     });
   };
 

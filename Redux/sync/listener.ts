@@ -1,17 +1,25 @@
-import { createListenerMiddleware, type ListenerEffectAPI } from "@reduxjs/toolkit";
+import { createListenerMiddleware, isAnyOf, type ListenerEffectAPI, type UnknownAction } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
+import { worshipOf } from "../selectors/done";
+import { selectActive, selectOwedWindows, selectUpcoming } from "../selectors/occurrences";
+import { selectShieldLook } from "../selectors/plan";
+import { selectHasAccess, selectRuleContext, selectWorkingRules } from "../selectors/rules";
 import { selectIsReady } from "../selectors/storage";
+import { selectWording } from "../selectors/wording";
+import { pauseChanged, ruleSaved } from "../slices/rules";
+import { clockCaughtUp, clockCorrected } from "../slices/timeline";
 import type { RootState } from "../state";
 import { readClock } from "../thunks/clock";
+import { noted } from "../thunks/errors";
+import { publishLifts } from "../thunks/lifts";
 import type { AppDispatch } from "../thunks/thunk";
-import { advance } from "./advance";
-import { archivePast } from "./archive";
-import { completeEarned } from "./earned";
+import { advance, cachePrayerTimes, endSpentRules } from "./advance";
+import { archiveOccurrences, archiveTasks } from "./archive";
 import { publishPlan } from "./publish";
 import { publishReminders } from "./remind";
 
-type Effect = (api: ListenerEffectAPI<RootState, AppDispatch>) => void | Promise<void>;
+type Effect = (api: ListenerEffectAPI<RootState, AppDispatch>, action: UnknownAction) => void | Promise<void>;
 
 /** Long enough for the tap that caused the work to paint first. */
 const AFTER_PAINT = 20;
@@ -26,33 +34,67 @@ export const syncListener = () => {
     startListening({
       predicate: (_, state, before) =>
         selectIsReady(state) && !(selectIsReady(before) && shallowEqual(inputs(state), inputs(before))),
-      effect: (_, api) => {
+      effect: (action, api) => {
         api.cancelActiveListeners();
-        const run: Promise<void> = Promise.resolve(effect(api)).finally(() => running.delete(run));
+        const run: Promise<void> = Promise.resolve(effect(api, action)).finally(() => running.delete(run));
         running.add(run);
         return run;
       },
     });
 
+  // What the windows are made from. They are planned from the clock's last reading, so it is read again.
   follow(
-    ({ rules, settings, access }) => [rules, settings, access],
-    ({ dispatch }) => dispatch(readClock()),
-  );
-  follow(
-    ({ clock }) => [clock],
-    async ({ dispatch, delay, signal }) => {
-      dispatch(advance());
-      await delay(AFTER_PAINT);
-      await dispatch(publishPlan(signal));
-      if (!signal.aborted) await dispatch(archivePast());
+    (state) => [
+      selectWorkingRules(state),
+      state.rules.pause,
+      selectRuleContext(state),
+      selectHasAccess(state),
+      state.sync.requests,
+    ],
+    ({ dispatch }, action) => {
+      if (isAnyOf(ruleSaved, pauseChanged)(action)) dispatch(advance(action));
+      dispatch(readClock());
     },
   );
   follow(
-    ({ clock, khatma, reading, adhkar }) => [clock, khatma, reading, adhkar],
-    ({ dispatch }) => dispatch(completeEarned()),
+    (state) => [state.clock, state.occurrences.live, ...worshipOf(state)],
+    ({ dispatch }, action) => {
+      // The reading that follows each of these brings the windows that go with it.
+      if (!isAnyOf(clockCorrected, clockCaughtUp)(action)) dispatch(advance(action));
+    },
   );
   follow(
-    ({ clock, occurrences, tasks, sync }) => [clock, occurrences, tasks, sync.reminderPermission],
+    ({ occurrences }) => occurrences.live.flatMap(({ id, lifting }) => (lifting ? id : [])),
+    ({ dispatch }) => dispatch(publishLifts()),
+  );
+  follow(
+    (state) => [
+      state.clock,
+      selectOwedWindows(state),
+      selectShieldLook(state),
+      ...selectActive(state).map(({ id }) => id),
+    ],
+    async ({ dispatch, delay, signal }) => {
+      await delay(AFTER_PAINT);
+      dispatch(cachePrayerTimes());
+      dispatch(endSpentRules());
+      const [, isTaken] = await Promise.all([dispatch(publishLifts()), dispatch(publishPlan(signal))]);
+      const moves = [...(isTaken ? [archiveOccurrences()] : []), archiveTasks()];
+      if (!signal.aborted) await Promise.allSettled(moves.map((move) => dispatch(noted("archive", dispatch(move)))));
+    },
+  );
+  follow(
+    (state) => [
+      selectUpcoming(state),
+      state.clock,
+      state.prayers,
+      state.tasks,
+      selectWording(state),
+      state.settings.reminders,
+      state.settings.place,
+      state.sync.hasPlanFailed,
+      state.sync.reminderPermission,
+    ],
     async ({ dispatch, delay }) => {
       await delay(REMINDERS_SETTLE);
       await dispatch(publishReminders());

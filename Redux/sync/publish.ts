@@ -1,37 +1,50 @@
+import type { ScreenTimeReport } from "../../Services/screenTime";
 import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
 import { selectScheduledBlocks, selectShieldLook } from "../selectors/plan";
-import { selectHasAccess } from "../selectors/rules";
-import { planConfirmed } from "../slices/occurrences";
-import { planFailed } from "../slices/sync";
-import { confirmLifts, publishLifts } from "../thunks/lifts";
+import { selectHasAccess, selectWorkingRules } from "../selectors/rules";
+import { planConfirmed, planFailed } from "../slices/sync";
+import { noted } from "../thunks/errors";
+import { confirmLifts } from "../thunks/lifts";
 import type { AppThunk } from "../thunks/thunk";
-import { recallArchived } from "./archive";
+import { forgetStored, takeReport } from "./report";
+import { buildReserve } from "./reserve";
 
 const PLAN_DEADLINE = 10 * SECOND;
 
-/** Once `signal` aborts, a newer plan is on its way, and the answer to this one is dropped. */
+/** Once `signal` aborts, a newer plan is on its way, and the answer to this one is dropped. Answers whether it was taken. */
 export const publishPlan =
-  (signal: AbortSignal): AppThunk<Promise<void>> =>
+  (signal: AbortSignal): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { screenTime, clock }) => {
-    const lifts = dispatch(publishLifts());
+    const ask = (name: string, call: Promise<ScreenTimeReport>) =>
+      dispatch(noted(name, withTimeout(PLAN_DEADLINE, call)));
     try {
-      await dispatch(recallArchived());
-      if (signal.aborted) return;
+      // What happened while the app was away comes first, since it can change the plan.
+      const before = await ask("getReport", screenTime.getReport());
+      if (!signal.aborted) dispatch(takeReport(before));
+      const reserve = !signal.aborted && (await buildReserve(getState(), signal));
+      if (!reserve || signal.aborted) return false;
+
       const state = getState();
-      const call = selectHasAccess(state)
-        ? screenTime.scheduleOccurrences(selectScheduledBlocks(state), selectShieldLook(state))
-        : screenTime.cancelAll().then(() => screenTime.getReport());
-      const report = await withTimeout(PLAN_DEADLINE, call);
-      if (signal.aborted) return;
-      dispatch(planConfirmed({ report, at: state.clock.now }));
+      const blocks = selectScheduledBlocks(state);
+      const report = await (selectHasAccess(state)
+        ? ask("scheduleOccurrences", screenTime.scheduleOccurrences(blocks, selectShieldLook(state), reserve))
+        : ask(
+            "cancelAll",
+            screenTime.cancelAll().then(() => screenTime.getReport()),
+          ));
+      if (signal.aborted) return false;
+      dispatch(planConfirmed(selectWorkingRules(state)));
       dispatch(confirmLifts((id) => !report.shieldingIds.includes(id)));
+      dispatch(takeReport(report));
+      await dispatch(forgetStored(report, blocks));
+      return !signal.aborted;
     } catch {
       if (!signal.aborted) dispatch(planFailed(clock.now()));
+      return false;
     }
-    await lifts;
   };
 
 /*
-Hands lifts and the plan to Screen Time, and records its answer. A call that fails or hangs is tried again.
+Hands the plan to Screen Time, and records its answer. A call that fails or hangs is tried again.
 */

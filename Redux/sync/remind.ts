@@ -1,14 +1,14 @@
 import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
 import { selectReminders } from "../selectors/reminders";
+import { noted } from "../thunks/errors";
 import type { AppThunk } from "../thunks/thunk";
 
 export const publishReminders =
   (): AppThunk<Promise<void>> =>
-  async (_, getState, { reminders, clock }) => {
-    await Promise.allSettled([
-      withTimeout(10 * SECOND, reminders.replaceAll(selectReminders(getState(), clock.now()))),
-    ]);
+  async (dispatch, getState, { reminders, clock }) => {
+    const replacing = reminders.replaceAll(selectReminders(getState(), clock.now()));
+    await Promise.allSettled([dispatch(noted("reminders", withTimeout(10 * SECOND, replacing)))]);
   };
 
 /*

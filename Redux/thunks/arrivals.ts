@@ -1,3 +1,4 @@
+import { isPostponed } from "../../Blocking/occurrence";
 import type { ReminderScreen } from "../../Services/reminders";
 import { selectActiveBlocks } from "../selectors/blocks";
 import { readClock } from "./clock";
@@ -8,7 +9,8 @@ export const followArrivals =
   (isLaunch: boolean, show: (screen: ReminderScreen) => void): AppThunk<() => void> =>
   (dispatch, getState, { device, screenTime, reminders }) => {
     const showBlock = () => {
-      if (selectActiveBlocks(getState()).length) show("Completion");
+      const state = getState();
+      if (selectActiveBlocks(state).some((block) => !isPostponed(block, state.clock.now))) show("Completion");
     };
     // Closing a system sheet also makes the app active, but the user never left.
     let wasAway = device.presence() === "background";

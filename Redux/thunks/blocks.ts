@@ -1,33 +1,63 @@
-import { isOpen, type Outcome } from "../../Blocking/occurrence";
+import type { Block } from "../../Blocking/blocks";
+import type { RuleType } from "../../Blocking/kinds/kinds";
+import { finish, isActive } from "../../Blocking/occurrence";
 import { withTimeout } from "../../Services/withTimeout";
-import { occurrencesEnded } from "../slices/occurrences";
-import { retryAsked } from "../slices/sync";
-import { readClock } from "./clock";
-import { LIFT_DEADLINE, publishLifts } from "./lifts";
+import { MINUTE } from "../../Timekeeping/days";
+import { selectLater } from "../selectors/blocks";
+import { selectIsDone } from "../selectors/done";
+import { selectActive } from "../selectors/occurrences";
+import { planRequested } from "../slices/sync";
+import { noted } from "./errors";
+import { announceRelease, LIFT_DEADLINE } from "./lifts";
+import { amendOccurrences } from "./occurrences";
 import type { AppThunk } from "./thunk";
 
-/** Ends those of these occurrences that are still open. Their shields are lifted before any other work. */
-export const endBlocks =
-  (ids: string[], outcome: Outcome): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { clock }) => {
-    const open = ids.filter((id) => getState().occurrences.live.some((each) => each.id === id && isOpen(each)));
-    if (!open.length) return;
-    dispatch(occurrencesEnded({ ids: open, outcome, at: clock.now() }));
-    const lifts = dispatch(publishLifts());
-    dispatch(readClock());
-    await lifts;
+/** "I can't right now". */
+export const skipBlocks =
+  (ids: string[]): AppThunk =>
+  (dispatch, _, { clock }) =>
+    dispatch(amendOccurrences(ids, (each) => (isActive(each) ? finish(each, "skipped", clock.now()) : each)));
+
+/** After worship is taken back: each completed block of that kind which is still in its window, and now undone, begins again. */
+export const reopenBlocks =
+  (type: RuleType): AppThunk =>
+  (dispatch, getState, { clock }) => {
+    const state = getState();
+    const undone = state.occurrences.live.filter(
+      (each) =>
+        each.type === type && each.state === "completed" && each.expiresAt > clock.now() && !selectIsDone(state, each),
+    );
+    dispatch(
+      amendOccurrences(
+        undone.map(({ id }) => id),
+        (each) => ({ ...each, state: "expired", final: false }),
+      ),
+    );
   };
 
-export const retrySync = (): AppThunk => (dispatch) => {
-  dispatch(retryAsked());
-  dispatch(readClock());
-};
+/** "Later". Answers whether the block allows it; rejects if Screen Time does not take it. */
+export const postponeBlock =
+  (block: Block, minutes: number): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { clock, screenTime }) => {
+    const { ids, minutes: allowed } = selectLater(getState(), block, clock.now());
+    if (!allowed.includes(minutes)) return false;
+    const until = clock.now() + minutes * MINUTE;
+    const postponing = screenTime.postpone(ids, until).then(() => {
+      dispatch(amendOccurrences(ids, (each) => ({ ...each, later: { until, times: (each.later?.times ?? 0) + 1 } })));
+      dispatch(announceRelease(selectActive(getState()).filter(({ id }) => ids.includes(id))));
+      dispatch(planRequested());
+    });
+    await dispatch(noted("postpone", withTimeout(LIFT_DEADLINE, postponing)));
+    return true;
+  };
 
 /** Clears what Screen Time holds, and hands it the plan afresh. Rejects if it does not answer. */
 export const repairBlocking =
   (): AppThunk<Promise<void>> =>
   (dispatch, _, { screenTime }) =>
-    withTimeout(LIFT_DEADLINE, screenTime.cancelAll()).finally(() => dispatch(retrySync()));
+    dispatch(noted("repair", withTimeout(LIFT_DEADLINE, screenTime.cancelAll()))).finally(() =>
+      dispatch(planRequested()),
+    );
 
 /** Lifts whatever Screen Time is shielding, without relying on the app's own data. Rejects if it does not answer. */
 export const endCurrentBlocks =
@@ -35,9 +65,9 @@ export const endCurrentBlocks =
   async (dispatch, _, { screenTime }) => {
     const { shieldingIds } = await withTimeout(LIFT_DEADLINE, screenTime.getReport());
     await withTimeout(LIFT_DEADLINE, Promise.all(shieldingIds.map((id) => screenTime.lift(id, "skipped"))));
-    dispatch(readClock());
+    dispatch(planRequested());
   };
 
 /*
-The ways in which a user ends a block.
+The ways out of a block, other than its worship.
 */

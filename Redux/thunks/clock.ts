@@ -1,12 +1,24 @@
+import { shallowEqual } from "react-redux";
+
+import { afterReading } from "../../Timekeeping/timeline";
 import { dayAt } from "../../Timekeeping/zone";
+import { selectIsReady } from "../selectors/storage";
 import { clockRead } from "../slices/clock";
+import { clockCaughtUp, clockCorrected, timelineMoved } from "../slices/timeline";
 import type { AppThunk } from "./thunk";
 
 export const readClock =
   (): AppThunk =>
-  (dispatch, _, { clock, device, layout }) => {
-    const [now, regional] = [clock.now(), device.regional()];
-    dispatch(clockRead({ ...regional, now, today: dayAt(regional.zone, now), isRtl: layout.isRtl }));
+  (dispatch, getState, { clock, device, layout }) => {
+    const [now, regional, state] = [clock.now(), device.regional(), getState()];
+    const today = dayAt(regional.zone, now);
+    const { timeline, was } = selectIsReady(state)
+      ? afterReading(state.timeline, now, Math.round(clock.elapsed()))
+      : { timeline: state.timeline };
+    if (was === "ahead") dispatch(clockCorrected({ now, today }));
+    if (was === "behind") dispatch(clockCaughtUp(state.timeline.latest));
+    if (!shallowEqual(timeline, state.timeline)) dispatch(timelineMoved(timeline));
+    dispatch(clockRead({ ...regional, now, today, isRtl: layout.isRtl }));
   };
 
 /*

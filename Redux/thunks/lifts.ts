@@ -1,26 +1,39 @@
-import { isBlocking } from "../../Blocking/occurrence";
+import { isBlocking, type Occurrence } from "../../Blocking/occurrence";
 import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
-import { liftsConfirmed } from "../slices/occurrences";
-import { appsReleased, liftFailed } from "../slices/sync";
+import { appsReleased, liftFailed, liftsConfirmed } from "../slices/sync";
 import type { RootState } from "../state";
+import { noted } from "./errors";
+import { amendOccurrences } from "./occurrences";
 import type { AppThunk } from "./thunk";
 
 export const LIFT_DEADLINE = 4 * SECOND;
 
-const selectAwaitingLift = ({ occurrences }: RootState) =>
-  occurrences.live.filter((each) => each.final && each.lifting);
+const selectAwaitingLift = ({ occurrences }: RootState) => occurrences.live.filter(({ lifting }) => lifting);
+
+/** The toast comes only once nothing is left blocked. */
+export const announceRelease =
+  (released: Occurrence[]): AppThunk =>
+  (dispatch, getState) => {
+    const others = getState().occurrences.live.filter((each) => !released.some(({ id }) => id === each.id));
+    if (released.length && !others.some((each) => each.lifting || isBlocking(each))) {
+      dispatch(appsReleased(released.map(({ ruleId }) => ruleId)));
+    }
+  };
 
 export const confirmLifts =
   (isGone: (id: string) => boolean): AppThunk =>
   (dispatch, getState) => {
     const gone = selectAwaitingLift(getState()).filter(({ id }) => isGone(id));
     if (!gone.length) return;
-    dispatch(liftsConfirmed(gone.map(({ id }) => id)));
-    const hadBlocked = gone.filter(({ blocked }) => blocked.length);
-    if (hadBlocked.length && !getState().occurrences.live.some((each) => each.lifting || isBlocking(each))) {
-      dispatch(appsReleased(hadBlocked.map(({ ruleId }) => ruleId)));
-    }
+    dispatch(
+      amendOccurrences(
+        gone.map(({ id }) => id),
+        (each) => ({ ...each, lifting: false }),
+      ),
+    );
+    dispatch(liftsConfirmed());
+    dispatch(announceRelease(gone.filter(({ final }) => final)));
   };
 
 export const publishLifts =
@@ -30,7 +43,7 @@ export const publishLifts =
     if (!ended.length) return;
     const lifts = ended.map(({ id, state }) => screenTime.lift(id, state === "completed" ? "completed" : "skipped"));
     try {
-      await withTimeout(LIFT_DEADLINE, Promise.all(lifts));
+      await dispatch(noted("lift", withTimeout(LIFT_DEADLINE, Promise.all(lifts))));
       dispatch(confirmLifts((id) => ended.some((each) => each.id === id)));
     } catch {
       if (selectAwaitingLift(getState()).length) dispatch(liftFailed(clock.now()));

@@ -1,19 +1,20 @@
 import type { Rule } from "../../Blocking/kinds/kinds";
-import type { Pause } from "../../Blocking/rule";
-import { DAY } from "../../Timekeeping/days";
+import type { Pausable } from "../../Blocking/pause";
+import { addDays } from "../../Timekeeping/days";
 import { selectActiveRuleIds } from "../selectors/blocks";
+import { selectLatestDay } from "../selectors/clock";
 import { selectHasRoomFor } from "../selectors/rules";
 import { offerOpened } from "../slices/offer";
 import { pauseChanged, ruleDeleted, ruleSaved } from "../slices/rules";
 import type { AppThunk } from "./thunk";
 
-/** The only way in for a rule, so the free limit holds by every route. Answers whether the rule is on. */
+/** The only way in for a rule, so the limits hold by every route. Answers whether the rule is on. */
 export const saveRule =
   (rule: Rule): AppThunk<boolean> =>
   (dispatch, getState) => {
     const enabled = rule.enabled && selectHasRoomFor(getState(), rule.id);
     dispatch(ruleSaved({ ...rule, enabled }));
-    if (rule.enabled && !enabled) dispatch(offerOpened(rule.id));
+    if (rule.enabled && !enabled && !getState().subscription.isSubscriber) dispatch(offerOpened(rule.id));
     return enabled;
   };
 
@@ -28,9 +29,10 @@ export const deleteRule =
 
 /** With `days` null it lasts until resumed. */
 export const pauseRules =
-  (scope: Pause["scope"], days: number | null): AppThunk =>
-  (dispatch, _, { clock }) => {
-    dispatch(pauseChanged({ scope, until: days === null ? null : clock.now() + days * DAY }));
+  (holds: Pausable[], days: number | null): AppThunk =>
+  (dispatch, getState) => {
+    const madeOn = selectLatestDay(getState());
+    dispatch(pauseChanged({ holds, madeOn, endsOn: days === null ? null : addDays(madeOn, days) }));
   };
 
 /*

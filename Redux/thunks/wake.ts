@@ -4,6 +4,7 @@ import { selectIsReady } from "../selectors/storage";
 import { accessRead } from "../slices/access";
 import { reminderPermissionRead } from "../slices/sync";
 import { readClock } from "./clock";
+import { noted } from "./errors";
 import { checkForTravel } from "./place";
 import { applyEntitlement } from "./subscription";
 import type { AppThunk } from "./thunk";
@@ -16,12 +17,14 @@ export const wake =
     else await persistence.load();
     if (!selectIsReady(getState())) return;
     void dispatch(checkForTravel());
-    const questions = [
-      screenTime.getAuthStatus().then((status) => void dispatch(accessRead(status))),
-      purchases.currentEntitlement().then((entitlement) => dispatch(applyEntitlement(entitlement))),
-      reminders.getPermission().then((permission) => void dispatch(reminderPermissionRead(permission))),
-    ];
-    await Promise.allSettled(questions.map((question) => withTimeout(8 * SECOND, question)));
+    const questions = {
+      getAuthStatus: screenTime.getAuthStatus().then((status) => void dispatch(accessRead(status))),
+      currentEntitlement: purchases.currentEntitlement().then((entitlement) => dispatch(applyEntitlement(entitlement))),
+      getPermission: reminders.getPermission().then((permission) => void dispatch(reminderPermissionRead(permission))),
+    };
+    await Promise.allSettled(
+      Object.entries(questions).map(([name, question]) => dispatch(noted(name, withTimeout(8 * SECOND, question)))),
+    );
   };
 
 /*

@@ -1,13 +1,20 @@
-import { selectNextPrayer } from "../../Redux/selectors/timetable";
+import { selectLocalTimes } from "../../Redux/selectors/timetable";
 import { appFor } from "../../Redux/store";
+import { services } from "../../Services/Phone/services";
 import { DAY, HOUR, MINUTE } from "../../Timekeeping/days";
+import { prayersAfter } from "../../Timekeeping/timetable";
 import { instantOf } from "../../Timekeeping/zone";
 import { clock, letPass, setClock } from "../phone/clock";
 import type { Pretend } from "../phone/services";
+import { usePhone } from "../phone/state";
 import { useLocalTime } from "./ClockFace";
 
-const ClockControls = ({ services }: Pick<Pretend, "services">) => {
-  const { getState } = appFor(services).store;
+const ClockControls = ({ screenTime }: Pick<Pretend, "screenTime">) => {
+  const { run } = usePhone();
+  const nextPrayer = () => {
+    const { zone, timetable } = run ? selectLocalTimes(appFor(run.services).store.getState()) : {};
+    return zone && timetable ? prayersAfter(timetable, zone, clock.now(), 2)[0]?.at : undefined;
+  };
   const jumpTo = (at: number | undefined) => at && setClock(at);
   const type = (typed: string) => {
     const [day = "", time] = typed.split("T");
@@ -23,14 +30,15 @@ const ClockControls = ({ services }: Pick<Pretend, "services">) => {
         value={useLocalTime()}
         onChange={({ target }) => type(target.value)}
       />
-      <button onClick={() => jumpTo(getState().occurrences.live.find(({ state }) => state === "scheduled")?.startsAt)}>
-        Next block
+      <button onClick={() => jumpTo(screenTime.nextStart())}>Next block</button>
+      <button disabled={!run} onClick={() => jumpTo(nextPrayer())}>
+        Next prayer
       </button>
-      <button onClick={() => jumpTo(selectNextPrayer(getState())?.at)}>Next prayer</button>
       <button onClick={() => setClock(clock.now() + DAY)}>Next day</button>
       <button onClick={() => letPass(MINUTE)}>+1 min</button>
       <button onClick={() => letPass(5 * MINUTE)}>+5 min</button>
       <button onClick={() => letPass(HOUR)}>+1 hour</button>
+      <button onClick={() => letPass(7 * DAY)}>+1 week</button>
       <button onClick={() => setClock(Date.now())}>Now</button>
     </fieldset>
   );

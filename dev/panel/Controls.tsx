@@ -1,4 +1,5 @@
 import { PLACES, type PlaceId } from "../phone/places";
+import { quitApp, refreshOnce } from "../phone/runs";
 import type { Pretend } from "../phone/services";
 import { changePhone, usePhone } from "../phone/state";
 import Choice from "./Choice";
@@ -21,20 +22,41 @@ const Controls = ({ services, screenTime }: Pretend) => {
 
   return (
     <aside className="controls" dir="ltr" lang="en" aria-label="Controls">
-      <ClockControls services={services} />
+      <ClockControls screenTime={screenTime} />
+      <fieldset>
+        <legend>Mawqut</legend>
+        <button disabled={!phone.run} onClick={quitApp}>
+          Quit Mawqut
+        </button>
+        <button disabled={phone.front === "mawqut"} onClick={() => refreshOnce(services)}>
+          Background refresh
+        </button>
+      </fieldset>
       <fieldset>
         <legend>Screen Time</legend>
         <Choice
           label="Access"
           options={{ notDetermined: "Not asked, or revoked", approved: "Granted", denied: "Denied" }}
           value={phone.screenTime.status}
-          onChange={(status) => outside(() => screenTime.setStatus(status))}
+          onChange={(status) => outside(() => screenTime.setStatus(status, { silently: true }))}
         />
         <Choice
           label="Calls"
           options={{ works: "Work", fails: "Fail", hangs: "Hang" }}
           value={phone.screenTime.behaviour}
           onChange={screenTime.setBehaviour}
+        />
+        <Choice
+          label="Callbacks"
+          options={{ delivered: "Delivered", lost: "Lost" }}
+          value={phone.screenTime.callbacks}
+          onChange={(callbacks) => screenTime.setFaults({ callbacks })}
+        />
+        <Choice
+          label="Top-ups"
+          options={{ work: "Work", fail: "Fail" }}
+          value={phone.screenTime.topUps}
+          onChange={(topUps) => screenTime.setFaults({ topUps })}
         />
       </fieldset>
       <fieldset>

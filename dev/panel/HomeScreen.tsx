@@ -14,6 +14,12 @@ const HomeScreen = ({ screenTime }: Pick<Pretend, "screenTime">) => {
   } = usePhone();
   const title = useSyncExternalStore(clock.everySecond, screenTime.shieldTitle);
   const goHome = () => changePhone({ front: "home" });
+  const { stores } = screenTime.state();
+  const isQuiet = stores.every((block) => block.isQuiet);
+  const pressSecond = () => {
+    screenTime.pressSecondButton();
+    if (screenTime.isShielded(front) || !stores.some(({ prayed }) => prayed)) void goHome();
+  };
   const complete = () => {
     void changePhone({ front: "mawqut" });
     screenTime.pressShieldButton();
@@ -37,11 +43,13 @@ const HomeScreen = ({ screenTime }: Pick<Pretend, "screenTime">) => {
     return shield && screenTime.isShielded(front) ? (
       <div className="opened" role="alertdialog" aria-label={title} style={{ background: shield.color }}>
         <h2>{title}</h2>
-        <p>{shield.body}</p>
+        <p>{isQuiet ? shield.quietBody : shield.body}</p>
         <button className="accent" onClick={complete}>
-          {shield.openButton}
+          {isQuiet ? shield.quietButton : shield.openButton}
         </button>
-        <button onClick={goHome}>{shield.closeButton}</button>
+        <button onClick={pressSecond}>
+          {stores.some(({ prayed }) => prayed) ? shield.prayedButton : shield.closeButton}
+        </button>
       </div>
     ) : (
       <div className="opened">

@@ -59,11 +59,13 @@ const location: Location = {
 export const phoneServices = () => {
   const screenTime = inMemoryScreenTime({
     now: clock.now,
+    isInBackground: () => presence() === "background",
     askAccess: () =>
       askPermission(say("Allow Mawqut to use Screen Time?", "السماح لموقوت بالوصول إلى مدة استخدام الجهاز؟")),
     askApps: (chosen, _, text) => askApps(chosen, text),
     initial: phone().screenTime,
-    onChange: (state) => void changePhone({ screenTime: state }),
+    // Looking at a shield can deliver callbacks, and that happens while React draws.
+    onChange: (state) => queueMicrotask(() => changePhone({ screenTime: state })),
   });
   clock.everySecond(deliverDue);
 
@@ -77,7 +79,8 @@ export const phoneServices = () => {
     reminders,
     storage,
     files,
-    clock,
+    // iOS suspends an app in the background.
+    clock: { ...clock, everySecond: (listener) => clock.everySecond(() => presence() !== "background" && listener()) },
     device,
     location,
     haptics: { tap: () => count("tapHaptics"), success: () => count("successHaptics") },

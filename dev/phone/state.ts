@@ -1,8 +1,9 @@
-import { get, set } from "idb-keyval";
+import { getMany, setMany } from "idb-keyval";
 import { useSyncExternalStore, type ReactNode } from "react";
 
 import type { Entitlement, PurchaseOutcome } from "../../Services/purchases";
 import type { Reminder, ReminderPermission } from "../../Services/reminders";
+import type { Services } from "../../Services/services";
 import { freshScreenTime } from "../../test/inMemoryScreenTime";
 import type { AppId } from "./apps";
 import type { PlaceId } from "./places";
@@ -28,6 +29,8 @@ export type KeptPhone = ReturnType<typeof freshPhone>;
 
 const passing = {
   front: "mawqut" as AppId | "mawqut" | "home",
+  /** Null while Mawqut is not running. A run that background refresh starts has no screens until it is opened. */
+  run: null as { number: number; services: Services; stopper: AbortController; hasScreens: boolean } | null,
   sheet: null as ReactNode,
   banner: null as Reminder | null,
   /** Time skipped as if lived, which timers count too. */
@@ -48,13 +51,22 @@ export const onPhoneChange = (listener: () => void) => {
 
 /** Resolves once the change would survive a reload. */
 export const changePhone = (changes: Partial<Phone>) => {
+  const before = current.screenTime.reserve;
   current = { ...current, ...changes };
-  const kept = set("phone", { ...current, ...passing });
+  // The reserve is large, so it has a key of its own.
+  const { reserve, ...screenTime } = current.screenTime;
+  const kept = setMany([
+    ["phone", { ...current, ...passing, screenTime }],
+    ...(reserve === before ? [] : [["reserve", reserve] as [string, unknown]]),
+  ]);
   listeners.forEach((listener) => listener());
   return kept;
 };
 
-export const loadPhone = async () => (current = { ...current, ...(await get<Phone>("phone")) });
+export const loadPhone = async () => {
+  const [kept, reserve = null] = await getMany(["phone", "reserve"]);
+  return (current = { ...current, ...kept, screenTime: { ...current.screenTime, ...kept?.screenTime, reserve } });
+};
 
 export const usePhone = () => useSyncExternalStore(onPhoneChange, phone);
 

@@ -1,5 +1,5 @@
-import { RULE_TYPES, type Rule } from "../../Blocking/kinds/kinds";
-import { newRule } from "../../Blocking/rule";
+import type { Rule } from "../../Blocking/kinds/kinds";
+import { ruleFrom } from "../../Blocking/readyMade";
 import type { Language } from "../../Language/wording";
 import { settings, type Settings } from "../../Redux/slices/settings";
 import type { Documents } from "../../Redux/storage/format";
@@ -45,22 +45,19 @@ export const settingsIn = (placeId: PlaceId, language: Language): Settings => {
 
 /** A rule that blocks Instagram, unless told otherwise. */
 export const sampleRule = (id: string, changes: Partial<Rule> = {}): Rule =>
-  ({
-    ...newRule(id, changes.type ?? "prayer", 0),
-    appSelectionToken: tokenFor(["instagram"]),
-    appCount: 1,
-    ...changes,
-  }) as Rule;
+  ruleFrom({ appSelectionToken: tokenFor(["instagram"]), appCount: 1, ...changes }, id, 0);
+
+const SAMPLE_TYPES = ["prayer", "quran", "morningAdhkar", "eveningAdhkar"] as const;
 
 export const sampleDocuments = (size: SampleSize, language: Language, now: number): Documents => {
   const chosen = settingsIn("Cairo", language);
   const { zone } = PLACES.Cairo;
   const today = dayAt(zone, now);
   const rules = Array.from({ length: size.rules }, (_, index) => {
-    const type = RULE_TYPES[index % RULE_TYPES.length];
+    const type = SAMPLE_TYPES[index % SAMPLE_TYPES.length];
     return sampleRule(`sample-${index}`, {
       type,
-      ...(type === "prayer" && { leadMinutes: 15 - index / RULE_TYPES.length, returnApp: "instagram" }),
+      ...(type === "prayer" && { leadMinutes: 15 - index / SAMPLE_TYPES.length, returnApp: "instagram" }),
       ...(type === "quran" && { startTime: `20:${((19 + index) % 50) + 10}`, durationMinutes: null, pageTarget: 2 }),
     });
   });

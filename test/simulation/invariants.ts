@@ -1,11 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { isOpen } from "../../Blocking/occurrence";
 import { HORIZON } from "../../Blocking/plan";
 import { windowsBetween } from "../../Blocking/windows";
 import { selectWorkingRules } from "../../Redux/selectors/rules";
 import { selectLocalTimes } from "../../Redux/selectors/timetable";
-import { MAX_ACTIVITIES } from "../inMemoryScreenTime";
+import { MAX_ACTIVITIES } from "../screenTime/monitor";
 import { historyIn } from "../support/storedDocuments";
 
 const USER_SLICES = ["settings", "rules", "khatma", "pastKhatmas", "adhkar", "phrases", "dhikr", "tasks"];

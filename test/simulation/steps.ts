@@ -9,7 +9,7 @@ import { pauseChanged } from "../../Redux/slices/rules";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { taskAdded } from "../../Redux/slices/tasks";
 import { countItem } from "../../Redux/thunks/adhkar";
-import { endBlocks, endCurrentBlocks, repairBlocking } from "../../Redux/thunks/blocks";
+import { endCurrentBlocks, repairBlocking } from "../../Redux/thunks/blocks";
 import { retryWrite } from "../../Redux/thunks/data";
 import { countDhikr } from "../../Redux/thunks/dhikr";
 import { choosePlace } from "../../Redux/thunks/place";

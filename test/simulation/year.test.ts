@@ -1,4 +1,3 @@
-import { isOpen } from "../../Blocking/occurrence";
 import { sampleRule } from "../../dev/sample/sampleData";
 import { DAY } from "../../Timekeeping/days";
 import { randomFrom } from "../support/random";

@@ -97,6 +97,11 @@ export const previewDriver = (page) => {
       await app.getByRole("heading").first().waitFor();
     },
 
+    quit: async () => {
+      await driver.press("Quit Mawqut");
+      await page.locator('[data-running="false"]').waitFor({ state: "attached" });
+    },
+
     storedEntries: () => page.evaluate(exchange, ["mawqut", {}]),
     stored: async (name) => documentIn(new Map(Object.entries(await driver.storedEntries())), name),
     pendingReminders: async () => (await page.evaluate(exchange, ["keyval-store", {}])).phone.reminders ?? [],

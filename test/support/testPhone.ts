@@ -1,5 +1,6 @@
 import { PLACES } from "../../dev/phone/places";
 import { entriesOf, settingsIn } from "../../dev/sample/sampleData";
+import { selectUpcoming } from "../../Redux/selectors/occurrences";
 import { parseKey } from "../../Redux/storage/keys";
 import { createApp } from "../../Redux/store";
 import { instantOf } from "../../Timekeeping/zone";
@@ -39,6 +40,7 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
     beforeWrite: () => {},
     screenTime: inMemoryScreenTime({
       now: () => phone.now,
+      isInBackground: () => phone.presence === "background",
       askAccess: async () => true,
       askApps: async () => ["instagram"],
       initial: { ...freshScreenTime(), status: "approved" },
@@ -46,6 +48,8 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
 
     state: () => run.store.getState(),
     stored: (name) => documentIn(phone.entries, name),
+    /** Those begun and those to come. */
+    occurrences: () => [...phone.state().occurrences.live, ...selectUpcoming(phone.state())],
     settle: () => jest.runAllTimersAsync(),
     dispatch: (action) => run.store.dispatch(action),
     /** Gives the action's result once all is quiet, or nothing if the app stopped first. */

@@ -26,7 +26,7 @@ const read = (phone, items) => {
   return phone.settle();
 };
 const stateOf = (phone, ruleId, date = "2027-01-07") =>
-  phone.state().occurrences.live.find(({ id }) => id === `${ruleId}_${date}`)?.state;
+  phone.occurrences().find(({ id }) => id === `${ruleId}_${date}`)?.state;
 const itemsRead = (phone, period) => selectItemsRead(phone.state(), period, "full");
 const isShielded = (phone) => phone.screenTime.isShielded("instagram");
 

@@ -17,7 +17,7 @@ const launched = async (rules, at = "2027-01-07T20:35") => {
   const phone = testPhone({ rules, at });
   await phone.launch();
   const block = (id = "q") =>
-    phone.state().occurrences.live.find(({ ruleId, date }) => ruleId === id && date === phone.state().clock.today);
+    phone.occurrences().find(({ ruleId, date }) => ruleId === id && date === phone.state().clock.today);
   const pass = (seconds) => {
     phone.elapsed += seconds * SECOND;
     return phone.setClock(phone.now + seconds * SECOND);

@@ -37,7 +37,9 @@ test.each(scenarios)("$name", async ({ steps }) => {
     if ("at" in step) now = timeOf(step.at);
     if (step.revoke) screenTime.setStatus("denied");
     if (step.schedule)
-      await service.scheduleOccurrences(step.schedule.flatMap(blocksOf), shield).catch(() => (rejected = true));
+      await service
+        .scheduleOccurrences(step.schedule.flatMap(blocksOf), shield, { rules: [], days: [], endsAt: null })
+        .catch(() => (rejected = true));
     await lift(step.complete, "completed");
     await lift(step.skip, "skipped");
     if (step.cancelAll) await service.cancelAll();

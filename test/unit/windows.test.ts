@@ -1,4 +1,4 @@
-import { problemsWith } from "../../Blocking/problems";
+import { emptyShare, problemsWith } from "../../Blocking/problems";
 import { summaryOf } from "../../Blocking/summary";
 import { windowsOn } from "../../Blocking/windows";
 import { PLACES } from "../../dev/phone/places";
@@ -6,13 +6,23 @@ import { sampleRule } from "../../dev/sample/sampleData";
 import { wordingFor } from "../../Language/wording";
 import { timetableFor } from "../../Timekeeping/timetable";
 import { clockTimeAt, dayAt } from "../../Timekeeping/zone";
+import { NO_MOSQUE } from "../../Worship/mosque";
 
 const localTimesOf = (place) => ({
   zone: place.zone,
+  mosque: NO_MOSQUE,
+  hijriOffset: 0,
+  iftar: null,
   timetable: timetableFor(place, place.zone, { method: "Egypt", asrSchool: "standard" }),
 });
 const [cairo, london] = [PLACES.Cairo, PLACES.London].map(localTimesOf);
-const nowhere = { zone: cairo.zone, timetable: null };
+const nowhere = { ...cairo, timetable: null };
+
+const quiet = (from, until) => ({
+  type: "quiet",
+  from: { anchor: from, minutes: 0 },
+  until: { anchor: until, minutes: 0 },
+});
 
 /** "+" marks the next day. */
 const spans = (changes, date = "2027-01-07") => {
@@ -50,7 +60,12 @@ test.each([
   ["morning adhkar never start before Fajr", { type: "morningAdhkar", startTime: "04:00" }, ["05:20-12:01"]],
   ["evening adhkar run from Asr to Isha", { type: "eveningAdhkar" }, ["14:52-18:33"]],
   ["an end time overrides Isha", { type: "eveningAdhkar", endTime: "22:00" }, ["14:52-22:00"]],
-  ["a start that reaches its end blocks for an hour", { type: "eveningAdhkar", endTime: "14:00" }, ["14:52-15:52"]],
+  ["a start that reaches its end has no block", { type: "eveningAdhkar", endTime: "14:00" }, []],
+  ["an end at midnight follows a start at Asr", { type: "eveningAdhkar", endTime: "00:00" }, ["14:52-00:00+"]],
+  ["no block runs past its stated end", { type: "morningAdhkar", startTime: "04:00", endTime: "05:00" }, []],
+  ["a quiet time after midnight ends at that morning's Fajr", quiet("01:00", "fajr"), ["01:00-05:20"]],
+  ["one that starts after Fajr does not last a day", quiet("05:30", "fajr"), []],
+  ["one can run from prayer to prayer", quiet("isha", "sunrise"), ["18:33-06:52+"]],
 ])("%s", (_, changes, expected) => {
   expect(spans(changes)).toEqual(expected);
 });
@@ -62,13 +77,23 @@ test.each([
   [{ scope: "allExcept", appCount: 0 }, cairo, []],
   [{ leadMinutes: NaN }, cairo, ["outOfRange"]],
   [{ type: "quran", days: [] }, nowhere, ["noDay"]],
-  [{ type: "quran", startTime: "20:00", endTime: "20:00" }, cairo, ["endEqualsStart"]],
+  [{ type: "quran", startTime: "20:00", endTime: "20:00" }, cairo, ["endEqualsStart", "startPassesEnd"]],
   [{ type: "morningAdhkar" }, nowhere, ["startNeedsPlace", "endNeedsPlace"]],
-  [{ type: "eveningAdhkar", startTime: "18:00" }, london, ["startPassesEnd"]],
+  [{ type: "eveningAdhkar", startTime: "18:00" }, london, []],
+  [{ type: "morningAdhkar", startTime: "03:00", endTime: "04:00" }, cairo, ["startPassesEnd"]],
+  [quiet("fajr", "fajr"), cairo, ["endEqualsStart", "startPassesEnd"]],
+  [quiet("23:00", "fajr"), nowhere, ["endNeedsPlace"]],
+  [{ startsFrom: "iqama" }, cairo, ["noIqama"]],
   [{ type: "eveningAdhkar", startTime: "18:00", endTime: "21:00" }, london, []],
 ])("the editor's check %#", (changes, localTimes, expected) => {
   const problems = problemsWith(sampleRule("r", changes), localTimes, "2027-06-01");
   expect(Object.keys(problems).filter((name) => problems[name])).toEqual(expected);
+});
+
+test("the editor knows of a window that is empty for part of the year", () => {
+  const rule = sampleRule("r", { type: "eveningAdhkar", startTime: "18:00" });
+  expect(emptyShare(rule, london, "2027-06-01")).toBeGreaterThan(0);
+  expect(emptyShare(rule, cairo, "2027-06-01")).toBe(0);
 });
 
 test("a rule is summed up in one sentence", () => {
@@ -76,6 +101,9 @@ test("a rule is summed up in one sentence", () => {
     summaryOf(sampleRule("r", changes), wordingFor({ language: "en", digits: "western", uses24Hour: true }));
   expect(say({ prayers: ["fajr", "isha"], leadMinutes: 15, appCount: 3 })).toBe(
     "Blocks the 3 apps you chose from 15 minutes before Fajr and Isha until you have prayed.",
+  );
+  expect(say({ jumuahLeadMinutes: 45, enabled: false })).toBe(
+    "This rule is off. When on, it blocks the app you chose from the start of each prayer until you have prayed. On Friday, from 45 minutes before Jumu’ah.",
   );
   expect(say({ type: "quran", scope: "allExcept", days: [1, 4], pageTarget: 2 })).toBe(
     "Blocks all apps but one at 20:30 on Monday and Thursday until you have read 2 pages of Quran.",

@@ -19,6 +19,7 @@ const AccessNotice = () => {
       text={t(status === "failed" ? "access.failed" : "access.why")}
     >
       <Button
+        kind="outline"
         compact
         label={t("access.grant")}
         busy={status === "busy"}

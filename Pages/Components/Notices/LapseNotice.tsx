@@ -9,11 +9,11 @@ const LapseNotice = () => {
   const dispatch = useAppDispatch();
   const wording = useWording();
   const { t, joined } = wording;
-  const { list, lapsedIds } = useAppSelector(({ rules }) => rules);
+  const { list, lapsedIds, isLapseTold } = useAppSelector(({ rules }) => rules);
   const titles = list
     .filter(({ id, enabled }) => !enabled && lapsedIds.includes(id))
     .map((rule) => ruleTitle(rule, wording));
-  if (!titles.length) return null;
+  if (isLapseTold || !titles.length) return null;
 
   return (
     <Notice
@@ -21,7 +21,7 @@ const LapseNotice = () => {
       title={t("subscription.lapsed")}
       text={t("subscription.lapsedText", { rules: joined(...titles) })}
     >
-      <Button compact label={t("common.ok")} onPress={() => dispatch(lapseAcknowledged())} />
+      <Button kind="outline" compact label={t("common.ok")} onPress={() => dispatch(lapseAcknowledged())} />
     </Notice>
   );
 };

@@ -1,6 +1,6 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectSyncTrouble } from "../../../Redux/selectors/blocks";
-import { retrySync } from "../../../Redux/thunks/blocks";
+import { planRequested } from "../../../Redux/slices/sync";
 import { useWording } from "../hooks/appContext";
 import Button from "../Ui/Button";
 import Notice from "../Ui/Notice";
@@ -13,7 +13,7 @@ const SyncNotice = () => {
 
   return (
     <Notice icon="sync-alert" title={t(`access.${trouble}Failed`)} text={t(`access.${trouble}FailedText`)}>
-      <Button compact label={t("common.tryAgain")} onPress={() => dispatch(retrySync())} />
+      <Button kind="outline" compact label={t("common.tryAgain")} onPress={() => dispatch(planRequested())} />
     </Notice>
   );
 };

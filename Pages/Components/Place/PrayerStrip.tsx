@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
 
 import { RADIUS, SPACE } from "../../../Theme";
 import type { Day } from "../../../Timekeeping/days";
@@ -12,9 +13,10 @@ interface PrayerStripProps {
   date: Day;
   times: PrayerTimes;
   marked?: Prayer;
+  above?: (prayer: Prayer) => ReactNode;
 }
 
-const PrayerStrip = ({ date, times, marked }: PrayerStripProps) => {
+const PrayerStrip = ({ date, times, marked, above }: PrayerStripProps) => {
   const { sheet } = usePalette();
   const { t, shortTime, list } = useWording();
   const estimated = PRAYERS.filter((prayer) => times.estimated.includes(prayer)).map((prayer) =>
@@ -29,7 +31,12 @@ const PrayerStrip = ({ date, times, marked }: PrayerStripProps) => {
     <View style={styles.whole}>
       <View style={styles.strip}>
         {PRAYERS.map((prayer) => (
-          <View accessible key={prayer} style={[styles.prayer, prayer === marked && { backgroundColor: sheet }]}>
+          <View
+            accessible={!above}
+            key={prayer}
+            style={[styles.prayer, prayer === marked && { backgroundColor: sheet }]}
+          >
+            {above?.(prayer)}
             <Label kind="small" tone={prayer === marked ? "accent" : "soft"} centered>
               {t(`worship.${nameOnDay(prayer, date)}`)}
             </Label>

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
+import { kindOf } from "../../../Blocking/kinds/kinds";
 import { isBlocking } from "../../../Blocking/occurrence";
+import type { Worship } from "../../../Blocking/pause";
 import { worshipTitle } from "../../../Blocking/titles";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectActiveBlocks } from "../../../Redux/selectors/blocks";
@@ -16,6 +18,13 @@ interface BlockCardProps {
   /** Only a Quran block whose timer is waiting counts. */
   timedOnly?: boolean;
 }
+
+const UNTIL = {
+  prayer: "home.untilPrayed",
+  quran: "home.untilRead",
+  adhkar: "home.untilRead",
+  quiet: "home.untilTime",
+} as const satisfies Record<Worship, string>;
 
 const BlockCard = ({ timedOnly }: BlockCardProps) => {
   const { navigate } = useRoutes();
@@ -40,15 +49,9 @@ const BlockCard = ({ timedOnly }: BlockCardProps) => {
           {wording.t("home.blockedFor", { worship: worshipTitle(block, wording) })}
         </Label>
         <Label kind="small" tone="deep">
-          {wording.t(
-            timedOnly
-              ? "home.startTimer"
-              : isEarly
-                ? "home.wudu"
-                : block.type === "prayer"
-                  ? "home.untilPrayed"
-                  : "home.untilRead",
-          )}
+          {wording.t(timedOnly ? "home.startTimer" : isEarly ? "home.wudu" : UNTIL[kindOf(block).worship], {
+            time: wording.time(block.expiresAt),
+          })}
         </Label>
       </View>
       <Icon name="chevron-right" size={28} tone="deep" />

@@ -1,8 +1,9 @@
 import { useState } from "react";
 
 import type { Rule } from "../../../Blocking/kinds/kinds";
+import type { PickedApps } from "../../../Blocking/rule";
 import { useAppDispatch } from "../../../Redux/hooks";
-import { pickApps, requestAccess, type PickedApps } from "../../../Redux/thunks/permissions";
+import { pickApps, requestAccess } from "../../../Redux/thunks/permissions";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
 
@@ -10,21 +11,25 @@ export const useAppPicker = () => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const [status, attempt] = useAttempt();
-  const [lacksAccess, setLacksAccess] = useState(false);
+  const [problem, setProblem] = useState<"pickNeedsAccess" | "pickFailed" | null>(null);
 
   const pick = (rule: Rule, onPicked: (apps: PickedApps) => void) =>
     attempt(async () => {
-      const hasAccess = await dispatch(requestAccess()).catch(() => false);
-      setLacksAccess(!hasAccess);
-      const apps = hasAccess && (await dispatch(pickApps(rule)));
-      if (apps) onPicked(apps);
+      // The picker can stay open for longer than the deadline.
+      const onAnswer = (apps: PickedApps | null) => {
+        setProblem(null);
+        if (apps) onPicked(apps);
+      };
+      setProblem(null);
+      try {
+        if (await dispatch(requestAccess())) await dispatch(pickApps(rule, onAnswer));
+        else setProblem("pickNeedsAccess");
+      } catch {
+        setProblem("pickFailed");
+      }
     });
 
-  return {
-    pick,
-    isBusy: status === "busy",
-    problem: (status === "failed" && t("editor.pickFailed")) || (lacksAccess && t("editor.pickNeedsAccess")),
-  };
+  return { pick, isBusy: status === "busy", problem: problem && t(`editor.${problem}`) };
 };
 
 /*

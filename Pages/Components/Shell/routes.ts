@@ -18,6 +18,7 @@ export type Routes = Record<Tab, undefined> & {
   /** With a day, it opens on the timetable of that day's Hijri month. */
   Calendar: { timetableOf: string } | undefined;
   Usage: undefined;
+  Mosque: undefined;
   Location: undefined;
   PrayerSettings: undefined;
   Qibla: undefined;

@@ -10,6 +10,8 @@ interface StarBadgeProps {
   /** An icon or a number. */
   holds: IconName | number;
   filled?: boolean;
+  /** Outlined in the accent: it is the one to do now. */
+  lit?: boolean;
   size?: number;
 }
 
@@ -19,18 +21,18 @@ const POINTS = Array.from({ length: 16 }, (_, index) => {
   return `${(50 + radius * Math.sin(angle)).toFixed(2)},${(50 - radius * Math.cos(angle)).toFixed(2)}`;
 }).join(" ");
 
-const StarBadge = ({ holds, filled, size = 44 }: StarBadgeProps) => {
+const StarBadge = ({ holds, filled, lit, size = 44 }: StarBadgeProps) => {
   const { accent, outline } = usePalette();
   const { n } = useWording();
-  const tone = filled ? "deep" : "text";
+  const tone = filled ? "deep" : lit ? "accent" : "text";
   return (
     <View aria-hidden style={[styles.badge, { width: size, height: size }]}>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Polygon
           points={POINTS}
           fill={filled ? accent : "none"}
-          stroke={filled ? accent : outline}
-          strokeWidth={120 / size}
+          stroke={filled || lit ? accent : outline}
+          strokeWidth={(lit ? 200 : 120) / size}
         />
       </Svg>
       {typeof holds === "number" ? (

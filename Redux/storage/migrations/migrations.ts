@@ -1,5 +1,6 @@
 import type { Documents } from "../format";
 import { migrateTasks } from "./format2/daily";
+import { migrateOccurrences } from "./format2/occurrences";
 import { migrateRules } from "./format2/rules";
 import type { Migration } from "./migration";
 
@@ -7,7 +8,7 @@ import type { Migration } from "./migration";
 export type Migrations = Record<number, Migration[]>;
 
 export const MIGRATIONS: Migrations = {
-  2: [migrateTasks, migrateRules],
+  2: [migrateTasks, migrateOccurrences, migrateRules],
 };
 
 export const latestFormat = (migrations: Migrations): number => Math.max(...Object.keys(migrations).map(Number));

@@ -1,0 +1,75 @@
+import { z } from "zod";
+import { occurrenceFor, type Occurrence } from "./occurrence";
+import type { BlockWindow } from "./windows";
+
+import type { Day } from "../Timekeeping/days";
+import { subjectWith } from "./kinds/kinds";
+
+const noteSchema = subjectWith({ name: z.string(), zone: z.string(), date: z.iso.date(), dueAt: z.number() });
+
+type Told = Pick<Occurrence, "id" | "ruleId" | "startsAt" | "expiresAt">;
+type Shielding = Pick<Occurrence, "blocked" | "shieldedSince" | "wasHeldToEnd">;
+type Entry = Told & Shielding & { note: string };
+
+/** What Screen Time must keep with a window, for it to become history whatever has changed since. */
+export const noteOf = ({ id, ruleId, startsAt, expiresAt, ...rest }: BlockWindow): string => JSON.stringify(rest);
+
+export const windowOf = ({
+  blockKey,
+  state,
+  endedAt,
+  final,
+  lifting,
+  blocked,
+  shieldedSince,
+  wasHeldToEnd,
+  later,
+  isDoubtful,
+  ...window
+}: Occurrence): BlockWindow => window;
+
+const withShielding = (occurrence: Occurrence, entry: Entry | undefined): Occurrence => {
+  const told = entry?.blocked ?? [];
+  const shieldedSince = entry?.shieldedSince ?? null;
+  // The journal may have lost its earlier stretches, as when the clock went back.
+  const earlier = occurrence.blocked.filter(
+    ([from]) => from !== shieldedSince && !told.some(([start]) => start === from),
+  );
+  const next = {
+    ...occurrence,
+    blocked: [...earlier, ...told],
+    shieldedSince,
+    wasHeldToEnd: entry?.wasHeldToEnd ?? occurrence.wasHeldToEnd,
+  };
+  return JSON.stringify(next) === JSON.stringify(occurrence) ? occurrence : next;
+};
+
+/** Takes in what really shielded, and adds the blocks that began while the app was closed. */
+export const withJournal = (
+  live: Occurrence[],
+  journal: Entry[],
+  isBelieved: (entry: Entry) => boolean,
+): Occurrence[] => {
+  const entries = new Map(journal.map((entry) => [entry.id, entry]));
+  const next = live.map((each) => withShielding(each, entries.get(each.id)));
+  for (const { id } of live) entries.delete(id);
+
+  const byDate: Record<Day, Occurrence[]> = {};
+  for (const each of next) (byDate[each.date] ??= []).push(each);
+  for (const entry of [...entries.values()].filter(isBelieved)) {
+    const { id, ruleId, startsAt, expiresAt } = entry;
+    // The last release's plan has no notes.
+    const { data } = noteSchema.safeParse(JSON.parse(entry.note || "null"));
+    if (!data) continue;
+    const sameDay = (byDate[data.date] ??= []);
+    const begun = occurrenceFor({ ...data, id, ruleId, startsAt, expiresAt }, sameDay);
+    const occurrence = withShielding({ ...begun, state: "active" }, entry);
+    sameDay.push(occurrence);
+    next.push(occurrence);
+  }
+  return next;
+};
+
+/*
+Screen Time's journal is the only evidence that a block happened.
+*/

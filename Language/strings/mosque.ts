@@ -1,0 +1,36 @@
+import { bilingual } from "../bilingual";
+
+export const mosque = bilingual(
+  {
+    title: "My mosque",
+    detail: "Iqama and Jumu’ah times",
+    set: "Set my mosque’s times",
+    text: "A prayer rule can start from the iqama, and end by itself after the congregation.",
+    iqama: "Minutes from adhan to iqama",
+    minutes: "Minutes to the iqama of {{prayer}}",
+    adhan: "Adhan {{adhan}}",
+    both: "Adhan {{adhan}} · iqama {{iqama}}",
+    tooLate: "The iqama must fall within the time of {{prayer}}. Enter {{min}} to {{max}} minutes.",
+    hasJumuah: "It begins at a set time",
+    jumuahTime: "Khutba time",
+    notJumuah: "Choose a time from about Dhuhr ({{dhuhr}}) until before Asr ({{asr}}).",
+  },
+  {
+    title: "مسجدي",
+    detail: "مواعيد الإقامة والجمعة",
+    set: "حدّد مواعيد مسجدي",
+    text: "يمكن أن تبدأ قاعدة الصلاة من الإقامة، وأن تنتهي وحدها بعد الجماعة.",
+    iqama: "الدقائق بين الأذان والإقامة",
+    minutes: "الدقائق حتى إقامة {{prayer}}",
+    adhan: "الأذان {{adhan}}",
+    both: "الأذان {{adhan}}، والإقامة {{iqama}}",
+    tooLate: "يجب أن تقع الإقامة في وقت {{prayer}}. أدخل عدد الدقائق من {{min}} إلى {{max}}.",
+    hasJumuah: "تبدأ في وقت محدد",
+    jumuahTime: "وقت الخطبة",
+    notJumuah: "اختر وقتًا من قُرب الظهر ({{dhuhr}}) إلى ما قبل العصر ({{asr}}).",
+  },
+);
+
+/*
+The user's mosque.
+*/

@@ -1,0 +1,46 @@
+import { View } from "react-native";
+import { RULE_ICONS } from "./ruleIcons";
+
+import type { Rule } from "../../../Blocking/kinds/kinds";
+import { READY_MADE, ruleFrom } from "../../../Blocking/readyMade";
+import { goalOf } from "../../../Blocking/summary";
+import { ruleTitle } from "../../../Blocking/titles";
+import { useWording } from "../hooks/appContext";
+import { useRoutes } from "../Shell/routes";
+import Button from "../Ui/Button";
+import Dialog from "../Ui/Dialog";
+import Row from "../Ui/Row";
+
+const AddRuleDialog = ({ onClose }: { onClose: () => void }) => {
+  const { navigate } = useRoutes();
+  const wording = useWording();
+  const choose = (preset: Partial<Rule>) => {
+    onClose();
+    navigate("RuleEditor", { preset });
+  };
+  return (
+    <Dialog title={wording.t("rules.add")} onClose={onClose}>
+      <View>
+        {READY_MADE.map((preset, index) => {
+          const rule = ruleFrom(preset, "", 0);
+          return (
+            <Row
+              key={index}
+              star={RULE_ICONS[rule.type]}
+              title={ruleTitle(rule, wording)}
+              detail={goalOf(rule, wording)}
+              onPress={() => choose(preset)}
+            />
+          );
+        })}
+      </View>
+      <Button kind="quiet" label={wording.t("common.cancel")} onPress={onClose} />
+    </Dialog>
+  );
+};
+
+export default AddRuleDialog;
+
+/*
+Offers the ready-made rules. Each opens the editor, ready to save or to change.
+*/

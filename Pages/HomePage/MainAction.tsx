@@ -1,0 +1,65 @@
+import { shallowEqual } from "react-redux";
+import { StyleSheet, View } from "react-native";
+
+import { isBlocking, isPostponed } from "../../Blocking/occurrence";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { selectOwedPrayer } from "../../Redux/selectors/prayers";
+import { SPACE } from "../../Theme";
+import { isSamePrayer } from "../../Worship/prayers";
+import { useWording } from "../Components/hooks/appContext";
+import PrayedButton from "../Components/Prayers/PrayedButton";
+import BlockCard from "../Components/Rules/BlockCard";
+import LaterButton from "../Components/Rules/LaterButton";
+import { useRoutes } from "../Components/Shell/routes";
+import Hint from "../Components/Ui/Hint";
+import Icon from "../Components/Ui/Icon";
+import Line from "../Components/Ui/Line";
+import Tap from "../Components/Ui/Tap";
+
+const MainAction = () => {
+  const { navigate } = useRoutes();
+  const { t, time } = useWording();
+  const owed = useAppSelector(selectOwedPrayer, shallowEqual);
+  const block = useAppSelector((state) =>
+    selectActiveBlocks(state).find((each) => !!owed && each.type === "prayer" && isSamePrayer(each, owed)),
+  );
+  const openUntil = useAppSelector(({ clock }) => block && isPostponed(block, clock.now) && block.later?.until);
+  if (!owed) return <BlockCard />;
+
+  return (
+    <View>
+      <Line>
+        <PrayedButton due={owed} style={styles.prayed} />
+        {block && <LaterButton kind="outline" block={block} />}
+      </Line>
+      {block && (isBlocking(block) || !!openUntil) && (
+        <Tap onPress={() => navigate("Completion", { blockKey: block.key })} style={styles.standing}>
+          <Icon name={openUntil ? "lock-open-variant-outline" : "lock-outline"} size={16} tone="soft" />
+          <Hint style={styles.words}>
+            {openUntil ? t("completion.openUntil", { time: time(openUntil) }) : t("home.appsWait")}
+          </Hint>
+          <Icon name="chevron-right" size={16} tone="soft" />
+        </Tap>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  prayed: { flexGrow: 1 },
+  standing: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACE.xs,
+    marginBottom: -SPACE.m,
+  },
+  words: { flexShrink: 1 },
+});
+
+export default MainAction;
+
+/*
+"I prayed" for the prayer that is owed, with or without a rule. Otherwise the way to any block that is running.
+*/

@@ -1,0 +1,72 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
+import { selectRuleContext, selectWorkingRules } from "./rules";
+import { selectNow } from "./clock";
+import { selectIsDone, worshipOf } from "./done";
+import { selectNextPrayer } from "./timetable";
+import { selectCurrentPrayer } from "./prayers";
+import { memoizedOn } from "./memoize";
+
+import { FIRMNESS } from "../../Blocking/firmness";
+import { isActive, occurrenceFor } from "../../Blocking/occurrence";
+import { HORIZON, unsettled } from "../../Blocking/plan";
+import { windowsBetween } from "../../Blocking/windows";
+import { addDays } from "../../Timekeeping/days";
+import { startOfDay } from "../../Timekeeping/zone";
+import type { RootState } from "../state";
+
+export const selectLive = ({ occurrences }: RootState) => occurrences.live;
+
+export const selectActive = createSelector([selectLive], (live) => live.filter(isActive), {
+  memoizeOptions: { resultEqualityCheck: shallowEqual },
+});
+
+/** Those that touch the next 48 hours. */
+export const selectWindows = createSelector(
+  [selectWorkingRules, ({ rules }: RootState) => rules.pause, selectRuleContext, selectNow],
+  (rules, pause, context, now) => windowsBetween(rules, pause, context, now, now + HORIZON),
+  { memoize: lruMemoize },
+);
+
+/** Worship already done is never asked for again. */
+export const selectOwedWindows = memoizedOn(
+  (state) => [selectWindows(state), ...worshipOf(state)],
+  (state) => selectWindows(state).filter((window) => !selectIsDone(state, window)),
+);
+
+/** The occurrences still to begin, soonest first. */
+export const selectUpcoming = createSelector([selectOwedWindows, selectLive], (windows, live) =>
+  unsettled(windows, live).map((window) => occurrenceFor(window, live)),
+);
+
+/** The next moment at which anything starts, ends or is due. */
+export const selectNextBoundary = createSelector(
+  [
+    ({ clock }: RootState) => clock,
+    selectWindows,
+    selectActive,
+    ({ sync }: RootState) => sync.retryAt,
+    selectNextPrayer,
+    selectCurrentPrayer,
+  ],
+  ({ now, zone, today }, windows, active, retryAt, nextPrayer, currentPrayer) => {
+    const moments = [
+      ...windows.flatMap(({ startsAt, expiresAt }) => [startsAt, expiresAt]),
+      ...active.flatMap(({ dueAt, expiresAt, later }) => [
+        dueAt,
+        dueAt + FIRMNESS.firm.prayedAfter,
+        expiresAt,
+        later?.until ?? 0,
+      ]),
+      startOfDay(zone, addDays(today, 1)),
+      retryAt,
+      nextPrayer?.at ?? 0,
+      currentPrayer?.endsAt ?? 0,
+    ];
+    return Math.min(...moments.filter((at) => at > now));
+  },
+);
+
+/*
+The occurrences of the next 48 hours: those running, and those to come.
+*/

@@ -1,0 +1,57 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { addDays, daysFrom } from "../../Timekeeping/days";
+import { hijriDateFor, RAMADAN } from "../../Timekeeping/hijri";
+import { observanceOn } from "../../Timekeeping/observances";
+import { possibleReturns } from "../../Timekeeping/timeline";
+import { dayAt } from "../../Timekeeping/zone";
+import { comingRamadan, ramadanYearOn } from "../../Worship/ramadan";
+import type { RootState } from "../state";
+import { selectActiveRuleIds } from "./blocks";
+import { selectNow, selectToday } from "./clock";
+import { selectRules } from "./rules";
+import { selectTimetable } from "./timetable";
+
+const LAST_TEN_FROM = 21;
+/** How many days before Ramadan its set-up is offered. */
+const NOTICE_DAYS = 7;
+
+const selectOffset = ({ settings }: RootState) => settings.hijriOffset;
+
+export const selectRamadanYear = (state: RootState): number => comingRamadan(state.clock.today, selectOffset(state));
+
+/** The end of suhoor through the night before a fast, and iftar through its day. `night` is set in the last ten. */
+export const selectFast = createSelector(
+  [selectTimetable, selectToday, selectNow, selectOffset],
+  (timetable, today, now, offset) => {
+    const day = timetable && daysFrom(addDays(today, -1), 3).find((each) => timetable(each).maghrib > now);
+    if (!day || !ramadanYearOn(day, offset)) return undefined;
+    const { fajr, maghrib } = timetable(day);
+    const tonight = hijriDateFor(now < fajr ? day : addDays(day, 1), offset);
+    return {
+      ...(now < fajr ? ({ name: "suhoor", at: fajr } as const) : ({ name: "iftar", at: maghrib } as const)),
+      night: tonight.month === RAMADAN && tonight.day >= LAST_TEN_FROM ? tonight.day : undefined,
+    };
+  },
+);
+
+export const selectEid = (state: RootState) => {
+  const observance = observanceOn(hijriDateFor(state.clock.today, selectOffset(state)));
+  return observance === "eidAlFitr" || observance === "eidAlAdha" ? observance : undefined;
+};
+
+export const selectIsRamadanNear = (state: RootState): boolean =>
+  [0, NOTICE_DAYS].some((days) => ramadanYearOn(addDays(state.clock.today, days), selectOffset(state)));
+
+/** The rules made for a Ramadan that is over. They wait a day after a leap of the clock, which may be a wrong one. */
+export const selectSpentRuleIds = (state: RootState): string[] => {
+  const { clock, timeline } = state;
+  const year = comingRamadan(dayAt(clock.zone, Math.min(clock.now, ...possibleReturns(timeline))), selectOffset(state));
+  return selectRules(state).flatMap(({ id, ramadanOf }) =>
+    ramadanOf && ramadanOf < year && !selectActiveRuleIds(state).has(id) ? id : [],
+  );
+};
+
+/*
+What Ramadan and the Eids change on Home.
+*/

@@ -1,0 +1,74 @@
+import { createSelector, lruMemoize } from "@reduxjs/toolkit";
+
+import { kindOf, type Rule } from "../../Blocking/kinds/kinds";
+import { isActive, isBlocking, isPostponed, ranOut, type Occurrence } from "../../Blocking/occurrence";
+import { windowsOn, type BlockWindow } from "../../Blocking/windows";
+import type { RootState } from "../state";
+import { selectToday } from "./clock";
+import { selectIsDone, worshipOf } from "./done";
+import { memoizedOn } from "./memoize";
+import { selectLive, selectUpcoming } from "./occurrences";
+import { selectRuleContext, selectRules, selectWorkingRules } from "./rules";
+
+export interface RuleToday {
+  rule: Rule;
+  /** The one that matters now: the running one, else the next, else the last. */
+  window: BlockWindow;
+  blockKey?: string;
+  status: Occurrence["state"] | "unconfirmed" | "later" | "kept";
+}
+
+const selectTodaysWindows = createSelector(
+  [selectWorkingRules, selectToday, selectRuleContext, ({ rules }: RootState) => rules.pause],
+  (rules, today, context, pause) => rules.flatMap((rule) => windowsOn(rule, today, context, pause)),
+  { memoize: lruMemoize },
+);
+
+const statusOf = (occurrence: Occurrence, now: number): RuleToday["status"] => {
+  if (ranOut(occurrence) && occurrence.wasHeldToEnd && kindOf(occurrence).owesNothing(occurrence)) return "kept";
+  if (!isActive(occurrence) || isBlocking(occurrence)) return occurrence.state;
+  return isPostponed(occurrence, now) ? "later" : "unconfirmed";
+};
+
+export const isToCome = ({ status }: RuleToday): boolean =>
+  ["scheduled", "active", "unconfirmed", "later"].includes(status);
+
+const inputsOf = (state: RootState) => [
+  selectUpcoming(state),
+  selectTodaysWindows(state),
+  state.rules,
+  state.clock,
+  ...worshipOf(state),
+];
+
+/** Each rule that has a block today. What is still to come is first. */
+export const selectRulesToday = memoizedOn(inputsOf, (state: RootState): RuleToday[] => {
+  const { today, now } = state.clock;
+  const occurrences = [...selectLive(state), ...selectUpcoming(state)].filter(
+    (each) => each.date === today || isActive(each),
+  );
+  return selectRules(state)
+    .flatMap((rule): RuleToday[] => {
+      const isOwn = ({ ruleId, type }: BlockWindow) => ruleId === rule.id && type === rule.type;
+      const own = occurrences.filter(isOwn);
+      const open = own.find(isActive) ?? own.find((each) => each.state === "scheduled");
+      const last = selectTodaysWindows(state).findLast(isOwn);
+      if (!open && last && selectIsDone(state, last)) return [{ rule, window: last, status: "completed" }];
+      const shown = open ?? own.at(-1);
+      return shown
+        ? [
+            {
+              rule,
+              window: shown,
+              blockKey: isActive(shown) ? shown.blockKey : undefined,
+              status: statusOf(shown, now),
+            },
+          ]
+        : [];
+    })
+    .sort((a, b) => Number(isToCome(b)) - Number(isToCome(a)) || a.window.startsAt - b.window.startsAt);
+});
+
+/*
+Where each of today's rules stands.
+*/

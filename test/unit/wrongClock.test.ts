@@ -1,0 +1,77 @@
+import { pauseRules } from "../../Redux/thunks/rules";
+import { DAY, daysFrom } from "../../Timekeeping/days";
+import { blockingPhone, NO_USAGE, pray, skip } from "../support/blockingPhone";
+
+jest.useFakeTimers();
+
+const setClocks = async (phone, ...moments) => {
+  for (const moment of moments) await phone.setClock(moment);
+};
+
+test.each(["2027-01-12", "2028-03-01"])("a clock set to %s for a minute leaves no trace", async (wrongDay) => {
+  const phone = await blockingPhone();
+  await setClocks(phone, `${wrongDay}T09:00`, "2027-01-07T09:01");
+  await phone.act(pauseRules(["prayer"], 10));
+  await phone.setClock("2027-01-13T09:00");
+  for (const day of daysFrom("2027-01-07", 6)) expect(await phone.usage(day)).toEqual(NO_USAGE);
+  expect(phone.state().access.gap?.isTold ?? true).toBe(true);
+});
+
+test("“I prayed” under a clock that is a day ahead does not burn tomorrow's block, nor end today's", async () => {
+  const phone = await blockingPhone({ at: "2027-01-07T12:10" });
+  await phone.setClock("2027-01-08T12:10");
+  await phone.act(pray);
+  expect(await phone.blockedAt("2027-01-07T12:12")).toEqual([true]);
+  expect(await phone.blocksOn("2027-01-07")).toEqual(["Dhuhr 12:01 active"]);
+  phone.stop();
+  expect(await phone.blockedAt("2027-01-08T12:10")).toEqual([true]);
+  await phone.launch();
+  expect(phone.isBlocked()).toBe(true);
+});
+
+test("a skip survives a clock that runs ahead and comes back", async () => {
+  const phone = await blockingPhone({ at: "2027-01-07T12:10" });
+  await phone.act(skip);
+  expect(await phone.blockedAt("2027-02-07T12:10", "2027-01-07T12:12")).toEqual([true, false]);
+});
+
+test("a pause made under a wrong clock lasts its days from the true one", async () => {
+  for (const wrong of ["2027-01-12T09:00", "2027-01-02T09:00"]) {
+    const phone = await blockingPhone();
+    await phone.setClock(wrong);
+    await phone.act(pauseRules(["prayer"], 2));
+    expect(await phone.blockedAt("2027-01-07T09:02", "2027-01-08T12:30", "2027-01-09T12:30")).toEqual([
+      false,
+      false,
+      true,
+    ]);
+  }
+});
+
+test("a clock that is behind still blocks, deletes nothing, and leaves nothing", async () => {
+  const phone = await blockingPhone();
+  for (const day of daysFrom("2027-01-07", 4)) {
+    await phone.setClock(`${day}T12:30`);
+    await phone.act(pray);
+  }
+  const week = async () => {
+    const days = [];
+    for (const day of daysFrom("2027-01-02", 9)) days.push(await phone.blocksOn(day));
+    return days;
+  };
+  const before = await week();
+  expect(before.flat().filter((row) => row.endsWith("completed"))).toHaveLength(4);
+  expect(await phone.blockedAt("2027-01-02T12:30", "2027-01-10T12:31", "2027-01-07T15:30", "2027-01-10T12:32")).toEqual(
+    [true, false, true, false],
+  );
+  expect(await week()).toEqual(before);
+});
+
+test("a day that was really lived is not taken for a leap of the clock", async () => {
+  const phone = await blockingPhone({ at: "2027-01-07T12:10" });
+  phone.elapsed += DAY;
+  await phone.setClock("2027-01-08T12:10");
+  await phone.act(pray);
+  await setClocks(phone, "2027-01-07T12:11", "2027-01-08T12:12");
+  expect(phone.isBlocked()).toBe(false);
+});
