@@ -37,8 +37,8 @@ const MosquePage = ({ navigation }: PageProps<"Mosque">) => {
   const leave = () => navigation.isFocused() && navigation.goBack();
   const isChanged = Object.keys(typed).length > 0 || jumuahTime !== saved.jumuahTime;
   const frame = {
-    title: t("mosque.title"),
-    subtitle: t("mosque.text"),
+    title: t("iqama.title"),
+    subtitle: t("iqama.text"),
     onBack: isChanged ? () => setIsDiscarding(true) : leave,
   };
   if (!timetable)
@@ -64,20 +64,20 @@ const MosquePage = ({ navigation }: PageProps<"Mosque">) => {
 
   return (
     <Page {...frame} footer={<Button label={t("common.save")} disabled={isRefused} onPress={save} />}>
-      <Section title={t("mosque.iqama")}>
+      <Section title={t("iqama.iqama")}>
         {rows.map(({ prayer, text, max, minutes }) => {
           const [name, adhan] = [t(`worship.${prayer}`), timetable(today)[prayer]];
           return (
             <View key={prayer}>
               <Row
                 title={name}
-                detail={t(minutes ? "mosque.both" : "mosque.adhan", {
+                detail={t(minutes ? "iqama.both" : "iqama.adhan", {
                   adhan: time(adhan),
                   iqama: time(adhan + (minutes ?? 0) * MINUTE),
                 })}
                 control={
                   <Input
-                    label={t("mosque.minutes", { prayer: name })}
+                    label={t("iqama.minutes", { prayer: name })}
                     value={text}
                     isRefused={minutes === null}
                     keyboardType="number-pad"
@@ -87,22 +87,22 @@ const MosquePage = ({ navigation }: PageProps<"Mosque">) => {
                   />
                 }
               />
-              <Problem text={minutes === null && t("mosque.tooLate", { prayer: name, min: 0, max })} />
+              <Problem text={minutes === null && t("iqama.tooLate", { prayer: name, min: 0, max })} />
             </View>
           );
         })}
       </Section>
       <Section title={t("worship.jumuah")}>
         <ToggleRow
-          label={t("mosque.hasJumuah")}
+          label={t("iqama.hasJumuah")}
           value={!!jumuahTime}
           onChange={(isFixed) => setJumuahTime(isFixed ? FIRST_JUMUAH : null)}
         />
-        {!!jumuahTime && <TimeField label={t("mosque.jumuahTime")} value={jumuahTime} onChange={setJumuahTime} />}
+        {!!jumuahTime && <TimeField label={t("iqama.jumuahTime")} value={jumuahTime} onChange={setJumuahTime} />}
         <Problem
           text={
             isJumuahRefused &&
-            t("mosque.notJumuah", { dhuhr: time(timetable(today).dhuhr), asr: time(timetable(today).asr) })
+            t("iqama.notJumuah", { dhuhr: time(timetable(today).dhuhr), asr: time(timetable(today).asr) })
           }
         />
       </Section>

@@ -2,7 +2,7 @@ import type { Scope } from "../../Blocking/rule";
 import Chips from "../Components/Forms/Chips";
 import ToggleRow from "../Components/Forms/ToggleRow";
 import { useWording } from "../Components/hooks/appContext";
-import { useAppPicker } from "../Components/Rules/useAppPicker";
+import type { useAppPicker } from "../Components/Rules/useAppPicker";
 import Hint from "../Components/Ui/Hint";
 import Icon from "../Components/Ui/Icon";
 import Row from "../Components/Ui/Row";

@@ -29,7 +29,7 @@ const PrayerRows = (props: DraftProps<PrayerRule>) => {
   const unread = (value: number | null) => Number.isNaN(value) && t("editor.outOfRange");
   const lead = { min: 0, max: LIMITS.leadMinutes };
   const toMosque = (
-    <Button kind="outline" compact icon="mosque" label={t("mosque.set")} onPress={() => navigate("Mosque")} />
+    <Button kind="outline" compact icon="mosque" label={t("iqama.set")} onPress={() => navigate("Mosque")} />
   );
 
   return (

@@ -1,16 +1,16 @@
 import { selectLocalTimes } from "../../Redux/selectors/timetable";
 import { appFor } from "../../Redux/store";
-import { services } from "../../Services/Phone/services";
 import { DAY, HOUR, MINUTE } from "../../Timekeeping/days";
 import { prayersAfter } from "../../Timekeeping/timetable";
 import { instantOf } from "../../Timekeeping/zone";
 import { clock, letPass, setClock } from "../phone/clock";
+import { PLACES } from "../phone/places";
 import type { Pretend } from "../phone/services";
 import { usePhone } from "../phone/state";
 import { useLocalTime } from "./ClockFace";
 
 const ClockControls = ({ screenTime }: Pick<Pretend, "screenTime">) => {
-  const { run } = usePhone();
+  const { run, place } = usePhone();
   const nextPrayer = () => {
     const { zone, timetable } = run ? selectLocalTimes(appFor(run.services).store.getState()) : {};
     return zone && timetable ? prayersAfter(timetable, zone, clock.now(), 2)[0]?.at : undefined;
@@ -18,7 +18,7 @@ const ClockControls = ({ screenTime }: Pick<Pretend, "screenTime">) => {
   const jumpTo = (at: number | undefined) => at && setClock(at);
   const type = (typed: string) => {
     const [day = "", time] = typed.split("T");
-    if (time && /^20\d\d-/.test(day)) setClock(instantOf(services.device.regional().zone, day, time));
+    if (time && /^20\d\d-/.test(day)) setClock(instantOf(PLACES[place].zone, day, time));
   };
 
   return (

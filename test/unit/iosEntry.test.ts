@@ -26,7 +26,9 @@ const loadBundle = async (entries = {}) => {
   jest.useFakeTimers({ now: MORNING });
   const centre = notificationCentre();
   const { service } = inMemoryScreenTime({ now: Date.now, initial: { ...freshScreenTime(), status: "approved" } });
-  const schedule = jest.fn(service.scheduleOccurrences);
+  const schedule = jest.fn((blocks, look, reserve) =>
+    service.scheduleOccurrences(blocks, look, { ...reserve, days: reserve.days.map((day) => JSON.parse(day)) }),
+  );
   const ours = {
     MawqutScreenTime: { ...service, scheduleOccurrences: schedule, addListener: () => ({ remove: () => {} }) },
     StoreBilling: { currentEntitlement: async () => "unknown" },

@@ -1,7 +1,6 @@
 import { span } from "../../Content/Quran/divisions";
 import { SAMPLE_SIZES } from "../../dev/sample/sampleData";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
-import { endBlocks } from "../../Redux/thunks/blocks";
 import { countDhikr, savePhrase } from "../../Redux/thunks/dhikr";
 import { loadMonths } from "../../Redux/thunks/history";
 import { logPages, startNewKhatma, togglePage } from "../../Redux/thunks/quran";

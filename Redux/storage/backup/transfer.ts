@@ -1,5 +1,5 @@
 import type { Rule } from "../../../Blocking/kinds/kinds";
-import { isOpen } from "../../../Blocking/occurrence";
+import { isActive } from "../../../Blocking/occurrence";
 import { hasVoidApps } from "../../../Blocking/rule";
 import { subscriptionLapsed } from "../../slices/subscription";
 import { dataErased, documentsReplaced, rootReducer, type RootState } from "../../state";
@@ -14,7 +14,7 @@ export const withoutThisPhone = (state: RootState): RootState => {
     settings: { ...settings, lastSeen: settings.lastSeen && { ...settings.lastSeen, fix: null } },
     occurrences: {
       ...occurrences,
-      live: occurrences.live.flatMap((each) => (isOpen(each) ? [] : { ...each, lifting: false })),
+      live: occurrences.live.flatMap((each) => (isActive(each) ? [] : { ...each, lifting: false })),
     },
   };
 };

@@ -1,6 +1,6 @@
 import { bilingual } from "../bilingual";
 
-export const mosque = bilingual(
+export const iqama = bilingual(
   {
     title: "My mosque",
     detail: "Iqama and Jumu’ah times",
