@@ -52,15 +52,15 @@ const MonthView = ({ isHijri, month, chosen, choose, turnTo, onTimetable }: Mont
             <View onLayout={onMonthLayout} style={sheetStack}>
               <MonthHeading month={month} isHijri={isHijri} onTurn={turnTo} />
               <MonthGrid month={month} isHijri={isHijri} chosen={chosen.date} onChoose={show} />
+              <Button
+                compact
+                kind="plain"
+                icon="table-clock"
+                label={t("calendar.monthsTimetable")}
+                onPress={onTimetable}
+              />
             </View>
             <DayDetail {...chosen} />
-            <Button
-              compact
-              kind="plain"
-              icon="table-clock"
-              label={t("calendar.monthsTimetable")}
-              onPress={onTimetable}
-            />
             <Line spread>
               <Label role="heading" aria-level={2} kind="heading">
                 {t("tasks.title")}

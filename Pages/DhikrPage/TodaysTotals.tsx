@@ -1,71 +1,71 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
-import { shallowEqual } from "react-redux";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import {
-  selectCountedPhraseIds,
-  selectDhikrToday,
-  selectPhraseCount,
-  selectPhrases,
-} from "../../Redux/selectors/dhikr";
+import { selectCountsToday, selectDhikrToday, selectPhrases } from "../../Redux/selectors/dhikr";
 import { phraseChosen } from "../../Redux/slices/phrases";
 import { useWording } from "../Components/hooks/appContext";
+import Button from "../Components/Ui/Button";
+import Dialog from "../Components/Ui/Dialog";
 import Hint from "../Components/Ui/Hint";
-import Label from "../Components/Ui/Label";
-import Line from "../Components/Ui/Line";
 import Row from "../Components/Ui/Row";
 import { usePhraseName } from "./usePhraseName";
 
-interface TodaysTotalsProps {
-  /** Opposite the heading. */
-  children: ReactNode;
-}
-
-const Total = () => <Hint>{useWording().t("dhikr.total", { total: useAppSelector(selectDhikrToday) })}</Hint>;
-
-const PhraseTotal = ({ id }: { id: string }) => {
+const TodaysTotals = () => {
   const dispatch = useAppDispatch();
-  const { t } = useWording();
+  const { t, joined } = useWording();
   const nameOf = usePhraseName();
-  const count = useAppSelector((state) => selectPhraseCount(state, id));
-  const listed = useAppSelector(selectPhrases).find((phrase) => phrase.id === id);
+  const counts = useAppSelector(selectCountsToday);
+  const total = useAppSelector(selectDhikrToday);
+  const phrases = useAppSelector(selectPhrases);
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
+
+  const rowOf = ([id, count]: [string, number]) => {
+    const listed = phrases.find((phrase) => phrase.id === id);
+    const takeUp = () => {
+      dispatch(phraseChosen(id));
+      close();
+    };
+    return (
+      <Row
+        key={id}
+        star={count}
+        filled={listed && count >= listed.target}
+        title={nameOf(id)}
+        detail={t("dhikr.times", { count })}
+        onPress={listed && takeUp}
+      />
+    );
+  };
+
   return (
-    <Row
-      star={count}
-      filled={listed && count >= listed.target}
-      title={nameOf(id)}
-      detail={t("dhikr.times", { count })}
-      onPress={listed && (() => dispatch(phraseChosen(id)))}
-    />
+    <>
+      {total ? (
+        <Button
+          compact
+          kind="plain"
+          label={joined(t("dhikr.today"), t("dhikr.total", { total }))}
+          onPress={() => setIsOpen(true)}
+          style={styles.total}
+        />
+      ) : (
+        <Hint style={styles.hint}>{t("dhikr.nothingToday")}</Hint>
+      )}
+      {isOpen && (
+        <Dialog title={t("dhikr.today")} onClose={close}>
+          <View>{Object.entries(counts ?? {}).map(rowOf)}</View>
+          <Button kind="quiet" label={t("common.close")} onPress={close} />
+        </Dialog>
+      )}
+    </>
   );
 };
 
-const TodaysTotals = ({ children }: TodaysTotalsProps) => {
-  const { t } = useWording();
-  const ids = useAppSelector(selectCountedPhraseIds, shallowEqual);
-  return (
-    <View>
-      <Line spread>
-        <Line>
-          <Label role="heading" aria-level={2} kind="heading">
-            {t("dhikr.today")}
-          </Label>
-          {ids.length > 0 && <Total />}
-        </Line>
-        {children}
-      </Line>
-      {!ids.length && <Hint>{t("dhikr.nothingToday")}</Hint>}
-      {ids.map((id) => (
-        <PhraseTotal key={id} id={id} />
-      ))}
-    </View>
-  );
-};
+const styles = StyleSheet.create({ total: { flexGrow: 1 }, hint: { flexGrow: 1, flexBasis: 150 } });
 
 export default TodaysTotals;
 
 /*
-Each phrase counted today. A star fills at its target, and a tap takes that phrase up again. The parts that show a count
-subscribe by themselves, so a tap redraws nothing else.
+Today's total, which opens on each phrase's count. A star fills at its target, and a tap takes that phrase up again.
 */

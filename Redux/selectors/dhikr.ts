@@ -33,11 +33,9 @@ export const selectChosenPhrase = createSelector(
   (list, chosenId) => list.reduce((chosen, phrase) => (phrase.id === chosenId ? phrase : chosen)),
 );
 
-const selectCountsToday = ({ dhikr, clock }: RootState) => dhikr.days[clock.today];
+export const selectCountsToday = ({ dhikr, clock }: RootState) => dhikr.days[clock.today];
 
 export const selectPhraseCount = (state: RootState, id: string): number => selectCountsToday(state)?.[id] ?? 0;
-
-export const selectCountedPhraseIds = (state: RootState): string[] => Object.keys(selectCountsToday(state) ?? {});
 
 export const selectDhikrToday = (state: RootState): number => totalOf(selectCountsToday(state));
 

@@ -149,7 +149,8 @@ test("a task takes any day and a time after a prayer, and finishing it is all do
   await phone.field("Title").fill("Visit Uncle");
   await phone.field("Day").fill("2027-01-20");
   await phone.toggle("At a set time").click();
-  await phone.radio("After Asr").click();
+  await phone.radio("After a prayer").click();
+  await phone.radio("Asr").click();
   await phone.button("Save").click();
   await expect(phone.row("Visit Uncle")).toContainText("20 January · After Asr");
   await phone.setClock("2027-01-20T16:00");

@@ -1,5 +1,5 @@
 import { SAMPLE_SIZES } from "../../dev/sample/sampleData";
-import { back, button, cancel, tab, toggle } from "../support/tourSteps";
+import { back, button, cancel, radio, tab, toggle } from "../support/tourSteps";
 
 export default [
   { sample: SAMPLE_SIZES.usual, at: "2027-01-07T12:10" },
@@ -7,7 +7,7 @@ export default [
     tasks: [back, button("home.tasks", { count: 6 })],
     reorder: [button("tasks.reorder")],
     newTask: [button("tasks.add"), toggle("tasks.timed"), button("common.save")],
-    afterPrayer: [(phone) => phone.radio(phone.t("tasks.after", { prayer: phone.t("worship.asr") })).click()],
+    afterPrayer: [radio("tasks.afterPrayer")],
     calendar: [cancel, button("common.discard"), back, button("calendar.title")],
     hijri: [tab("calendar.hijri")],
     ramadan: [button("calendar.next"), button("calendar.next")],

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDueName } from "./useDueName";
 
 import { useAppDispatch } from "../../../Redux/hooks";
 import type { Task } from "../../../Redux/slices/tasks";
 import { checkTask } from "../../../Redux/thunks/tasks";
 import { SPACE } from "../../../Theme";
+import { prayerOf } from "../../../Timekeeping/dueTime";
 import { usePalette, useServices, useWording } from "../hooks/appContext";
 import Hint from "../Ui/Hint";
 import Label from "../Ui/Label";
@@ -26,17 +26,17 @@ const TaskRow = ({ task, showsDate, onEdit, onCheck, children }: TaskRowProps) =
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const { line } = usePalette();
-  const { t, date, joined } = useWording();
-  const nameOf = useDueName();
+  const { t, date, clock, joined } = useWording();
   const { title, done, dueTime, repeatDaily } = task;
 
   const check = () => {
     void dispatch(checkTask(task, !done));
     haptics.tap();
   };
+  const prayer = prayerOf(dueTime);
   const detail = joined(
     showsDate && date(task.date, "dayMonth"),
-    dueTime && nameOf(dueTime),
+    prayer ? t("tasks.after", { prayer: t(`worship.${prayer}`) }) : dueTime && clock(dueTime),
     repeatDaily && t("tasks.daily"),
   );
 

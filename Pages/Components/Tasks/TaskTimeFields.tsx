@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useAppSelector } from "../../../Redux/hooks";
-import { selectLocalTimes } from "../../../Redux/selectors/timetable";
+import { selectLocalTimes, selectNextPrayer } from "../../../Redux/selectors/timetable";
 import { HOUR } from "../../../Timekeeping/days";
 import { MINUTES_AFTER_PRAYER, prayerOf } from "../../../Timekeeping/dueTime";
 import { PRAYERS } from "../../../Timekeeping/methods";
@@ -11,13 +11,12 @@ import TimeField from "../Forms/TimeField";
 import ToggleRow from "../Forms/ToggleRow";
 import { useServices, useWording } from "../hooks/appContext";
 import Hint from "../Ui/Hint";
-import { useDueName } from "./useDueName";
 import type { TaskDraft } from "./useTaskDraft";
 
 const TaskTimeFields = ({ fields: { dueTime }, hasPassed, change }: TaskDraft) => {
   const { t, duration } = useWording();
   const { clock } = useServices();
-  const nameOf = useDueName();
+  const nextPrayer = useAppSelector(selectNextPrayer)?.prayer ?? "fajr";
   const { zone, timetable } = useAppSelector(selectLocalTimes);
   const reminds = useAppSelector(
     ({ settings, sync }) => settings.reminders.tasks && sync.reminderPermission === "granted",
@@ -32,10 +31,12 @@ const TaskTimeFields = ({ fields: { dueTime }, hasPassed, change }: TaskDraft) =
     change({ dueTime: time });
   };
 
-  const options = [
+  const kinds = [
     { value: clockTime, label: t("tasks.byClock") },
-    ...PRAYERS.map((value) => ({ value, label: nameOf(value) })),
+    { value: prayer ?? nextPrayer, label: t("tasks.afterPrayer") },
   ];
+  const prayers = PRAYERS.map((value) => ({ value, label: t(`worship.${value}`) }));
+  const choose = (value: string) => change({ dueTime: value });
   const note = [
     hasPassed && t("tasks.passed"),
     prayer && !timetable && t("tasks.noPlace"),
@@ -52,16 +53,12 @@ const TaskTimeFields = ({ fields: { dueTime }, hasPassed, change }: TaskDraft) =
       />
       {!!dueTime && (
         <>
-          {(timetable || prayer) && (
-            <Chips
-              columns={3}
-              label={t("tasks.when")}
-              options={options}
-              chosen={dueTime}
-              onPress={(value) => change({ dueTime: value })}
-            />
+          {(timetable || prayer) && <Chips label={t("tasks.when")} options={kinds} chosen={dueTime} onPress={choose} />}
+          {prayer ? (
+            <Chips columns={3} label={t("tasks.afterPrayer")} options={prayers} chosen={prayer} onPress={choose} />
+          ) : (
+            <TimeField label={t("tasks.time")} value={dueTime} onChange={setTime} />
           )}
-          {!prayer && <TimeField label={t("tasks.time")} value={dueTime} onChange={setTime} />}
           {!!note && <Hint>{note}</Hint>}
         </>
       )}
