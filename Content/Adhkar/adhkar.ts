@@ -16,11 +16,11 @@ export type AdhkarItem = {
   short: boolean;
   titleAr: string;
   titleEn: string;
-  translationEn: string;
+  transliteration: string;
   repeat: number;
   /** The hadith's number, or its volume and page ("10 / 120"). */
   source: { collection: Collection; number: string };
-} & ({ textAr: string } | { quran: string });
+} & ({ textAr: string; translationEn: string } | { quran: string });
 
 const setsOf = (period: Period) => {
   const full = (items as AdhkarItem[]).filter((item) => item.period === period);
@@ -30,5 +30,6 @@ const setsOf = (period: Period) => {
 export const ADHKAR = { morning: setsOf("morning"), evening: setsOf("evening") };
 
 /*
-The morning and evening adhkar of Hisn al-Muslim, in its order. The English is model-made.
+The morning and evening adhkar of Hisn al-Muslim, in its order. The English and the transliteration are model-made.
+A Quran passage takes its text and its meaning from Content/Quran.
 */

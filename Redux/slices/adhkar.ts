@@ -9,7 +9,11 @@ const periodSchema = z.object({
   preferredSet: z.enum(["short", "full"]),
 });
 
-export const adhkarSchema = z.object({ morning: periodSchema, evening: periodSchema });
+export const adhkarSchema = z.object({
+  morning: periodSchema,
+  evening: periodSchema,
+  showsTransliteration: z.boolean().optional(),
+});
 
 type PeriodState = z.infer<typeof periodSchema>;
 
@@ -19,9 +23,11 @@ const unread: PeriodState = {
   preferredSet: "short",
 };
 
+const initialState: z.infer<typeof adhkarSchema> = { morning: unread, evening: unread };
+
 export const adhkar = createSlice({
   name: "adhkar",
-  initialState: { morning: unread, evening: unread },
+  initialState,
   reducers: {
     adhkarCounted: (state, { payload }: PayloadAction<{ period: Period; day: string; id: string; count: number }>) => {
       const { period, day, id, count } = payload;
@@ -33,10 +39,13 @@ export const adhkar = createSlice({
     adhkarSetPreferred: (state, { payload }: PayloadAction<{ period: Period; set: AdhkarSet }>) => {
       state[payload.period].preferredSet = payload.set;
     },
+    transliterationShown: (state, { payload }: PayloadAction<boolean>) => {
+      state.showsTransliteration = payload;
+    },
   },
 });
 
-export const { adhkarCounted, adhkarSetPreferred } = adhkar.actions;
+export const { adhkarCounted, adhkarSetPreferred, transliterationShown } = adhkar.actions;
 
 /*
 The counts of the latest morning's and evening's adhkar. The short and full sets share them.

@@ -57,8 +57,7 @@ test("an item shows its Arabic, English and source, with the basmala before a wh
   await expect(phone.heading("Ayat al-Kursi")).toBeVisible();
   await expect(phone.text(basmala())).toHaveCount(0);
   await tap(phone, 1);
-  for (const text of [basmala(), "Say: He is Allah, the One.", "Abu Dawud 5082"])
-    await expect(phone.text(text)).toBeVisible();
+  for (const text of [basmala(), "He is God, the One.", "Abu Dawud 5082"]) await expect(phone.text(text)).toBeVisible();
   expect(await phone.count("awake")).toBe(1);
   await phone.button("Back").click();
   await expect.poll(() => phone.count("awake")).toBe(0);

@@ -21,7 +21,7 @@ test("every item has its own id, one kind of text, and a source that both langua
     expect(adhkar.ar[item.source.collection]).toContain("{{number}}");
     expect(item.source.number).toMatch(/^\d+( \/ \d+)?$/);
     expect(item.titleAr).not.toMatch(/[a-z]/i);
-    expect(item.titleEn + item.translationEn).toMatch(/^[ -~’]+$/);
+    expect(item.titleEn + item.transliteration + (item.translationEn ?? "")).toMatch(/^[ -~‘’]+$/);
   }
 });
 
@@ -37,6 +37,19 @@ test("every letter carries its vowel, but for long vowels and a silent lam", () 
   const unmarked = /[اآى]|(?<=\u064F\u0651?)و|(?<=\u0650\u0651?)ي|ل(?=.[\u064E-\u0650]?\u0651)/g;
   const words = written.flatMap(({ textAr }) => textAr.split(" "));
   expect(words.filter((word) => /[ء-ي](?![\u064B-\u0652])/.test(word.replace(unmarked, "-")))).toEqual([]);
+});
+
+test("each transliteration has the consonants of its Arabic, in order", () => {
+  // Left out: letters that are sometimes silent or a vowel (l, w, y, hamza), and the n of a case ending.
+  const latin = "b t th j h kh d dh r z s sh s d t z ‘ gh f q k m h (t|h)".split(" ");
+  const sounds = Object.fromEntries([..."بتثجحخدذرزسشصضطظعغفقكمهة"].map((letter, index) => [letter, latin[index]]));
+  for (const { id, quran, textAr, transliteration } of items) {
+    const passage = quran && passageAt(quran);
+    const arabic = textAr ?? [passage.heading, ...passage.ayat.map(({ text }) => text)].join(" ");
+    const pattern = [...arabic].flatMap((letter) => (sounds[letter] ? `(${sounds[letter]}){1,2}` : [])).join("");
+    const consonants = transliteration.toLowerCase().replace(/[aiulnwy’ .,-]/g, "");
+    expect([id, new RegExp(`^${pattern}$`).test(consonants)]).toEqual([id, true]);
+  }
 });
 
 test("a passage is the mushaf's own text, with the basmala before a whole surah only", () => {

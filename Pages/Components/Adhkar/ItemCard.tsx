@@ -1,22 +1,25 @@
 import { StyleSheet, View } from "react-native";
+import Transliteration from "./Transliteration";
 
 import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { passageAt } from "../../../Content/Adhkar/passage";
 import { RADIUS, SPACE } from "../../../Theme";
-import { useWording } from "../hooks/appContext";
-import { usePaper } from "../hooks/usePaper";
+import { usePalette, useWording } from "../hooks/appContext";
 import Ayat from "../Mushaf/Ayat";
 import Scripture from "../Mushaf/Scripture";
+import { useEnglishEdition, useMeaning } from "../Mushaf/useMeaning";
+import Button from "../Ui/Button";
 import Card from "../Ui/Card";
 import Label from "../Ui/Label";
 
 interface ItemCardProps {
   item: AdhkarItem;
   title: string;
+  isForBeginner: boolean;
 }
 
 const Passage = ({ reference }: { reference: string }) => {
-  const { ornament } = usePaper();
+  const { ornament } = usePalette();
   const { heading, ayat } = passageAt(reference);
   return (
     <View>
@@ -26,23 +29,42 @@ const Passage = ({ reference }: { reference: string }) => {
   );
 };
 
-const ItemCard = ({ item, title }: ItemCardProps) => {
+const PassageMeaning = ({ reference }: { reference: string }) => {
+  const { t } = useWording();
+  const { text, hasFailed, retry } = useMeaning(passageAt(reference).ayat, useEnglishEdition());
+  return hasFailed ? (
+    <Button compact kind="plain" label={t("adhkar.loadMeaning")} onPress={retry} />
+  ) : (
+    <Label centered tone="softInk">
+      {text ?? t("common.loading")}
+    </Label>
+  );
+};
+
+const ItemCard = ({ item, title, isForBeginner }: ItemCardProps) => {
   const { t, n, language } = useWording();
-  const { paper, softInk, ornament } = usePaper();
+  const { paper, ornament } = usePalette();
   const { collection, number } = item.source;
   return (
     <Card style={[styles.paper, { backgroundColor: paper }]}>
       <View style={[styles.frame, { borderColor: ornament }]}>
-        <Label role="heading" aria-level={2} kind="strong" centered style={{ color: ornament }}>
+        <Label role="heading" aria-level={2} kind="strong" centered tone="ornament">
           {title}
         </Label>
         {"quran" in item ? <Passage reference={item.quran} /> : <Scripture>{item.textAr}</Scripture>}
         {language === "en" && (
-          <Label centered style={{ color: softInk }}>
-            {item.translationEn}
-          </Label>
+          <>
+            <Transliteration text={item.transliteration} isOffered={isForBeginner} />
+            {"quran" in item ? (
+              <PassageMeaning reference={item.quran} />
+            ) : (
+              <Label centered tone="softInk">
+                {item.translationEn}
+              </Label>
+            )}
+          </>
         )}
-        <Label kind="caption" centered style={{ color: softInk }}>
+        <Label kind="caption" centered tone="softInk">
           {t(`adhkar.${collection}`, { number: n(number) })}
         </Label>
       </View>
@@ -58,5 +80,5 @@ const styles = StyleSheet.create({
 export default ItemCard;
 
 /*
-The open item on paper: its Arabic, its meaning in the English app, and its source.
+The open item on paper: its Arabic, its sound and meaning in the English app, and its source.
 */

@@ -1,0 +1,26 @@
+import { useRef, useState } from "react";
+
+/** An item's source and frame, which are not worth a sign. */
+const TAIL = 48;
+/** How much of the list's height a tap on the sign scrolls. */
+const STRIDE = 0.7;
+
+export const useMoreBelow = () => {
+  const measures = useRef({ itemEnd: 0, height: Infinity, scrolled: 0 });
+  const [hasMore, setHasMore] = useState(false);
+  return {
+    hasMore,
+    measure: (changed: Partial<typeof measures.current>) => {
+      const { itemEnd, height, scrolled } = Object.assign(measures.current, changed);
+      setHasMore(itemEnd - TAIL > scrolled + height);
+    },
+    nextOffset: () => {
+      const { itemEnd, height, scrolled } = measures.current;
+      return Math.min(scrolled + height * STRIDE, itemEnd - height);
+    },
+  };
+};
+
+/*
+Whether the open item goes on below what the list shows, and where to scroll for more of it.
+*/
