@@ -12,6 +12,7 @@ import { FONT_FILES } from "./Fonts";
 import Navigation from "./Navigation";
 import RestoredPage from "./Pages/BackupPage/RestoredPage";
 import ReturnToast from "./Pages/CompletionPage/ReturnToast";
+import TapCover from "./Pages/Components/Gestures/TapCover";
 import AppProvider from "./Pages/Components/Shell/AppProvider";
 import Toasts from "./Pages/Components/Ui/Toasts";
 import OnboardingPage from "./Pages/OnboardingPage/OnboardingPage";
@@ -61,6 +62,7 @@ const Screens = ({ onReady }: Pick<AppProps, "onReady">) => {
       <UnsavedNotice />
       <Toasts />
       <ReturnToast />
+      <TapCover />
     </>
   );
 };

@@ -1,3 +1,5 @@
+import { MAX_TYPED } from "./characters";
+
 export const DIGITS = ["arabic", "western"] as const;
 export type Digits = (typeof DIGITS)[number];
 
@@ -20,13 +22,18 @@ export const tidyTyped = (text: string): string =>
     .trim();
 
 export const parseNumber = (text: string): number | null => {
-  const plain = tidyTyped(text).replace(/[,٫]/, ".");
-  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
+  if (text.length > MAX_TYPED) return null;
+  const plain = tidyTyped(text).replace(/[,،٫]/, ".");
+  return /^[-+]?(\d+(\.\d*)?|\.\d+)$/.test(plain) ? Number(plain) : null;
 };
 
-/** A whole number from `min` to `max`, or null. */
+const IN_THOUSANDS = /^[1-9]\d{0,2}([.,،٫٬\s]\d{3})+$/;
+
+/** A whole number from `min` to `max`, or null. "1,000" is a thousand, and never one. */
 export const parseWhole = (text: string, min: number, max: number): number | null => {
-  const value = parseNumber(text);
+  if (text.length > MAX_TYPED) return null;
+  const plain = tidyTyped(text);
+  const value = parseNumber(IN_THOUSANDS.test(plain) ? plain.replace(/\D/g, "") : plain);
   return value !== null && Number.isInteger(value) && value >= min && value <= max ? value : null;
 };
 
@@ -43,10 +50,11 @@ export const tidyCoordinate = (text: string): string =>
 
 /** Decimal degrees or degrees, minutes and seconds, with a sign or a compass point. Null if unreadable or past 180. */
 export const parseCoordinate = (text: string): number | null => {
+  if (text.length > MAX_TYPED) return null;
   const [, before, sign, body, after] = /^([NSEW])?\s*([-+])?([^-+NSEW]+)([NSEW])?$/.exec(tidyCoordinate(text)) ?? [];
   const point = before ?? after;
   const isSouthOrWest = point === "S" || point === "W";
-  if (!body || /,\s/.test(body) || (before && after) || (sign && point && (sign === "-") !== isSouthOrWest))
+  if (!body || /[,،]\s/.test(body) || (before && after) || (sign && point && (sign === "-") !== isSouthOrWest))
     return null;
 
   const parts = body.split(/[\s°º˚:'"′″‘’“”]+/).filter(Boolean);

@@ -1,12 +1,15 @@
 import type { ReactNode } from "react";
+import { useRef } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { Dropdown as ElementDropdown } from "react-native-element-dropdown";
+import { Dropdown as ElementDropdown, type IDropdownRef } from "react-native-element-dropdown";
 
 import { RADIUS, SPACE, TARGET } from "../../../Theme";
+import TapCover from "../Gestures/TapCover";
 import { usePalette, useWording } from "../hooks/appContext";
 import { useChosenLook } from "../hooks/useChosenLook";
 import Icon from "../Ui/Icon";
 import Label, { type LabelProps } from "../Ui/Label";
+import Tap from "../Ui/Tap";
 import type { Option } from "./Chips";
 
 interface DropdownProps<Value> {
@@ -24,12 +27,16 @@ const Dropdown = <Value extends string>({ label, options, value, onChange, kind,
   const { t } = useWording();
   const { base, sheet, edge, backdrop } = usePalette();
   const look = useChosenLook();
+  const list = useRef<IDropdownRef>(null);
+  const choose = (option: Option<Value>) => {
+    list.current?.close();
+    onChange(option.value);
+  };
 
   // VoiceOver cannot enter the library's list, so it gets the options as actions on the closed field.
   const field = (
-    <View
-      accessible
-      role="button"
+    <Tap
+      onPress={() => list.current?.open()}
       onAccessibilityTap={() => AccessibilityInfo.announceForAccessibility(t("common.howToChoose"))}
       accessibilityActions={options.map((option) => ({ name: option.label, label: option.label }))}
       onAccessibilityAction={({ nativeEvent }) =>
@@ -46,19 +53,20 @@ const Dropdown = <Value extends string>({ label, options, value, onChange, kind,
         {children ?? <Label kind={kind ?? "strong"}>{options.find((option) => option.value === value)?.label}</Label>}
       </View>
       <Icon name="chevron-down" />
-    </View>
+    </Tap>
   );
 
   // The library reverses its own rows in Arabic, undoing iOS's mirroring, so each of its rows holds one view of ours.
   return (
     <ElementDropdown
+      ref={list}
       mode="auto"
       data={options.map((option) => ({ ...option, unspoken: undefined }))}
       labelField="label"
       valueField="value"
       itemAccessibilityLabelField="unspoken"
       value={value}
-      onChange={(option: Option<Value>) => onChange(option.value)}
+      onChange={choose}
       placeholder=""
       inverted={false}
       autoScroll={false}
@@ -68,10 +76,14 @@ const Dropdown = <Value extends string>({ label, options, value, onChange, kind,
       placeholderStyle={styles.hidden}
       containerStyle={[styles.list, { backgroundColor: sheet, borderColor: edge }]}
       flatListProps={{ accessibilityLabel: label, role: "radiogroup", initialNumToRender: options.length }}
+      // The list is a window of its own, and this is the library's one slot in it that does not scroll.
+      search
+      renderInputSearch={() => <TapCover />}
       renderLeftIcon={() => field}
       renderRightIcon={() => null}
       renderItem={(option: Option<Value>) => (
-        <View
+        <Tap
+          onPress={() => choose(option)}
           role="radio"
           aria-checked={option.value === value}
           style={[styles.line, styles.option, look(option.value === value)]}
@@ -80,7 +92,7 @@ const Dropdown = <Value extends string>({ label, options, value, onChange, kind,
             {option.label}
           </Label>
           {option.value === value && <Icon name="check" />}
-        </View>
+        </Tap>
       )}
     />
   );
@@ -109,7 +121,6 @@ const styles = StyleSheet.create({
     padding: 6,
     borderWidth: 1,
     borderRadius: RADIUS.card,
-    overflow: "hidden",
   },
   hidden: { display: "none" },
 });

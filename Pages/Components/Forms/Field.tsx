@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "../../../Theme";
@@ -9,15 +10,18 @@ interface FieldProps extends InputProps {
   problem?: string | false | null;
 }
 
-const Field = ({ problem, ...rest }: FieldProps) => (
-  <View style={styles.field}>
-    <Label aria-hidden kind="small" tone="soft">
-      {rest.label}
-    </Label>
-    <Input isRefused={!!problem} {...rest} />
-    <Problem text={problem} />
-  </View>
-);
+const Field = ({ problem, ...rest }: FieldProps) => {
+  const [refusal, setRefusal] = useState<string | null>(null);
+  return (
+    <View style={styles.field}>
+      <Label aria-hidden kind="small" tone="soft">
+        {rest.label}
+      </Label>
+      <Input isRefused={!!(refusal ?? problem)} onRefusal={setRefusal} {...rest} />
+      <Problem text={refusal ?? problem} />
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({ field: { gap: SPACE.xs } });
 

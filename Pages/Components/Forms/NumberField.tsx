@@ -12,6 +12,7 @@ import Stepper from "./Stepper";
 const NumberField = ({ label, value, min, max, onChange }: SliderProps) => {
   const { t, n } = useWording();
   const [typed, setTyped] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
   const isRefused = Number.isNaN(value);
 
   const type = (text: string) => {
@@ -20,6 +21,7 @@ const NumberField = ({ label, value, min, max, onChange }: SliderProps) => {
   };
   const choose = (chosen: number) => {
     setTyped(null);
+    setRefusal(null);
     onChange(chosen);
   };
   const range = { label, min, max, value: isRefused ? min : value, onChange: choose };
@@ -31,13 +33,14 @@ const NumberField = ({ label, value, min, max, onChange }: SliderProps) => {
           label={label}
           value={typed ?? (isRefused ? "" : n(value))}
           onChangeText={type}
-          isRefused={isRefused}
+          isRefused={isRefused || !!refusal}
+          onRefusal={setRefusal}
           keyboardType="number-pad"
           selectTextOnFocus
           style={styles.input}
         />
       </Stepper>
-      <Problem text={isRefused && t("common.wholeNumber", { min, max })} />
+      <Problem text={refusal ?? (isRefused && t("common.wholeNumber", { min, max }))} />
       <Slider {...range} />
     </View>
   );

@@ -25,7 +25,7 @@ const PageHeader = ({ title, subtitle, onBack, action, header }: PageHeaderProps
     <View style={[styles.header, { paddingTop: top + SPACE.m }]}>
       <View style={styles.line}>
         <View style={styles.side}>
-          {onBack && <IconButton icon="chevron-left" label={t("common.back")} onPress={() => onBack()} />}
+          {onBack && <IconButton icon="chevron-left" steps={false} label={t("common.back")} onPress={() => onBack()} />}
         </View>
         <Label role="heading" kind="title" centered style={styles.title}>
           {title}

@@ -3,9 +3,12 @@ import { Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { ReactNativeModal } from "react-native-modal";
 
 import { RADIUS, SPACE } from "../../../Theme";
+import { acceptTap } from "../Gestures/lastTap";
+import TapCover from "../Gestures/TapCover";
 import { usePalette } from "../hooks/appContext";
 import { InFrontContext } from "../hooks/inFrontContext";
 import Label from "./Label";
+import Toasts from "./Toasts";
 
 interface DialogProps {
   title: string;
@@ -24,7 +27,7 @@ const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
     <Pressable
       aria-hidden
       tabIndex={-1}
-      onPress={holdsInput ? undefined : onClose}
+      onPress={(event) => acceptTap(event) && !holdsInput && onClose()}
       style={[styles.outside, { backgroundColor: backdrop }]}
     />
   );
@@ -56,6 +59,8 @@ const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
           {children}
         </ScrollView>
       </View>
+      <Toasts />
+      <TapCover />
     </ReactNativeModal>
   );
 };

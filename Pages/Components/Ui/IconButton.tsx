@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { RADIUS } from "../../../Theme";
 import { usePalette } from "../hooks/appContext";
 import Icon, { type IconName } from "./Icon";
+import RapidTap from "./RapidTap";
 import Tap, { type TapProps } from "./Tap";
 
 interface IconButtonProps extends TapProps {
@@ -10,15 +11,21 @@ interface IconButtonProps extends TapProps {
   /** What VoiceOver says. */
   label: string;
   filled?: boolean;
+  /** Every tap counts, however fast. So it is for arrows, plus, minus and undo, unless this says otherwise. */
+  steps?: boolean;
 }
 
-const IconButton = ({ icon, label, filled, style, ...rest }: IconButtonProps) => {
+const STEPPING = /^(chevron|arrow|plus|minus|undo)/;
+
+const IconButton = ({ icon, label, filled, steps = STEPPING.test(icon), style, ...rest }: IconButtonProps) => {
   const { base } = usePalette();
-  return (
-    <Tap aria-label={label} style={[styles.circle, filled && { backgroundColor: base }, style]} {...rest}>
-      <Icon name={icon} size={filled ? 22 : 26} />
-    </Tap>
-  );
+  const props = {
+    "aria-label": label,
+    style: [styles.circle, filled && { backgroundColor: base }, style],
+    children: <Icon name={icon} size={filled ? 22 : 26} />,
+    ...rest,
+  };
+  return steps ? <RapidTap subject={icon} {...props} /> : <Tap {...props} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,15 +1,17 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 
 import { TARGET } from "../../../Theme";
+import { acceptTap, type Counted } from "../Gestures/lastTap";
 
 export interface TapProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const Tap = ({ style, disabled, ...rest }: TapProps) => (
+const Tap = ({ style, disabled, counted, onPress, ...rest }: TapProps & { counted?: Counted }) => (
   <Pressable
     role="button"
     disabled={disabled}
+    onPress={(event) => acceptTap(event, counted) && onPress?.(event)}
     style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     {...rest}
   />
@@ -24,5 +26,5 @@ const styles = StyleSheet.create({
 export default Tap;
 
 /*
-Anything that can be tapped: large enough for a thumb, and dimmed while pressed.
+Anything that can be tapped: large enough for a thumb, dimmed while pressed, and acting once on a double tap.
 */

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
@@ -16,8 +17,18 @@ interface Message {
   action?: { label: string; onPress: () => void };
 }
 
+let showing: Message | undefined;
+
+const present = (message: Message) => {
+  showing = message;
+  const onHide = () => {
+    if (showing === message) showing = undefined;
+  };
+  Toast.show({ type: "notice", props: message, visibilityTime: (message.action ? 8 : 4) * SECOND, onHide });
+};
+
 export const showToast = (message: Message) => {
-  Toast.show({ type: "notice", props: message, visibilityTime: (message.action ? 8 : 4) * SECOND });
+  present(message);
   AccessibilityInfo.announceForAccessibility([message.title, message.text].filter(Boolean).join(". "));
 };
 
@@ -42,19 +53,29 @@ const config: ToastConfig = {
 
 const BELOW_BACK_BUTTON = TARGET + SPACE.xl;
 
-const Toasts = () => (
-  <Toast
-    type="notice"
-    config={config}
-    topOffset={useSafeAreaInsets().top + BELOW_BACK_BUTTON}
-    animationConfig={useReducedMotion() ? { type: "timing", duration: 0 } : undefined}
-  />
-);
+const Toasts = () => {
+  // The library shows a toast in the newest of these. One that a dialog was showing as it closed moves to the one beneath.
+  useEffect(() => {
+    const earlier = showing;
+    return () => {
+      if (showing && showing !== earlier) present(showing);
+    };
+  }, []);
+
+  return (
+    <Toast
+      type="notice"
+      config={config}
+      topOffset={useSafeAreaInsets().top + BELOW_BACK_BUTTON}
+      animationConfig={useReducedMotion() ? { type: "timing", duration: 0 } : undefined}
+    />
+  );
+};
 
 const styles = StyleSheet.create({ toast: { alignSelf: "stretch", marginHorizontal: SPACE.m } });
 
 export default Toasts;
 
 /*
-Brief messages over the top of any screen, with at most one action.
+Brief messages over the top of any screen, with at most one action. A dialog covers the app's, so it has its own.
 */
