@@ -7,6 +7,7 @@ import { DarkTheme, NavigationContainer, useNavigationContainerRef } from "@reac
 // Pages
 import AboutPage from "./Pages/AboutPage/AboutPage";
 import AdhkarPage from "./Pages/AdhkarPage/AdhkarPage";
+import AlertsPage from "./Pages/AlertsPage/AlertsPage";
 import BlockingStatusPage from "./Pages/BlockingStatusPage/BlockingStatusPage";
 import CalendarPage from "./Pages/CalendarPage/CalendarPage";
 import CompletionPage from "./Pages/CompletionPage/CompletionPage";
@@ -19,7 +20,10 @@ import QuranPage from "./Pages/QuranPage/QuranPage";
 import ReaderPage from "./Pages/ReaderPage/ReaderPage";
 import RuleEditorPage from "./Pages/RuleEditorPage/RuleEditorPage";
 import RulesPage from "./Pages/RulesPage/RulesPage";
+import AppearancePage from "./Pages/SettingsPage/AppearancePage";
+import LanguagePage from "./Pages/SettingsPage/LanguagePage";
 import SettingsPage from "./Pages/SettingsPage/SettingsPage";
+import SubscriptionPage from "./Pages/SettingsPage/SubscriptionPage";
 import TasbihPage from "./Pages/TasbihPage/TasbihPage";
 import TasksPage from "./Pages/TasksPage/TasksPage";
 import UsagePage from "./Pages/UsagePage/UsagePage";
@@ -86,6 +90,10 @@ const Navigation = ({ isLaunch }: NavigationProps) => {
         <Screen name="Location" getComponent={() => LocationPage} />
         <Screen name="PrayerSettings" getComponent={() => PrayerSettingsPage} />
         <Screen name="Qibla" getComponent={() => QiblaPage} />
+        <Screen name="Alerts" getComponent={() => AlertsPage} />
+        <Screen name="Appearance" getComponent={() => AppearancePage} />
+        <Screen name="Language" getComponent={() => LanguagePage} />
+        <Screen name="Subscription" getComponent={() => SubscriptionPage} />
         <Screen name="BlockingStatus" getComponent={() => BlockingStatusPage} />
         <Screen name="About" getComponent={() => AboutPage} />
       </Navigator>

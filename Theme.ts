@@ -84,6 +84,8 @@ export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 20, xxl: 32 };
 export const RADIUS = { field: 14, card: 20, sheet: 40, pill: 28 };
 /** The least width and height of anything that can be tapped. */
 export const TARGET = 44;
+/** From the status bar to where a toast or a gesture no longer covers Back. */
+export const BELOW_BACK_BUTTON = TARGET + SPACE.xl;
 /** The width of the strip, at the screen's start side, from which a swipe goes back. */
 export const EDGE = 20;
 

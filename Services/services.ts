@@ -72,8 +72,10 @@ export interface Haptics {
 export interface Layout {
   /** The direction that this run of the app was started in. */
   isRtl: boolean;
-  /** iOS mirrors sliders, bars and `textAlign` in right-to-left layouts by itself; a browser does not. */
+  /** iOS mirrors bars and `textAlign` in right-to-left layouts by itself; a browser does not. */
   mirrorsControls: boolean;
+  /** The system's slider runs in the direction of the phone's language, whatever ours is. */
+  slidersRunRtl(): boolean;
   /** Fixes the direction, whatever the phone's language. If that changes it, the app restarts. */
   setDirection(rtl: boolean): void;
 }

@@ -16,6 +16,7 @@ export const subscription = bilingual(
     year_one: "{{price}} a year",
     year_other: "{{price}} every {{count}} years",
     buy: "Subscribe",
+    askAgain: "Ask again",
     renewal:
       "Payment is charged to your Apple Account. It renews by itself unless you cancel at least a day before the period ends, in your Apple Account’s settings.",
     restore: "Restore purchases",
@@ -64,6 +65,7 @@ export const subscription = bilingual(
     year_many: "{{price}} كل {{count}} سنة",
     year_other: "{{price}} كل {{count}} سنة",
     buy: "اشترك",
+    askAgain: "أعد الطلب",
     renewal:
       "يُخصم المبلغ من حساب أبل، ويتجدد الاشتراك تلقائيًا ما لم تُلغِه من إعدادات الحساب قبل نهاية المدة بيوم على الأقل.",
     restore: "استعادة المشتريات",

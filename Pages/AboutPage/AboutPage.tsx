@@ -25,10 +25,11 @@ const CREDITS = [
 ] as const;
 
 const AboutPage = ({ navigation }: PageProps<"About">) => {
-  const { t, n } = useWording();
+  const { t } = useWording();
   const link = useLink();
   const [showsNotice, setShowsNotice] = useState(false);
-  const version = product.version.split(".").map(n).join(".");
+  // In Arabic-Indic digits, whose zero is a dot, a version cannot be read.
+  const { version } = product;
 
   return (
     <Page title={t("about.title")} subtitle={t("about.version", { version })} onBack={navigation.goBack}>

@@ -7,41 +7,58 @@ import { useAppDispatch } from "../../Redux/hooks";
 import { changeLanguage } from "../../Redux/thunks/data";
 import { SPACE } from "../../Theme";
 import RestoreBackupButton from "../Components/Backup/RestoreBackupButton";
-import { usePalette } from "../Components/hooks/appContext";
+import { usePalette, useWording } from "../Components/hooks/appContext";
 import Button from "../Components/Ui/Button";
 import Label from "../Components/Ui/Label";
+import Line from "../Components/Ui/Line";
 import Sheet from "../Components/Ui/Sheet";
-import StarBadge from "../Components/Ui/StarBadge";
+import ShieldPicture from "./ShieldPicture";
 import type { StepProps } from "./step";
 
 const LanguageStep = ({ onDone }: Pick<StepProps, "onDone">) => {
   const dispatch = useAppDispatch();
   const { base } = usePalette();
+  const { language: current } = useWording();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.page, { backgroundColor: base, paddingTop: top }]}>
       <ScrollView tabIndex={0} contentContainerStyle={styles.welcome}>
-        <StarBadge holds="mosque" filled size={128} />
-        {LANGUAGES.map((language) => (
-          <View accessible key={language} accessibilityLanguage={language}>
-            <Label role="heading" kind={language === "ar" ? "display" : "title"} centered>
+        <Line style={styles.names}>
+          {LANGUAGES.map((language) => (
+            <Label key={language} role="heading" kind="title" accessibilityLanguage={language}>
               {common[language].appName}
             </Label>
-            <Label tone="soft" centered>
-              {onboarding[language].tagline}
+          ))}
+        </Line>
+        <ShieldPicture />
+        <View style={styles.promises}>
+          {[current, ...LANGUAGES.filter((language) => language !== current)].map((language, index) => (
+            <Label
+              key={language}
+              typed
+              centered
+              kind={index ? "small" : "strong"}
+              tone={index ? "soft" : "text"}
+              accessibilityLanguage={language}
+            >
+              {onboarding[language].promise}
             </Label>
-          </View>
-        ))}
+          ))}
+        </View>
       </ScrollView>
-      <Sheet style={[styles.choices, { paddingBottom: bottom + SPACE.xxl }]}>
-        {LANGUAGES.map((language) => (
-          <Button
-            key={language}
-            accessibilityLanguage={language}
-            label={settings[language][language]}
-            onPress={() => dispatch(changeLanguage(language)).then(onDone)}
-          />
-        ))}
+      <Sheet style={[styles.choices, { paddingBottom: bottom + SPACE.s }]}>
+        <Line>
+          {LANGUAGES.map((language) => (
+            <Button
+              key={language}
+              kind={language === current ? "main" : "outline"}
+              accessibilityLanguage={language}
+              label={settings[language][language]}
+              onPress={() => dispatch(changeLanguage(language)).then(onDone)}
+              style={styles.language}
+            />
+          ))}
+        </Line>
         <RestoreBackupButton />
       </Sheet>
     </View>
@@ -50,12 +67,15 @@ const LanguageStep = ({ onDone }: Pick<StepProps, "onDone">) => {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  welcome: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACE.l, padding: SPACE.xl },
-  choices: { flexGrow: 0, gap: SPACE.m, paddingHorizontal: SPACE.xl, paddingTop: SPACE.xxl },
+  welcome: { flexGrow: 1, alignItems: "center", justifyContent: "space-evenly", gap: SPACE.l, padding: SPACE.xl },
+  names: { gap: SPACE.l },
+  promises: { gap: SPACE.s, maxWidth: "100%" },
+  choices: { flexGrow: 0, gap: SPACE.xs, padding: SPACE.xl },
+  language: { flexGrow: 1, minWidth: "45%" },
 });
 
 export default LanguageStep;
 
 /*
-The first screen, in both languages at once.
+The first screen: what Mawqut does, in both languages at once.
 */

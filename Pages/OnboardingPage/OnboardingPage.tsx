@@ -86,5 +86,5 @@ const OnboardingPage = () => {
 export default OnboardingPage;
 
 /*
-From first launch to a working rule in six taps. Every step but the language can be put off.
+From first launch to a working rule in six taps. Only the language is required.
 */

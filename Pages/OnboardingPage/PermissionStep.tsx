@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
 import { useIsMounted } from "../Components/hooks/useIsMounted";
@@ -18,17 +20,19 @@ const PermissionStep = ({ name, icon, ask, frame, onDone }: PermissionStepProps)
   const { t } = useWording();
   const [status, attempt] = useAttempt();
   const isMounted = useIsMounted();
-  const allow = () => attempt(() => ask().then(() => isMounted() && onDone()));
+  const [hasFailed, setHasFailed] = useState(false);
+  if (status === "failed" && !hasFailed) setHasFailed(true);
+  const proceed = () => attempt(() => ask().then(() => isMounted() && onDone()));
   const footer = (
     <>
-      <Button label={t(`onboarding.${name}Allow`)} busy={status === "busy"} onPress={allow} />
-      <Button kind="quiet" label={t("common.notNow")} onPress={onDone} />
+      <Problem text={status === "failed" && t(`onboarding.${name}Failed`)} />
+      <Button label={t(hasFailed ? "common.tryAgain" : "common.continue")} busy={status === "busy"} onPress={proceed} />
+      {hasFailed && <Button kind="quiet" label={t("common.notNow")} onPress={onDone} />}
     </>
   );
   return (
     <Page {...frame} footer={footer}>
       <Hero icon={icon} title={t(`onboarding.${name}Title`)} text={t(`onboarding.${name}Text`)} />
-      <Problem text={status === "failed" && t(name === "access" ? "access.failed" : "recovery.crashed")} />
     </Page>
   );
 };
@@ -36,5 +40,6 @@ const PermissionStep = ({ name, icon, ask, frame, onDone }: PermissionStepProps)
 export default PermissionStep;
 
 /*
-Gives the reason for a permission before the system asks for it. Either answer moves on.
+Gives the reason for a permission before the system asks for it. Either answer moves on. App Review wants the refusal left
+to the system's own sheet, so there is a way round it only once it has failed to come.
 */

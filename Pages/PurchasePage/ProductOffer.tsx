@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { useAppDispatch } from "../../Redux/hooks";
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectIsPurchasePending } from "../../Redux/selectors/subscription";
 import { buy } from "../../Redux/thunks/subscription";
 import type { Product, PurchaseOutcome } from "../../Services/purchases";
 import { withTimeout } from "../../Services/withTimeout";
@@ -20,6 +21,7 @@ const ProductOffer = () => {
   const { purchases } = useServices();
   const [products, setProducts] = useState<Product[] | null>(null);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+  const isPending = useAppSelector(selectIsPurchasePending);
   const [status, attempt] = useAttempt();
 
   useEffect(() => {
@@ -56,11 +58,16 @@ const ProductOffer = () => {
           {t(`subscription.${product.period.unit}`, { price: product.price, count: product.period.count })}
         </Label>
       </Card>
-      {outcome === "pending" && <Notice icon="clock-outline" text={t("subscription.pending")} />}
+      {isPending && <Notice icon="clock-outline" text={t("subscription.pending")} />}
       <Problem
         text={status === "failed" ? t("subscription.failed") : outcome === "unverified" && t("subscription.unverified")}
       />
-      <Button label={t("subscription.buy")} busy={status === "busy"} onPress={() => attempt(subscribe)} />
+      <Button
+        kind={isPending ? "outline" : "main"}
+        label={t(isPending ? "subscription.askAgain" : "subscription.buy")}
+        busy={status === "busy"}
+        onPress={() => attempt(subscribe)}
+      />
     </>
   );
 };

@@ -13,13 +13,13 @@ import { selectRuleStatus } from "../../Redux/selectors/ruleStatus";
 import type { RootState } from "../../Redux/state";
 import { saveRule } from "../../Redux/thunks/rules";
 import Toggle from "../Components/Forms/Toggle";
+import SwipeToDelete from "../Components/Gestures/SwipeToDelete";
 import { useWording } from "../Components/hooks/appContext";
 import PatientConfirm from "../Components/Rules/PatientConfirm";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import { useRoutes } from "../Components/Shell/routes";
 import Row from "../Components/Ui/Row";
 import { showToast } from "../Components/Ui/Toasts";
-import SwipeToDelete from "./SwipeToDelete";
 
 interface RuleRowProps {
   rule: Rule;

@@ -1,78 +1,53 @@
-import { View } from "react-native";
-
+import { LANGUAGES } from "../../Language/wording";
 import { useAppSelector } from "../../Redux/hooks";
 import BackupRows from "../Components/Backup/BackupRows";
 import { useWording } from "../Components/hooks/appContext";
-import ReadingSize from "../Components/Mushaf/ReadingSize";
 import Page from "../Components/Shell/Page";
-import type { PageProps } from "../Components/Shell/routes";
-import Icon from "../Components/Ui/Icon";
-import Row from "../Components/Ui/Row";
-import Section from "../Components/Ui/Section";
-import ColorSetting from "./ColorSetting";
-import HijriSetting from "./HijriSetting";
-import LanguageSetting from "./LanguageSetting";
-import ReminderSetting from "./ReminderSetting";
 import ResetRow from "./ResetRow";
-import SubscriptionSetting from "./SubscriptionSetting";
+import SettingGroup from "./SettingGroup";
+import SettingLink from "./SettingLink";
 
-const onward = <Icon name="chevron-right" />;
-
-const SettingsPage = ({ navigation: { navigate } }: PageProps<"Settings">) => {
+const SettingsPage = () => {
   const { t, joined } = useWording();
   const city = useAppSelector(({ settings }) => settings.place?.cityName ?? t("place.missing"));
-  const calculation = useAppSelector(({ settings }) =>
-    joined(t(`methods.${settings.method}`), t(`prayerTimes.${settings.asrSchool}`)),
-  );
+  const method = useAppSelector(({ settings }) => t(`methods.${settings.method}`));
+  const isSubscriber = useAppSelector(({ subscription }) => subscription.isSubscriber);
 
   return (
     <Page title={t("tabs.Settings")}>
-      <LanguageSetting />
-      <Section icon="mosque" title={t("worship.prayer")}>
-        <View>
-          <Row
-            star="map-marker-outline"
-            title={t("place.title")}
-            detail={city}
-            end={onward}
-            onPress={() => navigate("Location")}
-          />
-          <Row
-            star="clock-outline"
-            title={t("prayerTimes.title")}
-            detail={calculation}
-            end={onward}
-            onPress={() => navigate("PrayerSettings")}
-          />
-        </View>
-      </Section>
-      <HijriSetting />
-      <ReminderSetting />
-      <ColorSetting />
-      <Section icon="format-size" title={t("settings.readingSize")}>
-        <ReadingSize />
-      </Section>
-      <SubscriptionSetting />
-      <Section icon="cellphone" title={t("common.appName")}>
-        <View>
-          <Row
-            star="shield-moon-outline"
-            title={t("status.title")}
-            detail={t("settings.statusDetail")}
-            end={onward}
-            onPress={() => navigate("BlockingStatus")}
-          />
-          <Row
-            star="information-variant"
-            title={t("about.title")}
-            detail={t("settings.aboutDetail")}
-            end={onward}
-            onPress={() => navigate("About")}
-          />
-          <BackupRows />
-          <ResetRow />
-        </View>
-      </Section>
+      <SettingGroup>
+        <SettingLink to="Location" star="map-marker-outline" title={t("place.title")} detail={city} />
+        <SettingLink to="PrayerSettings" star="clock-outline" title={t("prayerTimes.title")} detail={method} />
+        <SettingLink to="Alerts" star="bell-outline" title={t("settings.alerts")} />
+      </SettingGroup>
+      <SettingGroup>
+        <SettingLink
+          to="Appearance"
+          star="palette-outline"
+          title={t("settings.appearance")}
+          detail={t("settings.appearanceDetail")}
+        />
+        <SettingLink
+          to="Language"
+          star="translate"
+          title={t("settings.languageAndDate")}
+          detail={joined(...LANGUAGES.map((name) => t(`settings.${name}`)))}
+        />
+      </SettingGroup>
+      <SettingGroup>
+        <SettingLink
+          to="Subscription"
+          star="star-four-points-outline"
+          title={t("subscription.title")}
+          detail={t(isSubscriber ? "settings.subscribed" : "settings.notSubscribed")}
+        />
+        <SettingLink to="BlockingStatus" star="shield-moon-outline" title={t("status.title")} />
+        <SettingLink to="About" star="information-variant" title={t("about.title")} />
+      </SettingGroup>
+      <SettingGroup>
+        <BackupRows />
+        <ResetRow />
+      </SettingGroup>
     </Page>
   );
 };
@@ -80,5 +55,5 @@ const SettingsPage = ({ navigation: { navigate } }: PageProps<"Settings">) => {
 export default SettingsPage;
 
 /*
-Every setting, under icon-led pill headings. A change applies at once.
+A short list, with the settings themselves a level down. A change applies at once.
 */

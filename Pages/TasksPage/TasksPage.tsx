@@ -2,7 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { useState } from "react";
 import { shallowEqual } from "react-redux";
 
-import { useAppSelector } from "../../Redux/hooks";
+import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import {
   selectAreTasksDone,
   selectEarlierTasks,
@@ -10,7 +10,9 @@ import {
   selectLatestDay,
   selectTodaysTasks,
 } from "../../Redux/selectors/tasks";
+import { shiftTask } from "../../Redux/thunks/tasks";
 import { useSingleTap } from "../Components/Gestures/doubleTap";
+import DragList from "../Components/Gestures/DragList";
 import { useWording } from "../Components/hooks/appContext";
 import { useMonths } from "../Components/hooks/useMonths";
 import Page from "../Components/Shell/Page";
@@ -21,7 +23,6 @@ import Hero from "../Components/Ui/Hero";
 import Hint from "../Components/Ui/Hint";
 import IconButton from "../Components/Ui/IconButton";
 import ListHeading from "../Components/Ui/ListHeading";
-import DragList from "./DragList";
 import EarlierRow from "./EarlierRow";
 import LaterRow from "./LaterRow";
 import TodayRow from "./TodayRow";
@@ -32,6 +33,7 @@ const selectEarlierIds = createSelector([selectEarlierTasks], (tasks) => [...tas
 const selectLaterIds = createSelector([selectLaterTasks], (tasks) => [...tasks.keys()]);
 
 const TasksPage = ({ navigation }: PageProps<"Tasks">) => {
+  const dispatch = useAppDispatch();
   const { t } = useWording();
   const today = useAppSelector(selectLatestDay);
   const ids = useAppSelector(selectTodaysIds, shallowEqual);
@@ -66,6 +68,7 @@ const TasksPage = ({ navigation }: PageProps<"Tasks">) => {
       <DragList
         list={list}
         ids={ids}
+        onDrop={(id, places) => dispatch(shiftTask(id, places))}
         data={[...ids, ...earlierIds, ...laterIds]}
         onScrollToIndexFailed={onScrollToIndexFailed}
         ListHeaderComponent={

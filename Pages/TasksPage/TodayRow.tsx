@@ -3,8 +3,8 @@ import { memo } from "react";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectTodaysTasks } from "../../Redux/selectors/tasks";
 import type { Task } from "../../Redux/slices/tasks";
+import { DragHandle } from "../Components/Gestures/DragList";
 import TaskRow from "../Components/Tasks/TaskRow";
-import DragHandle from "./DragHandle";
 import MoveButtons from "./MoveButtons";
 
 interface TodayRowProps {

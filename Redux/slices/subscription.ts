@@ -1,7 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-export const subscriptionSchema = z.object({ isSubscriber: z.boolean(), waitingRuleId: z.string().nullable() });
+export const subscriptionSchema = z.object({
+  isSubscriber: z.boolean(),
+  waitingRuleId: z.string().nullable(),
+  /** When a purchase was left waiting for approval. */
+  pendingSince: z.number().optional(),
+});
 
 const initialState: z.infer<typeof subscriptionSchema> = {
   isSubscriber: false,
@@ -12,12 +17,14 @@ export const subscription = createSlice({
   name: "subscription",
   initialState,
   reducers: {
-    purchaseAwaited: (state, { payload }: PayloadAction<string | null>) => {
-      state.waitingRuleId = payload;
+    purchaseAwaited: (state, { payload }: PayloadAction<{ ruleId: string | null; at: number }>) => {
+      state.waitingRuleId = payload.ruleId ?? state.waitingRuleId;
+      state.pendingSince = payload.at;
     },
     subscribed: (state) => {
       state.isSubscriber = true;
       state.waitingRuleId = null;
+      delete state.pendingSince;
     },
     subscriptionLapsed: (state) => {
       state.isSubscriber = false;

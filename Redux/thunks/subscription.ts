@@ -17,10 +17,10 @@ export const applyEntitlement =
 /** Rejects when the store is unreachable or refuses. */
 export const buy =
   (productId: string): AppThunk<Promise<PurchaseOutcome>> =>
-  async (dispatch, getState, { purchases }) => {
+  async (dispatch, getState, { purchases, clock }) => {
     const { ruleId } = getState().offer;
     const outcome = await purchases.purchase(productId);
-    if (outcome === "purchased" || outcome === "pending") dispatch(purchaseAwaited(ruleId));
+    if (outcome === "purchased" || outcome === "pending") dispatch(purchaseAwaited({ ruleId, at: clock.now() }));
     if (outcome === "purchased") dispatch(applyEntitlement("active"));
     return outcome;
   };

@@ -1,11 +1,16 @@
 import { I18nManager } from "react-native";
 import Restart from "react-native-restart";
 
+import { getLocales } from "expo-localization";
+
 import type { Layout } from "../services";
 
 export const layout: Layout = {
   isRtl: I18nManager.isRTL,
   mirrorsControls: true,
+  // iOS gives an app the first of the user's languages that it has.
+  slidersRunRtl: () =>
+    getLocales().find(({ languageCode }) => languageCode === "ar" || languageCode === "en")?.languageCode === "ar",
   setDirection: (rtl) => {
     // English on an Arabic phone needs the first, and Arabic on an English phone the second.
     I18nManager.allowRTL(rtl);

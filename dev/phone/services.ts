@@ -87,6 +87,7 @@ export const phoneServices = () => {
     layout: {
       isRtl: phone().isRtl,
       mirrorsControls: false,
+      slidersRunRtl: () => false,
       setDirection: (isRtl) => isRtl !== phone().isRtl && changePhone({ isRtl }).then(() => window.location.reload()),
     },
     TimePicker,

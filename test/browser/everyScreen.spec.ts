@@ -3,7 +3,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { JOURNEYS, travel } from "../support/tour";
 import { expect, test } from "./preview";
 
-/** Runs in the page: whatever is written or spoken that has a Latin letter. */
+/** Runs in the page: whatever is written or spoken that has a Latin letter. A language goes by its own name. */
 const latinIn = (roots) =>
   roots
     .flatMap((root) => [...root.querySelectorAll("*")])
@@ -11,7 +11,7 @@ const latinIn = (roots) =>
       !element.children.length && element.textContent,
       ...["aria-label", "aria-valuetext", "placeholder", "title", "alt"].map((name) => element.getAttribute(name)),
     ])
-    .filter((text) => text && /[A-Za-z]/.test(text));
+    .filter((text) => text && /[A-Za-z]/.test(text.replace("English", "")));
 
 /** Runs in the page: text that reaches past the screen's side, or past the side of its own box. */
 const clippedIn = (roots) =>
@@ -28,6 +28,7 @@ const clippedIn = (roots) =>
 test("acceptance 11: switching to Arabic reloads the app from right to left", async ({ phone }) => {
   await phone.start();
   await phone.tab("Settings").click();
+  await phone.row("Language").click();
   await phone.radio("العربية").click();
   await phone.button("Reload now").click();
   const [home, settings] = [await phone.tab("الرئيسية").boundingBox(), await phone.tab("الإعدادات").boundingBox()];

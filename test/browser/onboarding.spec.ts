@@ -10,8 +10,12 @@ test("acceptance 1: a fresh install with location and MWL shows today's times, b
   await phone.row("Egyptian Survey Authority").click();
   await phone.radio("Muslim World League").click();
   await phone.button("Continue").click();
-  await phone.button("Not now").click();
-  await phone.button("Not now").click();
+  for (const step of ["Screen Time", "Reminders"]) {
+    await expect(phone.heading(step)).toBeVisible();
+    await expect(phone.app.getByRole("button")).toHaveCount(2);
+    await phone.button("Continue").click();
+    await phone.answerSheet(false);
+  }
 
   await expect(phone.text("Thursday 29 Rajab 1448 · 7 January 2027")).toBeVisible();
   await expect(phone.app.first()).toContainText(/Fajr5:27Dhuhr12:02Asr2:52Maghrib5:11Isha6:3[01]/);
@@ -33,9 +37,10 @@ for (const [language, name] of [
     await phone.button(t("place.useMine")).click();
     await phone.answerSheet();
     await phone.button(t("common.continue")).click();
-    await phone.button(t("onboarding.accessAllow")).click();
+    await phone.button(t("common.continue")).click();
     await phone.answerSheet();
-    await phone.button(t("onboarding.remindersAllow")).click();
+    await expect(phone.heading(t("onboarding.reminders"))).toBeVisible();
+    await phone.button(t("common.continue")).click();
     await phone.answerSheet();
     await expect(phone.text(t("onboarding.blocksAtOnce"))).toBeVisible();
     await phone.button(t("onboarding.turnOn")).click();
@@ -77,4 +82,29 @@ test("a location fix that never comes times out with a message", async ({ phone 
   await phone.button("Use my location").click();
   await expect(phone.text("could not be found in time")).toBeVisible({ timeout: 40_000 });
   await expect(phone.field("Search for a city")).toHaveValue("Cai");
+});
+
+test("the first screen shows the shield and says what Mawqut does in both languages, on a small phone too", async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 700 });
+  await phone.start({ fresh: true });
+  await expect(phone.app.getByRole("img", { name: /A shield covers the app/ })).toBeInViewport({ ratio: 1 });
+  await expect(phone.text("Distracting apps wait while you pray")).toBeInViewport({ ratio: 1 });
+  await expect(phone.text("تُحجب التطبيقات التي تشغلك")).toBeInViewport();
+});
+
+test("when Screen Time fails to ask, onboarding says so, and offers a retry and a way on", async ({ phone }) => {
+  await phone.start({ fresh: true });
+  await phone.button("English").click();
+  await phone.button("Not now").click();
+  await phone.choose("Calls", "fails");
+  await phone.button("Continue").click();
+  await expect(phone.text("iOS did not answer")).toBeVisible();
+  await expect(phone.button("Not now")).toBeVisible();
+  await phone.choose("Calls", "works");
+  await phone.button("Try again").click();
+  await phone.answerSheet();
+  await expect(phone.heading("Reminders")).toBeVisible();
 });

@@ -3,9 +3,12 @@ import { expect, sampleRule, test } from "./preview";
 test("the Hijri adjustment, digits and colour apply at once and survive a restart", async ({ phone }) => {
   await phone.start();
   await phone.tab("Settings").click();
+  await phone.row("Hijri date").click();
   await phone.button("Decrease: Adjust by days").click();
   await expect(phone.text("Today is 28 Rajab 1448")).toBeVisible();
   await phone.radio("١٢٣").click();
+  await phone.button("Back").click();
+  await phone.row("Appearance").click();
   await phone.radio("Plum").click();
   await phone.restart();
   await expect(phone.text("٢٨ Rajab ١٤٤٨")).toBeVisible();
@@ -22,6 +25,7 @@ test("each kind of notification can be turned off, and a block's leads to Comple
   await phone.start({ rules: [sampleRule("r", { leadMinutes: 10 })], phone: { notifications: "undetermined" } });
   const kinds = async () => [...new Set((await phone.pendingReminders()).map(({ id }) => id.split("_")[0]))].sort();
   await phone.tab("Settings").click();
+  await phone.row("Alerts and alarm").click();
   await phone.button("Allow notifications").click();
   await phone.answerSheet();
   await expect.poll(kinds).toEqual(["block", "coverage", "prayer"]);
@@ -71,4 +75,18 @@ test("a reset asks twice, lifts the shield and returns to onboarding", async ({ 
   await expect(phone.openedApp("instagram")).toBeVisible();
   await expect.poll(phone.pendingReminders).toEqual([]);
   expect(await phone.stored("rules")).toBeNull();
+});
+
+test("Arabic Settings and About name English and the licence rightly, and show no lone dot for a zero", async ({
+  phone,
+}) => {
+  await phone.start({ language: "ar" });
+  await phone.tab("الإعدادات").click();
+  await phone.row("اللغة").click();
+  await expect(phone.radio("English")).toBeVisible();
+  await expect(phone.text(/^صفر$/)).toBeVisible();
+  await phone.button("رجوع").click();
+  await phone.row("عن التطبيق").click();
+  await expect(phone.text(/^الإصدار \d+\.\d+\.\d+$/)).toBeVisible();
+  await expect(phone.row("جيونيمز")).toContainText("نَسب المُصنَّف");
 });

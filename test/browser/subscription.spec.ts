@@ -66,9 +66,39 @@ test("a pending purchase says so and turns the rule on when approved; a lapse tu
 test("Restore says when there is nothing to restore, and confirms a subscription", async ({ phone }) => {
   await phone.start();
   await phone.tab("Settings").click();
+  await phone.row("Subscription").click();
   await phone.button("Restore purchases").click();
   await expect(phone.text("no active subscription")).toBeVisible();
   await phone.choose("Entitlement", "active");
   await phone.button("Restore purchases").click();
+  await expect(phone.text("You are subscribed")).toBeVisible();
+});
+
+test("a pending purchase is still waiting when the sheet is opened again, until the request has run out", async ({
+  phone,
+}) => {
+  await meetTheLimit(phone, "pending");
+  await phone.button("Subscribe").click();
+  await expect(phone.dialog).toContainText("waiting for approval");
+  await phone.restart();
+  await phone.tab("Rules").click();
+  await phone.toggle("Fourth").click();
+  await expect(phone.dialog).toContainText("waiting for approval");
+  await phone.setClock("2027-01-08T09:30");
+  await expect(phone.button("Subscribe")).toBeVisible();
+  await expect(phone.dialog).not.toContainText("waiting for approval");
+});
+
+test("a toast shows inside an open dialog, and outlives one that closes", async ({ phone, page }) => {
+  await meetTheLimit(phone);
+  await page.evaluate(() => {
+    window.open = () => {
+      throw new Error("No browser");
+    };
+  });
+  await phone.button("Terms").click();
+  await expect(phone.dialog).toContainText("The link could not be opened");
+  await phone.button("Subscribe").click();
+  await expect(phone.dialog).toHaveCount(0);
   await expect(phone.text("You are subscribed")).toBeVisible();
 });

@@ -137,7 +137,12 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
         locate: async () => phone.fix,
       },
       haptics: { tap: () => {}, success: () => {} },
-      layout: { isRtl: phone.isRtl, mirrorsControls: true, setDirection: (isRtl) => (phone.isRtl = isRtl) },
+      layout: {
+        isRtl: phone.isRtl,
+        mirrorsControls: true,
+        slidersRunRtl: () => false,
+        setDirection: (isRtl) => (phone.isRtl = isRtl),
+      },
       files: {
         share: async (name, text) => (phone.file = { name, size: Buffer.byteLength(text), text: async () => text }),
         choose: async () => phone.file,

@@ -10,7 +10,7 @@ export default [
     methods: [row("methods.Egypt")],
     angles: [radio("methods.Custom")],
     access: [button("common.continue")],
-    reminders: [button("onboarding.accessAllow"), allow],
-    firstRule: [button("onboarding.remindersAllow"), allow],
+    reminders: [button("common.continue"), allow],
+    firstRule: [button("common.continue"), allow],
   },
 ];

@@ -2,8 +2,7 @@ import NativeSlider from "@react-native-community/slider";
 import { StyleSheet } from "react-native";
 
 import { TARGET } from "../../../Theme";
-import { usePalette } from "../hooks/appContext";
-import { useOwnMirroring } from "../hooks/useOwnMirroring";
+import { usePalette, useServices } from "../hooks/appContext";
 
 export interface SliderProps {
   label: string;
@@ -15,6 +14,7 @@ export interface SliderProps {
 
 const Slider = ({ label, value, min, max, onChange }: SliderProps) => {
   const { text, track } = usePalette();
+  const { layout } = useServices();
   return (
     <NativeSlider
       accessibilityLabel={label}
@@ -27,7 +27,7 @@ const Slider = ({ label, value, min, max, onChange }: SliderProps) => {
       step={1}
       onValueChange={(slid) => slid !== value && onChange(slid)}
       tapToSeek
-      inverted={useOwnMirroring()}
+      inverted={layout.isRtl !== layout.slidersRunRtl()}
       minimumTrackTintColor={text}
       maximumTrackTintColor={track}
       thumbTintColor={text}

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACE } from "../../../Theme";
+import EdgeSwipe from "../Gestures/EdgeSwipe";
 import { usePalette } from "../hooks/appContext";
 import Sheet, { sheetContent } from "../Ui/Sheet";
 import PageHeader, { type PageHeaderProps } from "./PageHeader";
@@ -40,6 +41,7 @@ const Page = ({ tabs, footer, ownScroll, children, ...header }: PageLayoutProps)
         )}
         {!!footer && <View style={styles.footer}>{footer}</View>}
       </Sheet>
+      {header.onBack && <EdgeSwipe onBack={header.onBack} />}
     </View>
   );
 };

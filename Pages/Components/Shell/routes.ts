@@ -22,6 +22,10 @@ export type Routes = Record<Tab, undefined> & {
   Location: undefined;
   PrayerSettings: undefined;
   Qibla: undefined;
+  Alerts: undefined;
+  Appearance: undefined;
+  Language: undefined;
+  Subscription: undefined;
   BlockingStatus: undefined;
   About: undefined;
 };

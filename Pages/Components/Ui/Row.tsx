@@ -8,7 +8,7 @@ import Label from "./Label";
 import StarBadge from "./StarBadge";
 import Tap from "./Tap";
 
-interface RowProps {
+export interface RowProps {
   star?: IconName | number;
   filled?: boolean;
   title: string;

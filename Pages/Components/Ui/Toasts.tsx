@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 
-import { SPACE, TARGET } from "../../../Theme";
+import { BELOW_BACK_BUTTON, SPACE } from "../../../Theme";
 import { SECOND } from "../../../Timekeeping/days";
 import { useReducedMotion } from "../hooks/appContext";
 import Button from "./Button";
@@ -50,8 +50,6 @@ const config: ToastConfig = {
     );
   },
 };
-
-const BELOW_BACK_BUTTON = TARGET + SPACE.xl;
 
 const Toasts = () => {
   // The library shows a toast in the newest of these. One that a dialog was showing as it closed moves to the one beneath.
