@@ -43,7 +43,6 @@ interface Held {
   edges: number[];
   offset: number;
   listHeight: number;
-  contentHeight: number;
 }
 
 interface Dragging {
@@ -90,13 +89,13 @@ const placeAt = (held: Held, distance: number) => {
 };
 
 /** Where the list is after some milliseconds with the row pulled this far. */
-const offsetAfter = (held: Held, pulled: number, offset: number, milliseconds: number) => {
+const offsetAfter = (held: Held, pulled: number, offset: number, contentHeight: number, milliseconds: number) => {
   "worklet";
   const { top, bottom, end } = boundsOf(held);
   const shift = SPACE.xl - held.offset + pulled;
   const past =
     pulled < 0 ? clamp(top + shift - TARGET, pulled, 0) : clamp(bottom + shift + TARGET - held.listHeight, 0, pulled);
-  const furthest = Math.min(held.contentHeight, SPACE.xl + end + TARGET) - held.listHeight;
+  const furthest = Math.min(contentHeight, SPACE.xl + end + TARGET) - held.listHeight;
   return clamp(
     offset + clamp(past * SCROLL.rate, -SCROLL.max, SCROLL.max) * milliseconds,
     0,
@@ -162,7 +161,9 @@ const DragList = ({ list, ids, onDrop, ...rest }: DragListProps) => {
   const [held, setHeld] = useState<Dragging["held"]>(null);
   const [passed, setPassed] = useState(0);
   const [heights] = useState(() => new Map<string, number>());
-  const sizes = useRef({ offset: 0, listHeight: 0, contentHeight: 0 });
+  const sizes = useRef({ offset: 0, listHeight: 0 });
+  // It grows during a drag, as more rows are drawn.
+  const contentHeight = useSharedValue(0);
 
   const onPass = useCallback(
     (rows: number) => {
@@ -177,7 +178,7 @@ const DragList = ({ list, ids, onDrop, ...rest }: DragListProps) => {
       "worklet";
       const row = inHand.get();
       if (!row) return;
-      const next = offsetAfter(row, pulled.get(), offset.get(), timeSincePreviousFrame ?? 0);
+      const next = offsetAfter(row, pulled.get(), offset.get(), contentHeight.get(), timeSincePreviousFrame ?? 0);
       if (next !== offset.get()) scrollTo(scroller, 0, next, false);
       offset.set(next);
       const { top, bottom, end } = boundsOf(row);
@@ -186,7 +187,7 @@ const DragList = ({ list, ids, onDrop, ...rest }: DragListProps) => {
       if (place !== to.get()) scheduleOnRN(onPass, Math.abs(place - row.from));
       to.set(place);
     },
-    [inHand, lift, offset, onPass, pulled, scroller, to],
+    [contentHeight, inHand, lift, offset, onPass, pulled, scroller, to],
   );
   const frames = useFrameCallback(follow, false);
 
@@ -230,7 +231,7 @@ const DragList = ({ list, ids, onDrop, ...rest }: DragListProps) => {
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (sizes.current.offset = nativeEvent.contentOffset.y)}
         onLayout={({ nativeEvent }) => (sizes.current.listHeight = nativeEvent.layout.height)}
-        onContentSizeChange={(_, height) => (sizes.current.contentHeight = height)}
+        onContentSizeChange={(_, height) => contentHeight.set(height)}
         {...rest}
       />
     </DragContext>

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, { cancelAnimation, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { SPACE } from "../../../Theme";
@@ -27,7 +27,10 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
       Gesture.Pan()
         .activeOffsetX([-SWIPE.slop, SWIPE.slop])
         .failOffsetY([-SWIPE.slop, SWIPE.slop])
-        .onStart(() => scheduleOnRN(setIsSwiping, true))
+        .onStart(() => {
+          cancelAnimation(translateX);
+          scheduleOnRN(setIsSwiping, true);
+        })
         .onUpdate(({ translationX }) => translateX.set(translationX))
         .onEnd(({ translationX }, isComplete) => {
           translateX.set(withTiming(0, SLIDE, (isFinished) => isFinished && scheduleOnRN(setIsSwiping, false)));

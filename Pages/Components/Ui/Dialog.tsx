@@ -59,7 +59,7 @@ const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
           {children}
         </ScrollView>
       </View>
-      <Toasts />
+      <Toasts inDialog />
       <TapCover />
     </ReactNativeModal>
   );

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useLayoutEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
@@ -17,18 +17,17 @@ interface Message {
   action?: { label: string; onPress: () => void };
 }
 
-let showing: Message | undefined;
+/** The app's place for toasts, then each open dialog's. */
+const hosts: ((message: Message | undefined) => void)[] = [];
+let showing: { message: Message; host: (typeof hosts)[number] | undefined } | undefined;
 
-const present = (message: Message) => {
-  showing = message;
-  const onHide = () => {
-    if (showing === message) showing = undefined;
-  };
-  Toast.show({ type: "notice", props: message, visibilityTime: (message.action ? 8 : 4) * SECOND, onHide });
+const showOnTop = (message: Message) => {
+  showing = { message, host: hosts.at(-1) };
+  for (const host of hosts) host(host === showing.host ? message : undefined);
 };
 
 export const showToast = (message: Message) => {
-  present(message);
+  showOnTop({ ...message });
   AccessibilityInfo.announceForAccessibility([message.title, message.text].filter(Boolean).join(". "));
 };
 
@@ -51,22 +50,35 @@ const config: ToastConfig = {
   },
 };
 
-const Toasts = () => {
-  // The library shows a toast in the newest of these. One that a dialog was showing as it closed moves to the one beneath.
-  useEffect(() => {
-    const earlier = showing;
-    return () => {
-      if (showing && showing !== earlier) present(showing);
-    };
-  }, []);
+const onHide = () => (showing = undefined);
 
+const Toasts = ({ inDialog }: { inDialog?: boolean }) => {
+  const [message, setMessage] = useState<Message>();
+  const { top } = useSafeAreaInsets();
+  const reducesMotion = useReducedMotion();
+
+  useLayoutEffect(() => {
+    hosts.splice(inDialog ? hosts.length : 0, 0, setMessage);
+    return () => {
+      hosts.splice(hosts.indexOf(setMessage), 1);
+      if (showing?.host === setMessage) showOnTop(showing.message);
+    };
+  }, [inDialog]);
+
+  useLayoutEffect(() => {
+    if (message) Toast.show({ props: message, visibilityTime: (message.action ? 8 : 4) * SECOND, onHide });
+  }, [message]);
+
+  // Of several, the library would use whichever drew last, so only one is ever mounted.
   return (
-    <Toast
-      type="notice"
-      config={config}
-      topOffset={useSafeAreaInsets().top + BELOW_BACK_BUTTON}
-      animationConfig={useReducedMotion() ? { type: "timing", duration: 0 } : undefined}
-    />
+    message && (
+      <Toast
+        type="notice"
+        config={config}
+        topOffset={top + BELOW_BACK_BUTTON}
+        animationConfig={reducesMotion ? { type: "timing", duration: 0 } : undefined}
+      />
+    )
   );
 };
 
@@ -75,5 +87,6 @@ const styles = StyleSheet.create({ toast: { alignSelf: "stretch", marginHorizont
 export default Toasts;
 
 /*
-Brief messages over the top of any screen, with at most one action. A dialog covers the app's, so it has its own.
+Brief messages over the top of any screen, with at most one action. A dialog covers the app's, so it has its own,
+and hands its message down when it closes.
 */
