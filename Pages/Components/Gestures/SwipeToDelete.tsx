@@ -49,7 +49,9 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
             <Icon name="trash-can-outline" tone="warning" />
           </View>
         )}
-        <Animated.View style={[{ backgroundColor: sheet }, moved]}>{children(isSwiping)}</Animated.View>
+        <Animated.View style={[{ backgroundColor: sheet }, isSwiping && styles.inHand, moved]}>
+          {children(isSwiping)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -57,6 +59,8 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
 
 const styles = StyleSheet.create({
   clip: { overflow: "hidden" },
+  // Letting go of a swipe is not a tap.
+  inHand: { pointerEvents: "none" },
   behind: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", padding: SPACE.xl },
 });
 
