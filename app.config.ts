@@ -5,7 +5,7 @@ import type { ExpoConfig } from "expo/config";
 import { bilingual } from "./Language/bilingual";
 import { common } from "./Language/strings/common";
 import product from "./product.json";
-import { PALETTES } from "./Theme";
+import { NIGHT_PALETTES, PALETTES } from "./Theme";
 
 // iOS shows these itself, in the phone's language.
 const { en, ar } = bilingual(
@@ -13,10 +13,13 @@ const { en, ar } = bilingual(
     CFBundleDisplayName: common.en.appName,
     NSLocationWhenInUseUsageDescription:
       "Mawqut uses your location to work out prayer times where you are. It never leaves your phone.",
+    // expo-location links Core Motion, and App Store Connect refuses an upload that does so without this.
+    NSMotionUsageDescription: "Mawqut does not read your motion or fitness activity, and never asks for it.",
   },
   {
     CFBundleDisplayName: common.ar.appName,
     NSLocationWhenInUseUsageDescription: "يستخدم موقوت موقعك لحساب مواقيت الصلاة حيث أنت، ولا يغادر موقعُك هاتفَك أبدًا.",
+    NSMotionUsageDescription: "لا يقرأ موقوت بيانات حركتك أو لياقتك، ولا يطلبها أبدًا.",
   },
 );
 
@@ -76,10 +79,18 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: en.NSMotionUsageDescription,
       },
     ],
-    ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 180, backgroundColor: PALETTES.teal.base }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 180,
+        backgroundColor: PALETTES.teal.base,
+        dark: { image: "./assets/splash.png", backgroundColor: NIGHT_PALETTES.teal.base },
+      },
+    ],
   ],
 };
 

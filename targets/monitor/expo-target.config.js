@@ -2,5 +2,4 @@ module.exports = require("../screenTimeTarget")({
   type: "device-activity-monitor",
   name: "MawqutMonitor",
   suffix: "monitor",
-  frameworks: ["ManagedSettings"],
 });

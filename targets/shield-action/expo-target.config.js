@@ -2,5 +2,5 @@ module.exports = require("../screenTimeTarget")({
   type: "shield-action",
   name: "MawqutShieldAction",
   suffix: "shield-action",
-  frameworks: ["UserNotifications"],
+  entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
 });

@@ -83,7 +83,10 @@ describe.each(Object.entries(EXTENSIONS))("%s", (point, principal) => {
   test("sits under the app's bundle id, with Screen Time and the App Group", () => {
     for (const settings of settingsOf(target())) {
       expect(settings.PRODUCT_BUNDLE_IDENTIFIER).toMatch(/^org\.example\.worship\.[^.]+$/);
-      expect(plistAt(settings.CODE_SIGN_ENTITLEMENTS)).toMatchObject(SCREEN_TIME);
+      expect(plistAt(settings.CODE_SIGN_ENTITLEMENTS)).toEqual({
+        ...SCREEN_TIME,
+        ...(principal === "ShieldActionExtension" && TIME_SENSITIVE),
+      });
     }
   });
 });
@@ -96,9 +99,13 @@ describe("the app", () => {
     }
   });
 
-  test("asks only for location while in use, once a release drops the development client's prompt", () => {
+  test("has only the location and motion strings, once a release drops the development client's prompt", () => {
     const prompts = Object.keys(infoOf(app)).filter((key) => key.endsWith("UsageDescription"));
-    expect(prompts).toEqual(["NSLocalNetworkUsageDescription", "NSLocationWhenInUseUsageDescription"]);
+    expect(prompts.sort()).toEqual([
+      "NSLocalNetworkUsageDescription",
+      "NSLocationWhenInUseUsageDescription",
+      "NSMotionUsageDescription",
+    ]);
     const scripts = app.props.buildPhases.map(({ props }) => props.shellScript).join();
     expect(scripts).toContain("Delete :NSLocalNetworkUsageDescription");
   });
@@ -145,10 +152,12 @@ describe("the app", () => {
     expect(stringsIn("en")).toEqual({
       CFBundleDisplayName: "Mawqut",
       NSLocationWhenInUseUsageDescription: expect.stringContaining("prayer times"),
+      NSMotionUsageDescription: expect.stringContaining("does not read"),
     });
     expect(stringsIn("ar")).toEqual({
       CFBundleDisplayName: "موقوت",
       NSLocationWhenInUseUsageDescription: expect.stringContaining("مواقيت الصلاة"),
+      NSMotionUsageDescription: expect.stringContaining("لا يقرأ"),
     });
     expect(Object.keys(info).filter((key) => key.endsWith("RTL"))).toEqual([]);
   });
