@@ -216,6 +216,11 @@ body > div:not([id]):empty {
   justify-content: center;
   padding: 20px;
 }
+.home-screen .home-bar {
+  flex-shrink: 0;
+  height: 28px;
+  background: linear-gradient(white, white) center / 100px 4px no-repeat;
+}
 .opened h2 {
   margin: 0;
 }

@@ -68,6 +68,7 @@ const HomeScreen = ({ screenTime }: Pick<Pretend, "screenTime">) => {
         </button>
       )}
       {screen()}
+      {front !== "home" && front !== "mawqut" && <button className="home-bar" aria-label="Go home" onClick={goHome} />}
     </section>
   );
 };

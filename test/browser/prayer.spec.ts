@@ -8,13 +8,11 @@ for (const language of ["en", "ar"]) {
   }) => {
     const { t } = phone;
     await phone.start({ language });
-    await phone.tab(t("tabs.Rules")).click();
-    await phone.button(t("rules.add")).click();
+    await phone.addRule(t("worship.allPrayers"));
     for (const prayer of ["fajr", "asr", "maghrib", "isha"]) await phone.checkbox(t(`worship.${prayer}`)).click();
-    await phone.field(t("editor.lead")).fill(phone.wording.n(15));
-    await phone.row(t("editor.selectedPick")).click();
-    await phone.pickApps("instagram");
+    await phone.inRow(t("editor.starts"), () => phone.field(t("editor.lead")).fill(phone.wording.n(15)));
     await phone.button(t("common.save")).click();
+    await phone.pickApps("instagram");
     await expect(phone.toggle(t("worship.dhuhr"))).toBeChecked();
 
     await phone.setClock("2027-01-07T11:45");
@@ -58,9 +56,8 @@ test("acceptance 9: after access is revoked, rules show that it is needed", asyn
   await phone.button("Grant access").click();
   await phone.answerSheet();
   await phone.row("Inactive – choose its apps again").click();
-  await phone.row("Choose apps to block").click();
-  await phone.pickApps("instagram");
   await phone.button("Save").click();
+  await phone.pickApps("instagram");
   await expect(phone.text("blocking now")).toBeVisible();
 });
 
@@ -69,7 +66,7 @@ test("opening the app during a block lands on Completion, which can be left", as
   await expect(phone.heading("It is time for Dhuhr")).toBeVisible();
   await phone.button("Back").click();
   await expect(phone.tab("Home")).toHaveAttribute("aria-selected", "true");
-  await phone.row("Apps blocked for Dhuhr").click();
+  await phone.row("Your apps wait until you have prayed").click();
   await expect(phone.button("I prayed")).toBeEnabled();
 });
 
@@ -77,7 +74,7 @@ test("one “I prayed” completes every rule for that prayer", async ({ phone }
   await phone.start({ rules: [dhuhrRule, sampleRule("all")], at: "2027-01-07T12:10" });
   await phone.button("I prayed").click();
   await phone.button("Done").click();
-  await expect(phone.row("All five prayers")).toContainText("1 prayed");
+  await expect(phone.checkbox("Dhuhr · Prayed")).toBeChecked();
   await phone.openApp("instagram");
   await expect(phone.openedApp("instagram")).toBeVisible();
 });
@@ -100,7 +97,7 @@ for (const behaviour of ["fails", "hangs"]) {
     await phone.start({ rules: [dhuhrRule], at: "2027-01-07T12:10" });
     await phone.choose("Calls", behaviour);
     await phone.button("I prayed").click();
-    await expect(phone.heading("Still blocked")).toBeVisible();
+    await expect(phone.text("Still blocked")).toBeVisible();
     await expect(phone.text("Your apps are open again")).toHaveCount(0);
     await phone.choose("Calls", "works");
     await phone.button("Try again").click();
@@ -114,7 +111,7 @@ test("a rule that could not be scheduled is kept, is not shown as blocking, and 
   await phone.tab("Rules").click();
   await phone.toggle("Dhuhr").click();
   await expect(phone.text("Blocking could not be updated")).toBeVisible();
-  await expect(phone.text("Not scheduled yet")).toBeVisible();
+  await expect(phone.text("Not confirmed by iOS")).toBeVisible();
   await phone.choose("Calls", "works");
   await phone.press("+1 min");
   await expect(phone.text("blocking now")).toBeVisible();
@@ -144,13 +141,13 @@ test("a block that starts while a dialog is open comes first, and the dialog ret
   await phone.start({ rules: [dhuhrRule] });
   await phone.tab("Rules").click();
   await phone.button("Pause rules").click();
-  await phone.radio("All rules").click();
+  await phone.checkbox("Quran rules").click();
   await phone.openApp("instagram");
   await phone.press("Next prayer");
   await phone.shield.getByText("Open the app to complete").click();
   await phone.button("I prayed").click();
   await phone.button("Done").click();
-  await expect(phone.radio("All rules")).toBeChecked();
+  await expect(phone.checkbox("Quran rules")).toBeChecked();
 });
 
 test("the shield leads to the new block, not to the Quran block that was finished before it", async ({ phone }) => {
@@ -165,7 +162,7 @@ test("the shield leads to the new block, not to the Quran block that was finishe
 
 test("a shield left by a plan that could not be replaced leads to Try again", async ({ phone }) => {
   await phone.start({ rules: [dhuhrRule] });
-  await expect.poll(async () => (await phone.stored("occurrences"))?.live[0].handedAt).toBeTruthy();
+  await phone.planned();
   await phone.choose("Calls", "fails");
   await phone.tab("Rules").click();
   await phone.toggle("Dhuhr").click();
@@ -186,4 +183,81 @@ test("blocks that run together can be skipped with one wait", async ({ phone }) 
   await phone.press("+1 min");
   await phone.button("Skip and unblock").click();
   await expect(phone.text("Your apps are open again")).toBeVisible();
+});
+
+test("after access returns, each rule is named and asks for its own apps", async ({ phone }) => {
+  const allowList = sampleRule("q", { type: "quran", scope: "allExcept", name: "Wird" });
+  await phone.start({ rules: [dhuhrRule, sampleRule("a", { type: "eveningAdhkar" }), allowList] });
+  await phone.planned();
+  await phone.quit();
+  for (const status of ["denied", "approved"]) await phone.choose("Access", status);
+  await phone.openApp("mawqut");
+  for (const [name, app] of [
+    ["Dhuhr", "instagram"],
+    ["Evening adhkar", "youtube"],
+    ["Wird", "messages"],
+  ]) {
+    await expect(phone.text(`“${name}” blocks nothing`)).toBeVisible();
+    await phone.button("Edit rule").click();
+    await expect(phone.text("iOS has forgotten this rule’s apps")).toBeVisible();
+    await phone.button("Save").click();
+    await phone.pickApps(app);
+  }
+  await expect
+    .poll(async () => (await phone.stored("rules")).list.flatMap((rule) => JSON.parse(rule.appSelectionToken).apps))
+    .toEqual(["instagram", "youtube", "messages"]);
+});
+
+test("Grant access and the app picker say so when a call hangs, and work at the next try", async ({ phone }) => {
+  await phone.start();
+  await phone.choose("Access", "denied");
+  await expect(phone.button("Grant access")).toBeVisible();
+  await phone.choose("Calls", "hangs");
+  await phone.button("Grant access").click();
+  await expect(phone.text("iOS did not give access")).toBeVisible();
+  await phone.choose("Calls", "works");
+  await phone.button("Grant access").click();
+  await phone.answerSheet();
+
+  await phone.addRule("All five prayers");
+  await phone.choose("Calls", "hangs");
+  await phone.button("Save").click();
+  await expect(phone.text("iOS could not show its list of apps")).toBeVisible();
+  await phone.choose("Calls", "works");
+  await phone.button("Save").click();
+  await phone.pickApps("instagram");
+  await expect(phone.toggle("All five prayers")).toBeChecked();
+});
+
+test("a prayer is confirmed before the block that follows, with its stars, the tasbih and a changing ayah", async ({
+  phone,
+}) => {
+  await phone.start({
+    rules: [sampleRule("all"), sampleRule("evening", { type: "eveningAdhkar" })],
+    at: "2027-01-07T15:00",
+  });
+  const ayah = () => phone.app.getByText(/[\u0671]/).textContent();
+  const atAsr = await ayah();
+  await phone.button("I prayed").click();
+  await expect(phone.heading("May Allah accept it")).toBeVisible();
+  await expect(phone.app.getByRole("checkbox", { checked: true })).toHaveAccessibleName("Asr · Prayed");
+  await phone.button(phone.t("dhikr.tasbih")).click();
+  await phone.button("Back").click();
+  await phone.button("Continue").click();
+  await expect(phone.heading("Evening adhkar")).toBeVisible();
+  await phone.press("Next prayer");
+  await phone.radio("Maghrib").click();
+  expect(await ayah()).not.toBe(atAsr);
+});
+
+test("Home leads with the prayer owed, with no rule, and then with the next", async ({ phone }) => {
+  await phone.start({ at: "2027-01-08T06:38" });
+  await expect(phone.heading("Fajr")).toBeVisible();
+  await expect(phone.text("ends in 14 minutes")).toBeVisible();
+  await expect(phone.text(/Jumu’ah in 5 hours/)).toBeVisible();
+  await phone.button("I prayed").click();
+  await expect(phone.heading("Jumu’ah")).toBeVisible();
+  await expect(phone.text("Sunrise 6:52")).toHaveCount(1);
+  await phone.checkbox("Fajr · Prayed").click();
+  await expect(phone.heading("Fajr")).toBeVisible();
 });

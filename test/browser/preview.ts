@@ -15,7 +15,15 @@ export const test = base.extend({
         return route.abort();
       },
     );
-    await run(Object.assign(previewDriver(page), { faults }));
+    const phone = previewDriver(page);
+    /** Opens Instagram, at this time if one is given, and expects a shield with this title, or none. */
+    const expectShield = async (title, at) => {
+      await phone.openApp("instagram");
+      if (at) await phone.setClock(at);
+      if (title) await expect(phone.shield, at).toContainText(title);
+      else await expect(phone.openedApp("instagram"), at).toBeVisible();
+    };
+    await run(Object.assign(phone, { faults, expectShield }));
     expect(faults).toEqual([]);
   },
 });

@@ -97,6 +97,10 @@ export const previewDriver = (page) => {
       await app.getByRole("heading").first().waitFor();
     },
 
+    /** Reminders are handed over after the plan. */
+    planned: async () => {
+      while (!(await driver.pendingReminders()).length) await page.waitForTimeout(100);
+    },
     quit: async () => {
       await driver.press("Quit Mawqut");
       await page.locator('[data-running="false"]').waitFor({ state: "attached" });
@@ -119,8 +123,8 @@ export const previewDriver = (page) => {
 
     /** Opens an app of the pretend phone, "mawqut" included. */
     openApp: async (id) => {
-      const close = homeScreen.locator(".opened button").last();
-      if (await close.count()) await close.click();
+      const homeBar = homeScreen.locator(".home-bar");
+      if (await homeBar.count()) await homeBar.click();
       await homeScreen.getByRole("button", { name: APP_NAMES[driver.wording.language][id], exact: true }).click();
     },
     /** The pretend app's own screen, which shows only if no shield is over it. */
@@ -130,6 +134,18 @@ export const previewDriver = (page) => {
       for (const id of ids)
         await driver.systemSheet.getByLabel(APP_NAMES[driver.wording.language][id], { exact: true }).check();
       await driver.answerSheet();
+    },
+
+    /** Opens one of the editor's rows, does the work in its dialog, and closes it. */
+    inRow: async (label, work) => {
+      await app.getByRole("button", { name: new RegExp(`^${label}`) }).click();
+      await work();
+      await driver.button(driver.t("common.done")).click();
+    },
+    addRule: async (title) => {
+      await driver.tab(driver.t("tabs.Rules")).click();
+      await driver.button(driver.t("rules.add")).click();
+      await driver.dialog.getByRole("button").filter({ hasText: title }).click();
     },
 
     screenshot: (path) => page.locator("main.phone").screenshot({ path }),

@@ -1,4 +1,4 @@
-import { back, button, close, control, tab } from "../support/tourSteps";
+import { back, button, close, control, row, tab } from "../support/tourSteps";
 
 export default [
   { settings: { place: null }, phone: { notifications: "denied" } },
@@ -9,7 +9,7 @@ export default [
     usage: [back, button("usage.title")],
     prayers: [tab("usage.prayers")],
     rules: [back, tab("tabs.Rules")],
-    editor: [button("rules.add"), button("common.save")],
+    editor: [button("rules.add"), row("worship.allPrayers"), button("common.save")],
     khatma: [back, tab("tabs.Quran")],
     pastKhatmas: [button("khatma.past")],
     dhikr: [close, tab("tabs.Dhikr")],
