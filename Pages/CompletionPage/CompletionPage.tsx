@@ -17,8 +17,8 @@ import type { PageProps } from "../Components/Shell/routes";
 import Hint from "../Components/Ui/Hint";
 
 /** Whether a block that is over stays on screen: a prayer to be confirmed, and a text so that nobody is stopped in mid-ayah. */
-const STAYS: Record<Worship, (block: Block) => boolean> = {
-  prayer: ({ state }) => state === "completed",
+const STAYS: Record<Worship, (block: Block, now: number) => boolean> = {
+  prayer: ({ state, expiresAt }, now) => state === "completed" && now < expiresAt,
   quran: ({ state }) => state !== "skipped",
   adhkar: ({ state }) => state === "expired",
   quiet: () => false,
@@ -34,7 +34,7 @@ const CompletionPage = ({ navigation, route: { params } }: PageProps<"Completion
   const last = useAppSelector((state) => selectBlockByKey(state, shown.key));
   const show = (key: string | undefined) => setShown({ params, key });
 
-  const block = last && (isActive(last) || STAYS[kindOf(last).worship](last)) ? last : active[0];
+  const block = last && (isActive(last) || STAYS[kindOf(last).worship](last, now)) ? last : active[0];
   // Someone who comes back into the app has left a finished block behind.
   if (params !== shown.params) show(params.blockKey ?? (last && isActive(last) ? last.key : undefined));
   else if (block && block.key !== shown.key) show(block.key);

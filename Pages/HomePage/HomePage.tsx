@@ -14,7 +14,7 @@ import Headline from "./Headline";
 import KhatmaCard from "./KhatmaCard";
 import MainAction from "./MainAction";
 import Tiles from "./Tiles";
-import TodaysRules from "./TodaysRules";
+import TodaysRules, { EarlierRules } from "./TodaysRules";
 import VoidAppsNotice from "./VoidAppsNotice";
 
 const HomePage = () => {
@@ -37,6 +37,7 @@ const HomePage = () => {
           <TodaysRules />
           <KhatmaCard />
           <Tiles />
+          <EarlierRules />
         </Sheet>
       </ScrollView>
     </View>

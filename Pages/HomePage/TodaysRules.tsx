@@ -1,10 +1,13 @@
-import { Fragment, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 
+import { isBlocking } from "../../Blocking/occurrence";
 import { goalOf } from "../../Blocking/summary";
 import { ruleTitle, worshipTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
-import { isToCome, selectRulesToday } from "../../Redux/selectors/today";
+import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { selectOwedPrayer } from "../../Redux/selectors/prayers";
+import { isToCome, selectRulesToday, type RuleToday } from "../../Redux/selectors/today";
 import { useWording } from "../Components/hooks/appContext";
 import AddRuleDialog from "../Components/Rules/AddRuleDialog";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
@@ -15,11 +18,47 @@ import Row from "../Components/Ui/Row";
 
 const SHOWN = 5;
 
-const TodaysRules = () => {
+const RuleLine = ({ rule, window, blockKey, status }: RuleToday) => {
   const { navigate } = useRoutes();
   const wording = useWording();
   const { t, joined, time } = wording;
+  return (
+    <Row
+      star={status === "completed" ? "check" : RULE_ICONS[rule.type]}
+      filled={status === "completed" || status === "kept"}
+      title={ruleTitle(rule, wording)}
+      detail={joined(
+        rule.type === "prayer" && rule.prayers.length > 1 && worshipTitle(window, wording),
+        t(`home.${status}`),
+        rule.type !== "prayer" && goalOf(rule, wording),
+      )}
+      end={<Hint>{time(window.startsAt)}</Hint>}
+      onPress={() => (blockKey ? navigate("Completion", { blockKey }) : navigate("RuleEditor", { ruleId: rule.id }))}
+    />
+  );
+};
+
+export const EarlierRules = () => {
+  const { t } = useWording();
+  const earlier = useAppSelector(selectRulesToday).filter((each) => !isToCome(each));
+  return (
+    earlier.length > 0 && (
+      <View>
+        <ListHeading title={t("home.earlier")} />
+        {earlier.slice(-SHOWN).map((each) => (
+          <RuleLine key={each.rule.id} {...each} />
+        ))}
+      </View>
+    )
+  );
+};
+
+const TodaysRules = () => {
+  const { navigate } = useRoutes();
+  const { t } = useWording();
   const today = useAppSelector(selectRulesToday);
+  // The card above already stands for that block.
+  const carded = useAppSelector((state) => !selectOwedPrayer(state) && selectActiveBlocks(state).find(isBlocking)?.key);
   const hasRules = useAppSelector(({ rules }) => rules.list.length > 0);
   const [isAdding, setIsAdding] = useState(false);
   const toRules = { detail: t("home.seeRules"), onPress: () => navigate("Rules") };
@@ -33,37 +72,19 @@ const TodaysRules = () => {
     );
   if (!today.length) return <Row star="shield-moon-outline" title={t("home.nothingToday")} {...toRules} />;
 
+  const toCome = today.filter((each) => isToCome(each) && !(carded && each.blockKey === carded));
   return (
-    <View>
-      {today.slice(0, SHOWN).map((each, index) => {
-        const { rule, window, blockKey, status } = each;
-        const before = today[index - 1];
-        return (
-          <Fragment key={rule.id}>
-            {(!before || isToCome(before) !== isToCome(each)) && (
-              <ListHeading title={t(isToCome(each) ? "home.toCome" : "home.earlier")} />
-            )}
-            <Row
-              star={status === "completed" ? "check" : RULE_ICONS[rule.type]}
-              filled={status === "completed" || status === "kept"}
-              title={ruleTitle(rule, wording)}
-              detail={joined(
-                rule.type === "prayer" && rule.prayers.length > 1 && worshipTitle(window, wording),
-                t(`home.${status}`),
-                rule.type !== "prayer" && goalOf(rule, wording),
-              )}
-              end={<Hint>{time(window.startsAt)}</Hint>}
-              onPress={() =>
-                blockKey ? navigate("Completion", { blockKey }) : navigate("RuleEditor", { ruleId: rule.id })
-              }
-            />
-          </Fragment>
-        );
-      })}
-      {today.length > SHOWN && (
-        <Row star="dots-horizontal" title={t("home.moreRules", { number: today.length - SHOWN })} {...toRules} />
-      )}
-    </View>
+    toCome.length > 0 && (
+      <View>
+        <ListHeading title={t("home.toCome")} />
+        {toCome.slice(0, SHOWN).map((each) => (
+          <RuleLine key={each.rule.id} {...each} />
+        ))}
+        {toCome.length > SHOWN && (
+          <Row star="dots-horizontal" title={t("home.moreRules", { number: toCome.length - SHOWN })} {...toRules} />
+        )}
+      </View>
+    )
   );
 };
 

@@ -36,6 +36,7 @@ const PrayerRows = (props: DraftProps<PrayerRule>) => {
     <>
       <View style={groupChips}>
         <Chips
+          tight
           label={t("editor.prayers")}
           options={PRAYERS.map((value) => ({ value, label: t(`worship.${value}`) }))}
           chosen={rule.prayers}

@@ -18,6 +18,7 @@ const SettingsPage = () => {
       <SettingGroup>
         <SettingLink to="Location" star="map-marker-outline" title={t("place.title")} detail={city} />
         <SettingLink to="PrayerSettings" star="clock-outline" title={t("prayerTimes.title")} detail={method} />
+        <SettingLink to="Mosque" star="mosque" title={t("iqama.title")} detail={t("iqama.detail")} />
         <SettingLink to="Alerts" star="bell-outline" title={t("settings.alerts")} />
       </SettingGroup>
       <SettingGroup>

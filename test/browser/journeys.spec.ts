@@ -17,7 +17,17 @@ test("journey 1: a week's pause, then a month of shields with Mawqut quit, and U
   phone,
 }) => {
   await phone.start({ fresh: true });
-  await onboard(phone);
+  await phone.button("English").click();
+  await phone.button("Use my location").click();
+  await phone.answerSheet();
+  await phone.button("Continue").click();
+  for (const step of ["onboarding.access", "onboarding.reminders"]) {
+    await expect(phone.heading(phone.t(step))).toBeVisible();
+    await phone.button("Continue").click();
+    await phone.answerSheet();
+  }
+  await phone.button(phone.t("onboarding.turnOn")).click();
+  await phone.pickApps("instagram");
   await phone.tab("Rules").click();
   await phone.button("Pause rules").click();
   await phone.button("Pause").click();

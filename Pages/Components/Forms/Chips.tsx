@@ -10,6 +10,8 @@ import Tap from "../Ui/Tap";
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** What VoiceOver says, where the label is cut short. */
+  spoken?: string;
 }
 
 interface ChipsProps<Value> {
@@ -22,6 +24,8 @@ interface ChipsProps<Value> {
   columns?: number;
   /** One line that scrolls sideways, for a header. */
   scrolls?: boolean;
+  /** Close together, so that five prayers or seven days fit one line. */
+  tight?: boolean;
 }
 
 const Chips = <Value extends string | number | boolean>({
@@ -31,21 +35,28 @@ const Chips = <Value extends string | number | boolean>({
   onPress,
   columns,
   scrolls,
+  tight,
 }: ChipsProps<Value>) => {
   const { base, sheet } = usePalette();
   const look = useChosenLook();
   const isMany = Array.isArray(chosen);
   const chips = (
-    <Line role={isMany ? "group" : "radiogroup"} aria-label={label}>
+    <Line role={isMany ? "group" : "radiogroup"} aria-label={label} style={tight && styles.tightLine}>
       {options.map((option) => {
         const isChosen = isMany ? chosen.includes(option.value) : chosen === option.value;
         return (
           <Tap
             key={String(option.value)}
             role={isMany ? "checkbox" : "radio"}
+            aria-label={option.spoken}
             aria-checked={isChosen}
             onPress={() => onPress(option.value)}
-            style={[styles.chip, !!columns && { minWidth: `${90 / columns}%` }, look(isChosen, scrolls ? sheet : base)]}
+            style={[
+              styles.chip,
+              tight && styles.tight,
+              !!columns && { minWidth: `${90 / columns}%` },
+              look(isChosen, scrolls ? sheet : base),
+            ]}
           >
             <Label kind="strong" tone={isChosen ? "text" : "soft"} centered style={styles.label}>
               {option.label}
@@ -73,6 +84,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
   },
+  tight: { paddingHorizontal: SPACE.xs },
+  tightLine: { gap: 2 },
   centered: { flexGrow: 1, justifyContent: "center" },
   label: { fontSize: 14 },
 });
