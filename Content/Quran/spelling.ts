@@ -4,6 +4,8 @@ const EVERYDAY: [RegExp, string][] = [
   [/(^| |^\u0648\u064E| \u0648\u064E)\u064A\u064E\u0640\u0670/g, "$1يا "],
   // A waw or ya that is read as an alif, as in "salat" and "Tawrat".
   [/\u0648\u0670(?:\u0627\u06DF)?|\u0649\u0670(?=\u0653?[\u0621-\u064A])/g, "ا"],
+  // A hamza that has no seat, where today it has an alif.
+  [/([^\u064A]\u0652)\u0640\u064E\u0654/g, "$1ا"],
   // The long vowel of a pronoun is not written; other small letters are.
   [/(\u0647[\u064F\u0650])[\u06E5\u06E6]/g, "$1"],
   [/[\u06E6\u06E7]/g, "ي"],
@@ -19,12 +21,14 @@ const ALIKE: [RegExp, string][] = [
   [/[ةۃہھە]/g, "ه"],
   [/ک/g, "ك"],
   [/ء/g, ""],
+  [/([اوي])\1+/g, "$1"],
   [/[^\u0627-\u064A]+/g, " "],
 ];
 
-/** Words that today leave out an alif that is spoken, and words that the mushaf ends with an open ta. */
+/** Words whose spelling today follows no rule, and words that the mushaf ends with an open ta. */
 const EXCEPTIONS: [RegExp, string][] = [
   [/رحمان/g, "رحمن"],
+  [/اليل/g, "الليل"],
   [/ذالك/g, "ذلك"],
   [/ها(ذا|ذه|ذين|ولا|كذا)/g, "ه$1"],
   [/لاكن/g, "لكن"],

@@ -1,0 +1,97 @@
+import { lookUp } from "./lookUp";
+import { LOAD_EDITION, type Edition } from "./meanings";
+import { isSameAyah, referenceAt, textOf, type Reference } from "./pages";
+import { wordsOf } from "./script";
+import { foldArabic, foldEnglish, skeletonOf } from "./spelling";
+
+export interface Match extends Reference {
+  language: "ar" | "en";
+  /** A few words from where it matches. */
+  excerpt: string;
+}
+
+/** Nothing past this is compared. The longest ayah and its longest translation fit. */
+export const LONGEST_QUERY = 1500;
+const SHORTEST_SKELETON = 4;
+const EXCERPT = { before: 3, ar: 10, en: 16 };
+
+const padded = (text: string) => ` ${text} `;
+
+/** What a text must hold, from the best match to the loosest. In Arabic "and", "the" and "by" join the next word. */
+const demandsOf = (folded: string, start: "" | " "): string[][] => [
+  [padded(folded)],
+  [start + folded],
+  folded.split(" ").map((word) => start + word),
+];
+
+/** `share` says how far through the words the match is. */
+const excerptOf = (words: string[], share: number, length: number) => {
+  let rest = share * words.join(" ").length;
+  const found = words.findIndex((word) => (rest -= word.length + 1) < 0);
+  const from = Math.max(0, Math.min(found - EXCERPT.before, words.length - length));
+  return [from > 0 && "…", ...words.slice(from, from + length), from + length < words.length && "…"]
+    .filter(Boolean)
+    .join(" ");
+};
+
+const prepare = async () => {
+  const [{ default: folded }, itani, pickthall] = await Promise.all([
+    import("./folded.json"),
+    LOAD_EDITION.itani(),
+    LOAD_EDITION.pickthall(),
+  ]);
+  const arabic = (texts: string[]) =>
+    ({ language: "ar", texts, words: (index: number) => wordsOf(textOf(referenceAt(index))) }) as const;
+  const english = (all: string[]) => {
+    const texts = all.map((text) => padded(foldEnglish(text)));
+    return { language: "en", texts, words: (index: number) => all[index]?.split(" ") ?? [] } as const;
+  };
+  const spelt = arabic(folded.map(padded));
+  const skeletons = arabic(folded.map(skeletonOf));
+  const translations = [english(itani), english(pickthall)];
+
+  const roundsFor = (typed: string, edition?: Edition) => {
+    const [inArabic, inEnglish] = [foldArabic(typed.normalize("NFKC")), foldEnglish(typed)];
+    if (inArabic.length > 1) {
+      const rounds = demandsOf(inArabic, "").map((parts) => ({ source: spelt, parts }));
+      const skeleton = skeletonOf(inArabic);
+      return skeleton.length < SHORTEST_SKELETON ? rounds : [...rounds, { source: skeletons, parts: [skeleton] }];
+    }
+    const sources = edition === "pickthall" ? [...translations].reverse() : translations;
+    if (inEnglish.length < 2) return [];
+    return demandsOf(inEnglish, " ").flatMap((parts) => sources.map((source) => ({ source, parts })));
+  };
+
+  return (typed: string, limit: number, edition?: Edition): Match[] => {
+    const found = new Map<number, Match>();
+    for (const { source, parts } of roundsFor(typed.slice(0, LONGEST_QUERY), edition)) {
+      const { language, texts, words } = source;
+      const [lead = "", ...others] = parts;
+      for (let index = 0; index < texts.length && found.size < limit; index++) {
+        const text = texts[index] ?? "";
+        if (!text.includes(lead) || found.has(index) || !others.every((part) => text.includes(part))) continue;
+        const excerpt = excerptOf(words(index), text.indexOf(lead) / text.length, EXCERPT[language]);
+        found.set(index, { ...referenceAt(index), language, excerpt });
+      }
+    }
+    return [...found.values()];
+  };
+};
+
+let ready: Awaited<ReturnType<typeof prepare>> | undefined;
+
+/** Gives a function that finds ayat by their Arabic or English words, best first. */
+export const loadWordSearch = async () => (ready ??= await prepare());
+
+export const searchQuran = async (typed: string, limit = 20): Promise<Reference[]> => {
+  const { destinations, missing } = lookUp(typed.slice(0, LONGEST_QUERY));
+  if (missing) return [];
+  const matches = (await loadWordSearch())(typed, limit);
+  return [...destinations, ...matches.filter((match) => !destinations.some((each) => isSameAyah(each, match)))]
+    .slice(0, limit)
+    .map(({ surah, ayah }) => ({ surah, ayah }));
+};
+
+/*
+Search over all the ayat, in everyday Arabic spelling or in English.
+*/

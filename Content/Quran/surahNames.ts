@@ -1,0 +1,50 @@
+import { surahName, SURAHS } from "./divisions";
+import { foldArabic } from "./spelling";
+
+/** Other names in common use. */
+const ALSO_CALLED: Record<number, string[]> = {
+  3: ["Ali Imran", "Imran", "عمران"],
+  9: ["Bara'a", "براءة"],
+  17: ["Bani Isra'il"],
+  36: ["ياسين"],
+  67: ["Tabarak", "تبارك"],
+  76: ["Ad-Dahr", "الدهر"],
+  78: ["Amma", "عم"],
+  94: ["Al-Inshirah", "الانشراح"],
+  111: ["Al-Lahab", "اللهب"],
+};
+
+/** "Yaseen" and "Ya-Sin", or "Baqarah" and "Bakara", come out the same. */
+const foldLatin = (name: string) =>
+  name
+    .normalize("NFD")
+    .toLowerCase()
+    .replace(/[^a-z]/g, "")
+    .replace(/ee|y/g, "i")
+    .replace(/[ow]/g, "u")
+    .replaceAll("e", "a")
+    .replaceAll("q", "k")
+    .replaceAll("th", "s")
+    .replace(/(.)\1+/g, "$1")
+    .replace(/(..a)h$/, "$1");
+
+/** With and without its article. */
+const spellingsOf = (name: string) =>
+  [name, name.replace(/^(ال|[ae](l|n|r|sh?|t|dh?|z)[- ])/i, "")].map((each) => foldArabic(each) + foldLatin(each));
+
+let known: string[][] | undefined;
+
+/** The surahs with this name, and then those whose name begins so. */
+export const surahsNamed = (typed: string): number[] => {
+  const all = (known ??= SURAHS.map((surah) =>
+    [surahName(surah, "ar"), surahName(surah, "en"), ...(ALSO_CALLED[surah] ?? [])].flatMap(spellingsOf),
+  ));
+  const wanted = spellingsOf(typed).filter(Boolean);
+  const where = (fits: (name: string, sought: string) => boolean) =>
+    wanted.flatMap((sought) => SURAHS.filter((surah) => all[surah - 1]?.some((name) => fits(name, sought))));
+  return [...new Set([...where((name, sought) => name === sought), ...where((name, sought) => name.startsWith(sought))])];
+};
+
+/*
+Finds a surah by its name, as people spell it in Arabic or Latin letters.
+*/
