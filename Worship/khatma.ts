@@ -1,33 +1,30 @@
 import { PAGE_COUNT } from "../Content/Quran/pages";
 
 /** A moment for each of some pages. */
-type PageTimes = Record<string, number>;
+export type PageTimes = Record<string, number>;
 
 /** After the last page comes the first. */
 export const pageAfter = (page: number): number => (page % PAGE_COUNT) + 1;
 
-/** The page with the latest time. Of pages logged together, the last. */
-export const latestOf = (times: PageTimes) => {
-  let latest: { page: number; at: number } | undefined;
-  for (let page = 1; page <= PAGE_COUNT; page++) {
-    const at = times[page];
-    if (at !== undefined && at >= (latest?.at ?? at)) latest = { page, at };
+/** Up to `count` unread pages from `first` on, going round to page 1, so a khatma can begin anywhere. */
+export const unreadFrom = (read: PageTimes, first: number, count: number): number[] => {
+  const unread: number[] = [];
+  for (let step = 0, page = first; step < PAGE_COUNT && unread.length < count; step++, page = pageAfter(page)) {
+    if (!(page in read)) unread.push(page);
   }
-  return latest;
+  return unread;
 };
 
-/** The first unread page onward from the one read last, so a khatma can begin anywhere. Null once all are read. */
-export const nextUnread = (read: PageTimes): number | null => {
-  let page = latestOf(read)?.page ?? PAGE_COUNT;
-  for (let step = 0; step < PAGE_COUNT; step++) {
-    page = pageAfter(page);
-    if (!(page in read)) return page;
+/** [3, 1, 2, 7] gives 1 to 3, and 7 to 7. */
+export const runsOf = (pages: number[]): { first: number; last: number }[] => {
+  const runs: { first: number; last: number }[] = [];
+  for (const page of [...pages].sort((a, b) => a - b)) {
+    const run = runs.at(-1);
+    if (run?.last === page - 1) run.last = page;
+    else runs.push({ first: page, last: page });
   }
-  return null;
+  return runs;
 };
-
-export const countBetween = (times: number[], from: number, until: number): number =>
-  times.filter((at) => at >= from && at < until).length;
 
 /*
 Finds the user's way through the pages that they have read.

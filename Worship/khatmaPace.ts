@@ -1,19 +1,38 @@
-import { addDays, daysBetween, type Day } from "../Timekeeping/days";
-import { startOfDay } from "../Timekeeping/zone";
-import { countBetween } from "./khatma";
+import { wordsOf } from "../Content/Quran/script";
+import { addDays, daysBetween, weekdayOf, type Day } from "../Timekeeping/days";
+import { dayAt, startOfDay } from "../Timekeeping/zone";
 
 const WEEK = 7;
 
-/** When the pages left will be read at the average of today and the six days before. Null if none was read in them. */
+/**
+ * When the pages left will be read at the average of seven days, or of the days since the khatma began if fewer.
+ * Today is one of them once a page has been read in it. Null after a week without reading.
+ */
 export const finishEstimate = (left: number, readAt: number[], today: Day, zone: string): Day | null => {
-  const read = countBetween(readAt, startOfDay(zone, addDays(today, 1 - WEEK)), startOfDay(zone, addDays(today, 1)));
-  return read && left ? addDays(today, Math.ceil((left * WEEK) / read)) : null;
+  const readSince = (day: Day) => {
+    const [from, until] = [startOfDay(zone, day), startOfDay(zone, addDays(today, 1))];
+    return readAt.filter((at) => at >= from && at < until).length;
+  };
+  if (!left || !readSince(addDays(today, 1 - WEEK))) return null;
+  const last = readSince(today) ? today : addDays(today, -1);
+  const days = Math.min(WEEK, daysToRead(dayAt(zone, Math.min(...readAt)), last));
+  return addDays(last, Math.ceil((left * days) / readSince(addDays(last, 1 - days))));
 };
 
-/** Today and the last day both count. */
-export const daysToRead = (today: Day, finishBy: Day): number => daysBetween(today, finishBy) + 1;
+/** The first day and the last both count. With `weekdays`, only those do. */
+export const daysToRead = (first: Day, last: Day, weekdays = [0, 1, 2, 3, 4, 5, 6]): number => {
+  const [all, start] = [daysBetween(first, last) + 1, weekdayOf(first)];
+  return weekdays.reduce((sum, day) => sum + Math.max(0, Math.ceil((all - ((day - start + WEEK) % WEEK)) / WEEK)), 0);
+};
 
-export const pagesADay = (left: number, days: number): number => Math.ceil(left / days);
+export const pagesADay = (left: number, days: number): number => Math.ceil(left / Math.max(1, days));
+
+/** Quick recitation takes about a minute a page. This allows half as fast again. */
+const FASTEST_WORD = 300;
+
+/** The least time in which these ayat can be recited. */
+export const timeToRecite = (ayat: { text: string }[]): number =>
+  ayat.flatMap(({ text }) => wordsOf(text)).length * FASTEST_WORD;
 
 /*
 When a khatma will be finished at the user's pace, and the pace that a chosen date asks for.

@@ -1,67 +1,140 @@
 import { z } from "zod";
 
+import { pagesOfSurah, surahName, SURAHS } from "../../Content/Quran/divisions";
+import type { Wording } from "../../Language/wording";
 import { addDays, HOUR } from "../../Timekeeping/days";
-import { instantOf, startOfDay } from "../../Timekeeping/zone";
-import { endOn } from "./bounds";
+import { PRAYERS } from "../../Timekeeping/methods";
+import { startOfDay } from "../../Timekeeping/zone";
+import { anchorOn, endOn, type Anchor } from "./bounds";
 import { clockTime, commonRule, LIMITS, type Kind } from "./kind";
+
+const surahNumber = z.int().min(1).max(SURAHS.length);
 
 export const quranRule = commonRule.extend({
   type: z.literal("quran"),
+  /** A sitting starts with each of these. With none, the day's one sitting starts at `startTime`. */
+  afterPrayers: z.array(z.enum(PRAYERS)).default([]),
   startTime: clockTime,
   endTime: clockTime.nullable(),
+  /** Of these three, which are for each sitting, one is set. */
   durationMinutes: z.int().min(1).max(LIMITS.durationMinutes).nullable(),
   pageTarget: z.int().min(1).max(LIMITS.pageTarget).nullable(),
+  surah: surahNumber.nullable().default(null),
+  /** Its pages follow the khatma's finish date, while there is one ahead. */
+  isPlan: z.boolean().default(false),
 });
 
-export const quranSubject = z.object({ type: z.literal("quran"), isQuranMode: z.boolean().default(false) });
+export const quranSubject = z.object({
+  type: z.literal("quran"),
+  isQuranMode: z.boolean().default(false),
+  surah: surahNumber.nullable().optional(),
+  /** The prayer that it follows, where its rule has several sittings. */
+  sitting: z.enum(PRAYERS).optional(),
+});
 
 export type QuranRule = z.infer<typeof quranRule>;
 
-export const FIRST_MINUTES = 10;
+const NO_GOAL = { durationMinutes: null, pageTarget: null, surah: null, isPlan: false };
+const [AL_KAHF, AL_MULK, FRIDAY] = [18, 67, 5];
 
-export const READY_QURAN_RULES: Partial<QuranRule>[] = [{ durationMinutes: null, pageTarget: 2 }];
+/** What a rule starts with, by how its reading is measured. */
+export const FIRST_GOALS = {
+  time: { ...NO_GOAL, durationMinutes: 10 },
+  pages: { ...NO_GOAL, pageTarget: 2 },
+  surah: { ...NO_GOAL, surah: AL_MULK },
+  plan: { ...NO_GOAL, pageTarget: 2, isPlan: true },
+};
+
+export type Measure = keyof typeof FIRST_GOALS;
+
+export const measureOf = ({ isPlan, surah, durationMinutes }: QuranRule): Measure =>
+  isPlan ? "plan" : surah ? "surah" : durationMinutes === null ? "pages" : "time";
+
+export const READY_QURAN_RULES: Partial<QuranRule>[] = [
+  FIRST_GOALS.pages,
+  { ...NO_GOAL, surah: AL_KAHF, days: [FRIDAY], startTime: "09:00" },
+  { ...NO_GOAL, surah: AL_MULK, afterPrayers: ["isha"] },
+];
+
+export const prayersInWords = ({ afterPrayers }: QuranRule, { t, list }: Wording): string =>
+  afterPrayers.length === PRAYERS.length
+    ? t("summary.eachPrayer")
+    : list(afterPrayers.map((prayer) => t(`worship.${prayer}`)));
+
+const titleOf = (surah: number | null | undefined, isQuranMode: boolean, { t, language }: Wording) =>
+  surah
+    ? t("quran.surah", { name: surahName(surah, language) })
+    : t(isQuranMode ? "worship.quranMode" : "worship.quran");
+
+const READING_IN_WORDS: Record<Measure, (rule: QuranRule, wording: Wording) => string> = {
+  time: (rule, { t, duration }) => t("summary.forTime", { time: duration(rule.durationMinutes || 1) }),
+  pages: (rule, { t }) => t("summary.pages", { count: rule.pageTarget || 1 }),
+  surah: (rule, wording) => titleOf(rule.surah, false, wording),
+  plan: (rule, { t }) => t(rule.afterPrayers.length > 1 ? "quranRules.sittingsPages" : "quranRules.daysPages"),
+};
+
+const GOAL_IN_WORDS: typeof READING_IN_WORDS = {
+  time: (rule, { t }) => t("summary.minuteGoal", { count: rule.durationMinutes ?? 0 }),
+  pages: (rule, { t }) => t("summary.pageGoal", { count: rule.pageTarget ?? 0 }),
+  surah: (rule, { t }) => t("summary.pageGoal", { count: pagesOfSurah(rule.surah ?? 1).length }),
+  plan: (_, { t }) => t("quranRules.planGoal"),
+};
 
 export const quranKind: Kind<QuranRule, z.infer<typeof quranSubject>> = {
   worship: "quran",
   create: (common) => ({
     ...common,
     type: "quran",
+    afterPrayers: [],
     startTime: "20:30",
     endTime: null,
-    durationMinutes: FIRST_MINUTES,
-    pageTarget: null,
+    ...FIRST_GOALS.time,
   }),
-  needsPlace: () => false,
+  needsPlace: ({ afterPrayers }) => afterPrayers.length > 0,
   spansOn: (rule, date, context) => {
-    const { zone } = context;
-    const startsAt = instantOf(zone, date, rule.startTime);
-    const expiresAt =
-      (rule.endTime ? endOn(rule.startTime, rule.endTime, date, context) : undefined) ??
-      Math.max(startOfDay(zone, addDays(date, 1)), startsAt + 3 * HOUR);
-    return [{ type: "quran", isQuranMode: rule.scope === "allExcept", startsAt, dueAt: startsAt, expiresAt }];
+    const { afterPrayers, startTime, endTime, surah } = rule;
+    const anchors: Anchor[] = afterPrayers.length ? afterPrayers : [startTime];
+    const starts = anchors.flatMap((anchor) => anchorOn(anchor, date, context) ?? []);
+    const end =
+      (endTime && endOn(afterPrayers.at(-1) ?? startTime, endTime, date, context)) ||
+      Math.max(startOfDay(context.zone, addDays(date, 1)), Math.max(...starts) + 3 * HOUR);
+    // Each sitting gives way to the next.
+    return starts.map((startsAt, index) => ({
+      type: "quran",
+      isQuranMode: rule.scope === "allExcept",
+      surah,
+      ...(starts.length > 1 && { sitting: afterPrayers[index] }),
+      startsAt,
+      dueAt: startsAt,
+      expiresAt: Math.min(starts[index + 1] ?? end, end),
+    }));
   },
-  partOf: () => null,
+  partOf: ({ sitting, surah }) => [sitting, surah].filter(Boolean).join("_"),
   owesNothing: () => false,
   asksLess: (edited, saved) =>
-    (["durationMinutes", "pageTarget"] as const).some((goal) => (edited[goal] ?? 0) < (saved[goal] ?? 0)),
-  problems: ({ startTime, endTime }) => ({ endEqualsStart: startTime === endTime }),
-  title: ({ scope }, { t }) => t(scope === "allExcept" ? "worship.quranMode" : "worship.quran"),
-  worshipTitle: ({ isQuranMode }, _, { t }) => t(isQuranMode ? "worship.quranMode" : "worship.quran"),
-  summary: (rule, words, { t, clock, duration }) =>
-    t("summary.untilRead", {
+    measureOf(edited) !== measureOf(saved) ||
+    edited.surah !== saved.surah ||
+    (["durationMinutes", "pageTarget"] as const).some((goal) => (edited[goal] ?? 0) < (saved[goal] ?? 0)) ||
+    (saved.isPlan &&
+      (["afterPrayers", "days"] as const).some((spread) => edited[spread].length > saved[spread].length)),
+  problems: ({ afterPrayers, startTime, endTime }, { timetable }) => ({
+    startNeedsPlace: afterPrayers.length > 0 && !timetable,
+    endEqualsStart: !afterPrayers.length && startTime === endTime,
+  }),
+  title: ({ isPlan, surah, scope }, wording) =>
+    isPlan ? wording.t("quranRules.planTitle") : titleOf(surah, scope === "allExcept", wording),
+  worshipTitle: ({ surah, isQuranMode }, _, wording) => titleOf(surah, isQuranMode, wording),
+  summary: (rule, words, wording) =>
+    wording.t("summary.untilRead", {
       ...words,
-      start: t("summary.at", { time: clock(rule.startTime) }),
-      reading:
-        rule.pageTarget === null
-          ? t("summary.forTime", { time: duration(rule.durationMinutes || 1) })
-          : t("summary.pages", { count: rule.pageTarget || 1 }),
+      start: rule.afterPrayers.length
+        ? wording.t("quranRules.after", { prayers: prayersInWords(rule, wording) })
+        : wording.t("summary.at", { time: wording.clock(rule.startTime) }),
+      reading: READING_IN_WORDS[measureOf(rule)](rule, wording),
     }),
-  goal: (rule, { t }) =>
-    rule.pageTarget
-      ? t("summary.pageGoal", { count: rule.pageTarget })
-      : t("summary.minuteGoal", { count: rule.durationMinutes ?? 0 }),
+  goal: (rule, wording) => GOAL_IN_WORDS[measureOf(rule)](rule, wording),
 };
 
 /*
-A rule that blocks until so many minutes or pages of Quran are read.
+A rule that blocks until Quran is read: for so many minutes or pages, one surah, or what the khatma's plan asks.
 */

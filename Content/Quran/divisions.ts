@@ -18,7 +18,9 @@ export const ayahCount = (surah: number): number => layout.surahs[surah - 1]?.ay
 
 export const pageOf = (reference: Reference): number => pageAt(indexOf(reference));
 
-export const startOfPage = (page: number): Reference => referenceAt(layout.pages[page - 1] ?? 0);
+/** A page's first ayah, or that of this surah if it begins further down the page. */
+export const startOfPage = (page: number, surah?: number): Reference =>
+  surah && firstPageOfSurah(surah) === page ? { surah, ayah: 1 } : referenceAt(layout.pages[page - 1] ?? 0);
 
 export const firstPageOfSurah = (surah: number): number => pageOf({ surah, ayah: 1 });
 

@@ -23,7 +23,11 @@ interface Found {
 
 const DIVISIONS: Record<Division, { word: RegExp; count: number; start: (number: number) => Reference }> = {
   page: { word: /^(page|pg?|(ال)?صفح[ةه])$/, count: PAGE_COUNT, start: startOfPage },
-  surah: { word: /^(s(u|oo)ra[ht]?|chapter|(ال)?سور[ةه])$/, count: SURAHS.length, start: (surah) => ({ surah, ayah: 1 }) },
+  surah: {
+    word: /^(s(u|oo)ra[ht]?|chapter|(ال)?سور[ةه])$/,
+    count: SURAHS.length,
+    start: (surah) => ({ surah, ayah: 1 }),
+  },
   juz: { word: /^(juz+['’u]?|para|(ال)?جزء)$/, count: AJZA.length, start: startOfJuz },
 };
 const KINDS = Object.keys(DIVISIONS) as Division[];
@@ -51,12 +55,7 @@ const anyOf = (all: Found[]): Found => {
   return destinations.length ? { destinations } : { destinations, missing: all[0]?.missing };
 };
 
-export const lookUp = (typed: string): Found => {
-  const text = typed
-    .toLowerCase()
-    // Both runs of Arabic digits start at a multiple of 16.
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/[\p{Cf}\u064B-\u0652]/gu, "");
+const find = (text: string): Found => {
   if (KURSI.test(text)) return ayahIn(2, 255);
 
   const [first, second] = (text.match(/\d+/g) ?? []).map(Number);
@@ -70,6 +69,21 @@ export const lookUp = (typed: string): Found => {
   if (second !== undefined && !isRange) return ayahIn(first, second);
   if (name) return anyOf(surahsNamed(name).map((surah) => ayahIn(surah, first)));
   return anyOf((named.length ? named : KINDS).map((kind) => division(kind, first)));
+};
+
+/** Nothing past this is compared. */
+export const LONGEST_QUERY = 1000;
+
+/** `isByNumber` says that the answer is whole, so there are no words to search for. */
+export const lookUp = (typed: string) => {
+  const text = typed
+    .slice(0, LONGEST_QUERY)
+    .toLowerCase()
+    // Both runs of Arabic digits start at a multiple of 16.
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\p{Cf}\u064B-\u0652]/gu, "");
+  const found = find(text);
+  return { ...found, isByNumber: /\d/.test(text) && (!!found.missing || found.destinations.length > 0) };
 };
 
 /*

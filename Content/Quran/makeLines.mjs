@@ -4,6 +4,8 @@ import * as harfbuzz from "harfbuzzjs";
 import { drawn, ornamentOf, wordsOf } from "./script.ts";
 
 const CENTRED = -1;
+/** In ems. The print fills a shorter line by drawing its letters out, which the font cannot. */
+const SHORTEST_JUSTIFIED = 10;
 
 const measurerFor = (fontFile) => {
   const face = new harfbuzz.Face(new harfbuzz.Blob(fontFile));
@@ -51,8 +53,10 @@ export const makeLines = (verses, { suras }, fontFile) => {
   }
 
   const space = widthOf(" ");
-  const written = ({ isCentred, count, widths }) =>
-    [isCentred ? "c" : "j", count, widths.reduce((sum, width) => sum + space + width).toFixed(2)].join();
+  const written = ({ isCentred, count, widths }) => {
+    const width = widths.reduce((sum, each) => sum + space + each);
+    return [isCentred || width < SHORTEST_JUSTIFIED ? "c" : "j", count, width.toFixed(2)].join();
+  };
   return {
     space,
     hairSpace: widthOf("\u200A"),

@@ -1,4 +1,4 @@
-import { lookUp } from "./lookUp";
+import { LONGEST_QUERY, lookUp } from "./lookUp";
 import { LOAD_EDITION, type Edition } from "./meanings";
 import { isSameAyah, referenceAt, textOf, type Reference } from "./pages";
 import { wordsOf } from "./script";
@@ -10,19 +10,10 @@ export interface Match extends Reference {
   excerpt: string;
 }
 
-/** Nothing past this is compared. The longest ayah and its longest translation fit. */
-export const LONGEST_QUERY = 1500;
 const SHORTEST_SKELETON = 4;
-const EXCERPT = { before: 3, ar: 10, en: 16 };
+const EXCERPT = { before: 3, ar: 8, en: 16 };
 
 const padded = (text: string) => ` ${text} `;
-
-/** What a text must hold, from the best match to the loosest. In Arabic "and", "the" and "by" join the next word. */
-const demandsOf = (folded: string, start: "" | " "): string[][] => [
-  [padded(folded)],
-  [start + folded],
-  folded.split(" ").map((word) => start + word),
-];
 
 /** `share` says how far through the words the match is. */
 const excerptOf = (words: string[], share: number, length: number) => {
@@ -50,21 +41,30 @@ const prepare = async () => {
   const skeletons = arabic(folded.map(skeletonOf));
   const translations = [english(itani), english(pickthall)];
 
+  /** What a text must hold, from the closest match to the loosest. */
   const roundsFor = (typed: string, edition?: Edition) => {
     const [inArabic, inEnglish] = [foldArabic(typed.normalize("NFKC")), foldEnglish(typed)];
     if (inArabic.length > 1) {
-      const rounds = demandsOf(inArabic, "").map((parts) => ({ source: spelt, parts }));
       const skeleton = skeletonOf(inArabic);
-      return skeleton.length < SHORTEST_SKELETON ? rounds : [...rounds, { source: skeletons, parts: [skeleton] }];
+      return [
+        { source: spelt, parts: [padded(inArabic)] },
+        // "And", "the" and "by" join the word that follows.
+        { source: spelt, parts: [inArabic] },
+        ...(skeleton.length < SHORTEST_SKELETON ? [] : [{ source: skeletons, parts: [skeleton], isLastResort: true }]),
+        { source: spelt, parts: inArabic.split(" "), isLastResort: true },
+      ];
     }
-    const sources = edition === "pickthall" ? [...translations].reverse() : translations;
     if (inEnglish.length < 2) return [];
-    return demandsOf(inEnglish, " ").flatMap((parts) => sources.map((source) => ({ source, parts })));
+    const sources = edition === "pickthall" ? [...translations].reverse() : translations;
+    return [[padded(inEnglish)], [` ${inEnglish}`], inEnglish.split(" ").map((word) => ` ${word}`)].flatMap((parts) =>
+      sources.map((source) => ({ source, parts, isLastResort: false })),
+    );
   };
 
   return (typed: string, limit: number, edition?: Edition): Match[] => {
     const found = new Map<number, Match>();
-    for (const { source, parts } of roundsFor(typed.slice(0, LONGEST_QUERY), edition)) {
+    for (const { source, parts, isLastResort } of roundsFor(typed.slice(0, LONGEST_QUERY), edition)) {
+      if (isLastResort && found.size) break;
       const { language, texts, words } = source;
       const [lead = "", ...others] = parts;
       for (let index = 0; index < texts.length && found.size < limit; index++) {
@@ -78,15 +78,18 @@ const prepare = async () => {
   };
 };
 
-let ready: Awaited<ReturnType<typeof prepare>> | undefined;
+let preparing: ReturnType<typeof prepare> | undefined;
 
 /** Gives a function that finds ayat by their Arabic or English words, best first. */
-export const loadWordSearch = async () => (ready ??= await prepare());
+export const loadWordSearch = () =>
+  (preparing ??= prepare().catch((error: unknown) => {
+    preparing = undefined;
+    throw error;
+  }));
 
 export const searchQuran = async (typed: string, limit = 20): Promise<Reference[]> => {
-  const { destinations, missing } = lookUp(typed.slice(0, LONGEST_QUERY));
-  if (missing) return [];
-  const matches = (await loadWordSearch())(typed, limit);
+  const { destinations, isByNumber } = lookUp(typed);
+  const matches = isByNumber ? [] : (await loadWordSearch())(typed, limit);
   return [...destinations, ...matches.filter((match) => !destinations.some((each) => isSameAyah(each, match)))]
     .slice(0, limit)
     .map(({ surah, ayah }) => ({ surah, ayah }));

@@ -5,7 +5,7 @@ const EVERYDAY: [RegExp, string][] = [
   // A waw or ya that is read as an alif, as in "salat" and "Tawrat".
   [/\u0648\u0670(?:\u0627\u06DF)?|\u0649\u0670(?=\u0653?[\u0621-\u064A])/g, "ا"],
   // A hamza that has no seat, where today it has an alif.
-  [/([^\u064A]\u0652)\u0640\u064E\u0654/g, "$1ا"],
+  [/(\u0633\u0652)\u0640[\u064E\u0654]{2}|(\u0631\u064E)\u0621\u064E/g, "$1$2ا"],
   // The long vowel of a pronoun is not written; other small letters are.
   [/(\u0647[\u064F\u0650])[\u06E5\u06E6]/g, "$1"],
   [/[\u06E6\u06E7]/g, "ي"],

@@ -39,10 +39,12 @@ export const surahsNamed = (typed: string): number[] => {
   const all = (known ??= SURAHS.map((surah) =>
     [surahName(surah, "ar"), surahName(surah, "en"), ...(ALSO_CALLED[surah] ?? [])].flatMap(spellingsOf),
   ));
-  const wanted = spellingsOf(typed).filter(Boolean);
+  const wanted = spellingsOf(typed).filter((sought) => sought.length >= Math.min(2, typed.length || 1));
   const where = (fits: (name: string, sought: string) => boolean) =>
     wanted.flatMap((sought) => SURAHS.filter((surah) => all[surah - 1]?.some((name) => fits(name, sought))));
-  return [...new Set([...where((name, sought) => name === sought), ...where((name, sought) => name.startsWith(sought))])];
+  return [
+    ...new Set([...where((name, sought) => name === sought), ...where((name, sought) => name.startsWith(sought))]),
+  ];
 };
 
 /*

@@ -19,6 +19,7 @@ export { place } from "./place";
 export { prayerTimes } from "./prayerTimes";
 export { qibla } from "./qibla";
 export { quran } from "./quran";
+export { quranRules } from "./quranRules";
 export { ramadan } from "./ramadan";
 export { recovery } from "./recovery";
 export { reminders } from "./reminders";

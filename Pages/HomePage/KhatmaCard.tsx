@@ -1,7 +1,10 @@
+import { StyleSheet } from "react-native";
+
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppSelector } from "../../Redux/hooks";
-import { selectPagesRead } from "../../Redux/selectors/quran";
+import { selectPagesRead } from "../../Redux/selectors/khatma";
 import { useWording } from "../Components/hooks/appContext";
+import { usePortion } from "../Components/Mushaf/usePortion";
 import { useRoutes } from "../Components/Shell/routes";
 import Card from "../Components/Ui/Card";
 import Hint from "../Components/Ui/Hint";
@@ -13,10 +16,21 @@ const KhatmaCard = () => {
   const { navigate } = useRoutes();
   const { t } = useWording();
   const read = useAppSelector(selectPagesRead);
+  const { title, note } = usePortion();
   return (
     <Card onPress={() => navigate("Quran")}>
+      {!!note && (
+        <Line spread>
+          <Label kind="strong" style={styles.words}>
+            {title}
+          </Label>
+          <Hint>{note}</Hint>
+        </Line>
+      )}
       <Line spread>
-        <Label kind="strong">{t("home.khatma")}</Label>
+        <Label kind={note ? "small" : "strong"} tone={note ? "soft" : "text"}>
+          {t("home.khatma")}
+        </Label>
         <Hint>{read ? t("home.khatmaProgress", { read, total: PAGE_COUNT }) : t("home.khatmaEmpty")}</Hint>
       </Line>
       <ProgressBar share={read / PAGE_COUNT} />
@@ -24,8 +38,10 @@ const KhatmaCard = () => {
   );
 };
 
+const styles = StyleSheet.create({ words: { flexShrink: 1 } });
+
 export default KhatmaCard;
 
 /*
-How far the khatma has come.
+Today's portion, and how far the khatma has come.
 */

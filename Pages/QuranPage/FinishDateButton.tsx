@@ -2,9 +2,8 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
-import { selectPagesLeft } from "../../Redux/selectors/quran";
+import { selectPaceFor } from "../../Redux/selectors/quranPortion";
 import { SPACE } from "../../Theme";
-import { daysToRead, pagesADay } from "../../Worship/khatmaPace";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
 import Icon from "../Components/Ui/Icon";
@@ -21,8 +20,7 @@ const FinishDateButton = ({ onPress }: FinishDateButtonProps) => {
   const today = useToday();
   const named = useDayName();
   const finishBy = useAppSelector(({ khatma }) => khatma.finishBy);
-  const days = finishBy ? daysToRead(today, finishBy) : 0;
-  const count = useAppSelector((state) => (days > 0 ? pagesADay(selectPagesLeft(state), days) : null));
+  const count = useAppSelector((state) => finishBy && finishBy >= today && selectPaceFor(state, finishBy));
 
   return (
     <Tap onPress={onPress} style={styles.button}>
@@ -32,13 +30,14 @@ const FinishDateButton = ({ onPress }: FinishDateButtonProps) => {
           ? t("khatma.goal", { daily: t("khatma.daily", { count }), date: named(finishBy) })
           : t(finishBy ? "khatma.newFinishDate" : "khatma.setFinishDate")}
       </TightLabel>
+      <Icon name="chevron-right" />
     </Tap>
   );
 };
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  words: { flexShrink: 1 },
+  button: { flexDirection: "row", alignItems: "center", gap: SPACE.s, marginVertical: -SPACE.s },
+  words: { flex: 1 },
 });
 
 export default memo(FinishDateButton);

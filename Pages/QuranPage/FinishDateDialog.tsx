@@ -3,16 +3,19 @@ import { useMemo, useState } from "react";
 import { LIMITS } from "../../Blocking/kinds/kind";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectPagesLeft } from "../../Redux/selectors/quran";
-import { finishDateChosen } from "../../Redux/slices/khatma";
+import { selectLoggingWait } from "../../Redux/selectors/quran";
+import { selectPaceFor, selectPlanRule } from "../../Redux/selectors/quranPortion";
+import { chooseFinishDate, planGoal, planKhatma } from "../../Redux/thunks/khatmaPlan";
 import { addDays } from "../../Timekeeping/days";
 import { hijriDateFor } from "../../Timekeeping/hijri";
+import { PRAYERS } from "../../Timekeeping/methods";
 import { endOfHijriMonth, endOfRamadan } from "../../Timekeeping/months";
-import { daysToRead, pagesADay } from "../../Worship/khatmaPace";
+import { daysToRead } from "../../Worship/khatmaPace";
 import Chips from "../Components/Forms/Chips";
 import NumberField from "../Components/Forms/NumberField";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
+import { useWait } from "../Components/hooks/useWait";
 import { useRoutes } from "../Components/Shell/routes";
 import Button from "../Components/Ui/Button";
 import Dialog from "../Components/Ui/Dialog";
@@ -31,9 +34,11 @@ const FinishDateDialog = ({ onClose }: FinishDateDialogProps) => {
   const { navigate } = useRoutes();
   const { t, date, hijri, joined } = useWording();
   const today = useToday();
-  const left = useAppSelector(selectPagesLeft);
+  const plan = useAppSelector(selectPlanRule);
+  const seconds = useWait(useAppSelector(selectLoggingWait));
   const saved = useAppSelector(({ khatma }) => khatma.finishBy);
   const offset = useAppSelector(({ settings }) => settings.hijriOffset);
+  const hasPlace = useAppSelector(({ settings }) => !!settings.place);
   const [days, setDays] = useState(saved && saved >= today ? daysToRead(today, saved) : USUAL_DAYS);
   // The field keeps what was typed in it, so choosing an occasion starts it afresh.
   const [picks, setPicks] = useState(0);
@@ -45,20 +50,25 @@ const FinishDateDialog = ({ onClose }: FinishDateDialogProps) => {
   }, [offset, t, today]);
 
   const finishBy = Number.isNaN(days) ? null : addDays(today, days - 1);
-  const daily = pagesADay(left, days);
+  const daily = useAppSelector((state) => (finishBy ? selectPaceFor(state, finishBy) : 0));
+  // A later date, or none, would lighten a Firm block that is running.
+  const isHeld = (day: typeof saved) => seconds > 0 && !!plan?.enabled && day !== saved;
+  const afterPrayers = plan?.afterPrayers ?? (daily > LIMITS.pageTarget / 2 && hasPlace ? [...PRAYERS] : []);
 
   const pick = (value: number) => {
     setDays(value);
     setPicks(picks + 1);
   };
   const choose = (day: typeof saved) => {
-    dispatch(finishDateChosen(day));
+    if (day && plan?.enabled) dispatch(planKhatma(day));
+    else dispatch(chooseFinishDate(day));
     onClose();
   };
-  const addRule = () => {
+  const takeRule = () => {
     choose(finishBy);
-    const pageTarget = Math.min(daily, LIMITS.pageTarget);
-    navigate("RuleEditor", { preset: { type: "quran", pageTarget, durationMinutes: null } });
+    if (plan && finishBy) {
+      if (dispatch(planKhatma(finishBy))) navigate("RuleEditor", { ruleId: plan.id });
+    } else navigate("RuleEditor", { preset: { type: "quran", afterPrayers, ...planGoal(daily, afterPrayers.length) } });
   };
 
   return (
@@ -72,10 +82,25 @@ const FinishDateDialog = ({ onClose }: FinishDateDialogProps) => {
           text={joined(date(finishBy, "full"), hijri(hijriDateFor(finishBy, offset)))}
         />
       )}
-      {daily > LIMITS.pageTarget && <Hint>{t("khatma.beyondRule", { limit: LIMITS.pageTarget })}</Hint>}
-      <Button label={t("common.save")} disabled={!finishBy} onPress={() => choose(finishBy)} />
-      <Button kind="plain" label={t("khatma.saveWithRule")} disabled={!finishBy} onPress={addRule} />
-      {saved && <Button kind="quiet" label={t("khatma.removeDate")} onPress={() => choose(null)} />}
+      <Hint>
+        {daily > LIMITS.pageTarget * (afterPrayers.length || 1)
+          ? t("khatma.beyondRule", { limit: LIMITS.pageTarget })
+          : t("khatma.adjusts")}
+      </Hint>
+      <Button
+        label={isHeld(finishBy) ? t("completion.wait", { seconds }) : t("common.save")}
+        disabled={!finishBy || isHeld(finishBy)}
+        onPress={() => choose(finishBy)}
+      />
+      <Button
+        kind="plain"
+        label={t(plan ? "khatma.saveAndEditRule" : "khatma.saveWithRule")}
+        disabled={!finishBy || isHeld(finishBy)}
+        onPress={takeRule}
+      />
+      {saved && (
+        <Button kind="quiet" label={t("khatma.removeDate")} disabled={isHeld(null)} onPress={() => choose(null)} />
+      )}
       <Button kind="quiet" label={t("common.cancel")} onPress={onClose} />
     </Dialog>
   );
@@ -84,5 +109,5 @@ const FinishDateDialog = ({ onClose }: FinishDateDialogProps) => {
 export default FinishDateDialog;
 
 /*
-Turns a date to finish by into pages a day, and offers the rule that matches.
+Turns a date to finish by into pages a day, and offers the one rule that follows it.
 */

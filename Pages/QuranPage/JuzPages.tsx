@@ -10,15 +10,16 @@ import PageCell, { CELL_HEIGHT, COLUMNS } from "./PageCell";
 
 interface JuzPagesProps {
   juz: number;
+  onHeld: (page: number) => void;
 }
 
 const HEADING_HEIGHT = 56;
 
 export const heightOfJuz = (juz: number) => HEADING_HEIGHT + Math.ceil(pagesOfJuz(juz).length / COLUMNS) * CELL_HEIGHT;
 
-const JuzCount = ({ juz }: JuzPagesProps) => <TightLabel tone="soft">{useJuzProgress(juz).words}</TightLabel>;
+const JuzCount = ({ juz }: { juz: number }) => <TightLabel tone="soft">{useJuzProgress(juz).words}</TightLabel>;
 
-const JuzPages = ({ juz }: JuzPagesProps) => {
+const JuzPages = ({ juz, onHeld }: JuzPagesProps) => {
   const { t } = useWording();
   return (
     <View style={{ height: heightOfJuz(juz) }}>
@@ -30,7 +31,7 @@ const JuzPages = ({ juz }: JuzPagesProps) => {
       </View>
       <View style={styles.cells}>
         {pagesOfJuz(juz).map((page) => (
-          <PageCell key={page} page={page} />
+          <PageCell key={page} page={page} onHeld={onHeld} />
         ))}
       </View>
     </View>

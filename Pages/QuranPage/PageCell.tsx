@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { togglePage } from "../../Redux/thunks/quran";
+import { togglePage } from "../../Redux/thunks/khatma";
 import { RADIUS } from "../../Theme";
 import { usePalette, useWording } from "../Components/hooks/appContext";
 import Label from "../Components/Ui/Label";
@@ -9,12 +9,14 @@ import Tap from "../Components/Ui/Tap";
 
 interface PageCellProps {
   page: number;
+  /** A Firm block holds the page back. */
+  onHeld: (page: number) => void;
 }
 
 export const COLUMNS = 7;
 export const CELL_HEIGHT = 48;
 
-const PageCell = ({ page }: PageCellProps) => {
+const PageCell = ({ page, onHeld }: PageCellProps) => {
   const dispatch = useAppDispatch();
   const { t, n } = useWording();
   const { accent, base, sheet } = usePalette();
@@ -24,7 +26,7 @@ const PageCell = ({ page }: PageCellProps) => {
       role="checkbox"
       aria-checked={isRead}
       aria-label={t("quran.page", { page })}
-      onPress={() => dispatch(togglePage(page))}
+      onPress={() => dispatch(togglePage(page)) || onHeld(page)}
       style={[styles.cell, { backgroundColor: isRead ? accent : base, borderColor: sheet }]}
     >
       <Label

@@ -1,15 +1,19 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useRef, useState } from "react";
-import { FlatList, StyleSheet, type ListRenderItem } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { useStore } from "react-redux";
 
 import { AJZA, juzOfPage } from "../../Content/Quran/divisions";
-import { selectNextUnread } from "../../Redux/selectors/quran";
+import { selectKhatmaPage } from "../../Redux/selectors/khatma";
 import type { RootState } from "../../Redux/state";
 import { SPACE } from "../../Theme";
 import JuzPages, { heightOfJuz } from "./JuzPages";
 
-const selectPlaceIndex = (state: RootState) => juzOfPage(selectNextUnread(state) ?? 1) - 1;
+interface PageGridProps {
+  onHeld: (page: number) => void;
+}
+
+const selectPlaceIndex = (state: RootState) => juzOfPage(selectKhatmaPage(state)) - 1;
 
 // Only the last juz is taller than the first.
 const layoutOf = (_: unknown, index: number) => ({
@@ -18,9 +22,7 @@ const layoutOf = (_: unknown, index: number) => ({
   offset: index * heightOfJuz(1),
 });
 
-const renderJuz: ListRenderItem<number> = ({ item }) => <JuzPages juz={item} />;
-
-const PageGrid = () => {
+const PageGrid = ({ onHeld }: PageGridProps) => {
   const store = useStore<RootState>();
   const list = useRef<FlatList<number>>(null);
   const [opensAt] = useState(() => selectPlaceIndex(store.getState()));
@@ -40,7 +42,7 @@ const PageGrid = () => {
       ref={list}
       data={AJZA}
       keyExtractor={String}
-      renderItem={renderJuz}
+      renderItem={({ item }) => <JuzPages juz={item} onHeld={onHeld} />}
       getItemLayout={layoutOf}
       initialScrollIndex={opensAt}
       initialNumToRender={2}
@@ -56,5 +58,5 @@ const styles = StyleSheet.create({ grid: { marginTop: SPACE.s } });
 export default PageGrid;
 
 /*
-The 604 pages by juz, opening at the juz of the next unread one.
+The 604 pages by juz, opening at the khatma's position.
 */

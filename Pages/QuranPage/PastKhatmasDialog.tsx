@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { useAppSelector } from "../../Redux/hooks";
-import { selectPastKhatmas } from "../../Redux/selectors/quran";
+import { selectPastKhatmas } from "../../Redux/selectors/khatma";
 import { dayAt } from "../../Timekeeping/zone";
 import { useWording } from "../Components/hooks/appContext";
 import Button from "../Components/Ui/Button";

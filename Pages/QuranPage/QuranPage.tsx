@@ -1,91 +1,116 @@
 import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useStore } from "react-redux";
+import PortionCard from "./PortionCard";
+import KhatmaProgress from "./KhatmaProgress";
+import PageGrid from "./PageGrid";
+import UnmarkDialog from "./UnmarkDialog";
+import FinishDateDialog from "./FinishDateDialog";
+import PastKhatmasDialog from "./PastKhatmasDialog";
 
-import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { moveBookmark } from "../../Redux/thunks/quran";
-import { useTapGuard } from "../Components/Gestures/doubleTap";
+import { useAppDispatch } from "../../Redux/hooks";
+import { selectTrackOf } from "../../Redux/selectors/quranPositions";
+import type { RootState } from "../../Redux/state";
+import { logPages } from "../../Redux/thunks/khatma";
+import { movePosition } from "../../Redux/thunks/quran";
 import { useWording } from "../Components/hooks/appContext";
 import JuzList from "../Components/Mushaf/JuzList";
 import LogRangeDialog from "../Components/Mushaf/LogRangeDialog";
+import Positions from "../Components/Mushaf/Positions";
+import SearchField from "../Components/Mushaf/SearchField";
+import SearchResults from "../Components/Mushaf/SearchResults";
 import SurahList from "../Components/Mushaf/SurahList";
-import type { OpenPage } from "../Components/Mushaf/useLeafing";
+import type { Open } from "../Components/Mushaf/useLeafing";
 import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
 import Button from "../Components/Ui/Button";
 import IconButton from "../Components/Ui/IconButton";
 import Line from "../Components/Ui/Line";
+import ListHeading from "../Components/Ui/ListHeading";
 import PillTabs from "../Components/Ui/PillTabs";
-import FinishDateDialog from "./FinishDateDialog";
-import KhatmaProgress from "./KhatmaProgress";
-import PageGrid from "./PageGrid";
-import PastKhatmasDialog from "./PastKhatmasDialog";
-import ReadOnButton from "./ReadOnButton";
+import { sheetStack } from "../Components/Ui/Sheet";
+
+const VIEWS = ["today", "bySurah", "byJuz", "byPage"] as const;
 
 const QuranPage = ({ navigation }: PageProps<"Quran">) => {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const { t } = useWording();
-  const number = useAppSelector(({ khatma }) => khatma.number);
-  const [view, setView] = useState<"pages" | "surah" | "juz">("pages");
-  const [dialog, setDialog] = useState<"range" | "finishDate" | "past" | null>(null);
-  const [guarded, guard] = useTapGuard();
-  const close = () => {
-    guard();
-    setDialog(null);
-  };
+  const [view, setView] = useState<(typeof VIEWS)[number]>("today");
+  const [typed, setTyped] = useState("");
+  const [dialog, setDialog] = useState<"unmark" | "finishDate" | "past" | null>(null);
+  const [toLog, setToLog] = useState<number[] | null>(null);
+  const shown = typed.trim() ? "search" : view;
+  const close = () => setDialog(null);
+  const logHeld = useCallback((page: number) => setToLog([page]), []);
 
-  const open: OpenPage = useCallback(
-    (page, surah) => {
+  const open: Open = useCallback(
+    (opening) => {
       if (!navigation.isFocused()) return;
-      dispatch(moveBookmark(page, surah));
-      navigation.navigate("Reader", { page });
+      Keyboard.dismiss();
+      if (opening.at && selectTrackOf(store.getState(), opening) === "other")
+        dispatch(movePosition("other", opening.at));
+      navigation.navigate("Reader", opening);
     },
-    [dispatch, navigation],
+    [dispatch, navigation, store],
   );
 
-  const tabs = (
-    <PillTabs
-      options={[
-        { value: "pages", label: t("khatma.pages") },
-        { value: "surah", label: t("quran.bySurah") },
-        { value: "juz", label: t("quran.byJuz") },
-      ]}
-      value={view}
-      onChange={setView}
-    />
+  const today = (
+    <View style={sheetStack}>
+      <PortionCard onOpen={open} onLogRange={() => setToLog([])} />
+      <KhatmaProgress onChooseDate={() => setDialog("finishDate")} />
+      <ListHeading title={t("quran.places")} />
+    </View>
   );
 
-  const footer = (
+  const ranges = (
     <Line>
-      <Button kind="plain" label={t("khatma.logRange")} onPress={() => setDialog("range")} style={styles.side} />
-      <ReadOnButton onOpen={open} />
+      <Button compact label={t("khatma.logRange")} onPress={() => setToLog([])} style={styles.wide} />
+      <Button
+        compact
+        kind="outline"
+        label={t("khatma.unmarkRange")}
+        onPress={() => setDialog("unmark")}
+        style={styles.wide}
+      />
     </Line>
   );
 
+  const options = VIEWS.map((value) => ({ value, label: t(`quran.${value}`) }));
   return (
     <Page
       ownScroll
-      title={t("khatma.title", { number })}
+      title={t("tabs.Quran")}
       action={<IconButton icon="history" label={t("khatma.past")} onPress={() => setDialog("past")} />}
-      header={<KhatmaProgress onChooseDate={() => setDialog("finishDate")} />}
-      tabs={tabs}
-      footer={footer}
+      header={<SearchField value={typed} onChange={setTyped} />}
+      tabs={shown !== "search" && <PillTabs options={options} value={view} onChange={setView} />}
+      footer={shown === "byPage" && ranges}
     >
-      <View style={[styles.list, guarded]}>
-        {view === "pages" && <PageGrid key={number} />}
-        {view === "surah" && <SurahList onOpen={open} />}
-        {view === "juz" && <JuzList onOpen={open} />}
-      </View>
-      {dialog === "range" && <LogRangeDialog title={t("khatma.logRange")} onClose={close} />}
+      {shown === "search" && <SearchResults typed={typed} onOpen={open} />}
+      {shown === "today" && <Positions lead={today} onOpen={open} />}
+      {shown === "bySurah" && <SurahList onOpen={open} />}
+      {shown === "byJuz" && <JuzList onOpen={open} />}
+      {shown === "byPage" && <PageGrid onHeld={logHeld} />}
+
+      {toLog && (
+        <LogRangeDialog
+          title={t("khatma.logRange")}
+          suggested={toLog}
+          onLog={(pages) => dispatch(logPages(pages))}
+          onClose={() => setToLog(null)}
+        />
+      )}
+      {dialog === "unmark" && <UnmarkDialog onClose={close} />}
       {dialog === "finishDate" && <FinishDateDialog onClose={close} />}
       {dialog === "past" && <PastKhatmasDialog onClose={close} />}
     </Page>
   );
 };
 
-const styles = StyleSheet.create({ list: { flex: 1 }, side: { flexGrow: 1 } });
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } });
 
 export default QuranPage;
 
 /*
-The khatma, by page, surah or juz. Its parts subscribe for themselves, so toggling a page does not redraw it.
+Today's portion and the user's places, the mushaf by surah or juz, the khatma's grid, and search.
 */

@@ -1,18 +1,33 @@
+import { isBlocking } from "../../Blocking/occurrence";
+import { worshipTitle } from "../../Blocking/titles";
+import { useAppSelector } from "../../Redux/hooks";
+import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { useWording } from "../Components/hooks/appContext";
 import Mushaf from "../Components/Mushaf/Mushaf";
-import BlockCard from "../Components/Rules/BlockCard";
+import ReadingProgress from "../Components/Mushaf/ReadingProgress";
+import Strip from "../Components/Mushaf/Strip";
 import type { PageProps } from "../Components/Shell/routes";
 
-const ReaderPage = ({ navigation, route }: PageProps<"Reader">) => (
-  <Mushaf
-    status={<BlockCard timedOnly />}
-    key={route.params.page}
-    opensAt={route.params.page}
-    onBack={() => navigation.goBack()}
-  />
-);
+const ReaderPage = ({ navigation, route }: PageProps<"Reader">) => {
+  const wording = useWording();
+  const { t } = wording;
+  const block = useAppSelector((state) => selectActiveBlocks(state).find(isBlocking));
+
+  const notice = block && (
+    <>
+      {block.type === "quran" && <ReadingProgress block={block} />}
+      <Strip
+        text={t("home.blockedFor", { worship: worshipTitle(block, wording) })}
+        action={{ label: t("common.open"), onPress: () => navigation.navigate("Completion", { blockKey: block.key }) }}
+      />
+    </>
+  );
+
+  return <Mushaf opening={route.params} status={notice} statusKey={block?.key} onBack={() => navigation.goBack()} />;
+};
 
 export default ReaderPage;
 
 /*
-The mushaf, outside any block.
+The mushaf, opened outside any block. One that starts meanwhile leaves the page where it is.
 */

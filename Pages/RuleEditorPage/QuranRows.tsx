@@ -1,73 +1,74 @@
 import { View } from "react-native";
 
 import { endsNextDay } from "../../Blocking/kinds/bounds";
-import { LIMITS } from "../../Blocking/kinds/kind";
-import { FIRST_MINUTES, type QuranRule } from "../../Blocking/kinds/quran";
-import { goalOf } from "../../Blocking/summary";
+import { prayersInWords, type QuranRule } from "../../Blocking/kinds/quran";
+import { PRAYERS } from "../../Timekeeping/methods";
 import Chips from "../Components/Forms/Chips";
-import NumberField from "../Components/Forms/NumberField";
 import TimeField from "../Components/Forms/TimeField";
+import { toggled } from "../Components/Forms/toggled";
 import { useWording } from "../Components/hooks/appContext";
+import Hint from "../Components/Ui/Hint";
 import DayChips from "./DayChips";
 import EditorRow from "./EditorRow";
 import { groupChips } from "./Group";
+import QuranGoalRow from "./QuranGoalRow";
 import TimeRow from "./TimeRow";
 import type { DraftProps } from "./useDraft";
 
-const FIRST_GOALS = {
-  durationMinutes: { durationMinutes: FIRST_MINUTES, pageTarget: null },
-  pageTarget: { durationMinutes: null, pageTarget: 2 },
-};
-
 const QuranRows = (props: DraftProps<QuranRule>) => {
   const { rule, change, problem } = props;
+  const { afterPrayers, startTime, endTime } = rule;
   const wording = useWording();
   const { t, clock } = wording;
-  const measure = rule.pageTarget === null ? "durationMinutes" : "pageTarget";
+  const followsPrayer = afterPrayers.length > 0;
   return (
     <>
       <View style={groupChips}>
         <DayChips {...props} />
       </View>
+      <QuranGoalRow {...props} />
       <EditorRow
-        label={t("editor.goal")}
-        value={rule[measure] ? goalOf(rule, wording) : ""}
-        problem={Number.isNaN(rule[measure]) && t("editor.outOfRange")}
+        label={t("editor.starts")}
+        value={
+          followsPrayer ? t("quranRules.startsAfter", { prayers: prayersInWords(rule, wording) }) : clock(startTime)
+        }
+        problem={problem("startNeedsPlace")}
       >
-        <Chips<typeof measure>
+        <Chips
           columns={2}
-          label={t("editor.goal")}
+          label={t("editor.starts")}
           options={[
-            { value: "durationMinutes", label: t("editor.byTime") },
-            { value: "pageTarget", label: t("editor.byPages") },
+            { value: true, label: t("quranRules.afterPrayer") },
+            { value: false, label: t("editor.fixedTime") },
           ]}
-          chosen={measure}
-          onPress={(chosen) => chosen !== measure && change(FIRST_GOALS[chosen])}
+          chosen={followsPrayer}
+          onPress={(follows) => follows !== followsPrayer && change({ afterPrayers: follows ? ["isha"] : [] })}
         />
-        <NumberField
-          key={measure}
-          label={t(measure === "pageTarget" ? "editor.pages" : "editor.minutes")}
-          value={rule[measure] ?? NaN}
-          min={1}
-          max={LIMITS[measure]}
-          onChange={(amount) => change({ [measure]: amount })}
-        />
-      </EditorRow>
-      <EditorRow label={t("editor.starts")} value={clock(rule.startTime)}>
-        <TimeField
-          label={t("editor.startTime")}
-          value={rule.startTime}
-          onChange={(startTime) => change({ startTime })}
-        />
+        {followsPrayer ? (
+          <>
+            <Hint>{t("quranRules.sittingsHint")}</Hint>
+            <Chips
+              label={t("editor.prayers")}
+              options={PRAYERS.map((value) => ({ value, label: t(`worship.${value}`) }))}
+              chosen={afterPrayers}
+              onPress={(prayer) => {
+                const chosen = toggled(PRAYERS, afterPrayers, prayer);
+                if (chosen.length) change({ afterPrayers: chosen });
+              }}
+            />
+          </>
+        ) : (
+          <TimeField label={t("editor.startTime")} value={startTime} onChange={(time) => change({ startTime: time })} />
+        )}
       </EditorRow>
       <TimeRow
         edge="end"
-        natural={t(rule.startTime > "21:00" ? "editor.lateQuranEnd" : "editor.quranEnd")}
-        value={rule.endTime}
+        natural={t(!followsPrayer && startTime > "21:00" ? "editor.lateQuranEnd" : "editor.quranEnd")}
+        value={endTime}
         first="23:00"
-        isNextDay={!!rule.endTime && endsNextDay(rule.startTime, rule.endTime)}
+        isNextDay={!!endTime && endsNextDay(afterPrayers.at(-1) ?? startTime, endTime)}
         problem={problem("endEqualsStart", "startPassesEnd")}
-        onChange={(endTime) => change({ endTime })}
+        onChange={(time) => change({ endTime: time })}
       />
     </>
   );

@@ -1,93 +1,95 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import type { QuranRule } from "../../Blocking/kinds/quran";
-import type { Occurrence } from "../../Blocking/occurrence";
+import { FIRMNESS } from "../../Blocking/firmness";
+import { measureOf, type QuranRule } from "../../Blocking/kinds/quran";
+import { windowIdOf } from "../../Blocking/occurrence";
 import type { BlockWindow } from "../../Blocking/windows";
-import { PAGE_COUNT } from "../../Content/Quran/pages";
-import { MINUTE } from "../../Timekeeping/days";
-import { countBetween, latestOf, nextUnread, pageAfter } from "../../Worship/khatma";
-import { finishEstimate } from "../../Worship/khatmaPace";
-import { isSameKhatma } from "../slices/pastKhatmas";
+import { pagesOfSurah } from "../../Content/Quran/divisions";
+import { MINUTE, type Day } from "../../Timekeeping/days";
+import { startOfDay } from "../../Timekeeping/zone";
+import { progressOf } from "../../Worship/khatmaSittings";
 import type { RootState } from "../state";
+import { selectLastFinish, selectLoggedOn } from "./khatma";
+import { selectPageRules, selectSittingsOf } from "./quranPortion";
 import { selectRulesById } from "./rules";
 
-const selectPages = ({ khatma }: RootState) => khatma.pages;
-
-export const selectPagesRead = createSelector([selectPages], (pages) => Object.keys(pages).length);
-
-export const selectPagesLeft = (state: RootState): number => PAGE_COUNT - selectPagesRead(state);
-
-export const selectIsKhatmaComplete = (state: RootState): boolean => selectPagesLeft(state) === 0;
-
-export const selectReadAmong = ({ khatma }: RootState, pages: number[]): number =>
-  pages.filter((page) => page in khatma.pages).length;
-
-export const selectNextUnread = createSelector([selectPages], nextUnread);
-
-/** Newest first. */
-export const selectPastKhatmas = createSelector(
-  [
-    ({ pastKhatmas }: RootState) => pastKhatmas.list,
-    ({ khatma }: RootState) => khatma.number,
-    ({ khatma }: RootState) => khatma.startedAt,
-  ],
-  (list, number, startedAt) => list.filter((each) => !isSameKhatma(each, { number, startedAt })),
-);
-
-/** The week's pace carries over from the khatma before. */
-export const selectFinishEstimate = createSelector(
-  [selectPages, selectPagesLeft, selectPastKhatmas, ({ clock }: RootState) => clock],
-  (pages, left, [previous], { today, zone }) =>
-    finishEstimate(left, Object.values(pages).concat(previous?.readAt ?? []), today, zone),
-);
-
-/** Where the pages logged lead: on from a page that was reread, and otherwise to the next unread one. */
-const selectOnward = createSelector(
-  [selectPages, ({ khatma }: RootState) => khatma.logged, selectNextUnread],
-  (pages, logged, unread) => {
-    const { page, at } = latestOf(logged) ?? { page: PAGE_COUNT, at: -Infinity };
-    const wasReread = (pages[page] ?? at) < at;
-    return { page: wasReread || !unread ? pageAfter(page) : unread, at };
-  },
-);
-
-/** Where the user stopped, and when. */
-export const selectReadingPosition = (state: RootState) => {
-  const [{ bookmark }, onward] = [state.reading, selectOnward(state)];
-  return bookmark && bookmark.at > onward.at ? bookmark : onward;
+/** A page logged for the khatma that day counts for the surah too. */
+export const selectSurahPagesLeft = (state: RootState, surah: number, day: Day): number[] => {
+  const [own, logged] = [state.reading.surahPages[surah], selectLoggedOn(state, day)];
+  return pagesOfSurah(surah).filter((page) => own?.[page] !== day && !logged.has(page));
 };
 
-/** A block opens at the next unread page, or where the user stopped if they have already read during it. */
-export const selectOpeningPage = (state: RootState, occurrence: Occurrence): number => {
-  const { page, at } = selectReadingPosition(state);
-  return at >= occurrence.startsAt ? page : (selectNextUnread(state) ?? page);
+const selectPageProgress = (state: RootState, window: BlockWindow, rule: QuranRule) => {
+  const { date, startsAt, expiresAt } = window;
+  const own = selectSittingsOf(state, rule, date);
+  const others = selectPageRules(state).flatMap((each) =>
+    each.id === rule.id ? [] : selectSittingsOf(state, each, date),
+  );
+  // A Firm block can outlast its window.
+  const sitting = own.find(({ id }) => id === windowIdOf(window.id)) ?? { startsAt, pages: rule.pageTarget ?? 1 };
+  const { target, done } = progressOf(sitting, [...own, ...others], [...selectLoggedOn(state, date).values()]);
+
+  const finishedAt = selectLastFinish(state) ?? Infinity;
+  const endsKhatma = finishedAt < expiresAt && finishedAt >= startOfDay(state.clock.zone, date);
+  return { target, done: endsKhatma ? target : done };
 };
 
-/** What a Quran occurrence asks for and how much of it is done, in milliseconds if it is timed and otherwise in pages. */
+/** What a window asks for and how much of it is done, in milliseconds if it is timed and otherwise in pages. */
 export const selectProgress = (
   state: RootState,
-  occurrence: BlockWindow,
-  found = selectRulesById(state).get(occurrence.ruleId),
+  window: BlockWindow,
+  rule = selectRulesById(state).get(window.ruleId),
 ) => {
-  const rule = found?.type === "quran" ? found : undefined;
-  if (rule?.durationMinutes) {
-    return { isTimed: true, target: rule.durationMinutes * MINUTE, done: state.reading.timers[occurrence.id] ?? 0 };
+  if (rule?.type !== "quran") return { isTimed: false, target: 1, done: 0 };
+  if (measureOf(rule) === "time") {
+    const done = state.reading.timers[windowIdOf(window.id)] ?? 0;
+    return { isTimed: true, target: (rule.durationMinutes ?? 1) * MINUTE, done };
   }
-  const done = countBetween(Object.values(state.khatma.logged), occurrence.startsAt, occurrence.expiresAt);
-  return { isTimed: false, target: rule?.pageTarget ?? Infinity, done };
+  if (!rule.surah) return { isTimed: false, ...selectPageProgress(state, window, rule) };
+  const target = pagesOfSurah(rule.surah).length;
+  return { isTimed: false, target, done: target - selectSurahPagesLeft(state, rule.surah, window.date).length };
 };
-
-const selectRunning = ({ occurrences }: RootState) =>
-  occurrences.live.filter(({ type, state }) => type === "quran" && state === "active");
-
-export const selectTimedIds = (state: RootState): string[] =>
-  selectRunning(state).flatMap((each) => (selectProgress(state, each).isTimed ? [each.id] : []));
 
 export const selectIsQuranRead = (state: RootState, window: BlockWindow, rule: QuranRule): boolean => {
   const { done, target } = selectProgress(state, window, rule);
   return done >= target;
 };
 
+const selectRunning = createSelector(
+  [({ occurrences }: RootState) => occurrences.live, selectRulesById],
+  (live, rules) =>
+    live.flatMap(({ id, ruleId, date, state }) => {
+      const rule = rules.get(ruleId);
+      return state === "active" && rule?.type === "quran"
+        ? { id, date, rule, isTimed: measureOf(rule) === "time" }
+        : [];
+    }),
+);
+
+/** The windows whose timers are waiting. */
+export const selectTimedIds = (state: RootState): string[] =>
+  selectRunning(state).flatMap(({ id, isTimed }) => (isTimed ? windowIdOf(id) : []));
+
+/** The day that pages read now count for: yesterday, while a block of yesterday's still waits for these. */
+export const selectReadingDay = (state: RootState, pages: number[]): Day =>
+  selectRunning(state).find(
+    ({ isTimed, rule: { surah } }) => !isTimed && (!surah || pagesOfSurah(surah).some((page) => pages.includes(page))),
+  )?.date ?? state.clock.today;
+
+/** The furthest page that has been marked in this reading of a rule's surah. */
+export const selectLastSurahPage = (state: RootState, surah: number): number | undefined => {
+  const pages = pagesOfSurah(surah);
+  const day = selectReadingDay(state, pages);
+  return pages.findLast((page) => state.reading.surahPages[surah]?.[page] === day);
+};
+
+/** A Firm block is waiting for pages. */
+export const selectArePagesFirm = (state: RootState): boolean =>
+  selectRunning(state).some(({ isTimed, rule }) => !isTimed && rule.firmness === "firm");
+
+/** The wait before pages read outside the app are taken, so that they are no quicker way out than a skip. */
+export const selectLoggingWait = (state: RootState): number => (selectArePagesFirm(state) ? FIRMNESS.firm.skipWait : 0);
+
 /*
-The khatma's figures, the user's position in the mushaf, and how far each Quran block has been read.
+How far each Quran block has been read.
 */

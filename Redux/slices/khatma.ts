@@ -1,92 +1,128 @@
-import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
+import { pageOf, startOfPage } from "../../Content/Quran/divisions";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
-import { MINUTE, type Day } from "../../Timekeeping/days";
-import { clockRead } from "./clock";
+import { HOUR, MINUTE, type Day } from "../../Timekeeping/days";
+import { pageAfter, unreadFrom, type PageTimes } from "../../Worship/khatma";
 import { khatmaClosed } from "./pastKhatmas";
+import { positionAt, positionSchema, type Position } from "./readingPosition";
+import { clockCorrected } from "./timeline";
 
 const pageKey = z.string().refine((key) => /^[1-9]\d*$/.test(key) && Number(key) <= PAGE_COUNT);
-const pageTimes = z.record(pageKey, z.number());
-const pageRecord = z.object({ page: z.int(), readAt: z.number().optional(), loggedAt: z.number().optional() });
+const pageNumber = z.int().min(1).max(PAGE_COUNT);
+
+const logEntry = z.object({
+  at: z.number(),
+  /** Set after midnight, for a block of the day before that was still running. */
+  forDay: z.iso.date().optional(),
+  added: z.array(pageNumber),
+  reread: z.array(pageNumber),
+  /** The page from which it moved the khatma on, if it did. */
+  from: pageNumber.optional(),
+});
 
 export const khatmaSchema = z.object({
   number: z.int().min(1),
   startedAt: z.number().nullable(),
   finishBy: z.iso.date().nullable(),
-  pages: pageTimes,
-  logged: pageTimes,
-  removed: z.array(pageRecord.extend({ at: z.number() })),
+  finishChosenAt: z.number().default(0),
+  hasEndedPlan: z.boolean().default(false),
+  position: positionSchema.default({ surah: 1, ayah: 1, at: 0 }),
+  pages: z.record(pageKey, z.number()),
+  log: z.array(logEntry).default([]),
+  removed: z.array(z.object({ page: pageNumber, readAt: z.number(), at: z.number() })),
 });
 
 export type Khatma = z.infer<typeof khatmaSchema>;
-type PageRecord = z.infer<typeof pageRecord>;
+export type LogEntry = z.infer<typeof logEntry>;
 
 const initialState: Khatma = {
   number: 1,
   startedAt: null, // the first khatma starts with its first page
   finishBy: null,
-  pages: {}, // when each page was first read in this khatma
-  logged: {}, // when each page was last logged, in any khatma: what a rule's page target counts
+  finishChosenAt: 0,
+  hasEndedPlan: false, // its last page turned the plan's rule off, so taking a page back turns it on again
+  position: { surah: 1, ayah: 1, at: 0 },
+  pages: {}, // when each page was first read
+  log: [], // what was logged lately, oldest first: what page targets count, and what Undo takes back
   removed: [], // the pages just toggled off
 };
 
-/** A page that is toggled off and on again within this time gets its dates back. */
-const SLIP = 10 * MINUTE;
+/** A page that is toggled off and on again within this time gets its date back. */
+export const SLIP = 10 * MINUTE;
+/** Longer than a day with the block that runs on past its midnight. */
+export const LOG_KEPT = 36 * HOUR;
 
-export const recordOf = ({ pages, logged }: Khatma, page: number): PageRecord => ({
-  page,
-  readAt: pages[page],
-  loggedAt: logged[page],
-});
+const moveTo = (state: Khatma, page: number, at: number) => void (state.position = positionAt(startOfPage(page), at));
 
-const put = ({ pages, logged }: Khatma, { page, readAt, loggedAt }: PageRecord) => {
-  if (readAt === undefined) delete pages[page];
-  else pages[page] = readAt;
-  if (loggedAt === undefined) delete logged[page];
-  else logged[page] = loggedAt;
-};
-
-const log = (state: Khatma, page: number, at: number) => {
-  state.startedAt ??= at;
-  put(state, { page, readAt: state.pages[page] ?? at, loggedAt: at });
+/** Only pages that hold the khatma's position move it. Someone rereading goes on to the very next page. */
+const add = (state: Khatma, times: PageTimes, at: number) => {
+  const from = pageOf(state.position);
+  const isRereading = Object.keys(times).every((page) => page in state.pages);
+  for (const [page, readAt] of Object.entries(times)) state.pages[page] ??= readAt;
+  if (!(from in times)) return {};
+  const next = pageAfter(Math.max(...Object.keys(times).map(Number)));
+  moveTo(state, isRereading ? next : (unreadFrom(state.pages, next, 1)[0] ?? next), at);
+  return { from };
 };
 
 export const khatma = createSlice({
   name: "khatma",
   initialState,
   reducers: {
-    pagesLogged: (state, { payload: { pages, at } }: PayloadAction<{ pages: number[]; at: number }>) => {
-      for (const page of pages) log(state, page, at);
+    pagesLogged: (state, { payload }: PayloadAction<{ pages: number[]; at: number; forDay?: Day }>) => {
+      const { pages, ...when } = payload;
+      const reread = pages.filter((page) => page in state.pages);
+      const added = pages.filter((page) => !(page in state.pages));
+      const moved = add(state, Object.fromEntries(pages.map((page) => [page, when.at])), when.at);
+      state.startedAt ??= when.at;
+      state.log = [...state.log.filter(({ at }) => at > when.at - LOG_KEPT), { ...when, added, reread, ...moved }];
     },
-    loggingUndone: (state, { payload }: PayloadAction<{ number: number; records: PageRecord[] }>) => {
-      if (payload.number === state.number) for (const record of payload.records) put(state, record);
+    loggingUndone: (state, { payload: at }: PayloadAction<number>) => {
+      const entry = state.log.findLast((each) => each.at === at);
+      if (!entry) return;
+      state.log = state.log.filter((each) => each !== entry);
+      for (const page of entry.added) delete state.pages[page];
+      if (entry.from) moveTo(state, entry.from, at);
     },
-    pageToggled: (state, { payload: { page, at } }: PayloadAction<{ page: number; at: number }>) => {
-      const recent = state.removed.filter((each) => each.at <= at && at < each.at + SLIP);
-      const slip = recent.find((each) => each.page === page);
-      state.removed = recent.filter((each) => each !== slip);
-      if (page in state.pages) {
-        state.removed.push({ ...recordOf(state, page), at });
-        put(state, { page });
-      } else if (slip) put(state, slip);
-      else log(state, page, at);
+    pagesUnmarked: (state, { payload: { pages, at } }: PayloadAction<{ pages: number[]; at: number }>) => {
+      const [page = 1, ...others] = pages;
+      const readAt = state.pages[page];
+      state.removed = state.removed.filter((each) => each.page !== page && at < each.at + SLIP);
+      if (readAt !== undefined && !others.length) state.removed.push({ page, readAt, at });
+      for (const each of pages) delete state.pages[each];
+      if (pages.map(pageAfter).includes(pageOf(state.position))) moveTo(state, page, at);
     },
-    finishDateChosen: (state, { payload }: PayloadAction<Day | null>) => {
-      state.finishBy = payload;
+    pagesRestored: (state, { payload: { times, at } }: PayloadAction<{ times: PageTimes; at: number }>) => {
+      state.removed = state.removed.filter(({ page }) => !(page in times));
+      add(state, times, at);
+    },
+    khatmaMoved: (state, { payload }: PayloadAction<Position>) => {
+      state.position = payload;
+    },
+    finishDateChosen: (state, { payload }: PayloadAction<{ day: Day | null; at: number }>) => {
+      state.finishBy = payload.day;
+      state.finishChosenAt = payload.at;
+    },
+    planEndNoted: (state, { payload }: PayloadAction<boolean>) => {
+      state.hasEndedPlan = payload;
     },
   },
   extraReducers: (builder) =>
     builder
-      .addCase(khatmaClosed, ({ logged }, { payload: { next } }) => ({ ...initialState, ...next, logged }))
+      .addCase(khatmaClosed, (_, { payload: { next } }) => ({ ...initialState, ...next }))
       // What was logged under a clock that ran ahead would otherwise earn the block that runs when its time comes.
-      .addCase(clockRead, (state, { payload: { now } }) => {
-        for (const [page, at] of Object.entries(original(state)?.logged ?? {})) if (at > now) delete state.logged[page];
+      .addCase(clockCorrected, (state, { payload: { now } }) => {
+        state.log = state.log.filter(({ at }) => at <= now);
+        state.finishChosenAt = Math.min(state.finishChosenAt, now);
+        state.position.at = Math.min(state.position.at, now);
       }),
 });
 
-export const { pagesLogged, loggingUndone, pageToggled, finishDateChosen } = khatma.actions;
+export const { pagesLogged, loggingUndone, pagesUnmarked, pagesRestored, khatmaMoved, finishDateChosen, planEndNoted } =
+  khatma.actions;
 
 /*
-The khatma being read, and the log that page targets count. They share a key, so a tap stores both or neither.
+The khatma being read, its position, and the log that page targets count. They share a key, so a tap stores all or none.
 */

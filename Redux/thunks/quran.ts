@@ -1,70 +1,91 @@
-import { selectIsKhatmaComplete, selectTimedIds } from "../selectors/quran";
-import { loggingUndone, pagesLogged, pageToggled, recordOf } from "../slices/khatma";
-import { khatmaClosed } from "../slices/pastKhatmas";
-import { bookmarkMoved, timeRead } from "../slices/reading";
+import { windowIdOf } from "../../Blocking/occurrence";
+import { startOfPage } from "../../Content/Quran/divisions";
+import { isSameAyah, type Reference } from "../../Content/Quran/pages";
+import { selectReadingDay, selectSurahPagesLeft, selectTimedIds } from "../selectors/quran";
+import type { Track } from "../selectors/quranPositions";
+import { khatmaMoved } from "../slices/khatma";
+import {
+  bookmarkToggled,
+  lastReadMoved,
+  MAX_BOOKMARKS,
+  surahMoved,
+  surahPagesRead,
+  surahPagesUnread,
+  timeRead,
+} from "../slices/reading";
+import { positionAt } from "../slices/readingPosition";
+import { reopenBlocks } from "./blocks";
 import type { AppThunk } from "./thunk";
 
-/** Answers with a function that puts these pages back as they were, dates included. */
-export const logPages =
-  (pages: number[]): AppThunk<() => void> =>
-  (dispatch, getState, { clock }) => {
-    const { khatma } = getState();
-    const undo = loggingUndone({ number: khatma.number, records: pages.map((page) => recordOf(khatma, page)) });
-    dispatch(pagesLogged({ pages, at: clock.now() }));
-    return () => void dispatch(undo);
+export const movePosition =
+  (track: Track, to: Reference): AppThunk =>
+  (dispatch, _, { clock }) => {
+    const moved = track === "khatma" ? khatmaMoved : track === to.surah ? surahMoved : lastReadMoved;
+    dispatch(moved(positionAt(to, clock.now())));
   };
 
-export const togglePage =
-  (page: number): AppThunk =>
-  (dispatch, _, { clock }) =>
-    void dispatch(pageToggled({ page, at: clock.now() }));
+export const unlogSurahPages =
+  (surah: number, pages: number[]): AppThunk =>
+  (dispatch) => {
+    dispatch(surahPagesUnread({ surah, pages }));
+    dispatch(movePosition(surah, startOfPage(Math.min(...pages), surah)));
+    dispatch(reopenBlocks("quran"));
+  };
 
-export const moveBookmark =
-  (page: number, surah?: number): AppThunk =>
-  (dispatch, _, { clock }) =>
-    void dispatch(bookmarkMoved({ page, surah, at: clock.now() }));
+/** For a rule's surah, which leaves the khatma alone. Answers with a function that undoes it. */
+export const logSurahPages =
+  (surah: number, pages: number[]): AppThunk<() => void> =>
+  (dispatch, getState) => {
+    const day = selectReadingDay(getState(), pages);
+    dispatch(surahPagesRead({ surah, pages, day }));
+    const [last, left] = [Math.max(...pages), selectSurahPagesLeft(getState(), surah, day)];
+    dispatch(movePosition(surah, startOfPage(left.find((page) => page > last) ?? left[0] ?? last, surah)));
+    return () => dispatch(unlogSurahPages(surah, pages));
+  };
 
-export const startNewKhatma =
-  (): AppThunk =>
+/** Answers false if there is no room for another. */
+export const toggleBookmark =
+  (ayah: Reference): AppThunk<boolean> =>
   (dispatch, getState, { clock }) => {
-    if (!selectIsKhatmaComplete(getState())) return;
-    const { khatma, pastKhatmas } = getState();
-    const readAt = Object.values(khatma.pages);
-    const startedAt = khatma.startedAt ?? Math.min(...readAt);
-    const highest = Math.max(khatma.number, ...pastKhatmas.list.map(({ number }) => number));
-    dispatch(
-      khatmaClosed({
-        finished: { number: khatma.number, startedAt, finishedAt: Math.max(...readAt), readAt },
-        next: { number: highest + 1, startedAt: clock.now() },
-      }),
-    );
+    const { bookmarks } = getState().reading;
+    if (bookmarks.length >= MAX_BOOKMARKS && !bookmarks.some((each) => isSameAyah(each, ayah))) return false;
+    dispatch(bookmarkToggled(positionAt(ayah, clock.now())));
+    return true;
+  };
+
+/** Reports each stretch of time, as 0 if the app was not in front for it. Answers with a function that stops. */
+export const followTimeInFront =
+  (onPassed: (milliseconds: number) => void): AppThunk<() => void> =>
+  (_, __, { clock, device }) => {
+    let since = Infinity;
+    const report = () => {
+      const elapsed = Math.round(clock.elapsed());
+      onPassed(Math.max(0, elapsed - since));
+      since = device.presence() === "active" ? elapsed : Infinity;
+    };
+
+    report();
+    const stops = [clock.everySecond(report), device.onPresenceChange(report)];
+    return () => {
+      stops.forEach((stop) => stop());
+      report();
+    };
   };
 
 /** Credits every timed Quran block with the time for which the app is in front. Answers with a function that stops. */
-export const runTimers =
-  (): AppThunk<() => void> =>
-  (dispatch, getState, { clock, device }) => {
-    let ids: string[] = [];
-    let since = 0;
-
-    // Each stretch goes to the blocks that were running when it began.
-    const credit = () => {
-      const elapsed = Math.round(clock.elapsed());
-      if (ids.length && elapsed > since) {
-        dispatch(timeRead({ ids, passed: elapsed - since, liveIds: getState().occurrences.live.map(({ id }) => id) }));
-      }
-      ids = device.presence() === "active" ? selectTimedIds(getState()) : [];
-      since = elapsed;
-    };
-
-    credit();
-    const stops = [clock.everySecond(credit), device.onPresenceChange(credit)];
-    return () => {
-      stops.forEach((stop) => stop());
-      credit();
-    };
-  };
+export const runTimers = (): AppThunk<() => void> => (dispatch, getState) => {
+  let ids: string[] = [];
+  // Each stretch goes to the blocks that were running when it began.
+  return dispatch(
+    followTimeInFront((passed) => {
+      const { occurrences, clock } = getState();
+      const liveIds = occurrences.live.flatMap(({ id, expiresAt }) => (expiresAt > clock.now ? windowIdOf(id) : []));
+      if (ids.length && passed) dispatch(timeRead({ ids, passed, liveIds }));
+      ids = selectTimedIds(getState());
+    }),
+  );
+};
 
 /*
-What a user does with the Quran. None of it ends a block: Redux/sync/earned.ts derives that.
+What a user does in the reader, apart from logging the khatma's pages.
 */

@@ -1,17 +1,29 @@
 import { SAMPLE_SIZES } from "../../dev/sample/sampleData";
-import { back, button, cancel, close, tab } from "../support/tourSteps";
+import { openPage } from "../support/mushaf";
+import { back, button, cancel, close, radio, tab, type } from "../support/tourSteps";
+
+const done = button("common.done");
+const ayahNumber = (phone) => openPage(phone).getByText("\u06DD").first().click({ force: true });
 
 export default [
   { sample: SAMPLE_SIZES.usual, at: "2027-01-07T12:10" },
   {
-    khatma: [back, tab("tabs.Quran")],
+    today: [back, tab("tabs.Quran")],
     finishDate: [button("khatma.setFinishDate")],
     pastKhatmas: [cancel, button("khatma.past")],
     logRange: [close, button("khatma.logRange")],
     surahs: [cancel, tab("quran.bySurah")],
     juz: [tab("quran.byJuz")],
-    reader: [button("khatma.read", { page: 129 })],
-    size: [button("quran.size")],
-    goTo: [button("common.done"), button("quran.index"), tab("quran.byPage")],
+    grid: [tab("quran.byPage")],
+    unmarkRange: [button("khatma.unmarkRange")],
+    search: [cancel, type("quran.search", "الكهف")],
+    noSuchAyah: [type("quran.search", "٢:٣٠٠")],
+    printed: [button("quran.clearSearch"), tab("quran.today"), button("khatma.read", { page: 129 })],
+    ayah: [ayahNumber],
+    meaning: [close, button("quran.showMeaning")],
+    view: [button("quran.view")],
+    flowing: [radio("quran.flowing"), done],
+    bare: [button("quran.view"), radio("quran.printed"), button("quran.hideControls")],
+    goTo: [button("quran.showControls"), button("quran.index"), tab("quran.places")],
   },
 ];

@@ -1,10 +1,10 @@
 import { ADHKAR } from "../../Content/Adhkar/adhkar";
 import { sampleRule } from "../../dev/sample/sampleData";
 import { selectIsReadToday } from "../../Redux/selectors/adhkar";
-import { selectPagesRead } from "../../Redux/selectors/quran";
+import { selectPagesRead } from "../../Redux/selectors/khatma";
 import { countItem } from "../../Redux/thunks/adhkar";
 import { loadMonths } from "../../Redux/thunks/history";
-import { logPages } from "../../Redux/thunks/quran";
+import { logPages } from "../../Redux/thunks/khatma";
 import { saveRule } from "../../Redux/thunks/rules";
 import { pray } from "../support/blockingPhone";
 import { testPhone } from "../support/testPhone";

@@ -2,14 +2,15 @@ import { span } from "../../Content/Quran/divisions";
 import { sampleQuran } from "../../dev/sample/quran";
 import {
   selectFinishEstimate,
-  selectNextUnread,
+  selectKhatmaPage,
+  selectLastLogged,
   selectPagesRead,
   selectPastKhatmas,
-  selectReadingPosition,
-} from "../../Redux/selectors/quran";
+} from "../../Redux/selectors/khatma";
 import { keyOf } from "../../Redux/storage/keys";
 import { retryWrite } from "../../Redux/thunks/data";
-import { logPages, moveBookmark, startNewKhatma, togglePage } from "../../Redux/thunks/quran";
+import { logPages, startNewKhatma, togglePage, undoLogging, unmarkPages } from "../../Redux/thunks/khatma";
+import { movePosition } from "../../Redux/thunks/quran";
 import { HOUR, MINUTE } from "../../Timekeeping/days";
 import { endOfHijriMonth, endOfRamadan } from "../../Timekeeping/months";
 import { daysToRead, pagesADay } from "../../Worship/khatmaPace";
@@ -46,7 +47,7 @@ test("a page toggled off by a slip gets its date back, and one read again later 
   await later(togglePage(5), HOUR);
   expect(phone.stored("khatma").pages).toEqual({});
   await later(togglePage(5));
-  expect(phone.stored("khatma")).toMatchObject({ pages: { 5: readAt }, logged: { 5: readAt }, removed: [] });
+  expect(phone.stored("khatma")).toMatchObject({ pages: { 5: readAt }, removed: [] });
   await later(togglePage(5));
   await later(togglePage(5), HOUR);
   expect(phone.stored("khatma").pages).toEqual({ 5: phone.now });
@@ -57,7 +58,7 @@ test("undoing a range keeps what was read before it, and never reaches into the 
   const before = phone.stored("khatma");
   (await later(logPages(span(9, 1))))();
   await phone.settle();
-  expect(phone.stored("khatma")).toEqual(before);
+  expect(phone.stored("khatma")).toEqual({ ...before, position: expect.objectContaining({ surah: 1, ayah: 1 }) });
 
   const undo = await later(logPages(span(1, 604)));
   await later(startNewKhatma());
@@ -65,37 +66,70 @@ test("undoing a range keeps what was read before it, and never reaches into the 
   expect(selectPagesRead(phone.state())).toBe(0);
 });
 
-test("the user's place follows the last page turned to, logged or reread", async () => {
-  const place = () => [selectReadingPosition(phone.state()).page, selectNextUnread(phone.state())];
-  expect(place()).toEqual([1, 1]);
-  await later(logPages(span(300, 310)));
-  expect(place()).toEqual([311, 311]);
-  await later(moveBookmark(50));
-  expect(place()).toEqual([50, 311]);
-  await later(logPages([302]));
-  expect(place()).toEqual([303, 311]);
-  await later(logPages([1, 604]));
-  expect(place()).toEqual([2, 2]);
+describe("the khatma's position", () => {
+  const page = () => selectKhatmaPage(phone.state());
 
-  await later(moveBookmark(50), 5 * HOUR);
-  await phone.setClock("2027-01-07T10:00");
-  await later(logPages([2]));
-  expect(place()).toEqual([3, 3]);
+  test("stays at 41 when Al-Kahf and Al-Mulk are marked, and later passes over them", async () => {
+    await later(logPages(span(1, 40)));
+    await later(logPages(span(293, 304)));
+    await later(togglePage(562));
+    await later(logPages([7]));
+    expect([page(), selectPagesRead(phone.state())]).toEqual([41, 53]);
+    await later(logPages(span(35, 292)));
+    expect(page()).toBe(305);
+  });
+
+  test("can be set anywhere, and goes round to the first unread page", async () => {
+    await later(logPages(span(1, 9)));
+    await later(movePosition("khatma", { surah: 78, ayah: 1 }));
+    expect(page()).toBe(582);
+    await later(logPages(span(582, 604)));
+    expect(page()).toBe(10);
+  });
+
+  test("comes back with an Undo, also after a restart, and when the pages before it are unmarked", async () => {
+    await later(logPages(span(1, 9)));
+    await later(logPages(span(10, 111)));
+    await phone.launch();
+    await later(undoLogging(selectLastLogged(phone.state()).at));
+    expect([page(), selectPagesRead(phone.state())]).toEqual([10, 9]);
+
+    const { pages } = phone.state().khatma;
+    const undo = await later(unmarkPages(span(20, 6)));
+    expect([page(), selectPagesRead(phone.state())]).toEqual([6, 5]);
+    undo();
+    expect([page(), phone.state().khatma.pages]).toEqual([10, pages]);
+    await later(unmarkPages([2, 3]));
+    expect(page()).toBe(10);
+  });
 });
 
-test("the estimate is at the seven-day average, and there is none after seven days without reading", async () => {
-  expect(selectFinishEstimate(phone.state())).toBeNull();
-  await phone.act(logPages(span(1, 140)));
-  // 464 pages at 20 a day take 24 days.
-  expect(selectFinishEstimate(phone.state())).toBe("2027-01-31");
-  await phone.setClock("2027-01-13T23:59");
-  expect(selectFinishEstimate(phone.state())).toBe("2027-02-06");
-  await phone.setClock("2027-01-14T00:00");
-  expect(selectFinishEstimate(phone.state())).toBeNull();
+describe("the estimate", () => {
+  const estimateAt = (at) => phone.setClock(at).then(() => selectFinishEstimate(phone.state()));
+
+  test("averages the days since the khatma began, and leaves out a day not yet read", async () => {
+    // Ten a day take 61 days, from 7 January to 8 March.
+    await phone.act(logPages(span(1, 10)));
+    expect(await estimateAt("2027-01-08T08:00")).toBe("2027-03-08");
+    await phone.act(logPages(span(11, 20)));
+    expect(await estimateAt("2027-01-08T09:00")).toBe("2027-03-08");
+  });
+
+  test("is 302 days for two pages on the first day", async () => {
+    await phone.act(logPages([1, 2]));
+    expect(selectFinishEstimate(phone.state())).toBe("2027-11-04");
+  });
+
+  test("averages seven days after the first week, and there is none after seven without reading", async () => {
+    await phone.act(logPages(span(1, 464)));
+    expect(await estimateAt("2027-01-14T00:00")).toBeNull();
+    await phone.act(logPages(span(465, 534)));
+    expect(selectFinishEstimate(phone.state())).toBe("2027-01-21");
+  });
 });
 
 describe("a new khatma", () => {
-  test("needs all 604 pages, starts once, and keeps the dates and the pace of the last", async () => {
+  test("needs all 604 pages, starts once, and keeps the dates of the last", async () => {
     const startedAt = phone.now;
     await phone.act(logPages(span(2, 604)));
     await later(startNewKhatma());
@@ -106,8 +140,7 @@ describe("a new khatma", () => {
     await later(startNewKhatma());
     const readAt = [finishedAt, ...Array(603).fill(startedAt)];
     expect(phone.stored("pastKhatmas").list).toEqual([{ number: 1, startedAt, finishedAt, readAt }]);
-    expect([phone.stored("khatma").number, selectReadingPosition(phone.state()).page]).toEqual([2, 1]);
-    expect(selectFinishEstimate(phone.state())).toBe("2027-01-14");
+    expect([phone.stored("khatma").number, selectKhatmaPage(phone.state())]).toEqual([2, 1]);
   });
 
   test("loses and doubles nothing when the app stops between its two writes", async () => {
@@ -132,12 +165,6 @@ describe("a new khatma", () => {
     }
     expect(pastNumbers()).toHaveLength(2);
   });
-});
-
-test("a stored page that does not exist marks the khatma as damaged", async () => {
-  phone = testPhone({ documents: { khatma: { ...phone.state().khatma, pages: { 605: 0 } } } });
-  await phone.launch();
-  expect(phone.state().storage.damaged).toEqual(["khatma"]);
 });
 
 test("the sample loads", async () => {

@@ -3,6 +3,7 @@ import { ayatOnPage } from "../../Content/Quran/pages";
 import "../../Pages/CompletionPage/QuranCompletion";
 import "../../Pages/QuranPage/QuranPage";
 import { testPhone } from "../support/testPhone";
+import { lookUp } from "../../Content/Quran/lookUp";
 
 jest.useFakeTimers();
 jest.mock("../../Content/Quran/text.json", () => {
@@ -12,7 +13,8 @@ jest.mock("../../Content/Quran/text.json", () => {
 
 test("the text is evaluated by the first page shown, not by launch, the screens' modules or the lists", async () => {
   await testPhone().launch();
-  for (const lookUp of [pagesOfJuz, pagesOfSurah, startOfJuz, surahOfPage]) lookUp(2);
+  for (const find of [pagesOfJuz, pagesOfSurah, startOfJuz, surahOfPage]) find(2);
+  lookUp("Baqara 255");
   expect(globalThis.wasTextEvaluated).toBeUndefined();
   ayatOnPage(1);
   expect(globalThis.wasTextEvaluated).toBe(true);

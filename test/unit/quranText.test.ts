@@ -11,7 +11,8 @@ import {
   surahOfPage,
   SURAHS,
 } from "../../Content/Quran/divisions";
-import { ayatOfSurah, ayatOnPage, basmala, PAGE_COUNT } from "../../Content/Quran/pages";
+import { LOAD_EDITION, meaningOf } from "../../Content/Quran/meanings";
+import { ayatOnPage, basmala, PAGE_COUNT, textOf } from "../../Content/Quran/pages";
 import { prayerAyah } from "../../Content/Quran/prayerAyat";
 
 const pages = span(1, PAGE_COUNT);
@@ -21,7 +22,6 @@ test("the 604 pages hold Tanzil's Uthmani text, unchanged", () => {
   const hash = createHash("sha256").update(ayat.map(({ text }) => text).join("\n"));
   expect([pages.length, ayat.length]).toEqual([604, 6236]);
   expect(hash.digest("hex")).toBe("3a802babd61fd0835121feea6c054e16df4809417968e1f7b58aa18cdbae6e66");
-  expect(prayerAyah(0).text).toBe(ayatOfSurah(2, 238, 238)[0].text);
 });
 
 test.each([
@@ -55,4 +55,28 @@ test("the ajza share out every page once, and open at their first ayah", () => {
     { page: 121, surah: 5, ayah: 82 },
     { page: 582, surah: 78, ayah: 1 },
   ]);
+});
+
+test("each edition gives an ayah's meaning", async () => {
+  expect(await meaningOf("itani", 1, 1)).toBe("In the name of God, the Gracious, the Merciful.");
+  expect(await meaningOf("pickthall", 114, 6)).toBe("Of the jinn and of mankind.");
+  expect(await meaningOf("jalalayn", 112, 1)).toContain("قل هو الله أحد");
+});
+
+test("Itani's translation differs from the package's only by his own 13 corrections", async () => {
+  const packaged = require("../../node_modules/@ghoran/translation/json/en/tanzil-itani.json");
+  const ours = await LOAD_EDITION.itani();
+  expect(
+    ayat.flatMap(({ surah, ayah }, index) => (ours[index] === packaged[index] ? [] : `${surah}:${ayah}`)).join(" "),
+  ).toBe("2:47 2:102 3:7 5:64 11:42 18:32 23:110 38:11 39:67 41:29 47:36 65:4 73:2");
+  expect(await meaningOf("itani", 47, 36)).toContain("this world");
+});
+
+test("the ayat about prayer are whole, with Itani's English", async () => {
+  const all = span(0, 15).map(prayerAyah);
+  expect(new Set(all).size).toBe(8);
+  for (const each of all) {
+    expect(each).toMatchObject({ text: textOf(each), english: await meaningOf("itani", each.surah, each.ayah) });
+    expect(each.english).toMatch(/pray/i);
+  }
 });

@@ -1,27 +1,32 @@
-import { Fragment } from "react";
-import { Text } from "react-native";
+import { Text, type TextProps } from "react-native";
 
-import type { Ayah } from "../../../Content/Quran/pages";
-import { inDigits } from "../../../Language/numbers";
+import { isSameAyah, type Ayah, type Reference } from "../../../Content/Quran/pages";
+import { drawn, ornamentOf } from "../../../Content/Quran/script";
 import { usePaper } from "../hooks/usePaper";
 import Scripture from "./Scripture";
+import { withSigns } from "./signs";
+import { useHighlight } from "./useHighlight";
 
-interface AyatProps {
+interface AyatProps extends TextProps {
   ayat: Ayah[];
+  picked?: Reference;
+  /** An ayah's number was tapped. */
+  onPick?: (ayah: Reference) => void;
 }
 
-// The font draws the number inside the ornament only when both are in one run of text.
-const endOf = (ayah: number) => `\u00A0\u06DD${inDigits(ayah, "arabic")}`;
-
-const Ayat = ({ ayat }: AyatProps) => {
+const Ayat = ({ ayat, picked, onPick, ...rest }: AyatProps) => {
   const { ornament } = usePaper();
+  const highlight = useHighlight();
   return (
-    <Scripture>
-      {ayat.map(({ surah, ayah, text }, index) => (
-        <Fragment key={`${surah}:${ayah}`}>
-          {index ? ` ${text}` : text}
-          <Text style={{ color: ornament }}>{endOf(ayah)}</Text>
-        </Fragment>
+    <Scripture {...rest}>
+      {ayat.map((ayah, index) => (
+        <Text key={index} style={isSameAyah(ayah, picked) && highlight}>
+          {withSigns(drawn(index ? ` ${ayah.text}` : ayah.text), ornament)}
+          <Text
+            onPress={onPick && (() => onPick(ayah))}
+            style={{ color: ornament }}
+          >{`\u00A0${ornamentOf(ayah.ayah)}`}</Text>
+        </Text>
       ))}
     </Scripture>
   );

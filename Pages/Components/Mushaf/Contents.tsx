@@ -1,33 +1,53 @@
 import { useState } from "react";
 
+import { useAppSelector } from "../../../Redux/hooks";
+import { selectKhatmaPage } from "../../../Redux/selectors/khatma";
 import { useWording } from "../hooks/appContext";
 import Page from "../Shell/Page";
 import PillTabs from "../Ui/PillTabs";
+import Row from "../Ui/Row";
 import JuzList from "./JuzList";
-import PageJump from "./PageJump";
+import Positions from "./Positions";
+import SearchField from "./SearchField";
+import SearchResults from "./SearchResults";
 import SurahList from "./SurahList";
-import type { OpenPage } from "./useLeafing";
+import type { Open } from "./useLeafing";
 
 interface ContentsProps {
-  onOpen: OpenPage;
+  onOpen: Open;
   onBack: () => void;
 }
 
-const VIEWS = ["bySurah", "byJuz", "byPage"] as const;
+const VIEWS = ["bySurah", "byJuz", "places"] as const;
 
 const Contents = ({ onOpen, onBack }: ContentsProps) => {
   const { t } = useWording();
+  const page = useAppSelector(selectKhatmaPage);
   const [view, setView] = useState<(typeof VIEWS)[number]>("bySurah");
-  const Chooser = { bySurah: SurahList, byJuz: JuzList, byPage: PageJump }[view];
+  const [typed, setTyped] = useState("");
+  const shown = typed.trim() ? "search" : view;
   const options = VIEWS.map((value) => ({ value, label: t(`quran.${value}`) }));
+  const khatma = (
+    <Row
+      star="book-open-page-variant-outline"
+      title={t("quran.yourKhatma")}
+      detail={t("quran.page", { page })}
+      onPress={() => onOpen({})}
+    />
+  );
+
   return (
     <Page
-      ownScroll={view !== "byPage"}
+      ownScroll
       title={t("quran.index")}
       onBack={onBack}
-      tabs={<PillTabs options={options} value={view} onChange={setView} />}
+      header={<SearchField value={typed} onChange={setTyped} />}
+      tabs={shown !== "search" && <PillTabs options={options} value={view} onChange={setView} />}
     >
-      <Chooser onOpen={onOpen} />
+      {shown === "search" && <SearchResults typed={typed} onOpen={onOpen} />}
+      {shown === "bySurah" && <SurahList onOpen={onOpen} />}
+      {shown === "byJuz" && <JuzList onOpen={onOpen} />}
+      {shown === "places" && <Positions lead={khatma} onOpen={onOpen} />}
     </Page>
   );
 };
@@ -35,5 +55,5 @@ const Contents = ({ onOpen, onBack }: ContentsProps) => {
 export default Contents;
 
 /*
-The reader's way to any surah, juz or page.
+The reader's way to any surah, juz, page or ayah.
 */

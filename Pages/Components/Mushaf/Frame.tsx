@@ -8,12 +8,14 @@ import Icon from "../Ui/Icon";
 
 interface FrameProps {
   ref: Ref<ScrollView>;
+  isShown: boolean;
+  onScrolled: (offset: number) => void;
   children: ReactNode;
 }
 
-const Frame = ({ ref, children }: FrameProps) => {
+const Frame = ({ ref, isShown, onScrolled, children }: FrameProps) => {
   const { base } = usePalette();
-  const { paper, ornament } = usePaper();
+  const { ornament } = usePaper();
   const measures = useRef({ content: 0, view: 0, offset: 0 });
   const [hasMore, setHasMore] = useState(false);
 
@@ -23,13 +25,16 @@ const Frame = ({ ref, children }: FrameProps) => {
   };
 
   return (
-    <View style={[styles.paper, { backgroundColor: paper }]}>
+    <View style={styles.paper}>
       <View style={[styles.frame, { borderColor: ornament }]}>
         <ScrollView
           ref={ref}
-          tabIndex={0}
+          tabIndex={isShown ? 0 : -1}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y })}
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            measured({ offset: contentOffset.y });
+            onScrolled(contentOffset.y);
+          }}
           onLayout={({ nativeEvent }) => measured({ view: nativeEvent.layout.height })}
           onContentSizeChange={(_, content) => measured({ content })}
           contentContainerStyle={styles.content}
@@ -47,7 +52,7 @@ const Frame = ({ ref, children }: FrameProps) => {
 };
 
 const styles = StyleSheet.create({
-  paper: { flex: 1, padding: SPACE.s },
+  paper: { flex: 1, padding: SPACE.s, paddingBottom: 0 },
   frame: { flex: 1, borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
   content: { flexGrow: 1, paddingHorizontal: SPACE.m, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
   more: {

@@ -1,28 +1,29 @@
 import { memo } from "react";
 import { FlatList } from "react-native";
 
-import { AJZA, startOfJuz, surahName } from "../../../Content/Quran/divisions";
+import { AJZA, startOfJuz } from "../../../Content/Quran/divisions";
 import { useWording } from "../hooks/appContext";
 import Row from "../Ui/Row";
 import { sheetList } from "../Ui/Sheet";
+import { useAyahName } from "./useAyahName";
 import { useJuzProgress } from "./useJuzProgress";
-import type { OpenPage } from "./useLeafing";
+import type { Open } from "./useLeafing";
 
 interface JuzListProps {
-  onOpen: OpenPage;
+  onOpen: Open;
 }
 
 const JuzRow = memo(function JuzRow({ juz, onOpen }: JuzListProps & { juz: number }) {
-  const { t, joined, language } = useWording();
+  const { t, joined } = useWording();
   const { isRead, words } = useJuzProgress(juz);
-  const { page, surah, ayah } = startOfJuz(juz);
+  const { surah, ayah } = startOfJuz(juz);
   return (
     <Row
       star={juz}
       filled={isRead}
       title={t("quran.juz", { juz })}
-      detail={joined(t("quran.reference", { name: surahName(surah, language), ayah }), words)}
-      onPress={() => onOpen(page, ayah === 1 ? surah : undefined)}
+      detail={joined(useAyahName()({ surah, ayah }), words)}
+      onPress={() => onOpen({ at: { surah, ayah }, isSought: ayah > 1 })}
     />
   );
 });

@@ -1,65 +1,43 @@
-import { useState } from "react";
-
-import { span } from "../../../Content/Quran/divisions";
-import { tidyTyped } from "../../../Language/numbers";
-import { useAppDispatch } from "../../../Redux/hooks";
-import { logPages } from "../../../Redux/thunks/quran";
+import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
+import { selectLoggingWait } from "../../../Redux/selectors/quran";
 import { useWording } from "../hooks/appContext";
-import Button from "../Ui/Button";
-import Dialog from "../Ui/Dialog";
-import Hint from "../Ui/Hint";
-import { showToast } from "../Ui/Toasts";
-import PageField, { parsePage } from "./PageField";
+import { useWait } from "../hooks/useWait";
+import { toastOnceStored } from "../Notices/toastOnceStored";
+import RangeDialog from "./RangeDialog";
 
 interface LogRangeDialogProps {
   title: string;
+  suggested?: number[];
+  /** Answers with a function that undoes it. */
+  onLog: (pages: number[]) => () => void;
   onClose: () => void;
 }
 
-const LogRangeDialog = ({ title, onClose }: LogRangeDialogProps) => {
+const LogRangeDialog = ({ onLog, ...rest }: LogRangeDialogProps) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
-  const [from, setFrom] = useState("");
-  const [to, setTo] = useState("");
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const first = parsePage(from);
-  const last = tidyTyped(to) ? parsePage(to) : undefined;
+  const wait = useAppSelector(selectLoggingWait);
+  const seconds = useWait(wait);
 
-  const submit = () => {
-    if (first === null || last === null) return setWasSubmitted(true);
-    const pages = span(first, last ?? first);
-    const undo = dispatch(logPages(pages));
-    onClose();
-    showToast({
-      title: t("khatma.logged", { count: pages.length }),
-      action: { label: t("common.undo"), onPress: undo },
-    });
+  const log = (pages: number[]) => {
+    const action = { label: t("common.undo"), onPress: onLog(pages) };
+    void dispatch(toastOnceStored({ title: t("khatma.logged", { count: pages.length }), action }));
   };
 
   return (
-    <Dialog title={title} holdsInput={!!(from || to)} onClose={onClose}>
-      <Hint>{t("khatma.logHint")}</Hint>
-      <PageField
-        label={t("khatma.from")}
-        value={from}
-        isRefused={wasSubmitted && first === null}
-        onChangeText={setFrom}
-      />
-      <PageField
-        label={t("khatma.to")}
-        value={to}
-        isRefused={wasSubmitted && last === null}
-        onChangeText={setTo}
-        onSubmitEditing={submit}
-      />
-      <Button label={t("khatma.log")} onPress={submit} />
-      <Button kind="quiet" label={t("common.cancel")} onPress={onClose} />
-    </Dialog>
+    <RangeDialog
+      hint={t(wait ? "khatma.firmHint" : "khatma.logHint")}
+      describe={(pages) => t("summary.pageGoal", { count: pages.length })}
+      action={seconds ? t("completion.wait", { seconds }) : t("khatma.log")}
+      isWaiting={seconds > 0}
+      onSubmit={log}
+      {...rest}
+    />
   );
 };
 
 export default LogRangeDialog;
 
 /*
-Logs the pages between two numbers, given in either order.
+Logs pages that were read outside the app.
 */

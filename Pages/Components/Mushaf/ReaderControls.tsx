@@ -2,36 +2,48 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
-import { SPACE } from "../../../Theme";
-import { useServices, useWording } from "../hooks/appContext";
-import Button from "../Ui/Button";
-import Dialog from "../Ui/Dialog";
+import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
+import { readerChanged } from "../../../Redux/slices/reading";
+import { useWording } from "../hooks/appContext";
 import IconButton from "../Ui/IconButton";
-import ReadingSize from "./ReadingSize";
+import MarkButton from "./MarkButton";
+import UndoButton from "./UndoButton";
 import type { Leafing } from "./useLeafing";
+import { useRowFromRight } from "./useRowFromRight";
 
-const ReaderControls = ({ page, turnTo, markRead, undoMark, canUndo, guarded }: Leafing) => {
+const MeaningSwitch = () => {
+  const dispatch = useAppDispatch();
   const { t } = useWording();
-  const { layout } = useServices();
-  const [isSizing, setIsSizing] = useState(false);
+  const view = useAppSelector(({ reading }) => reading.view);
+  const [before, setBefore] = useState<typeof view>(null);
+  const isOn = view === "meaning";
+  const flip = () => {
+    setBefore(isOn ? null : view);
+    dispatch(readerChanged({ view: isOn ? before : "meaning" }));
+  };
+  return (
+    <IconButton
+      icon={isOn ? "book-open-page-variant-outline" : "text-box-outline"}
+      label={t(isOn ? "quran.hideMeaning" : "quran.showMeaning")}
+      onPress={flip}
+    />
+  );
+};
 
+const ReaderControls = (leafing: Leafing) => {
+  const { t } = useWording();
+  const { page, turnTo } = leafing;
   return (
     <View style={styles.row}>
-      <IconButton icon="format-size" label={t("quran.size")} onPress={() => setIsSizing(true)} />
-      <View style={[styles.row, styles.wide, !layout.isRtl && styles.fromRight]}>
+      <MeaningSwitch />
+      <View style={[styles.row, styles.wide, useRowFromRight()]}>
         <IconButton
           icon="arrow-right"
           label={t("quran.previous")}
           disabled={page === 1}
           onPress={() => turnTo(page - 1)}
         />
-        <Button
-          compact
-          label={t("quran.markRead")}
-
-          onPress={markRead}
-          style={[styles.wide, styles.mark, guarded]}
-        />
+        <MarkButton {...leafing} />
         <IconButton
           icon="arrow-left"
           label={t("quran.next")}
@@ -39,26 +51,15 @@ const ReaderControls = ({ page, turnTo, markRead, undoMark, canUndo, guarded }: 
           onPress={() => turnTo(page + 1)}
         />
       </View>
-      <IconButton icon="undo" label={t("quran.undoMark")} disabled={!canUndo} onPress={undoMark} />
-      {isSizing && (
-        <Dialog title={t("quran.size")} onClose={() => setIsSizing(false)}>
-          <ReadingSize />
-          <Button label={t("common.done")} onPress={() => setIsSizing(false)} />
-        </Dialog>
-      )}
+      <UndoButton {...leafing} />
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  fromRight: { flexDirection: "row-reverse" },
-  wide: { flex: 1 },
-  mark: { paddingHorizontal: SPACE.xs, paddingVertical: 0 },
-});
+const styles = StyleSheet.create({ row: { flexDirection: "row", alignItems: "center" }, wide: { flex: 1 } });
 
 export default ReaderControls;
 
 /*
-Turns, marks and sizes the page. As in print, the next page is to the left in either language.
+Turns and marks the page. As in print, the next page is to the left in either language.
 */

@@ -4,7 +4,7 @@ import { FONTS } from "../../../Fonts";
 import { useAppSelector } from "../../../Redux/hooks";
 import { usePaper } from "../hooks/usePaper";
 
-const LINE_HEIGHT = 2.5;
+export const LINE_HEIGHT = 2.5;
 /** iOS draws nothing outside a text's box, and some marks hang this far below the last line. */
 const LOW_MARKS = 0.25;
 

@@ -1,11 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { surahName } from "../../../Content/Quran/divisions";
 import { basmala } from "../../../Content/Quran/pages";
-import { RADIUS, SPACE } from "../../../Theme";
-import { usePaper } from "../hooks/usePaper";
-import Label from "../Ui/Label";
+import { SPACE } from "../../../Theme";
 import Scripture from "./Scripture";
+import SurahBand from "./SurahBand";
 
 interface SurahHeadingProps {
   surah: number;
@@ -14,32 +12,17 @@ interface SurahHeadingProps {
 // The basmala is al-Fatiha's first ayah, and at-Tawba has none.
 const UNHEADED = [1, 9];
 
-const SurahHeading = ({ surah }: SurahHeadingProps) => {
-  const { ornament: color } = usePaper();
-  return (
-    <>
-      <View style={[styles.band, { borderColor: color }]}>
-        <Label
-          role="heading"
-          aria-level={2}
-          accessibilityLanguage="ar"
-          kind="heading"
-          centered
-          maxFontSizeMultiplier={1.3}
-          style={{ color }}
-        >
-          {`سورة ${surahName(surah, "ar")}`}
-        </Label>
-      </View>
-      {!UNHEADED.includes(surah) && <Scripture style={{ color }}>{basmala()}</Scripture>}
-    </>
-  );
-};
+const SurahHeading = ({ surah }: SurahHeadingProps) => (
+  <View style={styles.heading}>
+    <SurahBand surah={surah} fontSize={21} />
+    {!UNHEADED.includes(surah) && <Scripture>{basmala(surah)}</Scripture>}
+  </View>
+);
 
-const styles = StyleSheet.create({ band: { marginVertical: SPACE.s, borderWidth: 1, borderRadius: RADIUS.field } });
+const styles = StyleSheet.create({ heading: { paddingTop: SPACE.s } });
 
 export default SurahHeading;
 
 /*
-Opens a surah with its name and the basmala. It is part of the mushaf, so it is Arabic in either language.
+Opens a surah with its name and the basmala, in the views that scroll.
 */

@@ -3,15 +3,15 @@ import { FlatList } from "react-native";
 
 import { ayahCount, firstPageOfSurah, pagesOfSurah, surahName, SURAHS } from "../../../Content/Quran/divisions";
 import { useAppSelector } from "../../../Redux/hooks";
-import { selectReadAmong } from "../../../Redux/selectors/quran";
+import { selectReadAmong } from "../../../Redux/selectors/khatma";
 import { useWording } from "../hooks/appContext";
 import Row from "../Ui/Row";
 import { sheetList } from "../Ui/Sheet";
 import TightLabel from "../Ui/TightLabel";
-import type { OpenPage } from "./useLeafing";
+import type { Open } from "./useLeafing";
 
 interface SurahListProps {
-  onOpen: OpenPage;
+  onOpen: Open;
 }
 
 const SurahRow = memo(function SurahRow({ surah, onOpen }: SurahListProps & { surah: number }) {
@@ -28,7 +28,7 @@ const SurahRow = memo(function SurahRow({ surah, onOpen }: SurahListProps & { su
         t("quran.page", { page }),
         isRead ? t("quran.complete") : t("quran.ayat", { count: ayahCount(surah) }),
       )}
-      onPress={() => onOpen(page, surah)}
+      onPress={() => onOpen({ at: { surah, ayah: 1 } })}
       end={
         language !== "ar" && (
           <TightLabel aria-hidden kind="heading">

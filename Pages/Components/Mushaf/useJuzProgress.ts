@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { pagesOfJuz } from "../../../Content/Quran/divisions";
 import { useAppSelector } from "../../../Redux/hooks";
-import { selectReadAmong } from "../../../Redux/selectors/quran";
+import { selectReadAmong } from "../../../Redux/selectors/khatma";
 import { useWording } from "../hooks/appContext";
 
 export const useJuzProgress = (juz: number) => {

@@ -1,52 +1,87 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
+import { useStore } from "react-redux";
 
-import { PAGE_COUNT } from "../../../Content/Quran/pages";
+import { pageOf, pagesOfSurah, startOfPage } from "../../../Content/Quran/divisions";
+import { PAGE_COUNT, type Reference } from "../../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
-import { logPages, moveBookmark } from "../../../Redux/thunks/quran";
-import { pageAfter } from "../../../Worship/khatma";
-import { useTapGuard } from "../Gestures/doubleTap";
-import { useServices } from "../hooks/appContext";
+import { selectTrackOf, type Opening, type Track } from "../../../Redux/selectors/quranPositions";
+import type { RootState } from "../../../Redux/state";
+import { logPages } from "../../../Redux/thunks/khatma";
+import { logSurahPages, movePosition } from "../../../Redux/thunks/quran";
 
-/** With a surah, the page opens at that surah's heading. */
-export type OpenPage = (page: number, surah?: number) => void;
+export type Open = (opening: Opening) => void;
 
-export const useLeafing = (opensAt: number) => {
+interface Shown {
+  track: Track;
+  /** None while the reader is at the khatma's position, and so follows it. */
+  at?: Reference;
+  sought?: Reference;
+}
+
+export const useLeafing = (opening: Opening) => {
   const dispatch = useAppDispatch();
-  const { haptics } = useServices();
-  const chosen = useAppSelector(({ reading: { bookmark } }) =>
-    bookmark?.page === opensAt ? bookmark.surah : undefined,
+  const store = useStore<RootState>();
+  const position = useAppSelector(({ khatma }) => khatma.position);
+  const shownFor = (next: Opening): Shown => ({
+    track: selectTrackOf(store.getState(), next),
+    at: next.at,
+    sought: next.isSought ? next.at : undefined,
+  });
+  const [{ track, at = position, sought }, show] = useState(() => shownFor(opening));
+  const [page, khatmaPage] = [pageOf(at), pageOf(position)];
+
+  // Whatever moves the khatma, such as pages logged from paper or an Undo, brings its reader along.
+  const [followed, setFollowed] = useState(khatmaPage);
+  if (followed !== khatmaPage) {
+    setFollowed(khatmaPage);
+    if (track === "khatma" || (track === "other" && page === followed)) show({ track: "khatma" });
+  }
+
+  const surah = typeof track === "number" ? track : undefined;
+  const isOfSurah = (each: number) => !!surah && pagesOfSurah(surah).includes(each);
+  const isAtKhatma = track === "khatma" && page === khatmaPage;
+
+  const open: Open = (next) => {
+    const shown = shownFor(next);
+    show(shown);
+    if (shown.at && shown.track === "other") dispatch(movePosition("other", shown.at));
+  };
+
+  // Looking back at a page already read leaves the khatma where it is.
+  const turnTo = (to: number) => {
+    const start = startOfPage(to, surah);
+    const movesKhatma = isAtKhatma && (to > page || !(to in store.getState().khatma.pages));
+    if (movesKhatma || track !== "khatma") dispatch(movePosition(track, start));
+    show({ track, at: movesKhatma ? undefined : start });
+  };
+
+  const reach = useCallback(
+    (ayah: Reference) => {
+      if (isAtKhatma || track !== "khatma") dispatch(movePosition(track, ayah));
+      show((shown) => ({ ...shown, at: isAtKhatma ? undefined : ayah }));
+    },
+    [dispatch, isAtKhatma, track],
   );
-  const [{ page, surah }, show] = useState<{ page: number; surah?: number }>({ page: opensAt, surah: chosen });
-  const [marked, setMarked] = useState<{ page: number; undo: () => void } | null>(null);
-  const canUndo = useAppSelector(({ khatma }) => !!marked && marked.page in khatma.pages);
-  const [guarded, guard] = useTapGuard();
 
-  const turnTo: OpenPage = (to, atSurah) => {
-    if (to < 1 || to > PAGE_COUNT) return;
-    show({ page: to, surah: atSurah });
-    dispatch(moveBookmark(to, atSurah));
+  /** Answers with a function that undoes it. */
+  const log = (pages: number[]) => {
+    const own = pages.filter(isOfSurah);
+    if (surah && own.length === pages.length) {
+      const undo = dispatch(logSurahPages(surah, own));
+      show({ track, at: store.getState().reading.surahPositions[surah] });
+      return undo;
+    }
+    const isLedByKhatma =
+      pages.includes(khatmaPage) && (track === "khatma" || (track === "other" && page === khatmaPage));
+    if (pages.includes(page) && !isLedByKhatma) turnTo(Math.min(PAGE_COUNT, Math.max(...pages) + 1));
+    return dispatch(logPages(pages));
   };
 
-  // The bookmark stays: the user's place follows from the page logged, so this tap writes one key.
-  const markRead = () => {
-    guard();
-    haptics.tap();
-    setMarked({ page, undo: dispatch(logPages([page])) });
-    show({ page: pageAfter(page) });
-  };
-
-  const undoMark = () => {
-    if (!marked) return;
-    marked.undo();
-    show({ page: marked.page });
-    setMarked(null);
-  };
-
-  return { page, surah, turnTo, markRead, undoMark, canUndo, guarded, guard };
+  return { track, surah, page, at, sought, isAtKhatma, open, turnTo, reach, log };
 };
 
 export type Leafing = ReturnType<typeof useLeafing>;
 
 /*
-The page that the reader shows, and the ways of leaving it. Only marking logs anything.
+The page that the reader shows, and whose position turning it moves. Turning alone logs nothing.
 */

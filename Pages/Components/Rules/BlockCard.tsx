@@ -6,18 +6,12 @@ import type { Worship } from "../../../Blocking/pause";
 import { worshipTitle } from "../../../Blocking/titles";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectActiveBlocks } from "../../../Redux/selectors/blocks";
-import { selectTimedIds } from "../../../Redux/selectors/quran";
 import { SPACE } from "../../../Theme";
 import { usePalette, useWording } from "../hooks/appContext";
 import { useRoutes } from "../Shell/routes";
 import Card from "../Ui/Card";
 import Icon from "../Ui/Icon";
 import Label from "../Ui/Label";
-
-interface BlockCardProps {
-  /** Only a Quran block whose timer is waiting counts. */
-  timedOnly?: boolean;
-}
 
 const UNTIL = {
   prayer: "home.untilPrayed",
@@ -26,15 +20,11 @@ const UNTIL = {
   quiet: "home.untilTime",
 } as const satisfies Record<Worship, string>;
 
-const BlockCard = ({ timedOnly }: BlockCardProps) => {
+const BlockCard = () => {
   const { navigate } = useRoutes();
   const { accent } = usePalette();
   const wording = useWording();
-  const block = useAppSelector((state) =>
-    selectActiveBlocks(state).find(
-      (each) => isBlocking(each) && (!timedOnly || selectTimedIds(state).includes(each.id)),
-    ),
-  );
+  const block = useAppSelector((state) => selectActiveBlocks(state).find(isBlocking));
   const isEarly = useAppSelector(({ clock }) => !!block && block.dueAt > clock.now);
   if (!block) return null;
 
@@ -49,7 +39,7 @@ const BlockCard = ({ timedOnly }: BlockCardProps) => {
           {wording.t("home.blockedFor", { worship: worshipTitle(block, wording) })}
         </Label>
         <Label kind="small" tone="deep">
-          {wording.t(timedOnly ? "home.startTimer" : isEarly ? "home.wudu" : UNTIL[kindOf(block).worship], {
+          {wording.t(isEarly ? "home.wudu" : UNTIL[kindOf(block).worship], {
             time: wording.time(block.expiresAt),
           })}
         </Label>

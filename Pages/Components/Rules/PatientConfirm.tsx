@@ -1,7 +1,5 @@
-import { useState, useSyncExternalStore } from "react";
-
-import { SECOND } from "../../../Timekeeping/days";
-import { useServices, useWording } from "../hooks/appContext";
+import { useWording } from "../hooks/appContext";
+import { useWait } from "../hooks/useWait";
 import Confirm from "../Ui/Confirm";
 import type { QuestionProps } from "../Ui/Question";
 
@@ -13,11 +11,7 @@ interface PatientConfirmProps extends QuestionProps {
 
 const PatientConfirm = ({ wait, action, disabled, ...rest }: PatientConfirmProps) => {
   const { t } = useWording();
-  const { clock } = useServices();
-  const [openedAt] = useState(clock.elapsed);
-  const seconds = useSyncExternalStore(clock.everySecond, () =>
-    Math.max(0, Math.ceil((openedAt + wait - clock.elapsed()) / SECOND)),
-  );
+  const seconds = useWait(wait);
   return (
     <Confirm
       {...rest}

@@ -2,6 +2,7 @@ import type { BottomTabNavigationProp, BottomTabScreenProps } from "@react-navig
 import { useNavigation } from "@react-navigation/native";
 
 import type { Rule } from "../../../Blocking/kinds/kinds";
+import type { Opening } from "../../../Redux/selectors/quranPositions";
 
 export const TABS = ["Home", "Rules", "Quran", "Dhikr", "Settings"] as const;
 export type Tab = (typeof TABS)[number];
@@ -11,7 +12,7 @@ export type Routes = Record<Tab, undefined> & {
   RuleEditor: { ruleId?: string; preset?: Partial<Rule> };
   /** The block to show first, or when the user came into the app. */
   Completion: { blockKey?: string; arrivedAt?: number };
-  Reader: { page: number };
+  Reader: Opening;
   Adhkar: { period: "morning" | "evening" };
   Tasbih: undefined;
   Tasks: undefined;

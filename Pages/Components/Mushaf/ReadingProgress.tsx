@@ -1,14 +1,14 @@
 import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
-import type { Block } from "../../Blocking/blocks";
-import { useAppSelector } from "../../Redux/hooks";
-import { selectProgress } from "../../Redux/selectors/quran";
-import { SPACE } from "../../Theme";
-import { SECOND } from "../../Timekeeping/days";
-import { useWording } from "../Components/hooks/appContext";
-import Label from "../Components/Ui/Label";
-import ProgressBar from "../Components/Ui/ProgressBar";
+import type { Block } from "../../../Blocking/blocks";
+import { useAppSelector } from "../../../Redux/hooks";
+import { selectProgress } from "../../../Redux/selectors/quran";
+import { SPACE, TARGET } from "../../../Theme";
+import { SECOND } from "../../../Timekeeping/days";
+import { useWording } from "../hooks/appContext";
+import ProgressBar from "../Ui/ProgressBar";
+import TightLabel from "../Ui/TightLabel";
 
 interface ReadingProgressProps {
   block: Block;
@@ -30,15 +30,27 @@ const ReadingProgress = ({ block }: ReadingProgressProps) => {
 
   return (
     <View style={styles.progress}>
-      <Label kind="strong" centered>
+      <TightLabel kind="strong" style={styles.words}>
         {isCompleted ? t("completion.accepted") : remaining}
-      </Label>
-      <ProgressBar share={isCompleted ? 1 : done / target} />
+      </TightLabel>
+      <View style={styles.bar}>
+        <ProgressBar share={isCompleted || !left ? 1 : done / target} />
+      </View>
     </View>
   );
 };
 
-const styles = StyleSheet.create({ progress: { gap: SPACE.xs, paddingHorizontal: SPACE.m, paddingBottom: SPACE.s } });
+const styles = StyleSheet.create({
+  progress: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.s,
+  },
+  words: { flexShrink: 1 },
+  bar: { flex: 1, minWidth: TARGET },
+});
 
 export default ReadingProgress;
 

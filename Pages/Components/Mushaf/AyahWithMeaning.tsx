@@ -1,0 +1,57 @@
+import { StyleSheet, View } from "react-native";
+
+import { languageOf } from "../../../Content/Quran/meanings";
+import type { Ayah, Reference } from "../../../Content/Quran/pages";
+import { SPACE, TARGET } from "../../../Theme";
+import { useWording } from "../hooks/appContext";
+import Label from "../Ui/Label";
+import AyahBar from "./AyahBar";
+import Ayat from "./Ayat";
+import { useEdition, useMeaning } from "./useMeaning";
+
+interface AyahWithMeaningProps {
+  ayah: Ayah;
+  picked?: Reference;
+  /** Its page is off the screen. */
+  isIdle?: boolean;
+}
+
+const AyahWithMeaning = ({ ayah, picked, isIdle }: AyahWithMeaningProps) => {
+  const { t } = useWording();
+  const edition = useEdition();
+  const { text, hasFailed, retry } = useMeaning([ayah], edition);
+  const language = languageOf(edition);
+  return (
+    <View style={styles.ayah}>
+      <AyahBar ayah={ayah} isIdle={isIdle} />
+      <Ayat ayat={[ayah]} picked={picked} style={styles.ar} />
+      {text === undefined ? (
+        <Label
+          tone="softInk"
+          role={hasFailed ? "button" : undefined}
+          onPress={hasFailed ? retry : undefined}
+          style={styles.waiting}
+        >
+          {t(hasFailed ? "quran.meaningFailed" : "common.loading")}
+        </Label>
+      ) : (
+        <Label tone="softInk" accessibilityLanguage={language} style={styles[language]}>
+          {text}
+        </Label>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  ayah: { paddingVertical: SPACE.s },
+  waiting: { minHeight: TARGET },
+  ar: { textAlign: "auto", writingDirection: "rtl" },
+  en: { textAlign: "auto", writingDirection: "ltr" },
+});
+
+export default AyahWithMeaning;
+
+/*
+One ayah over its meaning, on paper.
+*/

@@ -1,0 +1,131 @@
+import { memo, useMemo } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { pageOf, surahName } from "../../../Content/Quran/divisions";
+import { lookUp, type Destination } from "../../../Content/Quran/lookUp";
+import { drawn } from "../../../Content/Quran/script";
+import { loadWordSearch, type Match } from "../../../Content/Quran/search";
+import { SPACE } from "../../../Theme";
+import { usePalette, useWording } from "../hooks/appContext";
+import { useLoaded } from "../hooks/useLoaded";
+import Button from "../Ui/Button";
+import Hint from "../Ui/Hint";
+import Label from "../Ui/Label";
+import Line from "../Ui/Line";
+import Notice from "../Ui/Notice";
+import Row from "../Ui/Row";
+import { sheetList } from "../Ui/Sheet";
+import Tap from "../Ui/Tap";
+import Scripture from "./Scripture";
+import { useAyahName } from "./useAyahName";
+import type { Open } from "./useLeafing";
+import { useEdition } from "./useMeaning";
+
+interface SearchResultsProps {
+  typed: string;
+  onOpen: Open;
+}
+
+const MOST = 100;
+const ICONS = { page: "file-outline", juz: "book-outline", ayah: "format-quote-close" } as const;
+
+const DestinationRow = memo(function DestinationRow({
+  kind,
+  number,
+  surah,
+  ayah,
+  onOpen,
+}: Destination & { onOpen: Open }) {
+  const { t, language } = useWording();
+  const at = { surah, ayah };
+  const titles = {
+    surah: t("quran.surah", { name: surahName(surah, language) }),
+    page: t("quran.page", { page: pageOf(at) }),
+    juz: t("quran.juz", { juz: number }),
+    ayah: useAyahName()(at),
+  };
+  return (
+    <Row
+      star={kind === "surah" ? surah : ICONS[kind]}
+      title={titles[kind]}
+      detail={kind === "page" || kind === "juz" ? titles.ayah : titles.page}
+      onPress={() => onOpen({ at, isSought: kind === "ayah" || kind === "juz" })}
+    />
+  );
+});
+
+const MatchRow = memo(function MatchRow({ surah, ayah, language, excerpt, onOpen }: Match & { onOpen: Open }) {
+  const { t } = useWording();
+  const { line, text } = usePalette();
+  const at = { surah, ayah };
+  return (
+    <Tap onPress={() => onOpen({ at, isSought: true })} style={[styles.match, { borderBottomColor: line }]}>
+      <Line spread>
+        <Label kind="strong">{useAyahName()(at)}</Label>
+        <Hint>{t("quran.page", { page: pageOf(at) })}</Hint>
+      </Line>
+      {language === "ar" ? (
+        <Scripture style={[styles.ar, { color: text }]}>{drawn(excerpt)}</Scripture>
+      ) : (
+        <Hint style={styles.en}>{excerpt}</Hint>
+      )}
+    </Tap>
+  );
+});
+
+const SearchResults = ({ typed, onOpen }: SearchResultsProps) => {
+  const { t, language } = useWording();
+  const edition = useEdition();
+  const { value: search, hasFailed, retry } = useLoaded(loadWordSearch);
+  const { destinations, missing, isByNumber } = useMemo(() => lookUp(typed), [typed]);
+  const matches = useMemo(
+    () => (isByNumber ? [] : search?.(typed, MOST, edition)),
+    [edition, isByNumber, search, typed],
+  );
+
+  const nothing = missing
+    ? t(`quran.no_${missing.kind}`, { last: missing.count, name: surahName(missing.surah ?? 0, language) })
+    : t(matches ? "quran.noMatch" : hasFailed ? "quran.searchFailed" : "common.loading");
+
+  return (
+    <FlatList
+      data={[...destinations, ...(matches ?? [])]}
+      // A new list for each search starts at its top, and draws only its first screen.
+      key={typed}
+      initialNumToRender={6}
+      windowSize={5}
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={sheetList}
+      renderItem={({ item }) =>
+        "kind" in item ? <DestinationRow {...item} onOpen={onOpen} /> : <MatchRow {...item} onOpen={onOpen} />
+      }
+      ListEmptyComponent={
+        <Notice icon="magnify" text={nothing}>
+          {!matches && hasFailed && <Button compact label={t("common.retry")} onPress={retry} />}
+        </Notice>
+      }
+      ListFooterComponent={
+        matches?.length === MOST ? (
+          <Hint centered style={styles.more}>
+            {t("quran.firstMatches", { limit: MOST })}
+          </Hint>
+        ) : null
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  match: { paddingVertical: SPACE.m, borderBottomWidth: 1 },
+  more: { paddingTop: SPACE.m },
+  ar: { fontSize: 19, lineHeight: 47, textAlign: "auto" },
+  en: { textAlign: "auto", writingDirection: "ltr" },
+});
+
+export default SearchResults;
+
+/*
+The surahs, pages and ayat that match what was typed, or why there are none.
+*/
