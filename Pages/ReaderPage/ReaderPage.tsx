@@ -23,7 +23,15 @@ const ReaderPage = ({ navigation, route }: PageProps<"Reader">) => {
     </>
   );
 
-  return <Mushaf opening={route.params} status={notice} statusKey={block?.key} onBack={() => navigation.goBack()} />;
+  return (
+    <Mushaf
+      key={JSON.stringify(route.params)}
+      opening={route.params}
+      status={notice}
+      statusKey={block?.key}
+      onBack={() => navigation.goBack()}
+    />
+  );
 };
 
 export default ReaderPage;

@@ -4,7 +4,7 @@ import type { Task } from "../slices/tasks";
 import type { RootState } from "../state";
 import type { Backup } from "../storage/backup/backupFile";
 import { restoredOn } from "../storage/backup/transfer";
-import { selectPagesRead, selectPastKhatmas } from "./quran";
+import { selectPagesRead, selectPastKhatmas } from "./khatma";
 
 const distinct = (values: string[]) => new Set(values).size;
 

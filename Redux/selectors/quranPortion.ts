@@ -51,26 +51,22 @@ export const selectPageRules = createSelector([selectWorkingRules], (rules) =>
   rules.filter((rule): rule is QuranRule => rule.type === "quran" && ["pages", "plan"].includes(measureOf(rule))),
 );
 
-const selectTodaysTarget = (state: RootState) => {
-  const { today } = state.clock;
-  const sittings = selectPageRules(state).flatMap((rule) => selectSittingsOf(state, rule, today));
-  return Math.max(selectPagesDue(state, today) ?? 0, pagesAskedBy(sittings));
+const selectTargetOn = (state: RootState, day: Day) => {
+  const sittings = selectPageRules(state).flatMap((rule) => selectSittingsOf(state, rule, day));
+  return Math.max(selectPagesDue(state, day) ?? 0, pagesAskedBy(sittings));
 };
 
-/** The pages read today, and those that the finish date or the rules still ask for. `isSet` is false if they ask for none. */
-export const selectPortion = createSelector(
-  [
-    selectTodaysTarget,
-    (state: RootState) => selectLoggedOn(state, state.clock.today),
-    ({ khatma }: RootState) => khatma.pages,
-    selectKhatmaPage,
-  ],
+/** The pages read on a day, and those that the finish date or the rules still ask for. `isSet` is false if they ask for none. */
+export const selectPortionOn = createSelector(
+  [selectTargetOn, selectLoggedOn, ({ khatma }: RootState) => khatma.pages, selectKhatmaPage],
   (target, logged, pages, page) => ({
     isSet: target > 0,
     read: [...logged.keys()],
     left: unreadFrom(pages, page, target - logged.size),
   }),
 );
+
+export const selectPortion = (state: RootState) => selectPortionOn(state, state.clock.today);
 
 /*
 Today's portion, and the pages that each sitting asks for.

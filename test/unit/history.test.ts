@@ -1,6 +1,6 @@
 import { PLACES } from "../../dev/phone/places";
 import { sampleRule } from "../../dev/sample/sampleData";
-import { logPages } from "../../Redux/thunks/quran";
+import { logPages } from "../../Redux/thunks/khatma";
 import { saveRule } from "../../Redux/thunks/rules";
 import { applyEntitlement } from "../../Redux/thunks/subscription";
 import { HOUR } from "../../Timekeeping/days";

@@ -3,7 +3,7 @@ import { selectBackupContents } from "../../Redux/selectors/backup";
 import { selectObstacle } from "../../Redux/selectors/rules";
 import { FORMAT } from "../../Redux/storage/migrations/migrations";
 import { backUp, chooseBackup, restoreBackup } from "../../Redux/thunks/backup";
-import { togglePage } from "../../Redux/thunks/quran";
+import { togglePage } from "../../Redux/thunks/khatma";
 import { fixtureOf } from "../support/fixtures";
 import { testPhone } from "../support/testPhone";
 import { NOON, stopAfterWrites, usedDocuments, usedPhone, userDocuments } from "../support/usedPhone";

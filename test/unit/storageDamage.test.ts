@@ -5,7 +5,7 @@ import { sliceOf } from "../../Redux/storage/format";
 import { copyKeyOf, keyOf } from "../../Redux/storage/keys";
 import { initialDocuments } from "../../Redux/storage/salvage";
 import { countDhikr } from "../../Redux/thunks/dhikr";
-import { togglePage } from "../../Redux/thunks/quran";
+import { togglePage } from "../../Redux/thunks/khatma";
 import { DAY } from "../../Timekeeping/days";
 import { fixtureOf, phoneStoredIn } from "../support/fixtures";
 import { documentNamesIn, historyIn } from "../support/storedDocuments";

@@ -3,7 +3,7 @@ import { SAMPLE_SIZES } from "../../dev/sample/sampleData";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
 import { countDhikr, savePhrase } from "../../Redux/thunks/dhikr";
 import { loadMonths } from "../../Redux/thunks/history";
-import { logPages, startNewKhatma, togglePage } from "../../Redux/thunks/quran";
+import { logPages, startNewKhatma, togglePage } from "../../Redux/thunks/khatma";
 import { saveRule } from "../../Redux/thunks/rules";
 import { checkTask, deleteTask } from "../../Redux/thunks/tasks";
 import { usedDocuments, usedPhone, userDocuments } from "../support/usedPhone";

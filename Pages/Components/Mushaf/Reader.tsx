@@ -8,6 +8,7 @@ import type { Reference } from "../../../Content/Quran/pages";
 import { useAppDispatch } from "../../../Redux/hooks";
 import { runTimers } from "../../../Redux/thunks/quran";
 import { SPACE } from "../../../Theme";
+import EdgeSwipe from "../Gestures/EdgeSwipe";
 import { usePalette, useWording } from "../hooks/appContext";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import Button from "../Ui/Button";
@@ -98,6 +99,7 @@ const Reader = ({ leafing, onBack, onGoTo, header, status, statusKey = "", block
           </Tap>
         </View>
       )}
+      <EdgeSwipe onBack={onBack} />
 
       {dialog === "view" && <ViewDialog onHideControls={hideControls} onClose={close} />}
       {dialog === "range" && (

@@ -1,13 +1,13 @@
-import { useLayoutEffect } from "react";
+import { useLayoutEffect, useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
+import { clamp, Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
+import { SWIPE } from "../Gestures/motion";
+import { useStableCallback } from "../hooks/useStableCallback";
 
-const SLOP = 12;
-/** A page turns once it has been drawn this share of its width, counting where a flick would carry it. */
-const FAR_ENOUGH = 0.22;
+/** A flick counts for as far as it would go in this time. */
 const FLICK_SECONDS = 0.15;
 const SETTLE = { duration: 200, easing: Easing.out(Easing.cubic) };
 
@@ -26,21 +26,26 @@ export const usePageTurn = (page: number, width: number, onTurn: (page: number) 
     isDragged.set(false);
   }, [centre, isDragged, settlesOn, page]);
 
-  const gesture = Gesture.Pan()
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP * 2, SLOP * 2])
-    .onStart(() => {
-      isDragged.set(true);
-      heldAt.set(centre.get());
-    })
-    .onUpdate(({ translationX }) => centre.set(Math.min(PAGE_COUNT, Math.max(1, heldAt.get() + translationX / width))))
-    .onEnd(({ translationX, velocityX }, isComplete) => {
-      const drawn = isComplete ? (translationX + velocityX * FLICK_SECONDS) / width : 0;
-      const target = Math.min(PAGE_COUNT, Math.max(1, page + (Math.abs(drawn) > FAR_ENOUGH ? Math.sign(drawn) : 0)));
-      settlesOn.set(target);
-      centre.set(withTiming(target, SETTLE, (hasSettled) => hasSettled && isDragged.set(false)));
-      if (target !== page) scheduleOnRN(onTurn, target);
-    });
+  const turn = useStableCallback(onTurn);
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX([-SWIPE.slop, SWIPE.slop])
+        .failOffsetY([-2 * SWIPE.slop, 2 * SWIPE.slop])
+        .onStart(() => {
+          isDragged.set(true);
+          heldAt.set(centre.get());
+        })
+        .onUpdate(({ translationX }) => centre.set(clamp(heldAt.get() + translationX / width, 1, PAGE_COUNT)))
+        .onEnd(({ translationX, velocityX }, isComplete) => {
+          const [from, reach] = [settlesOn.get(), isComplete ? translationX + velocityX * FLICK_SECONDS : 0];
+          const target = clamp(from + (Math.abs(reach) > SWIPE.farEnough ? Math.sign(reach) : 0), 1, PAGE_COUNT);
+          settlesOn.set(target);
+          centre.set(withTiming(target, SETTLE, (hasSettled) => hasSettled && isDragged.set(false)));
+          if (target !== from) scheduleOnRN(turn, target);
+        }),
+    [centre, heldAt, isDragged, settlesOn, turn, width],
+  );
 
   return { gesture, centre, isDragged };
 };
