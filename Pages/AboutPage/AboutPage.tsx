@@ -18,6 +18,9 @@ import Section from "../Components/Ui/Section";
 const CREDITS = [
   ["quran", "https://tanzil.net"],
   ["qul", "https://qul.tarteel.ai"],
+  ["itani", "https://www.clearquran.com"],
+  ["meanings", null],
+  ["lines", "https://github.com/tarekeldeeb/quran-madina-html"],
   ["adhkar", null],
   ["cities", "https://www.geonames.org"],
   ["fonts", "https://openfontlicense.org"],

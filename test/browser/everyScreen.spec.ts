@@ -17,6 +17,8 @@ const latinIn = (roots) =>
 const clippedIn = (roots) =>
   roots
     .flatMap((root) => [...root.querySelectorAll('[dir="auto"]')])
+    // The mushaf's neighbouring pages wait off the screen.
+    .filter((text) => !text.closest('article[aria-hidden="true"]'))
     .filter((text) => {
       const { left, right, width } = text.getBoundingClientRect();
       const scrollsSideways = text.closest('[role="radiogroup"]')?.parentElement.parentElement;
