@@ -1,8 +1,21 @@
 import { LIMITS } from "../Blocking/kinds/kind";
 import type { Scope } from "../Blocking/rule";
 import type { AuthStatus, Lift, PickerText, ScreenTime, ScreenTimeReport } from "../Services/screenTime";
-import { canBlock, isRegistered, playedUntil, standing, withoutPlan, woken } from "./screenTime/monitor";
-import { freshScreenTime, storedDay, type ScreenTimeState } from "./screenTime/state";
+import { activityEnding } from "./screenTime/activities";
+import { standing, withPlan } from "./screenTime/blocks";
+import { latestGap } from "./screenTime/coverage";
+import { journalOf } from "./screenTime/journal";
+import {
+  hasLostAccess,
+  playedUntil,
+  reconciled,
+  withLossNoticed,
+  withoutFuture,
+  withoutPlan,
+  woken,
+} from "./screenTime/monitor";
+import { faceOf, idsLiftedBySecondButton } from "./screenTime/shield";
+import { freshScreenTime, type ScreenTimeState } from "./screenTime/state";
 
 export { freshScreenTime };
 
@@ -13,6 +26,7 @@ export const tokenFor = (apps: string[], grant = 0): string => (apps.length ? JS
 
 interface Options {
   now: () => number;
+  zone?: () => string;
   isInBackground?: () => boolean;
   /** The user's answers to the system's two sheets. */
   askAccess: () => Promise<boolean>;
@@ -21,7 +35,15 @@ interface Options {
   onChange?: (state: ScreenTimeState) => void;
 }
 
-export const inMemoryScreenTime = ({ now, isInBackground, askAccess, askApps, initial, onChange }: Options) => {
+export const inMemoryScreenTime = ({
+  now,
+  zone = () => "UTC",
+  isInBackground,
+  askAccess,
+  askApps,
+  initial,
+  onChange,
+}: Options) => {
   let state = initial ?? freshScreenTime();
   const change = (changes: Partial<ScreenTimeState>) => {
     state = { ...state, ...changes };
@@ -44,34 +66,37 @@ export const inMemoryScreenTime = ({ now, isInBackground, askAccess, askApps, in
     return grant === state.grant ? apps : [];
   };
   const current = () => {
-    const played = playedUntil(state, now());
+    const played = playedUntil(state, now(), zone());
     if (played !== state) change(played);
     return state;
   };
-  /** Wakes before the change too, so that what has already passed is judged by the plan that it passed under. */
-  const wakeWith = (changes: () => Partial<ScreenTimeState>, by: "app" | "shield" = "app") => {
-    const how = { raises: by === "shield" || !isInBackground?.(), registers: by === "app" || state.topUps === "work" };
-    state = woken(current(), now(), { ...how, raises: false });
-    change({ ...woken({ ...state, ...changes() }, now(), how), playedTo: now() });
+  const settle = (next: ScreenTimeState) => change({ ...next, playedTo: now() });
+  const reconcile = (next: ScreenTimeState) => settle(reconciled(next, now(), !isInBackground?.()));
+  const wakeApp = (next: ScreenTimeState) =>
+    settle(woken(next, now(), { zone: zone(), raises: !isInBackground?.(), registers: true }));
+  const wakeExtension = (next: ScreenTimeState) =>
+    settle(woken(next, now(), { zone: zone(), raises: true, registers: next.topUps === "work" }));
+  const corrected = () => withoutFuture(current(), now());
+  /** What has ended is judged by the plan that it ended under. */
+  const beforeNewPlan = () => reconciled(withLossNoticed(current(), now()), now(), false);
+
+  const withLifts = (ids: string[], outcome: Lift["outcome"]) => {
+    const before = corrected();
+    const fresh = [...new Set(ids)].filter((id) => !before.lifted.some((lift) => lift.id === id));
+    return { ...before, lifted: [...before.lifted, ...fresh.map((id) => ({ id, outcome, at: now() }))] };
   };
-  const withLifts = (ids: string[], outcome: Lift["outcome"]) => ({
-    lifted: [
-      ...state.lifted,
-      ...ids.filter((id) => !state.lifted.some((lift) => lift.id === id)).map((id) => ({ id, outcome, at: now() })),
-    ],
-  });
 
   const report = (): ScreenTimeReport => {
-    const { stores, lifted, journal, accessLostAt, gap, errors } = current();
-    const coming = standing(state, now()).filter(canBlock);
+    const { stores, lifted, accessLostAt, coverage, errors } = current();
+    const coming = standing(state, now());
     return {
-      scheduledIds: coming.filter((block) => isRegistered(state, block)).map(({ id }) => id),
+      scheduledIds: coming.filter(({ span }) => activityEnding(state, span, now())).map(({ block }) => block.id),
       shieldingIds: stores.map(({ id }) => id),
-      coveredUntil: coming.find((block) => !isRegistered(state, block))?.startsAt ?? null,
+      coveredUntil: coming.find(({ span }) => !activityEnding(state, span, now()))?.span[0] ?? null,
       lifted,
-      journal,
+      journal: journalOf(state),
       accessLostAt,
-      gap,
+      gap: latestGap(coverage, now()),
       errors,
     };
   };
@@ -108,32 +133,31 @@ export const inMemoryScreenTime = ({ now, isInBackground, askAccess, askApps, in
       while (apps && apps.length > LIMITS.selections);
       return apps && { token: tokenFor(apps, state.grant), count: apps.length };
     }),
-    scheduleOccurrences: call((blocks, shield, { rules, days, endsAt }) => {
+    scheduleOccurrences: call((blocks, shield, reserve) => {
+      const wasLossUnknown = hasLostAccess(current());
+      settle(beforeNewPlan());
+      if (wasLossUnknown) throw new Error("Screen Time access was removed, so the plan's selections are void");
       needAccess();
-      const reserve = { rules, endsAt, days: days.filter((day) => day.length).map((day) => storedDay(day)) };
-      wakeWith(() => ({ blocks, shield, reserve, hasDailyActivity: true }));
+      wakeApp({ ...withPlan(state, blocks, reserve, now()), shield, hasDailyActivity: true });
       return report();
     }),
-    lift: call((id, outcome) => wakeWith(() => withLifts([id], outcome))),
-    postpone: call((ids, until) =>
-      wakeWith(() => ({
-        postponed: [
-          ...state.postponed.filter(({ id }) => !ids.includes(id)),
-          ...ids.map((id) => ({ id, at: now(), until })),
-        ],
-      })),
-    ),
+    lift: call((id, outcome) => reconcile(withLifts([id], outcome))),
+    postpone: call((ids, until) => {
+      const before = corrected();
+      const others = before.postponed.filter(({ id }) => !ids.includes(id));
+      wakeApp({ ...before, postponed: [...others, ...ids.map((id) => ({ id, at: now(), until }))] });
+    }),
     forget: call((ids) => {
-      const [{ lifted, journal, postponed }, gone] = [current(), new Set(ids)];
+      const [{ lifted, endedEntries, postponed }, gone] = [current(), new Set(ids)];
       const stays = ({ id }: { id: string }) => !gone.has(id);
       change({
         lifted: lifted.filter(stays),
         postponed: postponed.filter(stays),
-        journal: journal.filter((entry) => stays(entry) || entry.shieldedSince !== null),
+        endedEntries: endedEntries.filter(stays),
       });
     }),
-    cancelAll: call(() => wakeWith(() => withoutPlan(state, now()))),
-    getReport: call(() => (wakeWith(() => ({})), report())),
+    cancelAll: call(() => reconcile(withoutPlan(beforeNewPlan()))),
+    getReport: call(() => (reconcile(withLossNoticed(current(), now())), report())),
     onShieldShown: (listener) => (shieldListeners.add(listener), announceTap(), () => shieldListeners.delete(listener)),
     onAuthorizationChanged: (listener) => (statusListeners.add(listener), () => statusListeners.delete(listener)),
   };
@@ -152,21 +176,27 @@ export const inMemoryScreenTime = ({ now, isInBackground, askAccess, askApps, in
     isShielded: (app: string) =>
       !ALWAYS_OPEN.includes(app) &&
       current().stores.some(({ token, scope }) => appsIn(token).includes(app) === (scope === "selected")),
-    /** Like the real shield, it names every running block: it cannot tell which of them holds this app. */
-    shieldTitle: () => [...new Set(current().stores.map(({ title }) => title))].join(state.shield?.separator),
-    nextStart: () => standing(current(), now()).find(({ startsAt }) => startsAt > now())?.startsAt,
+    shieldFace: () => faceOf(current(), now()),
+    nextStart: () => standing(current(), now()).find(({ span }) => span[0] > now())?.span[0],
+    /** The notification that comes before blocking runs out. Its time may have passed. */
+    warning: () => {
+      const { shield, coverage } = current();
+      return shield?.warning && coverage.warnsAt !== null ? { ...shield.warning, at: coverage.warnsAt } : null;
+    },
+    /** What the native module does by itself when the app comes to the front. */
+    resume: () => wakeApp(withLossNoticed(current(), now())),
+    callBack: () => wakeExtension(current()),
     pressShieldButton: () => {
-      wakeWith(() => ({}), "shield");
+      wakeExtension(current());
       tap = { id: state.stores[0]?.id ?? "", at: now() };
       announceTap();
     },
-    /** "I prayed" where the shield has it, and otherwise "Close". */
-    pressSecondButton: () =>
-      wakeWith(
-        () =>
-          withLifts(state.stores.find(({ prayed }) => prayed && prayed.from <= now())?.prayed?.ids ?? [], "completed"),
-        "shield",
-      ),
+    /** Only "close" leaves the app beneath the shield. */
+    pressSecondButton: () => {
+      const prayed = idsLiftedBySecondButton(current(), now());
+      wakeExtension(withLifts(prayed, "completed"));
+      return !prayed.length ? "close" : state.stores.length ? "redraw" : "stay";
+    },
   };
 };
 

@@ -5,6 +5,8 @@ import { read, ROOT, swiftIn } from "../support/iosTools";
 
 const captures = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]).sort();
 
+const RESERVE = { rules: [], days: [[{ id: "a" }]], endsAt: null };
+
 /** Calls every method of a binding, and answers what reached the native side. */
 const exercise = (folder) => {
   const seen = { name: "", calls: {}, events: [] };
@@ -15,7 +17,7 @@ const exercise = (folder) => {
     requireNativeModule: (name) => ((seen.name = name), new Proxy({}, { get: (_, method) => recorder(method) })),
   }));
   const [service] = Object.values(jest.requireActual(join(ROOT, "modules", folder)));
-  Object.values(service).forEach((method) => method("given"));
+  Object.values(service).forEach((method) => method("given", "given", RESERVE));
   return seen;
 };
 
@@ -41,6 +43,25 @@ describe.each(["screen-time", "store-billing"])("%s", (folder) => {
     expect(heard).toEqual(captures(captures(swift, /\bEvents\((.*)\)/g).join(), /"(\w+)"/g));
     expect(heard).toEqual([...new Set(captures(swift, /sendEvent\("(\w+)"/g))]);
   });
+});
+
+describe("Screen Time", () => {
+  const swift = swiftIn(join(ROOT, "modules/screen-time/ios"));
+  const contract = read(ROOT, "Services/screenTime.ts");
+  const fieldsOf = (type) =>
+    captures(contract.match(new RegExp(`interface ${type} \\{(.*?)\\n\\}`, "s"))[1], /^ {2}(\w+)\??:/gm);
+
+  test("each day of the reserve crosses as JSON text", () => {
+    expect(exercise("screen-time").calls.scheduleOccurrences[2]).toEqual({ ...RESERVE, days: ['[{"id":"a"}]'] });
+  });
+
+  test.each(["PlannedWindow", "RuleTerms", "Reserve", "ShieldLook", "PickerText", "Lift", "ScreenTimeReport"])(
+    "Swift has the fields of %s",
+    (type) => {
+      const [, body] = swift.match(new RegExp(`^struct ${type}\\b(.*?)\\n\\}`, "ms"));
+      expect(captures(body, /^ {2}(?:let|var) (\w+): [^{\n]+$/gm)).toEqual(fieldsOf(type));
+    },
+  );
 });
 
 describe("billing", () => {
