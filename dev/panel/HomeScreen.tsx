@@ -7,19 +7,11 @@ import type { Pretend } from "../phone/services";
 import { changePhone, usePhone } from "../phone/state";
 
 const HomeScreen = ({ screenTime }: Pick<Pretend, "screenTime">) => {
-  const {
-    front,
-    banner,
-    screenTime: { shield },
-  } = usePhone();
-  const title = useSyncExternalStore(clock.everySecond, screenTime.shieldTitle);
+  const { front, banner } = usePhone();
+  useSyncExternalStore(clock.everySecond, () => screenTime.shieldFace()?.title);
+  const face = screenTime.shieldFace();
   const goHome = () => changePhone({ front: "home" });
-  const { stores } = screenTime.state();
-  const isQuiet = stores.every((block) => block.isQuiet);
-  const pressSecond = () => {
-    screenTime.pressSecondButton();
-    if (screenTime.isShielded(front) || !stores.some(({ prayed }) => prayed)) void goHome();
-  };
+  const pressSecond = () => screenTime.pressSecondButton() === "close" && goHome();
   const complete = () => {
     void changePhone({ front: "mawqut" });
     screenTime.pressShieldButton();
@@ -40,16 +32,14 @@ const HomeScreen = ({ screenTime }: Pick<Pretend, "screenTime">) => {
         </div>
       );
     }
-    return shield && screenTime.isShielded(front) ? (
-      <div className="opened" role="alertdialog" aria-label={title} style={{ background: shield.color }}>
-        <h2>{title}</h2>
-        <p>{isQuiet ? shield.quietBody : shield.body}</p>
+    return face && screenTime.isShielded(front) ? (
+      <div className="opened" role="alertdialog" aria-label={face.title} style={{ background: face.color }}>
+        <h2>{face.title}</h2>
+        <p>{face.body}</p>
         <button className="accent" onClick={complete}>
-          {isQuiet ? shield.quietButton : shield.openButton}
+          {face.mainButton}
         </button>
-        <button onClick={pressSecond}>
-          {stores.some(({ prayed }) => prayed) ? shield.prayedButton : shield.closeButton}
-        </button>
+        {face.secondButton && <button onClick={pressSecond}>{face.secondButton}</button>}
       </div>
     ) : (
       <div className="opened">

@@ -4,6 +4,7 @@ import { inMemoryScreenTime } from "../../test/inMemoryScreenTime";
 import { INSTALLED, say } from "./apps";
 import { clock } from "./clock";
 import { watchHeading } from "./compass";
+import { deliverWarnings } from "./coverageWarning";
 import { files } from "./files";
 import { PLACES } from "./places";
 import { purchases } from "./purchases";
@@ -59,6 +60,7 @@ const location: Location = {
 export const phoneServices = () => {
   const screenTime = inMemoryScreenTime({
     now: clock.now,
+    zone: () => PLACES[phone().place].zone,
     isInBackground: () => presence() === "background",
     askAccess: () =>
       askPermission(say("Allow Mawqut to use Screen Time?", "السماح لموقوت بالوصول إلى مدة استخدام الجهاز؟")),
@@ -68,6 +70,7 @@ export const phoneServices = () => {
     onChange: (state) => queueMicrotask(() => changePhone({ screenTime: state })),
   });
   clock.everySecond(deliverDue);
+  deliverWarnings(screenTime);
 
   const services: Services = {
     // The mark lets `npm run bench` see when the call came.

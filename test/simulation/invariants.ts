@@ -4,7 +4,7 @@ import { HORIZON } from "../../Blocking/plan";
 import { windowsBetween } from "../../Blocking/windows";
 import { selectWorkingRules } from "../../Redux/selectors/rules";
 import { selectLocalTimes } from "../../Redux/selectors/timetable";
-import { MAX_ACTIVITIES } from "../screenTime/monitor";
+import { MAX_ACTIVITIES } from "../screenTime/activities";
 import { historyIn } from "../support/storedDocuments";
 
 const USER_SLICES = ["settings", "rules", "khatma", "pastKhatmas", "adhkar", "phrases", "dhikr", "tasks"];
