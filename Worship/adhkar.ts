@@ -1,17 +1,17 @@
 import type { AdhkarItem, Period } from "../Content/Adhkar/adhkar";
-import type { Day } from "../Timekeeping/days";
+import { MINUTE, type Day } from "../Timekeeping/days";
 import type { LocalTimes } from "../Timekeeping/timetable";
 import { instantOf } from "../Timekeeping/zone";
 
 /** By item, in the order in which they were last counted. */
 export type AdhkarCounts = Record<string, number>;
 
-const BEGINS_AT = { morning: "fajr", evening: "asr" } as const;
+const BEGINS_AT = { morning: "fajr", evening: "dhuhr" } as const;
 
-// These stand in for Fajr and Asr. Both are early, so that a reading at its proper time always counts.
+// These stand in for Fajr and Dhuhr, early enough that a reading at its proper time always counts.
 const WITHOUT_COORDINATES = { morning: "03:00", evening: "12:00" };
 
-/** When a day's counts begin: at Fajr or Asr, or at the start of an earlier block. */
+/** When a day's counts begin: at Fajr or Dhuhr, or at the start of an earlier block. */
 export const countsBeginAt = (period: Period, day: Day, { zone, timetable }: LocalTimes, blockStarts: number[]) =>
   Math.min(
     timetable ? timetable(day)[BEGINS_AT[period]] : instantOf(zone, day, WITHOUT_COORDINATES[period]),
@@ -19,6 +19,25 @@ export const countsBeginAt = (period: Period, day: Day, { zone, timetable }: Loc
   );
 
 export const isRead = ({ id, repeat }: AdhkarItem, counts: AdhkarCounts): boolean => (counts[id] ?? 0) >= repeat;
+
+export const isSetRead = (items: AdhkarItem[], counts: AdhkarCounts): boolean =>
+  items.every((item) => isRead(item, counts));
+
+/** Longer than any item takes, with room for an interruption. */
+const LONGEST_PAUSE = 15 * MINUTE;
+
+/** It was last counted shortly before this moment, and one of the sets that the user reads was left open by it. */
+export const wasUnderWay = (
+  { counts, countedAt }: { counts: AdhkarCounts; countedAt: number },
+  sets: AdhkarItem[][],
+  at: number,
+) => at - countedAt < LONGEST_PAUSE && !sets.every((items) => isSetRead(items, counts));
+
+/** In milliseconds. Quicker than a fluent reader, so that nobody who recites is kept waiting. */
+const PER_LETTER = 60;
+
+export const timeToRecite = (arabic: string): number =>
+  (arabic.match(/[\u0621-\u063A\u0641-\u064A]/g)?.length ?? 0) * PER_LETTER;
 
 export const lastCounted = (items: AdhkarItem[], counts: AdhkarCounts): AdhkarItem | undefined =>
   Object.keys(counts)

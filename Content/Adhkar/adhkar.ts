@@ -1,7 +1,8 @@
 import items from "./adhkar.json";
 
 export const PERIODS = ["morning", "evening"] as const;
-export const ADHKAR_SETS = ["short", "full"] as const;
+/** Each is part of the next. */
+export const ADHKAR_SETS = ["starter", "short", "full"] as const;
 
 export type Period = (typeof PERIODS)[number];
 export type AdhkarSet = (typeof ADHKAR_SETS)[number];
@@ -22,9 +23,13 @@ export type AdhkarItem = {
   source: { collection: Collection; number: string };
 } & ({ textAr: string; translationEn: string } | { quran: string });
 
+/** Brief enough to learn by heart. */
+const STARTER = ["ikhlas", "byYou", "name"];
+
 const setsOf = (period: Period) => {
   const full = (items as AdhkarItem[]).filter((item) => item.period === period);
-  return { full, short: full.filter(({ short }) => short) };
+  const starter = full.filter(({ id }) => STARTER.some((name) => id === `${period}-${name}`));
+  return { starter, short: full.filter(({ short }) => short), full };
 };
 
 export const ADHKAR = { morning: setsOf("morning"), evening: setsOf("evening") };

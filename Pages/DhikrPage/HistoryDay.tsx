@@ -1,10 +1,11 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAppSelector } from "../../Redux/hooks";
+import { selectLatestDay } from "../../Redux/selectors/clock";
 import { SPACE } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
 import { useWording } from "../Components/hooks/appContext";
-import { useToday } from "../Components/hooks/useToday";
 import Card from "../Components/Ui/Card";
 import Label from "../Components/Ui/Label";
 import Line from "../Components/Ui/Line";
@@ -19,7 +20,7 @@ interface HistoryDayProps {
 const HistoryDay = ({ day, counts, total }: HistoryDayProps) => {
   const { t, n, date } = useWording();
   const nameOf = usePhraseName();
-  const today = useToday();
+  const today = useAppSelector(selectLatestDay);
   return (
     <Card>
       <Line spread>

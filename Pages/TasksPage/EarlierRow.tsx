@@ -2,7 +2,8 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectEarlierTasks, selectLatestDay } from "../../Redux/selectors/tasks";
+import { selectLatestDay } from "../../Redux/selectors/clock";
+import { selectEarlierTasks } from "../../Redux/selectors/tasks";
 import type { Task } from "../../Redux/slices/tasks";
 import { checkTask, editTask } from "../../Redux/thunks/tasks";
 import { RADIUS, SPACE } from "../../Theme";

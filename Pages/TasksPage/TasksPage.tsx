@@ -3,11 +3,11 @@ import { useState } from "react";
 import { shallowEqual } from "react-redux";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectLatestDay } from "../../Redux/selectors/clock";
 import {
   selectAreTasksDone,
   selectEarlierTasks,
   selectLaterTasks,
-  selectLatestDay,
   selectTodaysTasks,
 } from "../../Redux/selectors/tasks";
 import { shiftTask } from "../../Redux/thunks/tasks";

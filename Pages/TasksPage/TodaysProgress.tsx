@@ -1,5 +1,6 @@
 import { useAppSelector } from "../../Redux/hooks";
-import { selectAreTasksDone, selectLatestDay, selectTodaysTasks } from "../../Redux/selectors/tasks";
+import { selectLatestDay } from "../../Redux/selectors/clock";
+import { selectAreTasksDone, selectTodaysTasks } from "../../Redux/selectors/tasks";
 import { useWording } from "../Components/hooks/appContext";
 import Hint from "../Components/Ui/Hint";
 

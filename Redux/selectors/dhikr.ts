@@ -3,6 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { BUILT_IN_PHRASES, type DhikrPhrase } from "../../Content/Adhkar/phrases";
 import { DHIKR_LIMITS } from "../../Worship/dhikr";
 import type { RootState } from "../state";
+import { selectLatestDay } from "./clock";
 
 const totalOf = (counts: Record<string, number> = {}) => Object.values(counts).reduce((sum, count) => sum + count, 0);
 
@@ -33,7 +34,7 @@ export const selectChosenPhrase = createSelector(
   (list, chosenId) => list.reduce((chosen, phrase) => (phrase.id === chosenId ? phrase : chosen)),
 );
 
-export const selectCountsToday = ({ dhikr, clock }: RootState) => dhikr.days[clock.today];
+export const selectCountsToday = (state: RootState) => state.dhikr.days[selectLatestDay(state)];
 
 export const selectPhraseCount = (state: RootState, id: string): number => selectCountsToday(state)?.[id] ?? 0;
 
@@ -43,7 +44,8 @@ export const selectDhikrToday = (state: RootState): number => totalOf(selectCoun
 export const selectDhikrHistory = createSelector([({ dhikr }: RootState) => dhikr.days], (days) =>
   Object.entries(days)
     .map(([day, counts]) => ({ day, counts, total: totalOf(counts) }))
-    .sort((a, b) => (a.day < b.day ? 1 : -1)),
+    .sort((a, b) => (a.day < b.day ? 1 : -1))
+    .slice(0, DHIKR_LIMITS.days),
 );
 
 /*

@@ -1,13 +1,21 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 
-import type { AdhkarSet, Period } from "../../Content/Adhkar/adhkar";
+import { ADHKAR_SETS, PERIODS, type AdhkarSet, type Period } from "../../Content/Adhkar/adhkar";
+import type { Day } from "../../Timekeeping/days";
+import { makeRoomFor } from "./recordedDays";
+import { clockCorrected } from "./timeline";
 
-const periodSchema = z.object({
-  day: z.iso.date(),
+/** Only today's and yesterday's are used. The rest are for a wrong clock to push out. */
+const KEPT_DAYS = 5;
+
+const readingSchema = z.object({
+  /** By item, in the order in which they were last counted. */
   counts: z.record(z.string(), z.int().min(1)),
-  preferredSet: z.enum(["short", "full"]),
+  countedAt: z.number().default(0),
 });
+
+const periodSchema = z.object({ days: z.record(z.iso.date(), readingSchema), preferredSet: z.enum(ADHKAR_SETS) });
 
 export const adhkarSchema = z.object({
   morning: periodSchema,
@@ -15,13 +23,7 @@ export const adhkarSchema = z.object({
   showsTransliteration: z.boolean().optional(),
 });
 
-type PeriodState = z.infer<typeof periodSchema>;
-
-const unread: PeriodState = {
-  day: "1970-01-01", // the morning or evening that the counts belong to
-  counts: {}, // by item, in the order in which they were last counted
-  preferredSet: "short",
-};
+const unread: z.infer<typeof periodSchema> = { days: {}, preferredSet: "short" };
 
 const initialState: z.infer<typeof adhkarSchema> = { morning: unread, evening: unread };
 
@@ -29,12 +31,13 @@ export const adhkar = createSlice({
   name: "adhkar",
   initialState,
   reducers: {
-    adhkarCounted: (state, { payload }: PayloadAction<{ period: Period; day: string; id: string; count: number }>) => {
-      const { period, day, id, count } = payload;
-      const kept = Object.entries(state[period].day === day ? state[period].counts : {});
-      const counts = Object.fromEntries(kept.filter(([other]) => other !== id));
-      if (count) counts[id] = count;
-      Object.assign(state[period], { day, counts });
+    adhkarCounted: (
+      state,
+      { payload }: PayloadAction<{ period: Period; day: Day } & z.infer<typeof readingSchema>>,
+    ) => {
+      const { period, day, ...reading } = payload;
+      makeRoomFor(day, state[period].days, KEPT_DAYS);
+      state[period].days[day] = reading;
     },
     adhkarSetPreferred: (state, { payload }: PayloadAction<{ period: Period; set: AdhkarSet }>) => {
       state[payload.period].preferredSet = payload.set;
@@ -43,10 +46,16 @@ export const adhkar = createSlice({
       state.showsTransliteration = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(clockCorrected, (state, { payload: { today } }) => {
+      for (const { days } of PERIODS.map((period) => state[period])) {
+        for (const day of Object.keys(days)) if (day > today) delete days[day];
+      }
+    }),
 });
 
 export const { adhkarCounted, adhkarSetPreferred, transliterationShown } = adhkar.actions;
 
 /*
-The counts of the latest morning's and evening's adhkar. The short and full sets share them.
+The counts of the latest mornings' and evenings' adhkar. All the sets share them.
 */

@@ -3,7 +3,8 @@ import { z } from "zod";
 
 import type { Day } from "../../Timekeeping/days";
 import { PRAYERS } from "../../Timekeeping/methods";
-import { routineIdOf, routineOn, routinesChanged } from "./routines";
+import { dailyId, hasDays, meantDay, meantDays, routineIdOf, routineOn, routinesChanged } from "./routines";
+import { clockCorrected } from "./timeline";
 
 export const TASK_LIMITS = { title: 120, open: 2000 };
 
@@ -90,6 +91,19 @@ const editDaily = (state: TasksState, task: Task, { title, dueTime }: TaskFields
   state.routines = routinesChanged(routines, task, today, changes);
 };
 
+const bringBack = (state: TasksState, today: Day) => {
+  const { live, routines } = current(state);
+  const meant = (task: Task): Task =>
+    meantDay(task.date, task.datedOn, today) === task.date
+      ? task
+      : { ...task, id: task.repeatDaily ? dailyId(routineIdOf(task), today) : task.id, date: today, datedOn: today };
+  const byId = new Map<string, Task>();
+  // A daily task that was done on either day is done.
+  for (const task of live.map(meant)) if (!byId.get(task.id)?.done) byId.set(task.id, task);
+  state.live = [...byId.values()];
+  state.routines = routines.map((each) => ({ ...each, ...meantDays(each, today) })).filter(hasDays);
+};
+
 export const tasks = createSlice({
   name: "tasks",
   initialState,
@@ -132,6 +146,7 @@ export const tasks = createSlice({
       state.live = original(state)?.live.filter((task) => !archived.has(task)) ?? [];
     },
   },
+  extraReducers: (builder) => builder.addCase(clockCorrected, (state, { payload }) => bringBack(state, payload.today)),
 });
 
 export const { taskAdded, taskEdited, taskChecked, tasksPlaced, taskDeleted, taskRestored, tasksArchived } =

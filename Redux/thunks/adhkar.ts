@@ -7,8 +7,11 @@ import type { AppThunk } from "./thunk";
 
 const setCount =
   ({ period, id }: AdhkarItem, count: number): AppThunk =>
-  (dispatch, getState) =>
-    void dispatch(adhkarCounted({ period, day: selectAdhkarDay(getState(), period), id, count }));
+  (dispatch, getState, { clock }) => {
+    const { [id]: _, ...others } = selectAdhkarCounts(getState(), period);
+    const counts = count ? { ...others, [id]: count } : others;
+    dispatch(adhkarCounted({ period, day: selectAdhkarDay(getState(), period), counts, countedAt: clock.now() }));
+  };
 
 export const countItem =
   (item: AdhkarItem): AppThunk =>

@@ -1,5 +1,6 @@
 import { isSamePhrase, tidyPhrase } from "../../Worship/dhikr";
 import { tasbihStepAfter } from "../../Worship/tasbih";
+import { selectLatestDay } from "../selectors/clock";
 import { selectChosenPhrase, selectPhraseCount } from "../selectors/dhikr";
 import { dhikrCounted } from "../slices/dhikr";
 import { phraseDeleted, phraseSaved } from "../slices/phrases";
@@ -12,7 +13,7 @@ const addToCount =
     const state = getState();
     const phraseId = id ?? selectChosenPhrase(state).id;
     const count = Math.max(0, selectPhraseCount(state, phraseId) + added);
-    dispatch(dhikrCounted({ day: state.clock.today, phraseId, count }));
+    dispatch(dhikrCounted({ day: selectLatestDay(state), phraseId, count }));
     return count;
   };
 

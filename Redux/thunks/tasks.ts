@@ -1,7 +1,8 @@
 import type { PayloadAction } from "@reduxjs/toolkit";
 
 import { monthOf, type Day } from "../../Timekeeping/days";
-import { selectLatestDay, selectTodaysTasks } from "../selectors/tasks";
+import { selectLatestDay } from "../selectors/clock";
+import { selectTodaysTasks } from "../selectors/tasks";
 import { monthIn, monthName, monthsChanged } from "../slices/history";
 import { routineIdOf } from "../slices/routines";
 import {

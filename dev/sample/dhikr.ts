@@ -23,7 +23,7 @@ export const sampleDhikr = ({ today, language }: { today: Day; language: Languag
   return {
     adhkar: {
       ...adhkar.getInitialState(),
-      morning: { day: today, counts: Object.fromEntries(read), preferredSet: "short" },
+      morning: { days: { [today]: { counts: Object.fromEntries(read), countedAt: 0 } }, preferredSet: "short" },
     },
     phrases: {
       own: [{ id: OWN_ID, text: OWN_TEXT[language], isDeleted: false }],

@@ -119,14 +119,45 @@ test("the sets share their counts, a read item can be opened again, and the chos
   await expect(phone.tab("Full set")).toHaveAttribute("aria-selected", "true");
 });
 
-test("before Asr the evening screen says when counts begin afresh, and then they do", async ({ phone }) => {
-  await phone.start({ at: "2027-01-07T14:00" });
+test("before Dhuhr the evening screen says when today's reading counts, and one under way is kept", async ({
+  phone,
+}) => {
+  await phone.start({ at: "2027-01-07T11:58" });
   await phone.button("Evening adhkar").click();
   await tap(phone, 1);
-  await expect(phone.text("Counts begin afresh at 2:52 PM.")).toBeInViewport();
+  await expect(phone.text("Today’s reading counts from 12:01 PM.")).toBeInViewport();
   await phone.press("Next prayer");
+  await expect(phone.text("Today’s reading counts")).toHaveCount(0);
+  await expect(phone.text("1 of 9 done")).toBeVisible();
+});
+
+test("the starter set shows how to say each item, labelled model-made, until that is closed", async ({ phone }) => {
+  await phone.start({ rules: [{ ...morningRule, adhkarSet: "starter" }] });
+  for (const text of ["3 to read", "Qul huwallahu ahad", "Model-made"]) await expect(phone.text(text)).toBeVisible();
+  await phone.button("How to say it").click();
+  await phone.restart();
+  await expect(phone.button("How to say it")).toHaveAttribute("aria-expanded", "false");
+  await expect(phone.text("Qul huwallahu ahad")).toHaveCount(0);
+});
+
+test("an item that goes on below says so, until its end is in view", async ({ phone, page }) => {
+  await page.setViewportSize({ width: 375, height: 700 });
+  await phone.start();
+  await phone.button("Morning adhkar").click();
+  await phone.button("More below").click();
+  await expect(phone.heading("Ayat al-Kursi")).not.toBeInViewport();
+  await phone.text("Al-Hakim").scrollIntoViewIfNeeded();
+  await expect(phone.button("More below")).toHaveCount(0);
+});
+
+test("under a Firm block, a tap counts only once the item could have been recited", async ({ phone, page }) => {
+  await page.clock.install();
+  await phone.start({ rules: [{ ...morningRule, firmness: "firm" }] });
+  await phone.row("Take your time").click();
   await expect(phone.text("9 to read")).toBeVisible();
-  await expect(phone.text("Counts begin afresh")).toHaveCount(0);
+  await page.clock.fastForward(15_000);
+  await tap(phone, 1);
+  await expect(phone.text("1 of 9 done")).toBeVisible();
 });
 
 test("the target stays in one place from item to item, with the way out in view", async ({ phone, page }) => {

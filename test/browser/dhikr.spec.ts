@@ -151,6 +151,33 @@ test("an own phrase stays text, can be edited, and keeps its name in history onc
   await expect(phone.text(text)).toBeVisible();
 });
 
+test("the 201st phrase is refused before anything is typed", async ({ phone }) => {
+  const own = Array.from({ length: 200 }, (_, index) => ({
+    id: `${index}`,
+    text: `Phrase ${index}`,
+    isDeleted: !index,
+  }));
+  await openCounter(phone, { documents: { phrases: { own, targets: {}, chosenId: null } } });
+  await phone.button("Add a phrase").click();
+  await phone.field("Phrase").fill("Ya Latif");
+  await phone.button("Save").click();
+  await phone.button("Add a phrase").click();
+  await expect(phone.text("You can keep up to 200 phrases")).toBeVisible();
+  await expect(phone.dialog).toHaveCount(0);
+});
+
+test("on a small phone, the ring keeps its place under the longest phrase", async ({ phone, page }) => {
+  await page.setViewportSize({ width: 320, height: 604 });
+  await openCounter(phone);
+  const place = await ring(phone).boundingBox();
+  await phone.button("Add a phrase").click();
+  await phone.field("Phrase").fill("يا لطيف ".repeat(25));
+  await phone.button("Save").click();
+  await expect(phone.dialog).toHaveCount(0);
+  expect(await ring(phone).boundingBox()).toEqual(place);
+  expect(place.y).toBeGreaterThan(604 / 2);
+});
+
 test("a count that cannot be stored is put back, and Retry stores it", async ({ phone }) => {
   await openCounter(phone, { documents: { dhikr: { days: { "2027-01-07": { tasbih: 5 } } } } });
   await phone.choose("Storage", "writesFail");

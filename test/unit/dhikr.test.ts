@@ -10,7 +10,7 @@ import {
 } from "../../Redux/selectors/dhikr";
 import { phraseChosen, phraseDeleted } from "../../Redux/slices/phrases";
 import { keyOf } from "../../Redux/storage/keys";
-import { countDhikr, resetDhikr, savePhrase, undoDhikr } from "../../Redux/thunks/dhikr";
+import { countDhikr, countTasbih, resetDhikr, savePhrase, undoDhikr, undoTasbih } from "../../Redux/thunks/dhikr";
 import { parseTarget, phraseProblem, roundOf } from "../../Worship/dhikr";
 import { testPhone } from "../support/testPhone";
 
@@ -24,6 +24,10 @@ const launched = async (documents) => {
   return phone;
 };
 const storedDays = (phone) => Object.keys(phone.stored("dhikr").days).sort();
+const shownDays = (phone) =>
+  selectDhikrHistory(phone.state())
+    .map(({ day }) => day)
+    .sort();
 
 test("1,000 taps that outrun storage store exactly 1,000, under one key", async () => {
   const phone = await launched();
@@ -62,16 +66,18 @@ test("history keeps 30 recorded days, however far the clock jumps", async () => 
   await phone.setClock("2028-06-01T09:00");
   expect([selectDhikrToday(phone.state()), storedDays(phone)]).toEqual([0, before]);
   await phone.act(countDhikr());
-  expect(storedDays(phone)).toEqual([...before.slice(1), "2028-06-01"]);
+  expect(shownDays(phone)).toEqual([...before.slice(1), "2028-06-01"]);
+  await phone.setClock("2027-01-07T09:02");
+  expect([selectDhikrToday(phone.state()), shownDays(phone)]).toEqual([67, before]);
 });
 
-test("under a clock set far back, counting works and pushes no day out", async () => {
+test("under a clock set far back, counting goes to the true day and pushes no day out", async () => {
   const phone = await launched(month);
   const before = storedDays(phone);
   await phone.setClock("2020-01-01T09:00");
   await phone.act(countDhikr());
   await phone.act(countDhikr());
-  expect([selectDhikrToday(phone.state()), storedDays(phone)]).toEqual([2, ["2020-01-01", ...before]]);
+  expect([selectDhikrToday(phone.state()), storedDays(phone)]).toEqual([68, before]);
 });
 
 test("a deleted phrase keeps its counts and its name, and comes back when added again", async () => {
@@ -87,6 +93,34 @@ test("a deleted phrase keeps its counts and its name, and comes back when added 
   expect(selectPhrasesById(phone.state()).get(id).textEn).toBe("Ya Latif");
   await phone.act(savePhrase("ya latif", 9));
   expect(selectChosenPhrase(phone.state())).toMatchObject({ id, target: 9 });
+});
+
+test("rewriting a phrase leaves yesterday under its old name, and takes today's count along", async () => {
+  const phone = await launched();
+  const history = () =>
+    selectDhikrHistory(phone.state()).map(({ counts }) =>
+      Object.entries(counts).map(([id, count]) => `${selectPhrasesById(phone.state()).get(id).textEn} ${count}`),
+    );
+  for (const action of [savePhrase("Ya Latif", 7), countDhikr(), countDhikr()]) await phone.act(action);
+  await phone.setClock("2027-01-08T09:00");
+  await phone.act(countDhikr());
+  await phone.act(savePhrase("Ya Karim", 7, selectChosenPhrase(phone.state()).id));
+  expect(history()).toEqual([["Ya Karim 1"], ["Ya Latif 2"]]);
+  expect(selectPhrases(phone.state()).filter(({ builtIn }) => !builtIn)).toMatchObject([{ textEn: "Ya Karim" }]);
+});
+
+test("the tasbih adds 33, 33 and 34 to the day, undoes across phrases, and stops at 100", async () => {
+  const phone = await launched({ dhikr: { days: { "2027-01-07": { tasbih: 5 } } } });
+  const counts = () => phone.state().dhikr.days["2027-01-07"];
+  let taps = 0;
+  const repeat = (change, times) => Array.from({ length: times }, () => (taps = phone.dispatch(change(taps))));
+  repeat(undoTasbih, 1);
+  repeat(countTasbih, 34);
+  expect(counts()).toEqual({ tasbih: 38, tahmid: 1 });
+  repeat(undoTasbih, 2);
+  expect(counts()).toEqual({ tasbih: 37 });
+  repeat(countTasbih, 80);
+  expect([taps, counts()]).toEqual([100, { tasbih: 38, tahmid: 33, takbir: 34 }]);
 });
 
 test("saving a new phrase twice adds it once", async () => {

@@ -50,7 +50,7 @@ const AdhkarReading = ({ period, set, title, onBack, header, tabs, note, footer 
         </>
       }
     >
-      <ItemList key={set} items={items} open={open} isForBeginner={false} note={note} onOpen={setChosen} />
+      <ItemList key={set} items={items} open={open} isForBeginner={set === "starter"} note={note} onOpen={setChosen} />
     </Page>
   );
 };

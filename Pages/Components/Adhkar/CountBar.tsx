@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useIsReciting } from "./useIsReciting";
 
 import { ADHKAR, type AdhkarItem, type AdhkarSet, type Period } from "../../../Content/Adhkar/adhkar";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
@@ -22,9 +23,9 @@ interface CountBarProps {
 }
 
 // The target's words grow only as far as scripture does, so that large text leaves room to read.
-const inSize = (fontSize: number) =>
+const inSize = (fontSize: number, isQuiet = false) =>
   ({
-    tone: "deep",
+    tone: isQuiet ? "text" : "deep",
     centered: true,
     maxFontSizeMultiplier: 1.3,
     style: { fontSize, lineHeight: fontSize * 1.5 },
@@ -33,15 +34,17 @@ const inSize = (fontSize: number) =>
 const CountBar = ({ period, set, item, onOpen, onDone }: CountBarProps) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
-  const { accent } = usePalette();
+  const { accent, base } = usePalette();
   const items = ADHKAR[period][set];
   const counted = useAppSelector((state) => (item ? selectItemCount(state, item) : 0));
   const canUndo = useAppSelector((state) => !!lastCounted(items, selectAdhkarCounts(state, period)));
   const isCounting = !!item && counted < item.repeat;
+  const isReciting = useIsReciting(item, counted);
 
   const press = () => {
     if (!item) return onDone();
     if (!isCounting) return onOpen(items[items.indexOf(item) + 1]);
+    if (isReciting) return;
     dispatch(countItem(item));
     onOpen();
   };
@@ -57,13 +60,14 @@ const CountBar = ({ period, set, item, onOpen, onDone }: CountBarProps) => {
       />
       <RapidTap
         subject={isCounting ? item.id : `after ${item?.id}`}
+        aria-busy={isReciting}
         onPress={press}
-        style={[styles.target, { backgroundColor: accent }]}
+        style={[styles.target, { backgroundColor: isReciting ? base : accent }]}
       >
         {isCounting ? (
           <>
-            <Label {...inSize(14)}>{t("adhkar.count")}</Label>
-            <Label kind="strong" {...inSize(22)}>
+            <Label {...inSize(14, isReciting)}>{t(isReciting ? "adhkar.reciting" : "adhkar.count")}</Label>
+            <Label kind="strong" {...inSize(22, isReciting)}>
               {counted
                 ? t("adhkar.counted", { counted, repeat: item.repeat })
                 : t("dhikr.times", { count: item.repeat })}

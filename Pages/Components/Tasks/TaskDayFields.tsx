@@ -1,5 +1,5 @@
 import { useAppSelector } from "../../../Redux/hooks";
-import { selectLatestDay } from "../../../Redux/selectors/tasks";
+import { selectLatestDay } from "../../../Redux/selectors/clock";
 import { addDays } from "../../../Timekeeping/days";
 import Chips from "../Forms/Chips";
 import TimeField from "../Forms/TimeField";

@@ -7,7 +7,7 @@ import TaskTimeFields from "./TaskTimeFields";
 import { countCharacters } from "../../../Language/characters";
 import { tidyTyped } from "../../../Language/numbers";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
-import { selectLatestDay } from "../../../Redux/selectors/tasks";
+import { selectLatestDay } from "../../../Redux/selectors/clock";
 import { TASK_LIMITS, taskAdded, taskRestored, type Task, type TaskFields } from "../../../Redux/slices/tasks";
 import { deleteTask, editTask } from "../../../Redux/thunks/tasks";
 import type { Day } from "../../../Timekeeping/days";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { shallowEqual } from "react-redux";
 
 import { useAppSelector } from "../../../Redux/hooks";
-import { selectLatestDay } from "../../../Redux/selectors/tasks";
+import { selectLatestDay } from "../../../Redux/selectors/clock";
 import { selectLocalTimes } from "../../../Redux/selectors/timetable";
 import type { Task, TaskFields } from "../../../Redux/slices/tasks";
 import { addDays, type Day } from "../../../Timekeeping/days";

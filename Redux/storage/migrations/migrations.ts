@@ -1,5 +1,5 @@
 import type { Documents } from "../format";
-import { migrateTasks } from "./format2/daily";
+import { migrateDaily } from "./format2/daily";
 import { migrateOccurrences } from "./format2/occurrences";
 import { migrateQuran } from "./format2/quran";
 import { migrateRules } from "./format2/rules";
@@ -9,7 +9,7 @@ import type { Migration } from "./migration";
 export type Migrations = Record<number, Migration[]>;
 
 export const MIGRATIONS: Migrations = {
-  2: [migrateQuran, migrateTasks, migrateOccurrences, migrateRules],
+  2: [migrateQuran, migrateDaily, migrateOccurrences, migrateRules],
 };
 
 export const latestFormat = (migrations: Migrations): number => Math.max(...Object.keys(migrations).map(Number));

@@ -16,6 +16,10 @@ test("tasks, dhikr and adhkar stored in format 1 open whole", async () => {
   });
   expect(phone.state().dhikr).toEqual(stored.dhikr);
   expect(phone.state().phrases).toEqual(stored.phrases);
-  expect(phone.state().adhkar).toEqual(stored.adhkar);
+  const counts = { "morning-kursi": 1, "morning-ikhlas": 3, "morning-falaq": 1 };
+  expect(phone.state().adhkar).toEqual({
+    morning: { days: { "2027-01-02": { counts, countedAt: 0 } }, preferredSet: "short" },
+    evening: { days: { "1970-01-01": { counts: {}, countedAt: 0 } }, preferredSet: "short" },
+  });
   expect(await phone.act(loadMonths("tasks", ["2026-12"]))).toEqual(stored["tasks:2026-12"]);
 });
