@@ -10,9 +10,7 @@ export const roundOf = (count: number, target: number) => {
   return { round, counted: count - (round - 1) * target };
 };
 
-/** A mark before three last digits groups thousands: nobody who types "1,000" means a target of one. */
-export const parseTarget = (text: string): number | null =>
-  parseWhole(tidyTyped(text).replace(/^([1-9]\d?)[,.٬٫،\s](\d{3})$/, "$1$2"), 1, DHIKR_LIMITS.target);
+export const parseTarget = (text: string): number | null => parseWhole(text, 1, DHIKR_LIMITS.target);
 
 export const tidyPhrase = (text: string): string => text.replace(/\s+/g, " ").trim();
 

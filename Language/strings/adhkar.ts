@@ -12,7 +12,7 @@ export const adhkar = bilingual(
     moreBelow: "More below",
     reciting: "Take your time",
     transliteration: "How to say it",
-    modelMade: "Model-made transliteration. Learn the sounds from a reciter.",
+    modelMade: "Model-made. Check it with a reciter.",
     loadMeaning: "The meaning did not load. Try again",
     undo: "Take back the last count",
     renewal: "Today’s reading counts from {{time}}.",

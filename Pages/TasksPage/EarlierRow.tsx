@@ -7,7 +7,6 @@ import { selectEarlierTasks } from "../../Redux/selectors/tasks";
 import type { Task } from "../../Redux/slices/tasks";
 import { checkTask, editTask } from "../../Redux/thunks/tasks";
 import { RADIUS, SPACE } from "../../Theme";
-import type { SingleTap } from "../Components/Gestures/doubleTap";
 import { usePalette, useWording } from "../Components/hooks/appContext";
 import { toastOnceStored } from "../Components/Notices/toastOnceStored";
 import TaskRow from "../Components/Tasks/TaskRow";
@@ -17,12 +16,10 @@ import Tap from "../Components/Ui/Tap";
 
 interface EarlierRowProps {
   id: string;
-  /** Shared by the rows, since one takes the place of another that leaves. */
-  once: SingleTap;
   onEdit: (task: Task) => void;
 }
 
-const EarlierRow = ({ id, once, onEdit }: EarlierRowProps) => {
+const EarlierRow = ({ id, onEdit }: EarlierRowProps) => {
   const dispatch = useAppDispatch();
   const { base } = usePalette();
   const { t } = useWording();
@@ -37,10 +34,10 @@ const EarlierRow = ({ id, once, onEdit }: EarlierRowProps) => {
   };
 
   return (
-    <TaskRow showsDate task={task} onEdit={onEdit} onCheck={(check) => once(() => finish(check))}>
+    <TaskRow showsDate task={task} onEdit={onEdit} onCheck={finish}>
       <Tap
         aria-label={t("tasks.moveToToday", { title: task.title })}
-        onPress={() => once(() => dispatch(editTask(task, { date: today })))}
+        onPress={() => dispatch(editTask(task, { date: today }))}
         style={[styles.move, { backgroundColor: base }]}
       >
         <Icon name="arrow-up" size={16} />

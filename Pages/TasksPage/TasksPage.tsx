@@ -11,7 +11,6 @@ import {
   selectTodaysTasks,
 } from "../../Redux/selectors/tasks";
 import { shiftTask } from "../../Redux/thunks/tasks";
-import { useSingleTap } from "../Components/Gestures/doubleTap";
 import DragList from "../Components/Gestures/DragList";
 import { useWording } from "../Components/hooks/appContext";
 import { useMonths } from "../Components/hooks/useMonths";
@@ -43,7 +42,6 @@ const TasksPage = ({ navigation }: PageProps<"Tasks">) => {
   const total = ids.length;
   const firstLater = total + earlierIds.length;
   const { list, onScrollToIndexFailed, add, edit, dialog } = useTaskEditing(today, total);
-  const once = useSingleTap();
   const [isReordering, setIsReordering] = useState(false);
   // History holds some of today only after a clock that ran ahead, so the list does not wait for it.
   useMonths("tasks", [today]);
@@ -94,7 +92,7 @@ const TasksPage = ({ navigation }: PageProps<"Tasks">) => {
           ) : (
             <>
               {index === total && <ListHeading title={t("tasks.earlier")} />}
-              <EarlierRow id={id} once={once} onEdit={edit} />
+              <EarlierRow id={id} onEdit={edit} />
             </>
           )
         }

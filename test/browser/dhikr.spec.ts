@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 
 import { sampleDhikr } from "../../dev/sample/dhikr";
 import { PALETTES } from "../../Theme";
-import { expect, test } from "./preview";
+import { expect, sampleRule, test } from "./preview";
 
 const ring = (phone) => phone.button(new RegExp(`^${phone.t("dhikr.count")}`));
 const unfilledArc = (phone) => ring(phone).locator(`path:not([stroke="${PALETTES.teal.accent}"])`);
@@ -149,6 +149,23 @@ test("an own phrase stays text, can be edited, and keeps its name in history onc
   await expectCount(phone, 0);
   await phone.tab("History").click();
   await expect(phone.text(text)).toBeVisible();
+});
+
+test("the tasbih after a prayer moves on by itself, and joins the day's dhikr", async ({ phone }) => {
+  await phone.start({ at: "2027-01-07T12:10", rules: [sampleRule("prayer")] });
+  await phone.button("I prayed").click();
+  await phone.button("Tasbih").click();
+  for (const [phrase, taps] of [
+    ["Subhan Allah", 33],
+    ["Alhamdu lillah", 33],
+    ["Allahu akbar", 36],
+  ]) {
+    await expect(phone.text(phrase)).toBeVisible();
+    await tap(phone, taps);
+  }
+  await expect(phone.text("added to today’s dhikr")).toBeVisible();
+  await phone.restart();
+  await expect(phone.button("100 dhikr")).toBeVisible();
 });
 
 test("the 201st phrase is refused before anything is typed", async ({ phone }) => {

@@ -182,7 +182,7 @@ test("a blank or 121-character title gets a message and keeps its text", async (
   await expect(phone.field("Title")).toHaveValue(`${longest}!`);
 
   await phone.field("Title").fill(longest);
-  await phone.button("Save").evaluate((save) => (save.click(), save.click()));
+  await phone.button("Save").dblclick();
   await expect.poll(() => titles(phone)).toEqual([longest]);
 });
 

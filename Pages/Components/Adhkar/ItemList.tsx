@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-nati
 
 import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
 import { SPACE } from "../../../Theme";
-import { useReducedMotion, useWording } from "../hooks/appContext";
+import { usePalette, useReducedMotion, useWording } from "../hooks/appContext";
 import { useAnnouncement } from "../hooks/useAnnouncement";
 import Button from "../Ui/Button";
 import Hero from "../Ui/Hero";
@@ -23,6 +23,7 @@ interface ItemListProps {
 
 const ItemList = ({ items, open, isForBeginner, note, onOpen }: ItemListProps) => {
   const { t, language } = useWording();
+  const { sheet } = usePalette();
   const isStill = useReducedMotion();
   const list = useRef<ScrollView>(null);
   const shown = useRef<{ item: typeof open; y: number }>(null);
@@ -66,14 +67,14 @@ const ItemList = ({ items, open, isForBeginner, note, onOpen }: ItemListProps) =
         )}
       </ScrollView>
       {open && hasMore && (
-        <Button
-          compact
-          kind="dark"
-          icon="chevron-down"
-          label={t("adhkar.moreBelow")}
-          onPress={() => list.current?.scrollTo({ y: nextOffset(), animated: !isStill })}
-          style={styles.more}
-        />
+        <View style={[styles.more, { backgroundColor: sheet }]}>
+          <Button
+            kind="quiet"
+            icon="chevron-down"
+            label={t("adhkar.moreBelow")}
+            onPress={() => list.current?.scrollTo({ y: nextOffset(), animated: !isStill })}
+          />
+        </View>
       )}
     </View>
   );
@@ -81,7 +82,7 @@ const ItemList = ({ items, open, isForBeginner, note, onOpen }: ItemListProps) =
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  more: { position: "absolute", bottom: SPACE.xs, alignSelf: "center" },
+  more: { position: "absolute", bottom: 0, width: "100%" },
 });
 
 export default ItemList;

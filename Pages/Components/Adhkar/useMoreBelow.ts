@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 /** An item's source and frame, which are not worth a sign. */
 const TAIL = 48;
 /** How much of the list's height a tap on the sign scrolls. */
-const STRIDE = 0.7;
+const STRIDE = 0.6;
 
 export const useMoreBelow = () => {
   const measures = useRef({ itemEnd: 0, height: Infinity, scrolled: 0 });

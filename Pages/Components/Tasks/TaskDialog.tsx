@@ -13,7 +13,6 @@ import { deleteTask, editTask } from "../../../Redux/thunks/tasks";
 import type { Day } from "../../../Timekeeping/days";
 import Field from "../Forms/Field";
 import ToggleRow from "../Forms/ToggleRow";
-import { useSingleTap } from "../Gestures/doubleTap";
 import { useServices, useWording } from "../hooks/appContext";
 import { toastOnceStored } from "../Notices/toastOnceStored";
 import Button from "../Ui/Button";
@@ -35,7 +34,6 @@ const TaskDialog = ({ task, day, onSaved, onClose }: TaskDialogProps) => {
   const { device } = useServices();
   const { t, date } = useWording();
   const today = useAppSelector(selectLatestDay);
-  const once = useSingleTap();
   const draft = useTaskDraft(task, day);
   const { fields, tidied, change } = draft;
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -89,15 +87,10 @@ const TaskDialog = ({ task, day, onSaved, onClose }: TaskDialogProps) => {
         onChange={(repeatDaily) => change({ repeatDaily })}
       />
       {task?.repeatDaily && <Hint>{t("tasks.fromDay", { day: date(task.date, "weekdayDayMonth") })}</Hint>}
-      <Button label={t("common.save")} onPress={() => (problem ? setWasSubmitted(true) : once(save))} />
+      <Button label={t("common.save")} onPress={() => (problem ? setWasSubmitted(true) : save())} />
       <Line style={styles.others}>
         {task && (
-          <Button
-            kind="quiet"
-            icon="trash-can-outline"
-            label={t("common.delete")}
-            onPress={() => once(() => remove(task))}
-          />
+          <Button kind="quiet" icon="trash-can-outline" label={t("common.delete")} onPress={() => remove(task)} />
         )}
         <Button kind="quiet" label={t("common.cancel")} onPress={leave} />
       </Line>
