@@ -33,12 +33,6 @@ export const wasUnderWay = (
   at: number,
 ) => at - countedAt < LONGEST_PAUSE && !sets.every((items) => isSetRead(items, counts));
 
-/** In milliseconds. Quicker than a fluent reader, so that nobody who recites is kept waiting. */
-const PER_LETTER = 60;
-
-export const timeToRecite = (arabic: string): number =>
-  (arabic.match(/[\u0621-\u063A\u0641-\u064A]/g)?.length ?? 0) * PER_LETTER;
-
 export const lastCounted = (items: AdhkarItem[], counts: AdhkarCounts): AdhkarItem | undefined =>
   Object.keys(counts)
     .flatMap((id) => items.find((item) => item.id === id) ?? [])

@@ -1,10 +1,12 @@
 import { useEffect, useState } from "react";
 
 import type { AdhkarItem } from "../../../Content/Adhkar/adhkar";
-import { arabicOf } from "../../../Content/Adhkar/passage";
+import { passageAt } from "../../../Content/Adhkar/passage";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectIsPaced } from "../../../Redux/selectors/adhkar";
-import { timeToRecite } from "../../../Worship/adhkar";
+import { timeToRecite } from "../../../Worship/khatmaPace";
+
+const arabicOf = (item: AdhkarItem) => ("quran" in item ? passageAt(item.quran).ayat : [{ text: item.textAr }]);
 
 export const useIsReciting = (item: AdhkarItem | undefined, counted: number): boolean => {
   const isPaced = useAppSelector((state) => !!item && selectIsPaced(state, item.period));
