@@ -1,4 +1,14 @@
-import { createContext, memo, useCallback, useContext, useMemo, useRef, useState, type RefObject } from "react";
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type RefObject,
+} from "react";
 import {
   FlatList,
   StyleSheet,
@@ -52,6 +62,7 @@ interface Dragging {
   /** The place that the row in hand is over. */
   to: SharedValue<number>;
   held: { id: string; from: number; height: number } | null;
+  inHand: SharedValue<Held | null>;
   heights: Map<string, number>;
   pickUp: (id: string) => void;
   release: (id: string, distance: number | null) => void;
@@ -132,10 +143,11 @@ export const DragHandle = memo(function DragHandle({ id }: { id: string }) {
 
 /** Its row follows the finger while it is in hand, and steps aside for another that is. */
 const Cell = ({ item: id, index, onLayout, children }: CellRendererProps<string>) => {
-  const { held, lift, to, heights } = useDragging();
+  const { held, inHand, lift, to, heights } = useDragging();
   const { base } = usePalette();
   const moved = useAnimatedStyle(() => {
-    if (!held || held.from === index) return { transform: [{ translateY: held ? lift.get() : 0 }] };
+    if (!held || !inHand.get()) return { transform: [{ translateY: 0 }] };
+    if (held.from === index) return { transform: [{ translateY: lift.get() }] };
     const isPassed = index > held.from ? index <= to.get() : index >= to.get();
     const aside = isPassed ? Math.sign(held.from - index) * held.height : 0;
     return { transform: [{ translateY: withTiming(aside, SLIDE) }] };
@@ -207,15 +219,19 @@ const DragList = ({ list, ids, onDrop, ...rest }: DragListProps) => {
   const release = useStableCallback((id: string, distance: number | null) => {
     const row = inHand.get();
     frames.setActive(false);
-    inHand.set(null);
     setHeld(null);
     setPassed(0);
     if (row && distance !== null) onDrop(id, placeAt(row, distance + offset.get() - row.offset) - row.from);
   });
 
+  // The rows lose their shifts as they are drawn in the new order, and no sooner.
+  useLayoutEffect(() => {
+    if (!held) inHand.set(null);
+  }, [held, inHand]);
+
   const dragging = useMemo(
-    () => ({ pulled, lift, to, held, heights, pickUp, release }),
-    [pulled, lift, to, held, heights, pickUp, release],
+    () => ({ pulled, lift, to, held, inHand, heights, pickUp, release }),
+    [pulled, lift, to, held, inHand, heights, pickUp, release],
   );
 
   return (
