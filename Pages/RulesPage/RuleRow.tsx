@@ -51,18 +51,16 @@ const RuleRow = ({ rule, onDelete }: RuleRowProps) => {
   return (
     <>
       <SwipeToDelete onSwiped={() => onDelete(rule)}>
-        {(isSwiping) => (
-          <Row
-            star={RULE_ICONS[rule.type]}
-            title={title}
-            detail={joined(!warns && status !== "off" && goalOf(rule, wording), standing)}
-            warns={warns}
-            onPress={() => !isSwiping && navigate("RuleEditor", { ruleId: rule.id })}
-            control={
-              <Toggle label={title} value={rule.enabled} onChange={isRunning ? () => setIsConfirming(true) : turn} />
-            }
-          />
-        )}
+        <Row
+          star={RULE_ICONS[rule.type]}
+          title={title}
+          detail={joined(!warns && status !== "off" && goalOf(rule, wording), standing)}
+          warns={warns}
+          onPress={() => navigate("RuleEditor", { ruleId: rule.id })}
+          control={
+            <Toggle label={title} value={rule.enabled} onChange={isRunning ? () => setIsConfirming(true) : turn} />
+          }
+        />
       </SwipeToDelete>
       {isConfirming && (
         <PatientConfirm

@@ -108,3 +108,17 @@ test("when Screen Time fails to ask, onboarding says so, and offers a retry and 
   await phone.answerSheet();
   await expect(phone.heading("Reminders")).toBeVisible();
 });
+
+test("a paste that is far too long is refused beside its field, which keeps what it held", async ({ phone }) => {
+  await phone.start({ fresh: true });
+  await phone.button("English").click();
+  await phone.button("Enter coordinates").click();
+  await phone.field("Latitude").fill("30");
+  for (const pasted of ["1, ".repeat(11_000), `${"1".repeat(64_000)}x`, "\u200B".repeat(200_000)]) {
+    await phone.field("Latitude").fill(pasted);
+    await expect(phone.text("too long for this field")).toBeVisible();
+    await expect(phone.field("Latitude")).toHaveValue("30");
+  }
+  await phone.field("Latitude").fill("31");
+  await expect(phone.text("too long for this field")).toHaveCount(0);
+});

@@ -102,3 +102,21 @@ test("a toast shows inside an open dialog, and outlives one that closes", async 
   await expect(phone.dialog).toHaveCount(0);
   await expect(phone.text("You are subscribed")).toBeVisible();
 });
+
+test("after a lapse, Restore takes the notice away and turns the rules back on", async ({ phone }) => {
+  await phone.start({
+    documents: { rules: { list: [...three, fourth], pause: null, lapsedIds: ["fourth"] } },
+    phone: { entitlement: "lapsed" },
+  });
+  await phone.tab("Rules").click();
+  await expect(phone.text("Your subscription has ended")).toBeVisible();
+  await phone.tab("Settings").click();
+  await phone.row("Subscription").click();
+  await phone.choose("Entitlement", "active");
+  await phone.button("Restore purchases").click();
+  await expect(phone.text("You are subscribed")).toBeVisible();
+  await phone.button("Back").click();
+  await phone.tab("Rules").click();
+  await expect(phone.toggle("Fourth")).toBeChecked();
+  await expect(phone.text("Your subscription has ended")).toHaveCount(0);
+});

@@ -12,8 +12,7 @@ import { SLIDE, SWIPE } from "./motion";
 
 interface SwipeToDeleteProps {
   onSwiped: () => void;
-  /** A press that ends a swipe is not a tap. */
-  children: (isSwiping: boolean) => ReactNode;
+  children: ReactNode;
 }
 
 const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
@@ -50,7 +49,7 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
           </View>
         )}
         <Animated.View style={[{ backgroundColor: sheet }, isSwiping && styles.inHand, moved]}>
-          {children(isSwiping)}
+          {children}
         </Animated.View>
       </View>
     </GestureDetector>
