@@ -3,12 +3,12 @@ import { bilingual } from "../bilingual";
 export const recovery = bilingual(
   {
     unreadable: "Your data could not be read",
-    unreadableText: "Nothing has been changed or deleted. Make sure the phone is unlocked, and retry.",
+    unreadableText:
+      "Nothing has been changed or deleted. Make sure the phone is unlocked and has free space, and retry.",
     newer: "Mawqut needs an update",
     newerText: "Your data was saved by a newer version, and is left untouched. Update the app to open it.",
     damaged: "Some data was damaged",
-    damagedText:
-      "Please check {{subjects}}. What could not be read was set aside, and everything else is as you left it.",
+    damagedText: "Something in {{subjects}} could not be read, and was set aside. Everything else is as you left it.",
     lost_one: "{{subject}} ({{count}} entry)",
     lost_other: "{{subject}} ({{count}} entries)",
     crashed: "Something went wrong",
@@ -29,11 +29,11 @@ export const recovery = bilingual(
   },
   {
     unreadable: "تعذّرت قراءة بياناتك",
-    unreadableText: "لم يتغيّر شيء ولم يُحذف. تأكّد من أن الهاتف غير مقفل ثم أعد المحاولة.",
+    unreadableText: "لم يتغيّر شيء ولم يُحذف. تأكّد من أن الهاتف غير مقفل وفيه مساحة فارغة، ثم أعد المحاولة.",
     newer: "يحتاج موقوت إلى تحديث",
     newerText: "حُفظت بياناتك بإصدار أحدث ولم تُمَسّ. حدّث التطبيق لفتحها.",
     damaged: "تَلِف بعض البيانات",
-    damagedText: "راجع {{subjects}}. استُبعد ما تعذّرت قراءته، وكل ما سواه كما تركته.",
+    damagedText: "تعذّرت قراءة شيء من {{subjects}} فاستُبعد، وكل ما سواه كما تركته.",
     lost_zero: "{{subject}}",
     lost_one: "{{subject}} (عنصر واحد)",
     lost_two: "{{subject}} (عنصران)",

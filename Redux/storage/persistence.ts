@@ -143,7 +143,9 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
         const { documents, losses } = await read([name]);
         saved[name] = documents[name] ?? [];
         dispatch(documentsReplaced({ [name]: saved[name] }));
+        if (!(name in losses)) return;
         dispatch(damageFound(losses));
+        void tidy();
       });
     },
 

@@ -1,19 +1,29 @@
 import { restoreFinished } from "../slices/recovery";
 import { documentsOf } from "../state";
-import { backupText, MAX_BACKUP_MB, parseBackup, type Backup, type Refusal } from "../storage/backup/backupFile";
+import {
+  backupWithinLimit,
+  MAX_BACKUP_BYTES,
+  parseBackup,
+  type Backup,
+  type Refusal,
+} from "../storage/backup/backupFile";
 import { restoredOn, withoutThisPhone } from "../storage/backup/transfer";
 import { applyDirection } from "./data";
 import { requestReminders } from "./permissions";
 import type { AppThunk } from "./thunk";
 import { wake } from "./wake";
 
-/** Rejects if a month cannot be read, or the file cannot be written. */
+/** Answers whether everything fitted. Rejects if a month cannot be read, or the file cannot be written. */
 export const backUp =
-  (): AppThunk<Promise<void>> =>
+  (): AppThunk<Promise<boolean>> =>
   async (_, getState, { persistence, files, clock }) => {
     const months = await persistence.readUnloaded();
-    const text = backupText({ ...documentsOf(withoutThisPhone(getState())), ...months }, clock.now());
+    const { text, isWhole } = backupWithinLimit(
+      { ...documentsOf(withoutThisPhone(getState())), ...months },
+      clock.now(),
+    );
     await files.share(`Mawqut-${getState().clock.today}.json`, text);
+    return isWhole;
   };
 
 /** Changes nothing. Null when cancelled. */
@@ -22,7 +32,7 @@ export const chooseBackup =
   async (_, __, { files }) => {
     try {
       const file = await files.choose();
-      return file && (file.size > MAX_BACKUP_MB * 1e6 ? "tooLarge" : parseBackup(await file.text()));
+      return file && (file.size > MAX_BACKUP_BYTES ? "tooLarge" : parseBackup(await file.text()));
     } catch {
       return "unreadable";
     }

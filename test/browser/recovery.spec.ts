@@ -42,7 +42,7 @@ test("a failed write puts the previous value back and offers Retry", async ({ ph
 test("a damaged rule is named in a notice, while its neighbour goes on blocking", async ({ phone }) => {
   await phone.start({ rules: [sampleRule("bad", { name: "Bad", leadMinutes: 61 }), sampleRule("r")] });
   await phone.restart();
-  await expect(phone.text("Please check rules (1 entry).")).toBeVisible();
+  await expect(phone.text("Something in rules (1 entry) could not be read")).toBeVisible();
   await phone.button("OK").click();
   await phone.restart();
   await expect(phone.text(/· Cairo/)).toBeVisible();

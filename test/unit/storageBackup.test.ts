@@ -1,6 +1,7 @@
 import { SAMPLE_SIZES, sampleRule } from "../../dev/sample/sampleData";
 import { selectBackupContents } from "../../Redux/selectors/backup";
 import { selectObstacle } from "../../Redux/selectors/rules";
+import { backupWithinLimit } from "../../Redux/storage/backup/backupFile";
 import { FORMAT } from "../../Redux/storage/migrations/migrations";
 import { backUp, chooseBackup, restoreBackup } from "../../Redux/thunks/backup";
 import { togglePage } from "../../Redux/thunks/khatma";
@@ -164,4 +165,12 @@ test("the huge sample's backup is small enough to restore", async () => {
   await phone.act(backUp());
   expect(phone.file).toMatchObject({ name: "Mawqut-2027-01-07.json" });
   expect(selectBackupContents(phone.state(), await phone.act(chooseBackup())).counts.blockDays).toBe(400);
+});
+
+test("a backup that would be too large to restore leaves out only the oldest blocks, and says so", () => {
+  const month = [{ title: "ذ".repeat(4_000_000) }];
+  const documents = { "occurrences:2026-12": month, "occurrences:2026-10": month, "tasks:2020-01": month };
+  const backup = backupWithinLimit(documents, 0);
+  expect(Object.keys(JSON.parse(backup.text).documents)).toEqual(["occurrences:2026-12", "tasks:2020-01"]);
+  expect(backup.isWhole).toBe(false);
 });

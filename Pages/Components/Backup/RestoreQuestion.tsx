@@ -28,6 +28,7 @@ const RestoreQuestion = ({ backup, onCancel }: RestoreQuestionProps) => {
   const { t, n, date, time } = wording;
   const [status, attempt] = useAttempt();
   const day = useAppSelector(({ clock }) => dayAt(clock.zone, backup.madeAt));
+  const hasOwnData = useAppSelector(({ settings }) => settings.isOnboarded);
   // Counted once: a backup can hold tens of thousands of records.
   const { counts, isOverFreeLimit } = useMemo(
     () => dispatch((_, getState) => selectBackupContents(getState(), backup)),
@@ -48,9 +49,8 @@ const RestoreQuestion = ({ backup, onCancel }: RestoreQuestionProps) => {
         ))}
       </Card>
       <Problem text={subjects && t("backup.partlyDamaged", { subjects })} />
-      <Hint centered>
-        {t("backup.replaces")} {isOverFreeLimit && t("backup.freeLimit", { limit: FREE_RULES })}
-      </Hint>
+      {isOverFreeLimit && <Hint centered>{t("backup.freeLimit", { limit: FREE_RULES })}</Hint>}
+      {hasOwnData && <Hint centered>{t("backup.replaces")}</Hint>}
       <Problem text={status === "failed" && t("backup.restoreFailed")} />
       <Button
         label={t("backup.confirm")}

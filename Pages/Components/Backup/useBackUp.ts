@@ -1,4 +1,7 @@
+import { useState } from "react";
+
 import { useAppDispatch } from "../../../Redux/hooks";
+import { MAX_BACKUP_MB } from "../../../Redux/storage/backup/backupFile";
 import { backUp } from "../../../Redux/thunks/backup";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
@@ -7,10 +10,11 @@ export const useBackUp = () => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const [status, attempt] = useAttempt();
+  const [isWhole, setIsWhole] = useState(true);
   return {
-    start: () => attempt(() => dispatch(backUp())),
+    start: () => attempt(() => dispatch(backUp()).then(setIsWhole)),
     isBusy: status === "busy",
-    problem: status === "failed" && t("backup.makeFailed"),
+    problem: status === "failed" ? t("backup.makeFailed") : !isWhole && t("backup.shortened", { limit: MAX_BACKUP_MB }),
   };
 };
 

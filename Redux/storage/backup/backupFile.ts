@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { monthName } from "../../slices/history";
 import { sliceOf, type Documents } from "../format";
 import { keysOf, parseJson } from "../json";
 import { isFields } from "../migrations/migration";
@@ -7,6 +8,7 @@ import { FORMAT, migrate } from "../migrations/migrations";
 import { salvageAll, type Losses } from "../salvage";
 
 export const MAX_BACKUP_MB = 20;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1e6;
 
 const APP = "Mawqut";
 
@@ -22,7 +24,7 @@ export interface Backup {
 
 const fileSchema = z.object({
   format: z.int().min(1),
-  madeAt: z.iso.datetime(),
+  madeAt: z.iso.datetime({ offset: true }),
   documents: z.looseObject({ settings: z.looseObject({}) }),
 });
 
@@ -41,6 +43,22 @@ const readable = (value: unknown, indent = ""): string => {
 
 export const backupText = (documents: Documents, at: number): string =>
   `${readable({ app: APP, format: FORMAT, madeAt: new Date(at).toISOString(), documents: carried(documents) })}\n`;
+
+const bytesOf = (text: string) => new TextEncoder().encode(text).length;
+
+/** A file that could not be restored would be no backup, so the oldest months of blocks make room. */
+export const backupWithinLimit = (documents: Documents, at: number) => {
+  const text = backupText(documents, at);
+  let excess = bytesOf(text) - MAX_BACKUP_BYTES;
+  if (excess <= 0) return { text, isWhole: true };
+  const kept = { ...documents };
+  for (const name of Object.keys(documents).sort()) {
+    if (excess <= 0 || !name.startsWith(monthName("occurrences", ""))) continue;
+    excess -= bytesOf(JSON.stringify(documents[name]));
+    delete kept[name];
+  }
+  return { text: backupText(kept, at), isWhole: false };
+};
 
 export const parseBackup = (text: string): Backup | Refusal => {
   // Trimming also takes off a byte-order mark.
