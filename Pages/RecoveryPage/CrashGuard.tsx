@@ -1,14 +1,16 @@
-import { Component, type ReactNode } from "react";
+import { Component, useEffect, type ReactNode } from "react";
 
 import { useAppDispatch } from "../../Redux/hooks";
 import { offerClosed } from "../../Redux/slices/offer";
+import { noteError } from "../../Redux/thunks/errors";
 import { useWording } from "../Components/hooks/appContext";
 import Button from "../Components/Ui/Button";
 import RecoveryPage from "./RecoveryPage";
 
-const Crashed = ({ onRetry }: { onRetry: () => void }) => {
+const Crashed = ({ error, onRetry }: { error: unknown; onRetry: () => void }) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
+  useEffect(() => dispatch(noteError("screen", error)), [dispatch, error]);
   const retry = () => {
     dispatch(offerClosed());
     onRetry();
@@ -21,13 +23,13 @@ const Crashed = ({ onRetry }: { onRetry: () => void }) => {
 };
 
 class CrashGuard extends Component<{ children: ReactNode }> {
-  override state = { hasCrashed: false };
+  override state = { hasCrashed: false, error: undefined as unknown };
 
-  static getDerivedStateFromError = () => ({ hasCrashed: true });
+  static getDerivedStateFromError = (error: unknown) => ({ hasCrashed: true, error });
 
   override render() {
     return this.state.hasCrashed ? (
-      <Crashed onRetry={() => this.setState({ hasCrashed: false })} />
+      <Crashed error={this.state.error} onRetry={() => this.setState({ hasCrashed: false })} />
     ) : (
       this.props.children
     );

@@ -1,6 +1,7 @@
 import type { Store } from "@reduxjs/toolkit";
 import { persistReducer, persistStore } from "redux-persist";
 
+import { errorNoted } from "../slices/errors";
 import { damageFound } from "../slices/recovery";
 import {
   storageRead,
@@ -18,7 +19,10 @@ import { initialDocuments, type Losses } from "./salvage";
 export const persistenceFor = (documentStore: DocumentStore, getStore: () => Store<RootState>) => {
   const getState = () => getStore().getState();
   const dispatch: Store["dispatch"] = (action) => getStore().dispatch(action);
+  const noteError = (where: string, error: unknown) => dispatch(errorNoted({ at: getState().clock.now, where, error }));
 
+  /** Why loading last failed. It is noted once there is somewhere to keep it. */
+  let loadError: unknown;
   /** What storage holds. */
   let saved: Documents = {};
   /** Documents whose last write failed. Storage may read back either value until they are written again. */
@@ -61,7 +65,9 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
           doubtful.delete(name);
           saved[name] = value;
         }
-      } catch {
+      } catch (error) {
+        // Only the first, since noting it calls for another write.
+        if (!getState().storage.unsaved) noteError("write", error);
         rollBack();
         return false;
       }
@@ -72,7 +78,7 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
 
   /** Nothing is lost if it fails, and the next one carries on. */
   const tidy = async () => {
-    if (await save()) await Promise.allSettled([inTurn(documentStore.tidy)]);
+    if (await save()) await inTurn(documentStore.tidy).catch((error) => noteError("tidy", error));
   };
 
   /** Gives those that exist, and what damage has cost. Rejects if a read fails. */
@@ -128,9 +134,11 @@ export const persistenceFor = (documentStore: DocumentStore, getStore: () => Sto
           saved = { ...documentsOf(getState()), ...documents };
           await new Promise<void>((rehydrated) => persistStore(getStore(), null, rehydrated));
           dispatch(damageFound({ ...migrationLosses, ...losses }));
+          if (loadError) noteError("read", loadError);
           dispatch(storageRead());
           void tidy();
-        } catch {
+        } catch (error) {
+          loadError = error;
           dispatch(storageRefused("unreadable"));
         }
       }),

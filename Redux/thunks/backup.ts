@@ -8,7 +8,9 @@ import {
   type Refusal,
 } from "../storage/backup/backupFile";
 import { restoredOn, withoutThisPhone } from "../storage/backup/transfer";
+import { readClock } from "./clock";
 import { applyDirection } from "./data";
+import { noted, noteError } from "./errors";
 import { requestReminders } from "./permissions";
 import type { AppThunk } from "./thunk";
 import { wake } from "./wake";
@@ -29,11 +31,12 @@ export const backUp =
 /** Changes nothing. Null when cancelled. */
 export const chooseBackup =
   (): AppThunk<Promise<Backup | Refusal | null>> =>
-  async (_, __, { files }) => {
+  async (dispatch, _, { files }) => {
     try {
       const file = await files.choose();
       return file && (file.size > MAX_BACKUP_BYTES ? "tooLarge" : parseBackup(await file.text()));
-    } catch {
+    } catch (error) {
+      dispatch(noteError("chooseBackup", error));
       return "unreadable";
     }
   };
@@ -42,7 +45,8 @@ export const chooseBackup =
 export const restoreBackup =
   ({ documents }: Backup): AppThunk<Promise<void>> =>
   async (dispatch, getState, { persistence }) => {
-    await persistence.restore(documentsOf(restoredOn(getState(), documents)));
+    dispatch(readClock());
+    await dispatch(noted("restore", persistence.restore(documentsOf(restoredOn(getState(), documents)))));
     void dispatch(wake());
     dispatch(applyDirection());
   };

@@ -2,6 +2,7 @@ import type { Language } from "../../Language/wording";
 import { withTimeout } from "../../Services/withTimeout";
 import { selectHasAccess } from "../selectors/rules";
 import { settingsChanged } from "../slices/settings";
+import { noteError } from "./errors";
 import { LIFT_DEADLINE } from "./lifts";
 import type { AppThunk } from "./thunk";
 import { wake } from "./wake";
@@ -43,6 +44,9 @@ export const eraseData =
     try {
       if (selectHasAccess(getState())) await withTimeout(LIFT_DEADLINE, screenTime.cancelAll());
       await persistence.erase();
+    } catch (error) {
+      dispatch(noteError("reset", error));
+      throw error;
     } finally {
       void dispatch(wake());
     }

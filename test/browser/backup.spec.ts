@@ -28,7 +28,8 @@ const lookAround = async (phone) => {
   }
   const entries = new Map(Object.entries(await phone.storedEntries()));
   for (const name of documentNamesIn(entries))
-    if (/:|khatma|dhikr|phrases|adhkar|tasks|settings/i.test(name)) seen[`stored ${name}`] = documentIn(entries, name);
+    if (/:|khatma|dhikr|phrases|adhkar|tasks|prayers|settings/i.test(name))
+      seen[`stored ${name}`] = documentIn(entries, name);
   return seen;
 };
 

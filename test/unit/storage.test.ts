@@ -6,6 +6,7 @@ import { endCurrentBlocks } from "../../Redux/thunks/blocks";
 import { changeLanguage, confirmStored, eraseData, retryWrite } from "../../Redux/thunks/data";
 import { saveRule } from "../../Redux/thunks/rules";
 import { wake } from "../../Redux/thunks/wake";
+import { pray } from "../support/blockingPhone";
 import { testPhone } from "../support/testPhone";
 import { stopAfterWrites } from "../support/usedPhone";
 
@@ -133,6 +134,29 @@ test("a reset that is killed at any write is finished at the next launch", async
     expect([phone.state().settings.isOnboarded, phone.screenTime.isShielded("instagram")]).toEqual([false, false]);
     expect([...phone.entries.values()].join()).not.toMatch(/Cairo|instagram|dhuhr/);
   }
+});
+
+test("the causes of failed reads and writes are kept once storage works", async () => {
+  const phone = await blockedPhone();
+  phone.beforeRead = fail;
+  await phone.launch();
+  Object.assign(phone, { beforeRead: () => {}, beforeWrite: fail });
+  await phone.act(wake());
+  phone.beforeWrite = () => {};
+  await phone.act(retryWrite());
+  expect(phone.stored("errors").list).toMatchObject(
+    ["read", "write"].map((where) => ({ where, cause: "Error: Storage failed" })),
+  );
+});
+
+test("after a reset, what Screen Time had recorded does not come back", async () => {
+  const phone = await blockedPhone();
+  await phone.act(pray);
+  await phone.setClock("2027-01-07T15:00");
+  await phone.act(eraseData());
+  await phone.act(settingsChanged({ isOnboarded: true }));
+  await phone.launch();
+  expect([phone.state().occurrences.live, phone.state().prayers.days]).toEqual([[], {}]);
 });
 
 describe("the language", () => {

@@ -120,7 +120,12 @@ describe("data stored in format 1", () => {
         fc.pre(path.join() !== "rules,list");
         const lost = missingFrom(await opened(damagedAt(path, junk)), whole);
         const subjectOf = (record) => sliceOf(record.split(/[/ ]/)[1]).subject;
-        expect(lost.filter((record) => subjectOf(record) !== sliceOf(path[0]).subject)).toEqual([]);
+        // Migrated blocks take their name from the rules and their zone from the settings, and give the prayers' marks.
+        const drawnFrom = { rules: ["blocks"], settings: ["blocks"], blocks: ["prayers"] };
+        const { subject } = sliceOf(path[0]);
+        expect(lost.filter((record) => ![subject, ...(drawnFrom[subject] ?? [])].includes(subjectOf(record)))).toEqual(
+          [],
+        );
       }),
       RUNS,
     );

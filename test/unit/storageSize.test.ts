@@ -1,11 +1,12 @@
 import { span } from "../../Content/Quran/divisions";
 import { SAMPLE_SIZES } from "../../dev/sample/sampleData";
-import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { settingsChanged } from "../../Redux/slices/settings";
 import { countDhikr, savePhrase } from "../../Redux/thunks/dhikr";
 import { loadMonths } from "../../Redux/thunks/history";
 import { logPages, startNewKhatma, togglePage } from "../../Redux/thunks/khatma";
 import { saveRule } from "../../Redux/thunks/rules";
-import { checkTask, deleteTask } from "../../Redux/thunks/tasks";
+import { checkTask, deleteTask, shiftTask } from "../../Redux/thunks/tasks";
+import { pray } from "../support/blockingPhone";
 import { usedDocuments, usedPhone, userDocuments } from "../support/usedPhone";
 
 jest.useFakeTimers();
@@ -30,23 +31,16 @@ beforeAll(async () => {
 
 const task = (index) => phone.state().tasks.live.find(({ id }) => id === `today-${index}`);
 const rule = (index) => phone.state().rules.list[index];
-const prayerBlocks = () => selectActiveBlocks(phone.state()).filter(({ type }) => type === "prayer");
 
 test.each([
   ["checking a task", 25, (tap) => checkTask(task(tap * 200), true)],
+  ["moving a task far down", 10, (tap) => shiftTask(`today-${tap + 2}`, 4000)],
   ["deleting a task", 5, (tap) => deleteTask(task(tap + 50))],
   ["unchecking a past task", 10, async () => checkTask((await phone.act(loadMonths("tasks", ["2026-10"])))[9], false)],
   ["counting dhikr", 40, () => countDhikr()],
   ["editing a phrase", 10, (tap) => savePhrase(`ذكر ${tap}`, 7, phone.state().phrases.own[tap * 9].id)],
-  [
-    "praying",
-    1,
-    () =>
-      endBlocks(
-        prayerBlocks().map(({ id }) => id),
-        "completed",
-      ),
-  ],
+  ["praying", 1, () => pray],
+  ["changing the method", 4, (tap) => settingsChanged({ method: tap % 2 ? "Egypt" : "ISNA" })],
   ["turning a rule off and on", 16, (tap) => saveRule({ ...rule(tap >> 1), enabled: tap % 2 === 1 })],
   ["marking a page", 44, (tap) => togglePage(561 + tap)],
   ["starting the 32nd khatma", 1, () => startNewKhatma()],

@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { monthIn, type HistoryKind } from "../../../Redux/slices/history";
+import { noted } from "../../../Redux/thunks/errors";
 import { loadMonths } from "../../../Redux/thunks/history";
 import { monthsOf, type Day } from "../../../Timekeeping/days";
 
@@ -20,7 +21,9 @@ export const useMonths = (kind: HistoryKind, days: Day[]): Months => {
 
   useEffect(() => {
     if (status !== "loading") return;
-    dispatch(loadMonths(kind, wanted.split(","))).catch(() => setRefused((before) => [...before, wanted]));
+    dispatch(noted("readMonth", dispatch(loadMonths(kind, wanted.split(","))))).catch(() =>
+      setRefused((before) => [...before, wanted]),
+    );
   }, [dispatch, kind, wanted, status]);
 
   return { status, retry: () => setRefused([]) };

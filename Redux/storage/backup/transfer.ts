@@ -44,6 +44,8 @@ export const restoredOn = (phone: RootState, documents: Documents): RootState =>
     access: { ...access, revocations },
     rules: { ...state.rules, list: state.rules.list.map(withOwnApps) },
     settings: { ...state.settings, isOnboarded: true },
+    // What Screen Time has recorded so far belongs to the data that is being replaced.
+    occurrences: { ...state.occurrences, journalFrom: phone.clock.now },
     recovery: { losses: {}, isJustRestored: true },
   };
   return subscription.isSubscriber
