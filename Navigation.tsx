@@ -34,6 +34,7 @@ import type { Routes } from "./Pages/Components/Shell/routes";
 import Scene from "./Pages/Components/Shell/Scene";
 import TabBar from "./Pages/Components/Shell/TabBar";
 import MosquePage from "./Pages/MosquePage/MosquePage";
+import RamadanPage from "./Pages/RamadanPage/RamadanPage";
 import { useAppDispatch } from "./Redux/hooks";
 import { followArrivals } from "./Redux/thunks/arrivals";
 import type { ReminderScreen } from "./Services/reminders";
@@ -86,6 +87,7 @@ const Navigation = ({ isLaunch }: NavigationProps) => {
         <Screen name="Tasks" getComponent={() => TasksPage} />
         <Screen name="Calendar" getComponent={() => CalendarPage} />
         <Screen name="Usage" getComponent={() => UsagePage} />
+        <Screen name="Ramadan" getComponent={() => RamadanPage} />
         <Screen name="Mosque" getComponent={() => MosquePage} />
         <Screen name="Location" getComponent={() => LocationPage} />
         <Screen name="PrayerSettings" getComponent={() => PrayerSettingsPage} />

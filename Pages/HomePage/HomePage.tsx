@@ -13,6 +13,7 @@ import GapNotice from "./GapNotice";
 import Headline from "./Headline";
 import KhatmaCard from "./KhatmaCard";
 import MainAction from "./MainAction";
+import SeasonNotice from "./SeasonNotice";
 import Tiles from "./Tiles";
 import TodaysRules, { EarlierRules } from "./TodaysRules";
 import VoidAppsNotice from "./VoidAppsNotice";
@@ -34,6 +35,7 @@ const HomePage = () => {
           <PlaceNotice />
           <PauseNotice />
           <LapseNotice />
+          <SeasonNotice />
           <TodaysRules />
           <KhatmaCard />
           <Tiles />

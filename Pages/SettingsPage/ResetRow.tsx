@@ -5,6 +5,7 @@ import { eraseData } from "../../Redux/thunks/data";
 import { useBackUp } from "../Components/Backup/useBackUp";
 import { useWording } from "../Components/hooks/appContext";
 import { useAttempt } from "../Components/hooks/useAttempt";
+import PatientButton from "../Components/Rules/PatientButton";
 import Button from "../Components/Ui/Button";
 import Dialog from "../Components/Ui/Dialog";
 import Label from "../Components/Ui/Label";
@@ -41,7 +42,7 @@ const ResetRow = () => {
           ) : (
             <>
               <Problem text={status === "failed" && t("settings.resetFailed")} />
-              <Button
+              <PatientButton
                 kind="dark"
                 label={t("settings.resetConfirm")}
                 busy={status === "busy"}

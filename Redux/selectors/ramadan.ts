@@ -1,7 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { addDays, daysFrom } from "../../Timekeeping/days";
+import { addDays, daysFrom, type Day } from "../../Timekeeping/days";
 import { hijriDateFor, RAMADAN } from "../../Timekeeping/hijri";
+import { endOfRamadan } from "../../Timekeeping/months";
 import { observanceOn } from "../../Timekeeping/observances";
 import { possibleReturns } from "../../Timekeeping/timeline";
 import { dayAt } from "../../Timekeeping/zone";
@@ -19,6 +20,14 @@ const NOTICE_DAYS = 7;
 const selectOffset = ({ settings }: RootState) => settings.hijriOffset;
 
 export const selectRamadanYear = (state: RootState): number => comingRamadan(state.clock.today, selectOffset(state));
+
+export const selectEndOfRamadan = (state: RootState): Day => endOfRamadan(state.clock.today, selectOffset(state));
+
+/** The rules that this year's set-up has made. */
+export const selectRamadanRules = createSelector([selectRules, selectRamadanYear], (rules, year) => {
+  const own = rules.filter(({ ramadanOf }) => ramadanOf === year);
+  return { khatma: own.find(({ type }) => type === "quran"), tarawih: own.find(({ type }) => type === "quiet") };
+});
 
 /** The end of suhoor through the night before a fast, and iftar through its day. `night` is set in the last ten. */
 export const selectFast = createSelector(

@@ -6,8 +6,8 @@ import { selectHasAccess, selectWorkingRules } from "../selectors/rules";
 import { planConfirmed, planFailed } from "../slices/sync";
 import { noted } from "../thunks/errors";
 import { confirmLifts } from "../thunks/lifts";
+import { forgetStored, takeReport } from "../thunks/report";
 import type { AppThunk } from "../thunks/thunk";
-import { forgetStored, takeReport } from "./report";
 import { buildReserve } from "./reserve";
 
 const PLAN_DEADLINE = 10 * SECOND;

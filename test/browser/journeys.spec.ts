@@ -222,3 +222,53 @@ test("journey 6: on shifts, with Later, combining and the shield's own “I pray
   await expect(phone.heading("14 prayers kept")).toBeVisible();
   await expect(bar(phone, "Friday")).toHaveAccessibleName(/triggered:\s6 · Completed:\s5 · Kept:\s1/);
 });
+
+test("journey 7: from Sha'ban to Eid, with a week's pause", async ({ phone }) => {
+  await phone.start({ rules: [sampleRule("r", { prayers: ["maghrib"] })], at: "2027-02-03T09:00" });
+  await phone.button("Set it up").click();
+  await expect(phone.text("Free rules left: 2 of 3")).toBeVisible();
+  for (const part of ["Finish the Quran by Eid", "Time to eat", "Tarawih"]) await phone.toggle(part).click();
+  await phone.button("Save").click();
+  await expect(phone.text("Get ready for Ramadan")).toHaveCount(0);
+  await phone.quit();
+
+  // Ramadan begins on 8 February, when Maghrib is at 17:38 and Isha at 18:57.
+  await phone.expectShield(null, "2027-02-06T19:40");
+  await phone.expectShield("Tarawih", "2027-02-07T19:40");
+  await phone.setClock("2027-02-08T04:30");
+  await phone.openApp("mawqut");
+  await expect(phone.text(/Suhoor ends in 4\d minutes/)).toBeVisible();
+  await phone.quit();
+  await phone.expectShield("Quran", "2027-02-08T17:45");
+  await expect(phone.shield).not.toContainText("Maghrib");
+  await phone.expectShield("Maghrib", "2027-02-08T18:05");
+
+  await phone.expectShield("Quran", "2027-02-15T16:40");
+  await fromShield(phone);
+  await phone.button("Back").click();
+  await expect(phone.text(/Iftar in 1 hour/)).toBeVisible();
+  await phone.tab("Rules").click();
+  await phone.button("Pause rules").click();
+  for (const kind of ["Quran rules", "Quiet times"]) await phone.checkbox(kind).click();
+  await phone.button("Pause").click();
+  await phone.quit();
+  for (const at of ["2027-02-16T18:20", "2027-02-21T19:50"]) await phone.expectShield(null, at);
+  await phone.expectShield("Tarawih", "2027-02-22T19:50");
+
+  await phone.setClock("2027-03-03T03:00");
+  await phone.openApp("mawqut");
+  await expect(phone.text("The last ten nights · tonight is night 24")).toBeVisible();
+  await phone.quit();
+  await phone.expectShield("Quran", "2027-03-08T20:00");
+  await expect(phone.shield).not.toContainText("Tarawih");
+
+  await phone.expectShield(null, "2027-03-09T09:00");
+  await phone.openApp("mawqut");
+  await expect(phone.text("Eid Mubarak")).toBeVisible();
+  await phone.expectShield("Maghrib", "2027-03-09T18:05");
+  await phone.expectShield(null, "2027-03-09T20:00");
+  await phone.press("+1 week");
+  await phone.openApp("mawqut");
+  await phone.tab("Rules").click();
+  await expect(phone.text("1 of 3 free rules on")).toBeVisible();
+});

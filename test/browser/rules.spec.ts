@@ -114,7 +114,7 @@ test("a pause lifts the block, shows on Home, and can be resumed", async ({ phon
   await phone.button("Pause").click();
   await phone.openApp("instagram");
   await expect(phone.openedApp("instagram")).toBeVisible();
-  await expect.poll(async () => (await phone.pendingReminders())[0]?.title).toBe("Your pause has ended");
+  await expect.poll(async () => (await phone.pendingReminders())[0]?.title).toBe("Your pause ends tonight");
 
   await phone.openApp("mawqut");
   await phone.tab("Home").click();

@@ -1,47 +1,80 @@
+import { FIRMNESS, FIRMNESSES, LATER_MINUTES } from "../../Blocking/firmness";
 import { RULE_TYPES } from "../../Blocking/kinds/kinds";
-import { ADHKAR, PERIODS } from "../../Content/Adhkar/adhkar";
+import { FIRST_GOALS } from "../../Blocking/kinds/quran";
+import { PAUSABLE } from "../../Blocking/pause";
+import { appsOf } from "../../Blocking/rule";
+import { ADHKAR, ADHKAR_SETS, PERIODS } from "../../Content/Adhkar/adhkar";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { PLACES } from "../../dev/phone/places";
 import { sampleRule } from "../../dev/sample/sampleData";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { selectDuePrayer } from "../../Redux/selectors/prayers";
 import { selectEarlierTasks, selectTodaysTasks } from "../../Redux/selectors/tasks";
+import { mosqueSaved } from "../../Redux/slices/mosque";
 import { pauseChanged } from "../../Redux/slices/rules";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { taskAdded } from "../../Redux/slices/tasks";
 import { countItem } from "../../Redux/thunks/adhkar";
-import { endCurrentBlocks, repairBlocking } from "../../Redux/thunks/blocks";
+import { endCurrentBlocks, postponeBlock, repairBlocking, skipBlocks } from "../../Redux/thunks/blocks";
 import { retryWrite } from "../../Redux/thunks/data";
 import { countDhikr } from "../../Redux/thunks/dhikr";
 import { logPages } from "../../Redux/thunks/khatma";
 import { choosePlace } from "../../Redux/thunks/place";
+import { markCombined, markPrayers, putOffPrayer, unmarkPrayers } from "../../Redux/thunks/prayers";
 import { runTimers } from "../../Redux/thunks/quran";
+import { setUpRamadan } from "../../Redux/thunks/ramadan";
 import { deleteRule, pauseRules, saveRule } from "../../Redux/thunks/rules";
 import { checkTask } from "../../Redux/thunks/tasks";
-import { DAY, HOUR, MINUTE } from "../../Timekeeping/days";
-import { ASR_SCHOOLS, METHODS, NIGHT_RULES, PRAYERS } from "../../Timekeeping/methods";
+import { addDays, DAY, HOUR, MINUTE } from "../../Timekeeping/days";
+import { ASR_SCHOOLS, METHODS, NIGHT_RULES, PRAYERS, TIME_NAMES } from "../../Timekeeping/methods";
+import { COMBINES_WITH } from "../../Worship/prayers";
 import { tokenFor } from "../inMemoryScreenTime";
+import { pray } from "../support/blockingPhone";
 
 const anyRule = ({ phone, random: { pick, between, chance } }, id, type = pick(RULE_TYPES)) => {
   const time = () => [between(0, 23), between(0, 59)].map((part) => String(part).padStart(2, "0")).join(":");
-  const timing =
-    {
-      prayer: () => ({
-        prayers: PRAYERS.filter((prayer) => prayer === "dhuhr" || chance(0.7)),
-        leadMinutes: between(0, 60),
-        jumuahLeadMinutes: pick([null, 45]),
-      }),
-      quran: () => ({
-        startTime: time(),
-        endTime: pick([null, time()]),
-        ...pick([{ durationMinutes: between(1, 20) }, { durationMinutes: null, pageTarget: between(1, 6) }]),
-      }),
-    }[type] ?? (() => ({ startTime: pick([null, time()]), endTime: pick([null, time()]) }));
-  const apps = {
+  const moment = () => ({ anchor: pick([time(), time(), pick(TIME_NAMES)]), minutes: pick([0, 0, 45]) });
+  const adhkar = () => ({
+    startTime: pick([null, time()]),
+    endTime: pick([null, time()]),
+    adhkarSet: pick(ADHKAR_SETS),
+  });
+  const own = {
+    prayer: () => ({
+      prayers: PRAYERS.filter((prayer) => prayer === "dhuhr" || chance(0.7)),
+      leadMinutes: between(0, 60),
+      jumuahLeadMinutes: pick([null, 45]),
+      startsFrom: pick(["adhan", "iqama"]),
+      congregationMinutes: pick([null, null, 15]),
+    }),
+    quran: () => ({
+      startTime: time(),
+      afterPrayers: chance(0.4) ? PRAYERS.filter(() => chance(0.5)) : [],
+      endTime: pick([null, time()]),
+      ...pick(Object.values(FIRST_GOALS)),
+    }),
+    morningAdhkar: adhkar,
+    eveningAdhkar: adhkar,
+    quiet: () => ({ from: moment(), until: moment() }),
+  }[type];
+  return sampleRule(id, {
+    type,
+    ...own(),
+    ...(chance(0.2) && { days: [between(0, 6)] }),
+    firmness: pick(FIRMNESSES),
+    scope: pick(["selected", "allExcept"]),
     appSelectionToken: tokenFor(["instagram"], phone.screenTime.state().grant),
     revocationsAtPick: phone.state().access.revocations,
-  };
-  return sampleRule(id, { type, scope: pick(["selected", "allExcept"]), ...timing(), ...apps });
+  });
 };
+
+const withBlock = (action) => (world) => {
+  const block = world.random.pick(selectActiveBlocks(world.phone.state()));
+  return block && action(block, world);
+};
+
+const anyPrayer = ({ phone, random }) =>
+  selectDuePrayer(phone.state(), addDays(phone.state().clock.today, -random.pick([0, 0, 1, 9])), random.pick(PRAYERS));
 
 const withRule = (action) => (world) => {
   const rule = world.random.pick(world.phone.state().rules.list);
@@ -60,12 +93,40 @@ export const USER_STEPS = {
   ],
   "toggle a rule": [3, withRule((rule) => saveRule({ ...rule, enabled: !rule.enabled }))],
   "delete a rule": [1, withRule(({ id }) => deleteRule(id))],
-  "pray or skip": [
-    14,
-    ({ phone, random }) => {
-      const block = random.pick(selectActiveBlocks(phone.state()));
-      return block && endBlocks(block.ids, block.prayer && block.dueAt <= phone.now ? "completed" : "skipped");
+  pray: [9, () => pray],
+  "end a block honestly": [
+    5,
+    withBlock((block, world) => {
+      expect(FIRMNESS[block.firmness].skipWait).toBeLessThanOrEqual(60_000);
+      world.justSkipped = block.ids;
+      return skipBlocks(block.ids);
+    }),
+  ],
+  later: [4, withBlock((block, { random }) => postponeBlock(block, random.pick(LATER_MINUTES)))],
+  combine: [
+    2,
+    withBlock((block, { random }) => block.prayer in COMBINES_WITH && random.pick([markCombined, putOffPrayer])(block)),
+  ],
+  "mark a prayer": [2, (world) => markPrayers([anyPrayer(world)])],
+  "unmark a prayer": [
+    1,
+    (world) => {
+      const due = anyPrayer(world);
+      for (const id of world.ended.keys()) if (id.includes(`${due.date}_${due.prayer}`)) world.reopened.add(id);
+      return unmarkPrayers([due]);
     },
+  ],
+  "set the mosque": [
+    0.5,
+    ({ random: { pick, between } }) =>
+      mosqueSaved({
+        iqama: Object.fromEntries(PRAYERS.map((prayer) => [prayer, between(0, 90)])),
+        jumuahTime: pick([null, "13:15"]),
+      }),
+  ],
+  "set Ramadan up": [
+    0.3,
+    (world) => setUpRamadan({ khatma: true, tarawih: true, iftarMinutes: 20 }, appsOf(anyRule(world, ""))),
   ],
   "read pages": [
     4,
@@ -106,7 +167,14 @@ export const USER_STEPS = {
       return task && checkTask(task, true);
     },
   ],
-  pause: [0.5, ({ random }) => pauseRules(random.pick(["prayer", "all"]), random.pick([1, 3, null]))],
+  pause: [
+    0.5,
+    ({ random }) =>
+      pauseRules(
+        PAUSABLE.filter(() => random.chance(0.6)),
+        random.pick([1, 3, null]),
+      ),
+  ],
   resume: [2, () => pauseChanged(null)],
   "change the calculation": [
     1,
@@ -157,11 +225,37 @@ export const WORLD_STEPS = {
   "leave the app": [8, away(() => {})],
   "close the app": [3, ({ phone }) => phone.stop()],
   "background refresh": [2, away(({ phone }) => phone.launch())],
-  "days without opening": [0.08, away((world) => passTime(world, world.random.between(1, 9) * DAY))],
+  "weeks without opening": [
+    0.5,
+    async (world) => {
+      await world.phone.setPresence("background");
+      world.phone.stop();
+      world.absence = world.random.between(10, 50);
+    },
+  ],
+  "press the shield": [
+    2,
+    away(({ phone }) => phone.screenTime.shieldFace()?.secondButton && phone.screenTime.pressSecondButton()),
+  ],
+  "callbacks are lost": [1, ({ phone }) => phone.screenTime.setFaults({ callbacks: "lost" })],
+  "callbacks return": [5, ({ phone }) => phone.screenTime.setFaults({ callbacks: "delivered" })],
+  "the clock is wrong for a moment": [
+    0.4,
+    async (world) => {
+      const { phone, random } = world;
+      const right = phone.now;
+      // The app can tell a wrong clock only from readings that it was able to take and keep.
+      heal(world);
+      phone.presence = "active";
+      await phone.launch();
+      await phone.setClock(right + random.pick([-5 * DAY, 3 * HOUR, DAY, 5 * DAY]));
+      await phone.setClock(right);
+    },
+  ],
   "the clock goes wrong": [
     0.5,
-    ({ phone, random }) =>
-      phone.setClock(phone.now + random.pick([-1, 1]) * random.pick([HOUR, DAY, 5 * DAY, 400 * DAY])),
+    ({ phone, random, hasBadClock }) =>
+      hasBadClock && phone.setClock(phone.now + random.pick([-1, 1]) * random.pick([HOUR, DAY, 5 * DAY, 400 * DAY])),
   ],
   "the clock is put right": [4, ({ phone, trueNow }) => phone.setClock(trueNow)],
   travel: [0.4, away(({ phone, random }) => (phone.zone = random.pick(Object.values(PLACES)).zone))],
@@ -177,4 +271,12 @@ export const WORLD_STEPS = {
   "writes fail": [1, ({ phone, random }) => (phone.beforeWrite = () => random.chance(0.7) && fail())],
   "the app dies at a write": [1, ({ phone, random }) => (phone.beforeWrite = () => random.chance(0.4) && phone.stop())],
   "faults clear": [8, heal],
+};
+
+/** All that happens while the app is left closed. */
+export const ABSENT_STEPS = {
+  "hours pass": [12, (world) => passTime(world, world.random.between(1, 40 * 60) * MINUTE)],
+  ...Object.fromEntries(
+    ["press the shield", "callbacks are lost", "callbacks return"].map((name) => [name, WORLD_STEPS[name]]),
+  ),
 };

@@ -2,16 +2,22 @@ import { sampleRule } from "../../dev/sample/sampleData";
 import { DAY } from "../../Timekeeping/days";
 import { randomFrom } from "../support/random";
 import { testPhone } from "../support/testPhone";
-import { INVARIANTS, lostRecords } from "./invariants";
-import { heal, passTime, USER_STEPS, WORLD_STEPS } from "./steps";
+import { INVARIANTS, inventedRecords, lostRecords, storedRecords } from "./invariants";
+import { ABSENT_STEPS, heal, passTime, USER_STEPS, WORLD_STEPS } from "./steps";
 
 const HOMES = ["Makkah", "London", "Tromsø", "Cairo", "Jakarta", "Apia"];
 const STEPS = Math.ceil(Number(process.env.STEPS ?? 6000) / HOMES.length);
 const SEED = Number(process.env.SEED ?? 1);
 const YEAR = 365 * DAY;
 
-const ALL_STEPS = Object.entries({ ...USER_STEPS, ...WORLD_STEPS });
-const TOTAL_WEIGHT = ALL_STEPS.reduce((total, [, [weight]]) => total + weight, 0);
+/** After these, the last plan that the app handed over must still hold. */
+const KEEP_THE_PROMISE = [
+  ...Object.keys(ABSENT_STEPS),
+  "time passes",
+  "leave the app",
+  "close the app",
+  "weeks without opening",
+];
 
 jest.useFakeTimers();
 
@@ -22,30 +28,27 @@ const open = async (phone) => {
 };
 
 const takeStep = async (world) => {
-  let roll = world.random.next() * TOTAL_WEIGHT;
-  const [name, [, step]] = ALL_STEPS.find(([, [weight]]) => (roll -= weight) <= 0);
-  if (name in WORLD_STEPS) await step(world);
+  const steps = Object.entries(world.absence-- > 0 ? ABSENT_STEPS : { ...USER_STEPS, ...WORLD_STEPS });
+  let roll = world.random.next() * steps.reduce((total, [, [weight]]) => total + weight, 0);
+  const [name, [, step]] = steps.find(([, [weight]]) => (roll -= weight) <= 0);
+  world.justSkipped = [];
+  if (!(name in USER_STEPS)) await step(world);
   else if (await open(world.phone)) await Promise.allSettled([step(world)].filter(Boolean).map(world.phone.act));
   await world.phone.settle();
+  if (!KEEP_THE_PROMISE.includes(name)) world.promised = null;
   return name;
 };
 
-const factsOf = ({ phone, ended }) => {
-  const state = phone.state();
-  const isReady = phone.isRunning() && state.storage.status === "ready";
-  const knowsAccess = (phone.screenTime.state().status === "approved") === (state.access.authStatus === "approved");
-  return {
-    phone,
-    state,
-    ended,
-    shielding: phone.screenTime.report().shieldingIds,
-    running: state.occurrences.live.filter(
-      (each) => isOpen(each) && each.startsAt <= phone.now && phone.now < each.expiresAt,
-    ),
-    isOpenNow: isReady && phone.presence === "active",
-    /** The app shows no warning, so it claims that Screen Time holds its plan. */
-    isInStep: isReady && knowsAccess && !state.sync.hasPlanFailed,
-  };
+const factsOf = (world) => {
+  const { phone } = world;
+  const [state, native, shielding] = [phone.state(), phone.screenTime.state(), phone.screenTime.report().shieldingIds];
+  const isOpen = phone.isRunning() && state.storage.status === "ready" && phone.presence === "active";
+  const knowsAccess = (native.status === "approved") === (state.access.authStatus === "approved");
+  // The app shows no warning, so it claims that Screen Time holds its plan.
+  const isInStep = isOpen && knowsAccess && !state.sync.hasPlanFailed;
+  if (isInStep && native.status === "approved") world.promised = state;
+  world.seen.push({ at: phone.now, shielding });
+  return { world, phone, state, native, shielding, isInStep, promised: world.promised };
 };
 
 test.each(HOMES)(
@@ -60,10 +63,15 @@ test.each(HOMES)(
       trueNow: start,
       ended: new Map(),
       kept: new Set(),
+      reopened: new Set(),
+      seen: [],
+      absence: 0,
+      // Where the clock can stay wrong for days, nothing tells true records from false.
+      hasBadClock: HOMES.indexOf(home) % 3 === 2,
       step: 0,
     };
     const trail = [];
-    let stepsBlocked = 0;
+    let [stepsBlocked, stepsBlockedClosed] = [0, 0];
     await phone.launch();
 
     while (++world.step <= STEPS) {
@@ -79,13 +87,16 @@ test.each(HOMES)(
       if (faults.length)
         throw new Error(JSON.stringify({ step: world.step, after: trail.slice(-15), faults }, null, 1));
       stepsBlocked += facts.isInStep && facts.shielding.length > 0;
+      stepsBlockedClosed += !!facts.promised && !phone.isRunning() && facts.shielding.length > 0;
     }
 
     heal(world);
+    phone.presence = "active";
     await phone.launch();
+    expect(inventedRecords(world, storedRecords(phone, "occurrences"))).toEqual([]);
     expect(factsOf(world).isInStep).toBe(true);
     expect(world.trueNow - start).toBeGreaterThanOrEqual(YEAR);
-    expect(Math.min(stepsBlocked, world.ended.size)).toBeGreaterThan(STEPS / 100);
+    expect(Math.min(stepsBlocked, stepsBlockedClosed)).toBeGreaterThan(STEPS / 100);
   },
   STEPS * 500,
 );

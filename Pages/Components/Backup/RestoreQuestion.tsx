@@ -11,6 +11,7 @@ import { dayAt } from "../../../Timekeeping/zone";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
 import { lossesInWords } from "../Notices/lossesInWords";
+import PatientButton from "../Rules/PatientButton";
 import Button from "../Ui/Button";
 import Card from "../Ui/Card";
 import Hint from "../Ui/Hint";
@@ -52,7 +53,7 @@ const RestoreQuestion = ({ backup, onCancel }: RestoreQuestionProps) => {
       {isOverFreeLimit && <Hint centered>{t("backup.freeLimit", { limit: FREE_RULES })}</Hint>}
       {hasOwnData && <Hint centered>{t("backup.replaces")}</Hint>}
       <Problem text={status === "failed" && t("backup.restoreFailed")} />
-      <Button
+      <PatientButton
         label={t("backup.confirm")}
         busy={isBusy}
         onPress={() => attempt(() => dispatch(restoreBackup(backup)))}

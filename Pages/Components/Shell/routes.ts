@@ -20,6 +20,7 @@ export type Routes = Record<Tab, undefined> & {
   Calendar: { timetableOf: string } | undefined;
   Usage: undefined;
   Mosque: undefined;
+  Ramadan: undefined;
   Location: undefined;
   PrayerSettings: undefined;
   Qibla: undefined;

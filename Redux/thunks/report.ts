@@ -2,15 +2,16 @@ import { withJournal } from "../../Blocking/journal";
 import { finish, isActive, ranOut, type Occurrence } from "../../Blocking/occurrence";
 import type { Lift, ScheduledBlock, ScreenTimeReport } from "../../Services/screenTime";
 import { withTimeout } from "../../Services/withTimeout";
+import { SECOND } from "../../Timekeeping/days";
 import type { DuePrayer } from "../../Worship/prayers";
 import { selectIsClockBehind } from "../selectors/clock";
 import { selectMark, selectPutOffFor } from "../selectors/prayers";
 import { lapsesReported } from "../slices/access";
 import { prayersMarked } from "../slices/prayers";
-import { noted } from "../thunks/errors";
-import { LIFT_DEADLINE } from "../thunks/lifts";
-import { changeOccurrences } from "../thunks/occurrences";
-import type { AppThunk } from "../thunks/thunk";
+import { noted } from "./errors";
+import { LIFT_DEADLINE } from "./lifts";
+import { changeOccurrences } from "./occurrences";
+import type { AppThunk } from "./thunk";
 
 /** A lift that the app does not know of was made on the shield, or was not stored. */
 const isNews = (occurrence: Occurrence, lift: Lift, now: number) =>
@@ -40,6 +41,14 @@ export const takeReport =
     if (marks.length) dispatch(prayersMarked(marks));
     dispatch(lapsesReported({ accessLostAt: report.accessLostAt, gap: report.gap }));
   };
+
+/** A block may have ended while the app was away, on the shield or with access. No screen waits long to hear of it. */
+export const catchUpWithScreenTime =
+  (): AppThunk<Promise<unknown>> =>
+  (dispatch, _, { screenTime }) =>
+    Promise.allSettled([
+      withTimeout(SECOND / 2, screenTime.getReport()).then((report) => dispatch(takeReport(report))),
+    ]);
 
 /** Screen Time keeps what happened until the app has stored it, and no plan holds it. */
 export const forgetStored =
