@@ -14,6 +14,7 @@ import CompletionPage from "./Pages/CompletionPage/CompletionPage";
 import DhikrPage from "./Pages/DhikrPage/DhikrPage";
 import HomePage from "./Pages/HomePage/HomePage";
 import LocationPage from "./Pages/LocationPage/LocationPage";
+import MatchMosquePage from "./Pages/MatchMosquePage/MatchMosquePage";
 import PrayerSettingsPage from "./Pages/PrayerSettingsPage/PrayerSettingsPage";
 import QiblaPage from "./Pages/QiblaPage/QiblaPage";
 import QuranPage from "./Pages/QuranPage/QuranPage";
@@ -91,6 +92,7 @@ const Navigation = ({ isLaunch }: NavigationProps) => {
         <Screen name="Mosque" getComponent={() => MosquePage} />
         <Screen name="Location" getComponent={() => LocationPage} />
         <Screen name="PrayerSettings" getComponent={() => PrayerSettingsPage} />
+        <Screen name="MatchMosque" getComponent={() => MatchMosquePage} />
         <Screen name="Qibla" getComponent={() => QiblaPage} />
         <Screen name="Alerts" getComponent={() => AlertsPage} />
         <Screen name="Appearance" getComponent={() => AppearancePage} />

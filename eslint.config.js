@@ -48,7 +48,7 @@ const zones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ["**/build", "ios", "**/.expo", "**/.build"] },
+  { ignores: ["**/build", "ios", "**/.expo", "**/.build", "Content/Cities/list.cjs"] },
   expo,
   { rules: { "import/no-restricted-paths": ["error", { basePath: __dirname, zones }] } },
   {

@@ -5,11 +5,14 @@ export type Axis = "latitude" | "longitude";
 const AXES = { latitude: { limit: 90, otherPoints: /[EW]/ }, longitude: { limit: 180, otherPoints: /[NS]/ } };
 
 // From the surest to the least sure, since a bare comma or a space can also stand inside one coordinate.
-const SEPARATORS = [/[;،؛/]|,\s/g, /(?<=[NSEW])/g, /(?=[NSEW])/g, /\s+/g, /,/g];
-const IN_MAP_LINK = /^\w+:.*?[@=/:]?(-?\d+\.\d+)(?:,|%2C)\+?(-?\d+\.\d+)/i;
+const SEPARATORS = [/[;؛/]|[,،]\s/g, /(?<=[NSEW])/g, /(?=[NSEW])/g, /\s+/g, /[,،]/g];
+// Finding the separator tries every cut, so what is longer than any real pair is refused unread.
+const LONGEST = { link: 1000, pair: 100 };
+const IN_MAP_LINK = /^\w+:.*?[@=/:]?(-?\d{1,3}\.\d+)(?:,|%2C)\+?(-?\d+\.\d+)/i;
 
 /** Null if unreadable, out of range, or marked with the other axis's compass point. */
 export const parseAxis = (text: string, axis: Axis): number | null => {
+  if (text.trim().length > LONGEST.pair) return null;
   const [value, { limit, otherPoints }] = [parseCoordinate(text), AXES[axis]];
   return value !== null && Math.abs(value) <= limit && !otherPoints.test(tidyCoordinate(text)) ? value : null;
 };
@@ -22,9 +25,9 @@ const pairOf = (first: string, second: string) => {
 
 /** Both coordinates as a map gives them, or a map's link. Null for one coordinate, or text with two readings. */
 export const parsePair = (typed: string): Record<Axis, number> | null => {
-  const [, first, second] = IN_MAP_LINK.exec(typed.trim()) ?? [];
+  const [, first, second] = IN_MAP_LINK.exec(typed.trim().slice(0, LONGEST.link)) ?? [];
   if (first && second) return pairOf(first, second)[0] ?? null;
-  if (parseCoordinate(typed) !== null) return null;
+  if (typed.trim().length > LONGEST.pair || parseCoordinate(typed) !== null) return null;
 
   const text = tidyCoordinate(typed).replace(/[()[\]]/g, "");
   for (const separator of SEPARATORS) {

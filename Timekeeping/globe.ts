@@ -13,6 +13,9 @@ export const kilometresBetween = (a: Coordinates, b: Coordinates): number => {
   return 2 * EARTH_RADIUS_KM * asin(min(1, sqrt(haversine(a.latitude - b.latitude) + across)));
 };
 
+/** Close enough to share a mosque's timetable. */
+export const isSameTown = (a: Coordinates, b: Coordinates): boolean => kilometresBetween(a, b) <= 30;
+
 /** The great circle's initial bearing to the Kaaba, in degrees clockwise from true north. */
 export const qiblaFrom = ({ latitude, longitude }: Coordinates): number => {
   const [north, east] = [latitude * DEGREE, (KAABA.longitude - longitude) * DEGREE];

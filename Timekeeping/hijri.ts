@@ -11,6 +11,7 @@ export interface HijriDate {
 type Converter = (utcMidnight: number) => HijriDate;
 
 export const RAMADAN = 9;
+export const MAX_HIJRI_OFFSET = 2;
 const MEAN_MONTH = 29.530589;
 
 // Month starts on which Umm al-Qura differs from the arithmetic Hijri calendars, which a runtime may use in its place.

@@ -1,61 +1,73 @@
-import { allCities, isArabic } from "../Content/Cities/cities";
-import type { Wording } from "../Language/wording";
+import { loadGazetteer, type Gazetteer, type Names } from "../Content/Cities/gazetteer";
+import { wordingFor, type Language } from "../Language/wording";
+import { defaultsIn } from "./countries";
 import { kilometresBetween } from "./globe";
-import type { AsrSchool, Method } from "./methods";
+import type { Calculation } from "./prayerTimes";
 import type { Coordinates } from "./timetable";
 import { offsetMinutesAt } from "./zone";
 
-/** Within this distance of a large city's centre, a place takes that city's name and not its district's. */
-const CITY_KM = 12;
+/** The cities up to this much further than the nearest one tell which countries are close. */
+const AROUND_KM = 150;
+const KM_A_DEGREE = 111;
 const NEAR_KM = 30;
 
-const COUNTRIES_USING: Partial<Record<Method, string>> = {
-  ISNA: "US CA",
-  Egypt: "EG SD SS LY SY LB PS",
-  UmmAlQura: "SA YE",
-  Karachi: "PK IN BD AF",
-  Turkey: "TR",
-  Dubai: "AE",
-  Singapore: "SG BN",
-  JAKIM: "MY",
-  Kemenag: "ID",
-  Kuwait: "KW",
-  Qatar: "QA",
-  Jordan: "JO",
-  Tunisia: "TN",
-  Algeria: "DZ",
-  Morocco: "MA EH",
-  France: "FR",
-  Russia: "RU",
-};
-const HANAFI_COUNTRIES = "PK IN BD AF UZ TJ KZ KG TM RU";
-
-/** The cities within `reach(nearest)` kilometres, largest first. */
-const citiesAround = (place: Coordinates, reach: (nearest: number) => number) => {
-  const measured = allCities().map((city) => ({ city, distance: kilometresBetween(place, city) }));
-  const limit = reach(measured.reduce((nearest, { distance }) => Math.min(nearest, distance), Infinity));
-  return measured.filter(({ distance }) => distance <= limit);
+const citiesWithin = (cities: Gazetteer, place: Coordinates, kilometres: number) => {
+  const found = [];
+  for (let index = 0; index < cities.count; index++) {
+    const latitude = cities.latitudeOf(index);
+    if (Math.abs(latitude - place.latitude) * KM_A_DEGREE > kilometres) continue;
+    const distance = kilometresBetween(place, { latitude, longitude: cities.longitudeOf(index) });
+    if (distance <= kilometres) found.push({ index, distance, ...cities.regionOf(index) });
+  }
+  return found.sort((a, b) => a.distance - b.distance);
 };
 
-export const nameOfPlace = (place: Coordinates, { t, isRtl }: Wording): string => {
-  const [found] = citiesAround(place, (nearest) => Math.max(nearest, CITY_KM));
-  const city = (isRtl && found?.city.names.find(isArabic)) || (found?.city.names[0] ?? "");
-  return found && found.distance > NEAR_KM ? t("place.near", { city }) : city;
+/** Nearest first, and never none. */
+export const citiesAround = (cities: Gazetteer, place: Coordinates) => {
+  for (const reach of [2 * AROUND_KM, Infinity]) {
+    const [nearest, ...others] = citiesWithin(cities, place, reach);
+    if (nearest)
+      return [nearest, ...others.filter(({ distance }) => distance <= nearest.distance + AROUND_KM)] as const;
+  }
+  throw new RangeError("A place needs real coordinates");
 };
 
-/** What mosques in that country mostly follow. */
-export const usualCalculationAt = (place: Coordinates): { method: Method; asrSchool: AsrSchool } => {
-  const country = citiesAround(place, (nearest) => nearest)[0]?.city.country ?? "?";
-  const method = (Object.keys(COUNTRIES_USING) as Method[]).find((each) => COUNTRIES_USING[each]?.includes(country));
-  return { method: method ?? "MWL", asrSchool: HANAFI_COUNTRIES.includes(country) ? "hanafi" : "standard" };
+/** A large city reaches further than a village, and a district goes by its city's name. */
+export const namesOfPlace = (cities: Gazetteer, place: Coordinates): Names => {
+  const remoteness = ({ index, distance }: { index: number; distance: number }) =>
+    (distance + 0.01) / cities.sizeOf(index);
+  const town = citiesAround(cities, place).reduce((best, each) => (remoteness(each) < remoteness(best) ? each : best));
+  const { names } = cities.cityAt(town.index);
+  const near = (language: Language) =>
+    wordingFor({ language, digits: "western", uses24Hour: true }).t("place.near", { city: names[language] });
+  return town.distance > NEAR_KM ? { ar: near("ar"), en: near("en") } : names;
+};
+
+/** The nearest town may lie across a border. The further off it is, the further we look for one in the phone's zone. */
+export const surveyOf = (cities: Gazetteer, { latitude, longitude }: Coordinates, phoneZone?: string) => {
+  const around = citiesAround(cities, { latitude, longitude });
+  const [nearest] = around;
+  const inZone = around.find(({ zone, distance }) => zone === phoneZone && distance <= 20 * nearest.distance);
+  const { country, state, zone } = inZone ?? nearest;
+  const neighbours = [...new Set(around.map((each) => each.country))].filter((other) => other !== country);
+  return { latitude, longitude, country, state, zone, neighbours, height: cities.cityAt(nearest.index).height };
+};
+
+/** All that a new user there gets. */
+export const usualCalculationAt = async (place: Coordinates, zone?: string): Promise<Calculation> => {
+  const survey = surveyOf(await loadGazetteer(), place, zone);
+  return { ...defaultsIn(survey), height: survey.height };
 };
 
 /** Whether any city around the place keeps the same time as this zone. The further from a city, the wider the look. */
-export const fitsZone = (place: Coordinates, zone: string, now: number): boolean =>
-  citiesAround(place, (nearest) => CITY_KM + 3 * nearest).some(
-    ({ city }) => offsetMinutesAt(city.zone, now) === offsetMinutesAt(zone, now),
+export const fitsZone = (cities: Gazetteer, place: Coordinates, phoneZone: string, now: number): boolean => {
+  const around = citiesAround(cities, place);
+  return around.some(
+    ({ zone, distance }) =>
+      distance <= 12 + 3 * around[0].distance && offsetMinutesAt(zone, now) === offsetMinutesAt(phoneZone, now),
   );
+};
 
 /*
-What the bundled cities tell about a pair of coordinates: its name, its usual method and its time zone.
+What the bundled cities tell about a pair of coordinates: its name, country, height and time zone.
 */

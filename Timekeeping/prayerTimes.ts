@@ -1,7 +1,8 @@
-import { MINUTE, type Day } from "./days";
+import { MINUTE, utcMidnightOf, type Day } from "./days";
 import { hijriDateFor, RAMADAN } from "./hijri";
 import { CONVENTIONS, TIME_NAMES, type AsrSchool, type Method, type NightRule, type TimeName } from "./methods";
-import { nightsAlong, sunPathFor, timesAlong, type Place, type SunAngles, type SunPath } from "./sun";
+import { asrWithoutShadow, solarDayAlong } from "./solarDay";
+import { heldAt, HORIZON, sunPathFor, timeBelow, type Place } from "./sun";
 
 export interface Calculation {
   method: Method;
@@ -11,6 +12,8 @@ export interface Calculation {
   /** The user's own minutes. */
   adjustments?: Partial<Record<TimeName, number>>;
   hijriOffset?: number;
+  /** Metres above the sea, for the methods that allow for it. */
+  height?: number;
 }
 
 export interface PrayerTimes extends Record<TimeName, number> {
@@ -19,47 +22,58 @@ export interface PrayerTimes extends Record<TimeName, number> {
   ramadanIsha: boolean;
 }
 
-const LATITUDE_STEP = 0.5;
+export const hasAdjustments = (adjustments: Calculation["adjustments"] = {}): boolean =>
+  Object.values(adjustments).some(Boolean);
+
 const NIGHT_SHARES = { seventh: 1 / 7, half: 1 / 2 };
 
 const shareOfNight = (rule: NightRule, angle: number) => (rule === "angle" ? angle / 60 : NIGHT_SHARES[rule]);
 
-/** The day with the nights on either side, at the nearest latitude where the sun rises and sets. */
-const dayWithNights = (path: SunPath, latitude: number, angles: SunAngles) => {
-  for (let borrowed = latitude; ; borrowed -= Math.sign(latitude) * LATITUDE_STEP) {
-    const sun = timesAlong(path, borrowed, angles);
-    const { lastSunset, nextSunrise } = nightsAlong(path, borrowed);
-    const { sunrise, maghrib: sunset } = sun;
-    if (lastSunset !== null && sunrise !== null && sunset !== null && nextSunrise !== null) {
-      const [nightBefore, nightAfter] = [sunrise - lastSunset, nextSunrise - sunset];
-      return { sun, sunrise, sunset, nightBefore, nightAfter, isBorrowed: borrowed !== latitude };
-    }
-    if (!(Math.abs(borrowed) > 60)) throw new RangeError("Prayer times need a real date and place");
-  }
-};
-
 export const prayerTimesFor = (date: Day, place: Place, calculation: Calculation): PrayerTimes => {
-  const { method, asrSchool, nightRule = "angle", customAngles, adjustments, hijriOffset = 0 } = calculation;
+  const {
+    method,
+    asrSchool,
+    nightRule = "angle",
+    customAngles,
+    adjustments,
+    hijriOffset = 0,
+    height = 0,
+  } = calculation;
   const convention = CONVENTIONS[method];
-  const { margins, rounding } = convention;
+  const { margins, rounding, dip, maghribAngle } = convention;
   const { fajrAngle, ishaAngle } = (method === "Custom" && customAngles) || convention;
-  const angles = { fajrAngle, ishaAngle, asrFactor: asrSchool === "hanafi" ? 2 : 1 };
-  const path = sunPathFor(date, place);
-  const { sun, sunrise, sunset, nightBefore, nightAfter, isBorrowed } = dayWithNights(path, place.latitude, angles);
+  const truePath = sunPathFor(date, place);
+  const path = convention.holdsSun ? heldAt(truePath, utcMidnightOf(date)) : truePath;
+  const day = solarDayAlong(path, place.latitude, { fajrAngle, ishaAngle, asrFactor: asrSchool === "hanafi" ? 2 : 1 });
+  const { sun, sunrise, sunset, latitude } = day;
+  const isBorrowed = latitude !== place.latitude;
 
   const ramadanIsha = !!convention.ramadanIshaMinutes && hijriDateFor(date, hijriOffset).month === RAMADAN;
   const ishaMinutes = ramadanIsha ? convention.ramadanIshaMinutes : convention.ishaMinutes;
-  const nightfall = ishaMinutes ? sunset + ishaMinutes * MINUTE : sun.isha;
+  const seasonal = convention.twilight?.(date, day);
+  const dawn = seasonal ? seasonal.fajr : sun.fajr;
+  const nightfall = seasonal ? seasonal.isha : ishaMinutes ? sunset + ishaMinutes * MINUTE : sun.isha;
+
+  const limits = nightRule === "angle" ? convention.limits?.(date, day) : undefined;
+  const rule = seasonal && nightRule === "angle" ? "half" : nightRule;
+  const earliest = limits?.fajr ?? sunrise - shareOfNight(rule, fajrAngle) * day.nightBefore;
+  const latest = limits?.isha ?? sunset + shareOfNight(ishaMinutes ? "half" : rule, ishaAngle) * day.nightAfter;
+  const isha = Math.min(nightfall ?? Infinity, latest);
+
+  const horizon = dip && HORIZON + dip(Math.max(height, 0));
+  const duskAngle = maghribAngle ?? horizon;
+  const rising = (horizon && timeBelow(path, latitude, horizon, -1)) || sunrise;
+  const dusk = duskAngle ? timeBelow(path, latitude, duskAngle, 1) : sunset;
+
   // Both in the order of TIME_NAMES.
-  const observed = [sun.fajr, sunrise, sun.dhuhr, sun.asr, sunset, nightfall];
+  const observed = [dawn, rising, sun.dhuhr, sun.asr, dusk, nightfall];
   const exact = [
-    Math.max(sun.fajr ?? -Infinity, sunrise - shareOfNight(nightRule, fajrAngle) * nightBefore),
-    sunrise,
+    Math.max(dawn ?? -Infinity, earliest),
+    rising,
     sun.dhuhr,
-    // A sun that stays on the horizon casts no noon shadow to measure from.
-    sun.asr ?? (sun.dhuhr + sunset) / 2,
-    sunset,
-    Math.min(nightfall ?? Infinity, sunset + shareOfNight(ishaMinutes ? "half" : nightRule, ishaAngle) * nightAfter),
+    sun.asr ?? asrWithoutShadow(day),
+    Math.min(dusk ?? Infinity, (sunset + isha) / 2),
+    isha,
   ];
 
   // Each time stays a minute after the one before and between two solar midnights, so days never overlap.

@@ -28,9 +28,11 @@ const DEGREE = PI / 180;
 const TURN = 2 * PI;
 const J2000 = Date.UTC(2000, 0, 1, 12);
 const PARALLAX = 0.00244 * DEGREE;
-const SINE_OF_HORIZON = sin(-0.833 * DEGREE);
+/** How far below the horizon the sun's centre is as its edge disappears: its radius, and refraction. */
+export const HORIZON = 0.833;
+const SINE_OF_HORIZON = sin(-HORIZON * DEGREE);
 
-/** The sine of the declination, and the equation of time in days. */
+/** Meeus, Astronomical Algorithms: the sun's place from chapter 25, and the equation of time, in days, from chapter 28. */
 const positionAt = (at: number) => {
   const centuries = (at - J2000) / (36525 * DAY);
   const meanLongitude = (280.46646 + 36000.76983 * centuries) * DEGREE;
@@ -45,10 +47,10 @@ const positionAt = (at: number) => {
   const aheadOfAscension = Math.atan(
     ((1 - cosineOfTilt) * sine * cosine) / (cosine * cosine + cosineOfTilt * sine * sine),
   );
-  return { declination: sineOfTilt * sine, equation: (aheadOfAscension - centre) / TURN };
+  return { sineOfDeclination: sineOfTilt * sine, equation: (aheadOfAscension - centre) / TURN };
 };
 
-/** The sun around one noon. Its declination follows a parabola through three positions, in days from mean noon. */
+/** The sun around one noon. The sine of its declination follows a parabola through three positions, in days from mean noon. */
 export const sunPathFor = (date: Day, { longitude, utcOffsetMinutes }: Place) => {
   const eastOfGreenwich = round((longitude / 360) * DAY);
   const acrossDateLine = round((eastOfGreenwich - utcOffsetMinutes * MINUTE) / DAY) * DAY;
@@ -60,9 +62,9 @@ export const sunPathFor = (date: Day, { longitude, utcOffsetMinutes }: Place) =>
     meanNoon,
     midnightBefore: meanNoon - DAY / 2 - first.equation * DAY,
     midnightAfter: meanNoon + DAY / 2 - last.equation * DAY,
-    declination: noon.declination,
-    climb: last.declination - first.declination,
-    bend: 2 * (first.declination + last.declination) - 4 * noon.declination,
+    sineOfDeclination: noon.sineOfDeclination,
+    climb: last.sineOfDeclination - first.sineOfDeclination,
+    bend: 2 * (first.sineOfDeclination + last.sineOfDeclination) - 4 * noon.sineOfDeclination,
     equation: noon.equation,
     pace: 1 + last.equation - first.equation,
   };
@@ -70,20 +72,47 @@ export const sunPathFor = (date: Day, { longitude, utcOffsetMinutes }: Place) =>
 
 export type SunPath = ReturnType<typeof sunPathFor>;
 
+const sineOfDeclinationAt = (path: SunPath, days: number) =>
+  path.sineOfDeclination + days * (path.climb + days * path.bend);
+
+/** In degrees, at some days from the path's mean noon. */
+export const declinationAt = (path: SunPath, days: number): number => asin(sineOfDeclinationAt(path, days)) / DEGREE;
+
+/** The path of a sun that keeps all day the declination that it had at one instant, as in an almanac's daily row. */
+export const heldAt = (path: SunPath, at: number): SunPath => ({
+  ...path,
+  sineOfDeclination: sineOfDeclinationAt(path, (at - path.meanNoon) / DAY),
+  climb: 0,
+  bend: 0,
+});
+
 /** When the sun passes an altitude before (-1) or after (1) noon, on the path's own day or the one either side. */
 const crossing = (path: SunPath, sineOfLatitude: number, sineOfAltitude: number, side: 1 | -1, day: -1 | 0 | 1 = 0) => {
   const fromEarthsCentre = sineOfAltitude + PARALLAX * (1 - sineOfAltitude * sineOfAltitude);
   let time = day + side / 4;
   let reach = 0;
   for (let step = 0, moved = 1; step < 8 && moved > 1e-4; step++) {
-    const declination = path.declination + time * (path.climb + time * path.bend);
-    const cosines = sqrt((1 - sineOfLatitude * sineOfLatitude) * (1 - declination * declination));
-    reach = (fromEarthsCentre - sineOfLatitude * declination) / cosines;
+    const sine = sineOfDeclinationAt(path, time);
+    const cosines = sqrt((1 - sineOfLatitude * sineOfLatitude) * (1 - sine * sine));
+    // The cosine of the hour angle (Meeus, formula 15.1).
+    reach = (fromEarthsCentre - sineOfLatitude * sine) / cosines;
     const next = (day + (side * acos(max(-1, min(1, reach)))) / TURN - path.equation) / path.pace;
     moved = abs(next - time);
     time = next;
   }
   return abs(reach) <= 1 ? path.meanNoon + time * DAY : null;
+};
+
+/** When the sun's centre is this many degrees below the horizon, before (-1) or after (1) noon. */
+export const timeBelow = (path: SunPath, latitude: number, angle: number, side: 1 | -1): number | null =>
+  crossing(path, sin(latitude * DEGREE), sin(-angle * DEGREE), side);
+
+/** The other way round: how many degrees below the horizon the sun's centre is at an instant. */
+export const depthAt = (path: SunPath, latitude: number, at: number): number => {
+  const days = (at - path.meanNoon) / DAY;
+  const [north, declination] = [latitude * DEGREE, declinationAt(path, days) * DEGREE];
+  const hourAngle = (days * path.pace + path.equation) * TURN;
+  return -asin(sin(north) * sin(declination) + cos(north) * cos(declination) * cos(hourAngle)) / DEGREE;
 };
 
 export const timesAlong = (
@@ -93,7 +122,7 @@ export const timesAlong = (
 ): SunTimes => {
   const sine = sin(latitude * DEGREE);
   const transit = -path.equation / path.pace;
-  const fromZenith = abs(latitude * DEGREE - asin(path.declination + transit * path.climb)) * (1 + PARALLAX);
+  const fromZenith = abs(latitude * DEGREE - asin(path.sineOfDeclination + transit * path.climb)) * (1 + PARALLAX);
   const shadow = asrFactor + tan(fromZenith);
   return {
     fajr: crossing(path, sine, sin(-fajrAngle * DEGREE), -1),

@@ -1,95 +1,128 @@
-import { fold } from "./fold";
+import { consonantsOf, foldedWords, keyOfWords } from "./fold";
+import { loadGazetteer, type City, type Gazetteer } from "./gazetteer";
 
-export interface City {
-  /** The usual Latin name first, then the likeliest Arabic ones, then other spellings. */
-  names: string[];
-  country: string;
-  countryName: { ar: string; en: string };
-  latitude: number;
-  longitude: number;
-  zone: string;
+export interface CityMatch {
+  city: City;
+  /** Its name is only like what was typed. */
+  isGuess: boolean;
 }
 
-interface CityData {
-  zones: string[];
-  countries: Record<string, City["countryName"]>;
-  ascii: string;
-  other: string;
-}
+/** What to look for, in which text, and what else a line must satisfy. */
+type Lookup = [lines: Gazetteer["latinKeys"], pattern: string, fits?: (index: number) => boolean];
 
 const LONGEST_QUERY = 60;
+const MOST_WORDS = 6;
+const [TOWN, METROPOLIS] = [Math.cbrt(15_000), Math.cbrt(1_000_000)];
 
-export const isArabic = (name: string): boolean => /[\u0621-\u064A]/.test(name);
+type Kind = "whole" | "begun" | "otherBegun" | "slipped" | "sounded";
 
-const parse = ({ zones, countries, ascii, other }: CityData) => {
-  const [otherLines, otherKeys] = [other.split("\n"), fold(other).split("\n")];
-  const cities = ascii.split("\n").map((line, index): City => {
-    const [country = "", latitude, longitude, zone, plain = "", ...spellings] = line.split("|");
-    const others = otherLines[index] ? otherLines[index].split("|") : [];
-    return {
-      names: others[0] && !isArabic(others[0]) ? [...others, plain, ...spellings] : [plain, ...others, ...spellings],
-      country,
-      countryName: countries[country] ?? { ar: country, en: country },
-      latitude: Number(latitude),
-      longitude: Number(longitude),
-      zone: zones[Number(zone)] ?? "UTC",
-    };
-  });
-  // Folding leaves "eg||||cairo|kairo" of a line, whose names start at the fourth bar.
-  const keys = fold(ascii)
-    .split("\n")
-    .map((line, index) => `${line.slice("eg|||".length)}|${otherKeys[index]}|`);
-  return { cities, keys };
+/** The first that finds anything is the answer. */
+const ATTEMPTS: { kinds: Kind[]; isGuess?: boolean; dropsRest?: boolean }[] = [
+  { kinds: ["whole", "begun"] },
+  { kinds: ["otherBegun"] },
+  { kinds: ["slipped"], isGuess: true },
+  // The last words may be a county or a district that we do not know.
+  { kinds: ["whole"], isGuess: true, dropsRest: true },
+  { kinds: ["sounded"], isGuess: true },
+];
+
+/** One letter wrong, missing, extra, or swapped with the next. */
+const isOneSlipApart = (a: string, b: string) => {
+  let same = 0;
+  while (same < a.length && a[same] === b[same]) same++;
+  const agree = (skipA: number, skipB: number) => a.slice(same + skipA) === b.slice(same + skipB);
+  return (
+    agree(1, 1) || agree(1, 0) || agree(0, 1) || (a[same] === b[same + 1] && a[same + 1] === b[same] && agree(2, 2))
+  );
 };
 
-let parsed: ReturnType<typeof parse> | undefined;
+/** The name from each of its words onwards. */
+const endingsOf = (name: string) => foldedWords(name).map((_, first, words) => words.slice(first).join(""));
 
-// The list is evaluated on first use, not at start-up.
-const load = () => (parsed ??= parse(require("./cities.json")));
+const areaKeys: Record<string, string[]> = {};
 
-/** Largest first. */
-export const allCities = (): City[] => load().cities;
+/** Whether the text begins the name of the state, of the country, or of one after the other. */
+const namesAreas = (text: string, areas: City["areas"]): boolean =>
+  areas.some(({ en, ar, typedAs }, index) =>
+    (areaKeys[en + typedAs] ??= [en, ar, typedAs].flatMap(endingsOf)).some(
+      (key) =>
+        key.startsWith(text) || (text.startsWith(key) && namesAreas(text.slice(key.length), areas.slice(index + 1))),
+    ),
+  );
 
-const matches = (query: string, country: string, limit: number) => {
-  const { cities, keys } = load();
-  const found = new Map<City, string>();
-  const isInCountry = ({ countryName }: City) =>
-    !country || Object.values(countryName).some((name) => fold(name).includes(country));
-  const collect = (pattern: string, usualNameOnly = false) => {
-    for (let index = 0; index < keys.length && found.size < limit; index++) {
-      const city = (usualNameOnly ? keys[index]?.startsWith(pattern) : keys[index]?.includes(pattern)) && cities[index];
-      const name =
-        city && !found.has(city) && isInCountry(city) && city.names.find((each) => `|${fold(each)}|`.includes(pattern));
-      if (name) found.set(city, name);
-    }
+/** Each list runs from the best kind of match to the worst. */
+const lookupsFor = (cities: Gazetteer, key: string): Record<Kind, Lookup[]> => {
+  const isLatin = key < "\u0600";
+  const keys = isLatin ? cities.latinKeys : cities.arabicKeys;
+  const endsName = (index: number) => Object.values(cities.cityAt(index).names).flatMap(endingsOf).includes(key);
+  const hasSlip = (pattern: RegExp) => (index: number) =>
+    !!keys
+      .at(index)
+      .match(pattern)
+      ?.some((name) => isOneSlipApart(key, name.slice(1)));
+  const [ownSlip, otherSlip] = [hasSlip(/=[^,]+/g), hasSlip(/,[^,=]+/g)];
+  // One slip leaves whole either the letters before the middle one or those after it.
+  const middle = (key.length - 1) >> 1;
+  const [head, tail] = [key.slice(0, middle), key.slice(middle + 1)];
+  const sounds = consonantsOf(key);
+  const soundsAlike: Lookup = [
+    cities.consonants,
+    `\n${sounds}\n`,
+    (index) => !isLatin || sounds.length > 4 || keys.at(index)[1] === key[0],
+  ];
+  const when = (isLongEnough: boolean, ...lookups: Lookup[]) => (isLongEnough ? lookups : []);
+
+  return {
+    whole: [
+      [keys, `=${key},`, (index) => cities.sizeOf(index) >= TOWN],
+      [keys, `,${key},`, (index) => cities.sizeOf(index) >= METROPOLIS],
+      [keys, `=${key},`],
+      [keys, `,${key},`],
+    ],
+    begun: [[keys, `=${key}`], ...when(key.length > 3, [keys, `${key},`, endsName])],
+    otherBegun: [[keys, `,${key}`]],
+    slipped: when(
+      key.length > 3,
+      [keys, `=${key.replace(/^([ae]l|مدينه)/, "")},`],
+      [cities.consonants, soundsAlike[1], ownSlip],
+      [keys, `=${head}`, ownSlip],
+      [keys, `${tail},`, ownSlip],
+      [keys, `,${head}`, otherSlip],
+      ...when(sounds.length > (isLatin ? 2 : 4), soundsAlike),
+    ),
+    sounded: when(sounds.length > 2, soundsAlike),
   };
-  // From the best kind of match to the worst. Within a kind, larger cities come first.
-  collect(`|${query}|`, true);
-  if (isArabic(query)) collect(`|${query}|`);
-  collect(`|${query}`, true);
-  collect(`|${query}|`);
-  collect(`|${query}`);
-  collect(query.replace(/^(ال|al|el)(?=...)/, ""));
-  return [...found].map(([city, name]) => ({ city, name }));
 };
 
-/** The best matches for "Tripoli" or "Tripoli, Lebanon", each with the name that matched. */
-export const searchCities = (typed: string, limit: number) => {
-  const words = typed
-    .slice(0, LONGEST_QUERY)
-    .split(/[\s,،|]+/)
-    .map(fold);
-  // Words at the end that match no city are tried as its country, and then left out.
-  for (let count = words.length; count > 0; count--) {
-    const [query, country] = [words.slice(0, count).join(""), words.slice(count).join("")];
-    for (const within of query.length < 2 ? [] : new Set([country, ""])) {
-      const found = matches(query, within, limit);
-      if (found.length) return found;
+/** The best matches for "Rochester" or "Rochester, Minnesota". Within a kind of match, larger cities come first. */
+export const matchCities = (cities: Gazetteer, typed: string, limit: number): CityMatch[] => {
+  const query = typed.trim().slice(0, LONGEST_QUERY);
+  const words = query.length < 2 ? [] : foldedWords(query).slice(0, MOST_WORDS);
+  const beforeComma = foldedWords(query.split(/[,،]/)[0] ?? "").length || words.length;
+
+  for (const { kinds, isGuess = false, dropsRest } of ATTEMPTS) {
+    // The first words are taken for the city, and the rest for where it is.
+    for (let count = Math.min(words.length, beforeComma); count > 0; count--) {
+      const lookups = lookupsFor(cities, keyOfWords(words.slice(0, count)) || words.join(""));
+      const rest = dropsRest ? "" : words.slice(count).join("");
+      const regions = rest ? new Set(cities.regions.filter(({ areas }) => namesAreas(rest, areas))) : null;
+      if (regions?.size === 0) continue;
+
+      const found: number[] = [];
+      for (const [lines, pattern, fits] of kinds.flatMap((kind) => lookups[kind])) {
+        const accepts = (index: number) =>
+          !found.includes(index) && (!regions || regions.has(cities.regionOf(index))) && (!fits || fits(index));
+        if (found.length < limit) found.push(...lines.holding(pattern, limit - found.length, accepts));
+      }
+      if (found.length) return found.map((index) => ({ city: cities.cityAt(index), isGuess }));
     }
   }
   return [];
 };
 
+export const searchCities = async (typed: string, limit: number): Promise<CityMatch[]> =>
+  matchCities(await loadGazetteer(), typed, limit);
+
 /*
-The bundled cities, and a forgiving search over their names in Arabic and Latin letters.
+A forgiving search over the cities' names, in Arabic, Urdu, Persian and Latin letters.
 */

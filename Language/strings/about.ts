@@ -23,7 +23,8 @@ export const about = bilingual(
     adhkarText:
       "Each names its source. The English translation and the transliteration were made by an AI model, and no scholar has reviewed the collection.",
     cities: "Cities: GeoNames",
-    citiesText: "Under Creative Commons Attribution. Country names and the Umm al-Qura table are from Unicode.",
+    citiesText:
+      "Under Creative Commons Attribution. The Arabic names of towns, and the names of states, are model-labelled. Country names and the Umm al-Qura table are from Unicode.",
     fonts: "Fonts: Amiri and IBM Plex Sans Arabic",
     fontsText: "Under the SIL Open Font License.",
     design: "Design: after Learn Quran",
@@ -52,7 +53,8 @@ export const about = bilingual(
     adhkarText:
       "مع كل ذكر تخريجه. الترجمة الإنجليزية وكتابة النطق بالحروف اللاتينية من إعداد نموذج ذكاء اصطناعي، ولم يراجع المجموعةَ أحد من أهل العلم.",
     cities: "المدن: جيونيمز",
-    citiesText: "برخصة المشاع الإبداعي (نَسب المُصنَّف). وأسماء البلدان وجدول أم القرى من يونيكود.",
+    citiesText:
+      "برخصة المشاع الإبداعي (نَسب المُصنَّف). أسماء المدن بالعربية وأسماء الأقاليم من وضع نموذج ذكاء اصطناعي، وأسماء البلدان وجدول أم القرى من يونيكود.",
     fonts: "الخطوط: أميري وآي بي إم بلكس",
     fontsText: "برخصة الخطوط المفتوحة.",
     design: "التصميم: مستوحى من «تعلّم القرآن»",

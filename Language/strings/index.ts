@@ -12,6 +12,8 @@ export { home } from "./home";
 export { iqama } from "./iqama";
 export { khatma } from "./khatma";
 export { methods } from "./methods";
+export { moon } from "./moon";
+export { mosque } from "./mosque";
 export { onboarding } from "./onboarding";
 export { pause } from "./pause";
 export { picker } from "./picker";

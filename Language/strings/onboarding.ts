@@ -9,7 +9,6 @@ export const onboarding = bilingual(
     place: "Where do you pray?",
     placeText: "Prayer times are worked out on your phone. Your location never leaves it.",
     method: "Today’s times",
-    methodText: "This is the usual method where you are. You can match your mosque to the minute in Settings.",
     access: "Screen Time",
     accessTitle: "Let Mawqut block apps",
     accessText:
@@ -35,7 +34,6 @@ export const onboarding = bilingual(
     place: "أين تصلّي؟",
     placeText: "تُحسب المواقيت على هاتفك، ولا يغادره موقعك أبدًا.",
     method: "مواقيت اليوم",
-    methodText: "هذه هي الطريقة المعتادة في بلدك. ويمكنك مطابقة توقيت مسجدك بالدقيقة من الإعدادات.",
     access: "مدة استخدام الجهاز",
     accessTitle: "اسمح لموقوت بحجب التطبيقات",
     accessText: "يتولى النظام الحجب، فلا يرى موقوت التطبيقات التي تختارها ولا كيف تستخدمها، ويمكنك دائمًا إنهاء الحجب.",

@@ -3,11 +3,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePalette } from "../Components/hooks/appContext";
 import AccessNotice from "../Components/Notices/AccessNotice";
+import CompareNotice from "../Components/Notices/CompareNotice";
 import DamageNotice from "../Components/Notices/DamageNotice";
 import LapseNotice from "../Components/Notices/LapseNotice";
+import MoonNotice from "../Components/Notices/MoonNotice";
 import PauseNotice from "../Components/Notices/PauseNotice";
 import PlaceNotice from "../Components/Notices/PlaceNotice";
 import SyncNotice from "../Components/Notices/SyncNotice";
+import TimesChangedNotice from "../Components/Notices/TimesChangedNotice";
 import Sheet, { sheetContent } from "../Components/Ui/Sheet";
 import GapNotice from "./GapNotice";
 import Headline from "./Headline";
@@ -33,6 +36,9 @@ const HomePage = () => {
           <VoidAppsNotice />
           <GapNotice />
           <PlaceNotice />
+          <TimesChangedNotice />
+          <MoonNotice />
+          <CompareNotice />
           <PauseNotice />
           <LapseNotice />
           <SeasonNotice />

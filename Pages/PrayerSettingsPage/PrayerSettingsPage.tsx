@@ -1,29 +1,42 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectTimetable } from "../../Redux/selectors/timetable";
-import { MAX_ADJUSTMENT, settingsChanged } from "../../Redux/slices/settings";
-import { NIGHT_RULES, TIME_NAMES } from "../../Timekeeping/methods";
+import { selectShownDay, selectTimetable } from "../../Redux/selectors/timetable";
+import { settingsChanged } from "../../Redux/slices/settings";
+import { MAX_ADJUSTMENT, NIGHT_RULES, TIME_NAMES } from "../../Timekeeping/methods";
+import { hasAdjustments } from "../../Timekeeping/prayerTimes";
 import Dropdown from "../Components/Forms/Dropdown";
 import SignedStepper from "../Components/Forms/SignedStepper";
 import { useWording } from "../Components/hooks/appContext";
-import { useToday } from "../Components/hooks/useToday";
+import MethodAdvice from "../Components/Place/MethodAdvice";
 import MethodFields from "../Components/Place/MethodFields";
 import TodaysTimes from "../Components/Place/TodaysTimes";
 import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
 import Button from "../Components/Ui/Button";
 import Hint from "../Components/Ui/Hint";
+import Icon from "../Components/Ui/Icon";
+import Row from "../Components/Ui/Row";
 import Section from "../Components/Ui/Section";
 
 const PrayerSettingsPage = ({ navigation }: PageProps<"PrayerSettings">) => {
   const dispatch = useAppDispatch();
   const { t, time } = useWording();
-  const today = useToday();
+  const shown = useAppSelector(selectShownDay);
   const timetable = useAppSelector(selectTimetable);
   const { adjustments, nightRule } = useAppSelector(({ settings }) => settings);
 
   return (
     <Page title={t("prayerTimes.title")} header={timetable && <TodaysTimes />} onBack={navigation.goBack}>
+      <MethodAdvice />
       <MethodFields />
+      {timetable && (
+        <Row
+          star="mosque"
+          title={t("mosque.title")}
+          detail={t("mosque.detail")}
+          end={<Icon name="chevron-right" />}
+          onPress={() => navigation.navigate("MatchMosque")}
+        />
+      )}
       {timetable && (
         <Section icon="tune-variant" title={t("prayerTimes.adjust")}>
           <Hint>{t("prayerTimes.adjustHint", { limit: MAX_ADJUSTMENT })}</Hint>
@@ -31,13 +44,13 @@ const PrayerSettingsPage = ({ navigation }: PageProps<"PrayerSettings">) => {
             <SignedStepper
               key={name}
               label={t(`worship.${name}`)}
-              detail={time(timetable(today)[name])}
+              detail={time(timetable(shown)[name])}
               value={adjustments[name] ?? 0}
               limit={MAX_ADJUSTMENT}
               onChange={(minutes) => dispatch(settingsChanged({ adjustments: { ...adjustments, [name]: minutes } }))}
             />
           ))}
-          {Object.values(adjustments).some(Boolean) && (
+          {hasAdjustments(adjustments) && (
             <Button
               kind="quiet"
               label={t("prayerTimes.clearAdjustments")}

@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { useCompass } from "./useCompass";
 import Dial from "./Dial";
 
+import { useAppDispatch } from "../../Redux/hooks";
+import { findPlace } from "../../Redux/thunks/travel";
 import { SPACE } from "../../Theme";
 import { turnBetween } from "../../Timekeeping/globe";
 import { useServices, useWording } from "../Components/hooks/appContext";
@@ -18,7 +20,8 @@ interface CompassProps {
 
 const Compass = ({ qibla }: CompassProps) => {
   const { t } = useWording();
-  const { location, device } = useServices();
+  const dispatch = useAppDispatch();
+  const { device } = useServices();
   const [wasRefused, setWasRefused] = useState(false);
   const reading = useCompass(qibla);
   const live = typeof reading === "object" ? reading : undefined;
@@ -28,7 +31,11 @@ const Compass = ({ qibla }: CompassProps) => {
   const guidance = live && t(`qibla.${live.isPoor ? "poor" : live.isAligned ? "aligned" : side}`);
   useAnnouncement(guidance);
 
-  const ask = async () => setWasRefused(!(await location.requestPermission()));
+  const ask = () =>
+    dispatch(findPlace()).then(
+      (fix) => setWasRefused(!fix),
+      () => setWasRefused(false),
+    );
 
   return (
     <>
@@ -62,7 +69,7 @@ const Compass = ({ qibla }: CompassProps) => {
   );
 };
 
-const styles = StyleSheet.create({ compass: { flexGrow: 1, justifyContent: "center", gap: SPACE.m } });
+const styles = StyleSheet.create({ compass: { flexGrow: 1, gap: SPACE.m, paddingTop: SPACE.s } });
 
 export default Compass;
 

@@ -11,16 +11,17 @@ import Compass from "./Compass";
 const CLOSE_KM = 15;
 
 const QiblaPage = ({ navigation }: PageProps<"Qibla">) => {
-  const { t } = useWording();
+  const { t, joined } = useWording();
   // Someone who keeps their home's times on a journey still prays from where they stand.
   const here = useAppSelector(({ travel, settings }) => travel.fix ?? settings.place);
   const hasFix = useAppSelector(({ travel }) => !!travel.fix);
+  const from = useAppSelector(({ settings }) => !hasFix && settings.place?.cityName);
   const kilometres = here ? Math.round(kilometresBetween(here, KAABA)) : 0;
 
   return (
     <Page
       title={t("qibla.title")}
-      subtitle={kilometres ? t("qibla.distance", { kilometres }) : undefined}
+      subtitle={joined(from, kilometres > 0 && t("qibla.distance", { kilometres }))}
       onBack={navigation.goBack}
     >
       {!hasFix && <PlaceNotice />}

@@ -1,6 +1,6 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { MAX_HIJRI_OFFSET, settingsChanged } from "../../Redux/slices/settings";
-import { hijriDateFor } from "../../Timekeeping/hijri";
+import { settingsChanged } from "../../Redux/slices/settings";
+import { hijriDateFor, MAX_HIJRI_OFFSET } from "../../Timekeeping/hijri";
 import SignedStepper from "../Components/Forms/SignedStepper";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";

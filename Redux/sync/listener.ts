@@ -12,6 +12,7 @@ import { clockCaughtUp, clockCorrected } from "../slices/timeline";
 import type { RootState } from "../state";
 import { readClock } from "../thunks/clock";
 import { noted } from "../thunks/errors";
+import { reviewFirstDefaults } from "../thunks/firstDefaults";
 import { publishLifts } from "../thunks/lifts";
 import type { AppDispatch } from "../thunks/thunk";
 import { advance, cachePrayerTimes, endSpentRules } from "./advance";
@@ -99,6 +100,10 @@ export const syncListener = () => {
       await delay(REMINDERS_SETTLE);
       await dispatch(publishReminders());
     },
+  );
+  follow(
+    ({ settings }) => [settings.hasFirstDefaults],
+    ({ dispatch }) => dispatch(reviewFirstDefaults()),
   );
 
   return {

@@ -1,64 +1,72 @@
-import { withTimeout } from "../../Services/withTimeout";
-import { HOUR, SECOND } from "../../Timekeeping/days";
-import { nameOfPlace, usualCalculationAt } from "../../Timekeeping/places";
+import { loadGazetteer, type Names } from "../../Content/Cities/gazetteer";
+import { defaultsIn } from "../../Timekeeping/countries";
+import { isSameTown } from "../../Timekeeping/globe";
+import { namesOfPlace, surveyOf } from "../../Timekeeping/places";
+import { hasAdjustments } from "../../Timekeeping/prayerTimes";
 import type { Coordinates } from "../../Timekeeping/timetable";
-import { selectDistantFix } from "../selectors/travel";
+import { selectPhoneNow } from "../selectors/travel";
 import { selectWording } from "../selectors/wording";
-import { settingsChanged, type SavedPlace } from "../slices/settings";
-import { located } from "../slices/travel";
+import { settingsChanged, type Settings, type Tuning } from "../slices/settings";
 import type { AppThunk } from "./thunk";
 
-const FIX_DEADLINE = 15 * SECOND;
+/** With neither a typed name nor a city's, it takes those of the town that it lies in. */
+export type ChosenPlace = Coordinates & { cityName?: string; names?: Names };
 
-const rounded = (degrees: number) => Number(degrees.toFixed(4));
+type Survey = ReturnType<typeof surveyOf>;
 
-const takeFix =
-  (): AppThunk<Promise<Coordinates>> =>
-  async (dispatch, getState, { location, clock }) => {
-    const { latitude, longitude } = await withTimeout(FIX_DEADLINE, location.locate());
-    const fix = { latitude: rounded(latitude), longitude: rounded(longitude) };
-    dispatch(located({ fix, at: clock.now(), zone: getState().clock.zone }));
-    return fix;
+const PLACES_REMEMBERED = 20;
+const WITHOUT_A_PLACE = { method: "MWL", asrSchool: "standard" };
+
+/** What was tuned to a mosque stays with its town. A method or school that the user chose goes with them. */
+const tuningAfterMove = (settings: Settings, from: Survey | null, to: Survey): Partial<Settings> => {
+  const { method, isMethodLocal, asrSchool, nightRule, customAngles, adjustments } = settings;
+  const tuning: Tuning = { method, isMethodLocal, asrSchool, nightRule, customAngles, adjustments };
+  const isAt = (place: Survey | null, tuned: Settings["tunedPlaces"][number]) =>
+    tuned.country === place?.country && isSameTown(tuned, place);
+
+  const left = from && (isMethodLocal || hasAdjustments(adjustments)) ? [from] : [];
+  const tunedPlaces = [
+    ...left.map(({ latitude, longitude, country }) => ({ latitude, longitude, country, tuning })),
+    ...settings.tunedPlaces.filter((tuned) => !isAt(from, tuned)),
+  ].slice(0, PLACES_REMEMBERED);
+
+  const [before, usual] = [from ? defaultsIn(from) : WITHOUT_A_PLACE, defaultsIn(to)];
+  const isSettlingIn = !from || !settings.isOnboarded;
+  return {
+    tunedPlaces,
+    method: isMethodLocal || method === before.method ? usual.method : method,
+    asrSchool: isSettlingIn && asrSchool === before.asrSchool ? usual.asrSchool : asrSchool,
+    nightRule: isMethodLocal ? "angle" : nightRule,
+    isMethodLocal: false,
+    adjustments: {},
+    ...tunedPlaces.find((tuned) => isAt(to, tuned))?.tuning,
   };
-
-/** Where the phone is, with a name. Null if the user refuses; rejects if no fix comes in time. */
-export const findPlace =
-  (): AppThunk<Promise<SavedPlace | null>> =>
-  async (dispatch, getState, { location }) => {
-    const fix = selectDistantFix(getState()) ?? ((await location.requestPermission()) && (await dispatch(takeFix())));
-    return fix ? { ...fix, cityName: nameOfPlace(fix, selectWording(getState())) } : null;
-  };
-
-/** Notes where the phone is now, so that Home asks again only after another journey. */
-export const keepPlace = (): AppThunk => (dispatch, getState) => {
-  const { clock, travel, settings } = getState();
-  dispatch(settingsChanged({ lastSeen: { zone: clock.zone, fix: travel.fix ?? settings.lastSeen?.fix ?? null } }));
 };
 
-/** The first place brings its country's method and Asr school. Later, the method follows unless the user chose another. */
 export const choosePlace =
-  (place: SavedPlace): AppThunk =>
-  (dispatch, getState) => {
-    const { place: before, method, isOnboarded } = getState().settings;
-    const usual = usualCalculationAt(place);
-    const follows = before && usualCalculationAt(before).method === method;
-    dispatch(settingsChanged({ place, ...(before && isOnboarded ? follows && { method: usual.method } : usual) }));
-    dispatch(keepPlace());
-  };
-
-/** At most one fix an hour, only with the app in front, and never with a prompt. */
-export const checkForTravel =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { location, device }) => {
-    const { settings, travel, clock } = getState();
-    const isFresh = Math.abs(clock.now - travel.at) < HOUR && travel.zone === clock.zone;
-    if (!settings.place || isFresh || device.presence() === "background") return;
-    dispatch(located({ fix: null, at: clock.now, zone: clock.zone }));
-    await Promise.allSettled([
-      location.isPermitted().then((isPermitted) => (isPermitted ? dispatch(takeFix()) : null)),
-    ]);
+  (chosen: ChosenPlace): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const cities = await loadGazetteer();
+    const { settings, clock } = getState();
+    const from = settings.place && surveyOf(cities, settings.place, settings.place.zone);
+    const to = surveyOf(cities, chosen, clock.zone);
+    const names = chosen.cityName ? undefined : (chosen.names ?? namesOfPlace(cities, chosen));
+    const place = {
+      ...to,
+      ...(names && { names }),
+      cityName: names?.[selectWording(getState()).language] ?? chosen.cityName ?? "",
+      isCompared: !!settings.place?.isCompared && isSameTown(settings.place, to),
+    };
+    dispatch(
+      settingsChanged({
+        ...tuningAfterMove(settings, from, to),
+        place,
+        lastSeen: selectPhoneNow(getState()),
+        replacedDefault: null,
+      }),
+    );
   };
 
 /*
-Finding, choosing and keeping the place that prayer times are for.
+Choosing the place that prayer times are for.
 */

@@ -5,9 +5,9 @@ import { accessRead } from "../slices/access";
 import { reminderPermissionRead } from "../slices/sync";
 import { readClock } from "./clock";
 import { noted } from "./errors";
-import { checkForTravel } from "./place";
 import { applyEntitlement } from "./subscription";
 import type { AppThunk } from "./thunk";
+import { checkForTravel } from "./travel";
 
 /** Asks what may have changed while the app was away. A service that does not answer leaves the stored value. */
 export const wake =

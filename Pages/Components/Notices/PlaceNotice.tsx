@@ -1,6 +1,7 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectHasTravelled } from "../../../Redux/selectors/travel";
-import { choosePlace, findPlace, keepPlace } from "../../../Redux/thunks/place";
+import { choosePlace } from "../../../Redux/thunks/place";
+import { findPlace, keepPlace } from "../../../Redux/thunks/travel";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
 import { announcePlace } from "../Place/announcePlace";
@@ -19,7 +20,7 @@ const PlaceNotice = () => {
   const update = async () => {
     const found = await dispatch(findPlace()).catch(() => null);
     if (!found) return navigate("Location");
-    dispatch(choosePlace(found));
+    await dispatch(choosePlace(found));
     dispatch(announcePlace());
   };
 

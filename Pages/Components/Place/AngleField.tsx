@@ -2,7 +2,8 @@ import { useState } from "react";
 
 import { parseNumber } from "../../../Language/numbers";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
-import { ANGLES, settingsChanged, type Settings } from "../../../Redux/slices/settings";
+import { settingsChanged, type Settings } from "../../../Redux/slices/settings";
+import { ANGLES } from "../../../Timekeeping/methods";
 import Field from "../Forms/Field";
 import { useWording } from "../hooks/appContext";
 

@@ -1,22 +1,38 @@
-import { useState } from "react";
-import { Keyboard, View } from "react-native";
+import { useMemo, useState } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
 
-import { allCities, searchCities } from "../../../Content/Cities/cities";
-import type { SavedPlace } from "../../../Redux/slices/settings";
+import { matchCities } from "../../../Content/Cities/cities";
+import { loadGazetteer, type City } from "../../../Content/Cities/gazetteer";
+import { SPACE } from "../../../Theme";
 import Field from "../Forms/Field";
 import { useWording } from "../hooks/appContext";
+import { useLoaded } from "../hooks/useLoaded";
+import Button from "../Ui/Button";
+import Hint from "../Ui/Hint";
 import Row from "../Ui/Row";
 
 interface CitySearchProps {
-  onChosen: (place: SavedPlace) => void;
+  onChosen: (city: City) => void;
 }
 
 const RESULTS = 6;
 
 const CitySearch = ({ onChosen }: CitySearchProps) => {
   const { t, n, language, joined } = useWording();
+  const { value: cities, hasFailed, retry } = useLoaded(loadGazetteer);
   const [query, setQuery] = useState("");
-  const results = searchCities(query, RESULTS);
+  const results = useMemo(() => (cities ? matchCities(cities, query, RESULTS) : []), [cities, query]);
+  const isUnanswered = query.trim().length > 2 && !results.length;
+
+  const rows = results.map(({ city }) => ({
+    city,
+    title: city.names[language],
+    where: joined(
+      ...city.areas
+        .filter(({ en }, index) => en !== city.names.en || index === city.areas.length - 1)
+        .map((area) => area[language]),
+    ),
+  }));
 
   return (
     <View>
@@ -24,27 +40,32 @@ const CitySearch = ({ onChosen }: CitySearchProps) => {
         label={t("place.search")}
         value={query}
         onChangeText={setQuery}
-        onFocus={() => void allCities()}
         autoCorrect={false}
         returnKeyType="search"
-        problem={query.trim().length > 1 && !results.length && t("place.noCity")}
+        problem={hasFailed ? t("place.listFailed") : isUnanswered && cities && t("place.noCity")}
       />
-      {results.map(({ name, city: { latitude, longitude, country, countryName } }, index) => {
-        const hasNamesake = results.filter((other) => other.name === name && other.city.country === country).length > 1;
+      {hasFailed && <Button kind="quiet" label={t("common.tryAgain")} onPress={retry} />}
+      {isUnanswered && !cities && !hasFailed && <Hint style={styles.note}>{t("common.loading")}</Hint>}
+      {results[0]?.isGuess && <Hint style={styles.note}>{t("place.guesses")}</Hint>}
+      {rows.map(({ city, title, where }, index) => {
+        const hasNamesake = rows.some((other) => other.city !== city && other.title === title && other.where === where);
+        const position = hasNamesake && `\u2066${n(city.latitude.toFixed(1))}° ${n(city.longitude.toFixed(1))}°\u2069`;
         const choose = () => {
           Keyboard.dismiss();
-          setQuery("");
-          onChosen({ cityName: name, latitude, longitude });
+          onChosen(city);
         };
-        const position = hasNamesake && `\u2066${n(latitude.toFixed(1))}° ${n(longitude.toFixed(1))}°\u2069`;
-        return <Row key={index} title={name} detail={joined(countryName[language], position)} onPress={choose} />;
+        return (
+          <Row key={index} star="map-marker-outline" title={title} detail={joined(where, position)} onPress={choose} />
+        );
       })}
     </View>
   );
 };
 
+const styles = StyleSheet.create({ note: { marginTop: SPACE.s } });
+
 export default CitySearch;
 
 /*
-Finds a city as its name is typed. The list loads when the field is first touched.
+Finds a city as its name is typed.
 */

@@ -1,6 +1,7 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { settingsChanged } from "../../../Redux/slices/settings";
-import { ASR_SCHOOLS, METHODS } from "../../../Timekeeping/methods";
+import { methodsNear } from "../../../Timekeeping/countries";
+import { ASR_SCHOOLS } from "../../../Timekeeping/methods";
 import Chips from "../Forms/Chips";
 import Dropdown from "../Forms/Dropdown";
 import { useWording } from "../hooks/appContext";
@@ -10,14 +11,18 @@ import AngleField from "./AngleField";
 const MethodFields = () => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
-  const { method, asrSchool } = useAppSelector(({ settings }) => settings);
+  const { method, asrSchool, place } = useAppSelector(({ settings }) => settings);
+  const offered = methodsNear(place);
+  const methods = offered.includes(method) ? offered : [method, ...offered];
   return (
     <>
       <Dropdown
         label={t("prayerTimes.method")}
-        options={METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
+        options={methods.map((value) => ({ value, label: t(`methods.${value}`) }))}
         value={method}
-        onChange={(chosen) => dispatch(settingsChanged({ method: chosen }))}
+        onChange={(chosen) =>
+          dispatch(settingsChanged({ method: chosen, isMethodLocal: false, replacedDefault: null }))
+        }
       />
       {method === "Custom" && (
         <>

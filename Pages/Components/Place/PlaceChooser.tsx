@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
-import type { SavedPlace } from "../../../Redux/slices/settings";
-import { choosePlace, findPlace } from "../../../Redux/thunks/place";
+import { choosePlace, type ChosenPlace } from "../../../Redux/thunks/place";
+import { findPlace } from "../../../Redux/thunks/travel";
 import { useWording } from "../hooks/appContext";
 import { useAttempt } from "../hooks/useAttempt";
 import { useIsMounted } from "../hooks/useIsMounted";
@@ -12,42 +12,49 @@ import CitySearch from "./CitySearch";
 import PlaceFields from "./PlaceFields";
 
 interface PlaceChooserProps {
-  onChosen: (place: SavedPlace) => void;
+  onChosen: () => void;
 }
 
 const PlaceChooser = ({ onChosen }: PlaceChooserProps) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const saved = useAppSelector(({ settings }) => settings.place);
-  const [draft, setDraft] = useState({ place: saved, version: saved ? 1 : 0 });
+  const [isTyping, setIsTyping] = useState(!!saved);
   const [status, attempt] = useAttempt();
+  const [choice, attemptChoice] = useAttempt();
   const isMounted = useIsMounted();
 
-  const edit = (place: SavedPlace | null) => setDraft({ place, version: draft.version + 1 });
-  const choose = (place: SavedPlace) => {
-    dispatch(choosePlace(place));
-    onChosen(place);
-  };
+  const choose = (place: ChosenPlace) =>
+    attemptChoice(async () => {
+      await dispatch(choosePlace(place));
+      if (isMounted()) onChosen();
+    });
   const locate = async () => {
     const place = await dispatch(findPlace());
-    if (place && isMounted()) choose(place);
+    if (place && isMounted()) await choose(place);
   };
 
   return (
     <>
       <Button
-        kind={draft.version ? "plain" : "main"}
+        kind={isTyping ? "plain" : "main"}
         icon="crosshairs-gps"
         label={t("place.useMine")}
         busy={status === "busy"}
         onPress={() => attempt(locate)}
       />
-      <Problem text={(status === "done" && t("place.denied")) || (status === "failed" && t("place.noFix"))} />
-      <CitySearch onChosen={edit} />
-      {draft.version ? (
-        <PlaceFields key={draft.version} initial={draft.place} onChosen={choose} />
+      <Problem
+        text={
+          choice === "failed"
+            ? t("place.listFailed")
+            : (status === "done" && choice === "idle" && t("place.denied")) || (status === "failed" && t("place.noFix"))
+        }
+      />
+      <CitySearch onChosen={choose} />
+      {isTyping ? (
+        <PlaceFields initial={saved} onChosen={choose} />
       ) : (
-        <Button kind="quiet" label={t("place.manual")} onPress={() => edit(null)} />
+        <Button kind="quiet" label={t("place.manual")} onPress={() => setIsTyping(true)} />
       )}
     </>
   );

@@ -1,31 +1,36 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
-import { countCharacters } from "../../../Language/characters";
+import { loadGazetteer } from "../../../Content/Cities/gazetteer";
+import { countCharacters, trimTyped } from "../../../Language/characters";
 import { parseAxis, parsePair, type Axis } from "../../../Language/coordinates";
 import type { SavedPlace } from "../../../Redux/slices/settings";
-import { nameOfPlace } from "../../../Timekeeping/places";
+import type { ChosenPlace } from "../../../Redux/thunks/place";
+import { kilometresBetween } from "../../../Timekeeping/globe";
+import { namesOfPlace } from "../../../Timekeeping/places";
 import Field from "../Forms/Field";
 import { useWording } from "../hooks/appContext";
+import { useLoaded } from "../hooks/useLoaded";
 import ZoneNotice from "../Notices/ZoneNotice";
 import Button from "../Ui/Button";
 import Hint from "../Ui/Hint";
 
 interface PlaceFieldsProps {
   initial: SavedPlace | null;
-  onChosen: (place: SavedPlace) => void;
+  onChosen: (place: ChosenPlace) => void;
 }
 
 const NAME_LIMIT = 60;
+const SAME_SPOT_KM = 2;
 const RANGES = { latitude: { limit: 90, example: 21.42 }, longitude: { limit: 180, example: 39.83 } };
 
 const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
-  const wording = useWording();
-  const { t, n } = wording;
+  const { t, n, language } = useWording();
+  const cities = useLoaded(loadGazetteer).value;
   const textsOf = (pair: Record<Axis, number> | null) => ({
     latitude: n(pair?.latitude ?? ""),
     longitude: n(pair?.longitude ?? ""),
   });
-  const [name, setName] = useState(initial?.cityName ?? "");
+  const [typedName, setTypedName] = useState<string | null>(null);
   const [texts, setTexts] = useState(textsOf(initial));
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
@@ -36,7 +41,17 @@ const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
   };
   const { latitude, longitude } = values;
   const coordinates = latitude !== null && longitude !== null && { latitude, longitude };
-  const isNameLong = countCharacters(name.trim()) > NAME_LIMIT;
+  const hasMoved = !initial || (!!coordinates && kilometresBetween(initial, coordinates) > SAME_SPOT_KM);
+  const found = useMemo(
+    () =>
+      hasMoved && cities && latitude !== null && longitude !== null
+        ? namesOfPlace(cities, { latitude, longitude })
+        : undefined,
+    [cities, hasMoved, latitude, longitude],
+  );
+  const name = typedName ?? (hasMoved ? found?.[language] : initial?.cityName) ?? "";
+  const names = hasMoved ? found : initial?.names;
+  const isNameLong = countCharacters(trimTyped(name)) > NAME_LIMIT;
 
   const type = (axis: Axis, text: string) => {
     const isKeystroke = text.slice(0, -1) === texts[axis] || text === texts[axis].slice(0, -1);
@@ -46,7 +61,10 @@ const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
   const submit = () => {
     setWasSubmitted(true);
     if (coordinates && !isNameLong)
-      onChosen({ ...coordinates, cityName: name.trim() || nameOfPlace(coordinates, wording) });
+      onChosen({
+        ...coordinates,
+        ...(trimTyped(name) === names?.[language] ? { names } : { cityName: trimTyped(name) }),
+      });
   };
 
   return (
@@ -54,7 +72,7 @@ const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
       <Field
         label={t("place.name")}
         value={name}
-        onChangeText={setName}
+        onChangeText={setTypedName}
         problem={isNameLong && t("editor.longName", { limit: NAME_LIMIT })}
       />
       {(["latitude", "longitude"] as const).map((axis) => (
@@ -78,5 +96,5 @@ const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
 export default PlaceFields;
 
 /*
-A place's name and coordinates, as typed. Without a name it takes the nearest city's.
+A place's name and coordinates, as typed. The name follows the coordinates until the user types one.
 */

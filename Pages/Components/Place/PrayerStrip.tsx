@@ -13,16 +13,18 @@ interface PrayerStripProps {
   date: Day;
   times: PrayerTimes;
   marked?: Prayer;
+  note?: string | false;
   above?: (prayer: Prayer) => ReactNode;
 }
 
-const PrayerStrip = ({ date, times, marked, above }: PrayerStripProps) => {
+const PrayerStrip = ({ date, times, marked, note, above }: PrayerStripProps) => {
   const { sheet } = usePalette();
   const { t, shortTime, list } = useWording();
   const estimated = PRAYERS.filter((prayer) => times.estimated.includes(prayer)).map((prayer) =>
     t(`worship.${prayer}`),
   );
   const notes = [
+    note,
     estimated.length > 0 && t("prayerTimes.estimated", { prayers: list(estimated) }),
     times.ramadanIsha && t("prayerTimes.ramadanIsha"),
   ].filter(Boolean);

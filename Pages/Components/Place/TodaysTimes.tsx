@@ -1,20 +1,29 @@
 import { useAppSelector } from "../../../Redux/hooks";
-import { selectNextPrayer, selectTimetable } from "../../../Redux/selectors/timetable";
+import { selectNextPrayer, selectShownDay, selectTimetable } from "../../../Redux/selectors/timetable";
+import { useWording } from "../hooks/appContext";
 import { useToday } from "../hooks/useToday";
 import PrayerStrip from "./PrayerStrip";
 
 const TodaysTimes = () => {
+  const { t } = useWording();
   const today = useToday();
+  const shown = useAppSelector(selectShownDay);
   const timetable = useAppSelector(selectTimetable);
-  const marked = useAppSelector((state) => {
-    const next = selectNextPrayer(state);
-    return next?.date === today ? next.prayer : undefined;
-  });
-  return timetable && <PrayerStrip date={today} times={timetable(today)} marked={marked} />;
+  const marked = useAppSelector((state) => selectNextPrayer(state)?.prayer);
+  return (
+    timetable && (
+      <PrayerStrip
+        date={shown}
+        times={timetable(shown)}
+        marked={marked}
+        note={shown > today && t("prayerTimes.tomorrows")}
+      />
+    )
+  );
 };
 
 export default TodaysTimes;
 
 /*
-Today's prayer times, with the next one marked.
+The times of the day that the next prayer belongs to, with that prayer marked.
 */

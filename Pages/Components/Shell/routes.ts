@@ -23,6 +23,7 @@ export type Routes = Record<Tab, undefined> & {
   Ramadan: undefined;
   Location: undefined;
   PrayerSettings: undefined;
+  MatchMosque: undefined;
   Qibla: undefined;
   Alerts: undefined;
   Appearance: undefined;

@@ -3,13 +3,14 @@ import { migrateDaily } from "./format2/daily";
 import { migrateOccurrences } from "./format2/occurrences";
 import { migrateQuran } from "./format2/quran";
 import { migrateRules } from "./format2/rules";
+import { migrateSettings } from "./format2/settings";
 import type { Migration } from "./migration";
 
 /** The steps that lead to each format from the one before. */
 export type Migrations = Record<number, Migration[]>;
 
 export const MIGRATIONS: Migrations = {
-  2: [migrateQuran, migrateDaily, migrateOccurrences, migrateRules],
+  2: [migrateSettings, migrateQuran, migrateDaily, migrateOccurrences, migrateRules],
 };
 
 export const latestFormat = (migrations: Migrations): number => Math.max(...Object.keys(migrations).map(Number));
