@@ -6,10 +6,22 @@ import { selectActiveBlocks } from "../../Redux/selectors/blocks";
 import { selectIsDone } from "../../Redux/selectors/done";
 import { selectActive } from "../../Redux/selectors/occurrences";
 import { selectRuleContext, selectWorkingRules } from "../../Redux/selectors/rules";
-import { DAY, HOUR } from "../../Timekeeping/days";
+import { sliceOf } from "../../Redux/storage/format";
+import { DAY, HOUR, utcDayAt } from "../../Timekeeping/days";
 import { historyIn } from "../support/storedDocuments";
 
-const USER_SLICES = ["settings", "rules", "khatma", "pastKhatmas", "adhkar", "phrases", "dhikr", "tasks"];
+const USER_SLICES = [
+  "settings",
+  "rules",
+  "khatma",
+  "pastKhatmas",
+  "adhkar",
+  "phrases",
+  "dhikr",
+  "tasks",
+  "mosque",
+  "ramadan",
+];
 
 export const storedRecords = (phone, kind) => [...historyIn(phone.entries, kind), ...(phone.stored(kind)?.live ?? [])];
 
@@ -70,7 +82,7 @@ export const INVARIANTS = {
         phone.isRunning() &&
         state.storage.status === "ready" &&
         phone.stored(name) &&
-        !isDeepStrictEqual(phone.stored(name), state[name]),
+        !isDeepStrictEqual(sliceOf(name).schema.parse(phone.stored(name)), state[name]),
     ),
 
   "stored data always opens": ({ state }) => Object.keys(state.recovery.losses),
@@ -86,12 +98,15 @@ export const INVARIANTS = {
 };
 
 /** Notes what storage holds, and gives what it once held and has lost. Only days beyond the newest 400, and what a wrong clock produced, may go. */
-export const lostRecords = ({ phone, ended, reopened, kept, hasBadClock }) => {
+export const lostRecords = ({ phone, ended, reopened, kept, hasBadClock, trueNow }) => {
   const occurrences = storedRecords(phone, "occurrences");
   const [oldestDay = ""] = [...new Set(occurrences.map(({ date }) => date))].sort().slice(-400, -399);
   const finals = new Map(occurrences.filter(({ final }) => final && !hasBadClock).map(({ id, date }) => [id, date]));
   const others = new Set([
-    ...storedRecords(phone, "tasks").map(({ id }) => id),
+    // A day of a daily task that is still to come goes when a wrong clock is put right.
+    ...storedRecords(phone, "tasks").flatMap(({ id, date, repeatDaily }) =>
+      repeatDaily && (hasBadClock || date > utcDayAt(trueNow - DAY)) ? [] : id,
+    ),
     ...Object.keys(phone.stored("khatma")?.pages ?? {}),
   ]);
   finals.forEach((date, id) => ended.set(id, date));

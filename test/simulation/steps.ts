@@ -226,7 +226,7 @@ export const WORLD_STEPS = {
   "close the app": [3, ({ phone }) => phone.stop()],
   "background refresh": [2, away(({ phone }) => phone.launch())],
   "weeks without opening": [
-    0.5,
+    1,
     async (world) => {
       await world.phone.setPresence("background");
       world.phone.stop();
