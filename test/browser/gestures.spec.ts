@@ -98,3 +98,22 @@ test("a double tap on any task opens its editor and does no more", async ({ phon
   }
   await expect(phone.row("Errand")).toHaveCount(8);
 });
+
+test("a double tap on Reset does not count on the ring beneath it", async ({ phone }) => {
+  await phone.start();
+  await phone.tab("Dhikr").click();
+  const ring = phone.button(/^Tap to count/);
+  await ring.click({ clickCount: 5 });
+  await expect(ring).toHaveAccessibleName(/· 5 ·/);
+  await phone.button("Reset").click();
+  await phone.dialog.getByRole("button", { name: "Reset" }).dblclick({ delay: 40 });
+  await ring.click();
+  await expect(ring).toHaveAccessibleName(/· 1 ·/);
+});
+
+test("taps that run past a dhikr's last count leave the next one unread", async ({ phone }) => {
+  await phone.start({ rules: [sampleRule("r", { type: "morningAdhkar" })] });
+  await phone.row(phone.t("adhkar.count")).click({ clickCount: 4 });
+  await expect(phone.text(phone.t("adhkar.progress", { read: 1, total: 9 }))).toBeVisible();
+  expect([await phone.count("successHaptics"), await phone.count("tapHaptics")]).toEqual([1, 0]);
+});
