@@ -32,7 +32,7 @@ const SettingsPage = () => {
           to="Language"
           star="translate"
           title={t("settings.languageAndDate")}
-          detail={joined(...LANGUAGES.map((name) => t(`settings.${name}`)))}
+          detail={joined(...LANGUAGES.map((name) => t(`settings.${name}`)), t("settings.hijri"))}
         />
       </SettingGroup>
       <SettingGroup>

@@ -20,7 +20,7 @@ test("a fourth new rule is saved off, and buying turns it on", async ({ phone })
   await phone.start({ rules: three });
   await phone.tab("Rules").click();
   await phone.button("Add rule").click();
-  await phone.radio("Morning adhkar").click();
+  await phone.dialog.getByRole("button", { name: /^Morning adhkar/ }).click();
   await phone.button("Save").click();
   await expect(phone.dialog).toContainText("“Morning adhkar” is saved, and stays off");
   await phone.button("Subscribe").dblclick();
