@@ -1,5 +1,5 @@
 import type { DhikrPhrase } from "../Content/Adhkar/phrases";
-import { countCharacters } from "../Language/characters";
+import { countCharacters, trimTyped } from "../Language/characters";
 import { parseWhole, tidyTyped } from "../Language/numbers";
 
 export const DHIKR_LIMITS = { target: 10_000, text: 200, phrases: 200, days: 30 };
@@ -12,7 +12,7 @@ export const roundOf = (count: number, target: number) => {
 
 export const parseTarget = (text: string): number | null => parseWhole(text, 1, DHIKR_LIMITS.target);
 
-export const tidyPhrase = (text: string): string => text.replace(/\s+/g, " ").trim();
+export const tidyPhrase = (text: string): string => trimTyped(text.replace(/\s+/g, " "));
 
 const lettersOf = (text: string) =>
   tidyTyped(text.normalize("NFD"))

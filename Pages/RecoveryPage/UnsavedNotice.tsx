@@ -28,7 +28,9 @@ const UnsavedNotice = () => {
         text={t(isChangeLost ? "recovery.changeLost" : "recovery.unsavedText")}
       >
         <Button kind="quiet" label={t("common.close")} onPress={() => dispatch(writeFailureDismissed())} />
-        {hasFailed && <Button compact label={t("common.retry")} onPress={() => dispatch(retryWrite())} />}
+        {hasFailed && (
+          <Button compact kind="outline" label={t("common.retry")} onPress={() => dispatch(retryWrite())} />
+        )}
       </Notice>
     </View>
   );

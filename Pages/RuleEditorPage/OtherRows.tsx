@@ -2,6 +2,7 @@ import { LIMITS } from "../../Blocking/kinds/kind";
 import { RULE_TYPES, type RuleType } from "../../Blocking/kinds/kinds";
 import { hasLongName } from "../../Blocking/problems";
 import { RETURN_APPS, type ReturnApp } from "../../Blocking/returnApps";
+import { trimTyped } from "../../Language/characters";
 import Chips from "../Components/Forms/Chips";
 import Input from "../Components/Forms/Input";
 import { useWording } from "../Components/hooks/appContext";
@@ -28,7 +29,7 @@ const OtherRows = ({ rule, change, changeType }: DraftProps & { changeType: (typ
       </EditorRow>
       <EditorRow
         label={t("editor.name")}
-        value={isLong ? "" : rule.name.trim() || t("editor.none")}
+        value={isLong ? "" : trimTyped(rule.name) || t("editor.none")}
         problem={isLong && t("editor.longName", { limit: LIMITS.name })}
       >
         <Input

@@ -14,6 +14,7 @@ import type { Rule } from "../../Blocking/kinds/kinds";
 import { hasLongName } from "../../Blocking/problems";
 import { summaryOf } from "../../Blocking/summary";
 import { ruleTitle } from "../../Blocking/titles";
+import { trimTyped } from "../../Language/characters";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectIsFull } from "../../Redux/selectors/rules";
 import { selectEffectOnRunning } from "../../Redux/selectors/ruleStatus";
@@ -46,7 +47,7 @@ const RuleEditorPage = ({ navigation, route }: PageProps<"RuleEditor">) => {
   const leave = () => navigation.isFocused() && navigation.goBack();
   const commit = (draft: Rule) => {
     leave();
-    dispatch(saveRule({ ...draft, name: draft.name.trim() }));
+    dispatch(saveRule({ ...draft, name: trimTyped(draft.name) }));
   };
   const save = (draft: Rule, mayPick: boolean) => {
     const problems = submit(draft);

@@ -18,7 +18,7 @@ const MonthsNotice = ({ status, retry, failure }: MonthsNoticeProps) => {
     </Hint>
   ) : (
     <Notice icon="alert-circle-outline" title={failure}>
-      <Button compact label={t("common.retry")} onPress={retry} />
+      <Button compact kind="outline" label={t("common.retry")} onPress={retry} />
     </Notice>
   );
 };

@@ -27,7 +27,7 @@ const PlaceNotice = () => {
   if (!place) {
     return (
       <Notice icon="map-marker-outline" title={t("place.missing")} text={t("place.missingText")}>
-        <Button compact label={t("place.choose")} onPress={() => navigate("Location")} />
+        <Button compact kind="outline" label={t("place.choose")} onPress={() => navigate("Location")} />
       </Notice>
     );
   }
@@ -35,7 +35,13 @@ const PlaceNotice = () => {
     hasTravelled && (
       <Notice icon="airplane" title={t("place.travelled")} text={t("place.travelledText", { city: place.cityName })}>
         <Button kind="quiet" label={t("place.keep")} onPress={() => dispatch(keepPlace())} />
-        <Button compact label={t("place.update")} busy={status === "busy"} onPress={() => attempt(update)} />
+        <Button
+          compact
+          kind="outline"
+          label={t("place.update")}
+          busy={status === "busy"}
+          onPress={() => attempt(update)}
+        />
       </Notice>
     )
   );

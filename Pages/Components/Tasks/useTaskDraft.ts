@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { shallowEqual } from "react-redux";
 
+import { trimTyped } from "../../../Language/characters";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectLatestDay } from "../../../Redux/selectors/clock";
 import { selectLocalTimes } from "../../../Redux/selectors/timetable";
@@ -25,7 +26,7 @@ export const useTaskDraft = (task: Task | undefined, day: Day) => {
   const shown = isTomorrow ? { ...typed, date: addDays(today, 1) } : typed;
   // The days of a daily task stay where they are.
   const fields = repeatDaily && typed.repeatDaily ? { ...typed, date } : shown;
-  const tidied = { ...fields, title: fields.title.trim() };
+  const tidied = { ...fields, title: trimTyped(fields.title) };
 
   return {
     fields,
