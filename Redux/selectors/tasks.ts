@@ -99,7 +99,10 @@ export const selectHasMostTasks = createSelector(
 /** The open tasks that have a time, each with its instant: every one-off task to come, and a week of the daily ones. */
 export const selectTimedTasks = (state: RootState) => {
   const [today, localTimes] = [selectLatestDay(state), selectLocalTimes(state)];
-  const near = daysFrom(today, REMINDED_DAYS_AHEAD + 1).flatMap((day) => [...selectTasksOn(state, day).values()]);
+  // Yesterday's Isha can fall after midnight.
+  const near = daysFrom(addDays(today, -1), REMINDED_DAYS_AHEAD + 2).flatMap((day) => [
+    ...selectTasksOn(state, day).values(),
+  ]);
   const lastNearDay = addDays(today, REMINDED_DAYS_AHEAD);
   const far = [...selectLaterTasks(state).values()].filter(({ date }) => date > lastNearDay);
   return [...near, ...far].flatMap(({ id, title, date, dueTime, done }) => {
