@@ -5,9 +5,11 @@ import { measureOf, type QuranRule } from "../../Blocking/kinds/quran";
 import { isPausedOn } from "../../Blocking/pause";
 import { windowsOn } from "../../Blocking/windows";
 import type { Day } from "../../Timekeeping/days";
+import { endOfRamadan, monthAround } from "../../Timekeeping/months";
 import { unreadFrom } from "../../Worship/khatma";
 import { daysToRead, pagesADay } from "../../Worship/khatmaPace";
 import { pagesAskedBy, shareOf, type Sitting } from "../../Worship/khatmaSittings";
+import { ramadanYearOn } from "../../Worship/ramadan";
 import type { RootState } from "../state";
 import { selectKhatmaPage, selectLoggedOn, selectLoggings, selectPagesLeft } from "./khatma";
 import { selectRuleContext, selectRules, selectWorkingRules } from "./rules";
@@ -17,23 +19,31 @@ export const selectPlanRule = createSelector([selectRules], (rules) =>
   rules.find((rule): rule is QuranRule => rule.type === "quran" && rule.isPlan),
 );
 
+const knownStartOfRamadan = weakMapMemoize(
+  (day: Day, offset: number) => monthAround(endOfRamadan(day, offset), true, offset).first.date,
+);
+
+/** How many of these days the plan's rule reads on. One that is for Ramadan waits for it. */
+const selectReadingDays = ({ settings: { hijriOffset } }: RootState, first: Day, last: Day, plan?: QuranRule) => {
+  if (!plan?.enabled) return daysToRead(first, last);
+  const waits = plan.ramadanOf !== null && ramadanYearOn(first, hijriOffset) === null;
+  return daysToRead(waits ? knownStartOfRamadan(first, hijriOffset) : first, last, plan.days);
+};
+
 /** What the finish date asks of a day, from the pages left when the day began or the date was chosen. Null without one ahead. */
-export const selectPagesDue = (state: RootState, day: Day, plan = selectPlanRule(state)): number | null => {
+const selectPagesDue = (state: RootState, day: Day, plan = selectPlanRule(state)): number | null => {
   const { finishBy, finishChosenAt } = state.khatma;
   if (!finishBy || finishBy < day) return null;
-  const weekdays = plan?.enabled ? plan.days : undefined;
-  if (!daysToRead(day, day, weekdays) || isPausedOn(state.rules.pause, "quran", day)) return 0;
+  if (!selectReadingDays(state, day, day, plan) || isPausedOn(state.rules.pause, "quran", day)) return 0;
   const since = selectLoggings(state).filter((each) => each.isFirst && each.day >= day && each.at > finishChosenAt);
-  return pagesADay(
-    selectPagesLeft(state) + new Set(since.map(({ page }) => page)).size,
-    daysToRead(day, finishBy, weekdays),
-  );
+  const left = selectPagesLeft(state) + new Set(since.map(({ page }) => page)).size;
+  return pagesADay(left, selectReadingDays(state, day, finishBy, plan));
 };
 
 /** The pages a day that finishing by this date asks for. For the date already chosen it holds still as today's are read. */
 export const selectPaceFor = (state: RootState, finishBy: Day, plan = selectPlanRule(state)): number =>
   (finishBy === state.khatma.finishBy && selectPagesDue(state, state.clock.today, plan)) ||
-  pagesADay(selectPagesLeft(state), daysToRead(state.clock.today, finishBy, plan?.enabled ? plan.days : undefined));
+  pagesADay(selectPagesLeft(state), selectReadingDays(state, state.clock.today, finishBy, plan));
 
 const knownWindowsOn = weakMapMemoize(windowsOn);
 

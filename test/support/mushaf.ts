@@ -26,11 +26,9 @@ export const goTo = async (phone, typed) => {
     .click();
 };
 
-/** Marks this page and the next ones, at a pace that is no double tap. */
 export const markPages = async (phone, first, last = first) => {
   for (let page = first; page <= last; page++) {
     await expectPage(phone, page);
-    await phone.page.waitForTimeout(400);
     await phone.button(phone.t("quran.markRead")).click();
   }
 };

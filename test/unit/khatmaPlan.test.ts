@@ -89,6 +89,12 @@ describe("sittings after the five prayers", () => {
   });
 });
 
+test("one made for Ramadan asks for nothing until it begins on 8 February", async () => {
+  const { phone, askedAt, portion } = await planned("2027-03-08", { afterPrayers: [...PRAYERS], ramadanOf: 1448 });
+  expect([portion().isSet, selectPaceFor(phone.state(), "2027-03-08")]).toEqual([false, 21]);
+  expect([await askedAt("2027-02-07T13:00"), await askedAt("2027-02-08T13:00")]).toEqual([0, 4]);
+});
+
 test("a new finish date changes the one rule, and keeps its apps and times", async () => {
   const { phone, askedAt } = await planned("2027-03-08", { startTime: "22:00" });
   await phone.act(planKhatma("2027-02-06"));
