@@ -89,7 +89,7 @@ test("a complete khatma is kept when the next one starts", async ({ phone }) => 
   await logRange(phone, "129", "604");
   await phone.button("Start new khatma").dblclick();
   await expect(phone.heading("Khatma 4")).toBeVisible();
-  await expect(phone.checkbox("Page 1")).not.toBeChecked();
+  await expect(phone.button("Read page 1")).toBeVisible();
   await phone.restart();
   await phone.tab("Quran").click();
   await phone.button("Past khatmas").click();

@@ -193,7 +193,7 @@ test("a rule can ask for any surah after any prayer", async ({ phone }) => {
   await phone.row("Quran reading").click();
   await phone.inRow("How much", async () => {
     await phone.radio("A surah").click();
-    await phone.dialog.getByText("67. Al-Mulk").last().click();
+    await phone.text("67. Al-Mulk").click();
     await phone.radio("56. Al-Waqi'a").click();
   });
   await phone.inRow("Starts", async () => {

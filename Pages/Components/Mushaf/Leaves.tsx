@@ -46,14 +46,14 @@ const Slide = ({ page, centre, width, isShown, children }: SlideProps) => {
 const Leaves = ({ page, at, picked, onTap, onPick, onTurn, onReach }: LeavesProps) => {
   const view = useAppSelector(selectReaderView);
   const [size, setSize] = useState<LayoutRectangle>();
-  const { gesture, centre, isDragged } = usePageTurn(page, size?.width ?? 1, onTurn);
+  const { gesture, centre, dragging } = usePageTurn(page, size?.width ?? 1, onTurn);
   // The pages on either side are drawn after the one that shows, and are ready before the next turn.
   const [settled, settledSize] = [useDeferredValue(page), useDeferredValue(size)];
   const isViewSettled = useDeferredValue(view) === view;
 
   // A browser follows a drag with a click.
-  const tap = useCallback(() => isDragged.get() || onTap(), [isDragged, onTap]);
-  const pick = useCallback((ayah: Reference) => isDragged.get() || onPick(ayah), [isDragged, onPick]);
+  const tap = useCallback(() => dragging.get() || onTap(), [dragging, onTap]);
+  const pick = useCallback((ayah: Reference) => dragging.get() || onPick(ayah), [dragging, onPick]);
 
   const slideOf = (each: number) => {
     const isShown = each === page;

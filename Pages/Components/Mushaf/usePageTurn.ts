@@ -1,6 +1,6 @@
 import { useLayoutEffect, useMemo } from "react";
 import { Gesture } from "react-native-gesture-handler";
-import { clamp, Easing, useSharedValue, withTiming } from "react-native-reanimated";
+import { clamp, Easing, ReduceMotion, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { PAGE_COUNT } from "../../../Content/Quran/pages";
@@ -15,7 +15,8 @@ export const usePageTurn = (page: number, width: number, onTurn: (page: number) 
   /** The page in the middle of the screen, with a fraction while it turns. */
   const centre = useSharedValue(page);
   const heldAt = useSharedValue(page);
-  const isDragged = useSharedValue(false);
+  /** Above 0 from the start of a drag until a moment after it. */
+  const dragging = useSharedValue(0);
   const settlesOn = useSharedValue(page);
 
   // A page reached in any other way shows at once.
@@ -23,8 +24,7 @@ export const usePageTurn = (page: number, width: number, onTurn: (page: number) 
     if (settlesOn.get() === page) return;
     settlesOn.set(page);
     centre.set(page);
-    isDragged.set(false);
-  }, [centre, isDragged, settlesOn, page]);
+  }, [centre, settlesOn, page]);
 
   const turn = useStableCallback(onTurn);
   const gesture = useMemo(
@@ -33,7 +33,7 @@ export const usePageTurn = (page: number, width: number, onTurn: (page: number) 
         .activeOffsetX([-SWIPE.slop, SWIPE.slop])
         .failOffsetY([-2 * SWIPE.slop, 2 * SWIPE.slop])
         .onStart(() => {
-          isDragged.set(true);
+          dragging.set(1);
           heldAt.set(centre.get());
         })
         .onUpdate(({ translationX }) => centre.set(clamp(heldAt.get() + translationX / width, 1, PAGE_COUNT)))
@@ -41,13 +41,14 @@ export const usePageTurn = (page: number, width: number, onTurn: (page: number) 
           const [from, reach] = [settlesOn.get(), isComplete ? translationX + velocityX * FLICK_SECONDS : 0];
           const target = clamp(from + (Math.abs(reach) > SWIPE.farEnough ? Math.sign(reach) : 0), 1, PAGE_COUNT);
           settlesOn.set(target);
-          centre.set(withTiming(target, SETTLE, (hasSettled) => hasSettled && isDragged.set(false)));
+          centre.set(withTiming(target, SETTLE));
+          dragging.set(withTiming(0, { ...SETTLE, reduceMotion: ReduceMotion.Never }));
           if (target !== from) scheduleOnRN(turn, target);
         }),
-    [centre, heldAt, isDragged, settlesOn, turn, width],
+    [centre, heldAt, dragging, settlesOn, turn, width],
   );
 
-  return { gesture, centre, isDragged };
+  return { gesture, centre, dragging };
 };
 
 /*
