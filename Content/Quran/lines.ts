@@ -1,6 +1,6 @@
 import { ayatOnPage, type Ayah } from "./pages";
 import print from "./print.json";
-import { ornamentOf, wordsOf } from "./script";
+import { drawn, ornamentOf, wordsOf } from "./script";
 
 /** What one ayah has on one line: some of its words, or its ornament. */
 export interface Piece extends Ayah {
@@ -52,8 +52,8 @@ export const linesOnPage = (page: number): (HeadingLine | AyatLine)[] => {
 };
 
 /** How a line fills `room` ems. React Native has no word spacing, so a space is widened with hair spaces. */
-export const fitLine = ({ words, pieces, width, isCentred }: AyatLine, room: number) => {
-  const gaps = words.length + pieces.filter(({ isOrnament }) => isOrnament).length - 1;
+export const fitLine = ({ pieces, width, isCentred }: AyatLine, room: number) => {
+  const gaps = pieces.flatMap(({ text }) => drawn(text).split(" ")).length - 1;
   const hairs = isCentred ? 0 : Math.max(0, Math.ceil((room / WIDEST_SCALE - width) / gaps / print.hairSpace));
   const scale = room / (width + gaps * hairs * print.hairSpace);
   return {

@@ -6,7 +6,6 @@ import type { OfType } from "../../Blocking/kinds/kinds";
 import { selectOpeningFor } from "../../Redux/selectors/quranPositions";
 import type { RootState } from "../../Redux/state";
 import Mushaf from "../Components/Mushaf/Mushaf";
-import ReadingProgress from "../Components/Mushaf/ReadingProgress";
 import type { CompletionProps } from "./completion";
 import WaysOut from "./WaysOut";
 
@@ -18,8 +17,7 @@ const QuranCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block
       opening={opening}
       onBack={onBack}
       header={header}
-      status={block.state !== "expired" && <ReadingProgress block={block} />}
-      statusKey={block.state}
+      block={block}
       blockActions={<WaysOut block={block} onDone={onBack} />}
     />
   );

@@ -4,7 +4,6 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
 import { useWording } from "../Components/hooks/appContext";
 import Mushaf from "../Components/Mushaf/Mushaf";
-import ReadingProgress from "../Components/Mushaf/ReadingProgress";
 import Strip from "../Components/Mushaf/Strip";
 import type { PageProps } from "../Components/Shell/routes";
 
@@ -14,21 +13,18 @@ const ReaderPage = ({ navigation, route }: PageProps<"Reader">) => {
   const block = useAppSelector((state) => selectActiveBlocks(state).find(isBlocking));
 
   const notice = block && (
-    <>
-      {block.type === "quran" && <ReadingProgress block={block} />}
-      <Strip
-        text={t("home.blockedFor", { worship: worshipTitle(block, wording) })}
-        action={{ label: t("common.open"), onPress: () => navigation.navigate("Completion", { blockKey: block.key }) }}
-      />
-    </>
+    <Strip
+      text={t("home.blockedFor", { worship: worshipTitle(block, wording) })}
+      action={{ label: t("common.open"), onPress: () => navigation.navigate("Completion", { blockKey: block.key }) }}
+    />
   );
 
   return (
     <Mushaf
       key={JSON.stringify(route.params)}
       opening={route.params}
-      status={notice}
-      statusKey={block?.key}
+      block={block}
+      notice={notice}
       onBack={() => navigation.goBack()}
     />
   );

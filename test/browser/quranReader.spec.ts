@@ -39,7 +39,7 @@ const misfitsIn = async (next) => {
       ];
       const { top, bottom, width } = line.getBoundingClientRect();
       const isInside =
-        left > paper.left + 4 && right < paper.right - 4 && top >= paper.top && bottom <= paper.bottom + 1;
+        left > paper.left + 8 && right < paper.right - 8 && top >= paper.top && bottom <= paper.bottom + 1;
       return {
         fits: isInside && boxes.every(({ ink, room }) => ink.height < room + 2),
         isFull: right - left > width - 10,
@@ -176,12 +176,12 @@ test("Juz 7 opens with 5:82 in view, in each view", async ({ phone }) => {
   await phone.row("Juz 7").click();
   await expectPage(phone, 121);
   await expect(ornament(phone, "٧٧")).not.toBeInViewport();
-  const firstWord = ayatOnPage(121).at(-1).text.split(" ")[1];
   for (const view of ["Meaning", "Printed page", "Flowing text"]) {
     await phone.button("View and text size").click();
     await phone.radio(view).click();
     await phone.button("Done").click();
-    await expect(openPage(phone).getByText(firstWord).first()).toBeInViewport({ ratio: 0.4 });
+    // The star that opens 5:82.
+    await expect(openPage(phone).getByText("\u06DE", { exact: true })).toBeInViewport({ ratio: 0.9 });
   }
 });
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { languageOf } from "../../../Content/Quran/meanings";
-import type { Ayah, Reference } from "../../../Content/Quran/pages";
+import type { Ayah } from "../../../Content/Quran/pages";
 import { SPACE, TARGET } from "../../../Theme";
 import { useWording } from "../hooks/appContext";
 import Label from "../Ui/Label";
@@ -11,12 +11,11 @@ import { useEdition, useMeaning } from "./useMeaning";
 
 interface AyahWithMeaningProps {
   ayah: Ayah;
-  picked?: Reference;
   /** Its page is off the screen. */
   isIdle?: boolean;
 }
 
-const AyahWithMeaning = ({ ayah, picked, isIdle }: AyahWithMeaningProps) => {
+const AyahWithMeaning = ({ ayah, isIdle }: AyahWithMeaningProps) => {
   const { t } = useWording();
   const edition = useEdition();
   const { text, hasFailed, retry } = useMeaning([ayah], edition);
@@ -24,7 +23,7 @@ const AyahWithMeaning = ({ ayah, picked, isIdle }: AyahWithMeaningProps) => {
   return (
     <View style={styles.ayah}>
       <AyahBar ayah={ayah} isIdle={isIdle} />
-      <Ayat ayat={[ayah]} picked={picked} style={styles.ar} />
+      <Ayat ayat={[ayah]} style={styles.ar} />
       {text === undefined ? (
         <Label
           tone="softInk"

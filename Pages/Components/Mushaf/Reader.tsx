@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { Block } from "../../../Blocking/blocks";
 import { pagesOfSurah } from "../../../Content/Quran/divisions";
 import type { Reference } from "../../../Content/Quran/pages";
 import { useAppDispatch } from "../../../Redux/hooks";
@@ -30,15 +31,15 @@ export interface ReaderProps {
   onGoTo: () => void;
   /** Under the title. */
   header?: ReactNode;
-  /** A block's progress or notice. */
-  status?: ReactNode;
-  /** A change of this brings hidden controls back, so that the status is seen. */
-  statusKey?: string;
+  /** One that is running, or has just ended. When it starts or ends, hidden controls come back to say so. */
+  block?: Block;
+  /** Under the controls. */
+  notice?: ReactNode;
   /** With one, pages read on paper can be logged beside it. */
   blockActions?: ReactNode;
 }
 
-const Reader = ({ leafing, onBack, onGoTo, header, status, statusKey = "", blockActions }: ReaderProps) => {
+const Reader = ({ leafing, onBack, onGoTo, header, block, notice, blockActions }: ReaderProps) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const { base, paper } = usePalette();
@@ -47,6 +48,7 @@ const Reader = ({ leafing, onBack, onGoTo, header, status, statusKey = "", block
   const [hiddenAt, setHiddenAt] = useState<string | null>(null);
   const [dialog, setDialog] = useState<"view" | "range" | null>(null);
   const [picked, setPicked] = useState<Reference>();
+  const statusKey = `${block?.key} ${block?.state}`;
   const isHidden = hiddenAt === statusKey;
   useAnnouncement(t("quran.page", { page }));
   useFocusEffect(useCallback(() => dispatch(runTimers()), [dispatch]));
@@ -65,7 +67,13 @@ const Reader = ({ leafing, onBack, onGoTo, header, status, statusKey = "", block
       style={[styles.fill, { backgroundColor: base, paddingTop: top }]}
     >
       <View style={isHidden && styles.hidden}>
-        <ReaderHeader surah={at.surah} onBack={onBack} onChooseView={() => setDialog("view")} onGoTo={onGoTo} />
+        <ReaderHeader
+          surah={at.surah}
+          block={block?.type === "quran" && block.state !== "expired" ? block : undefined}
+          onBack={onBack}
+          onChooseView={() => setDialog("view")}
+          onGoTo={onGoTo}
+        />
         {!!header && <View style={styles.header}>{header}</View>}
       </View>
       <Leaves
@@ -83,11 +91,11 @@ const Reader = ({ leafing, onBack, onGoTo, header, status, statusKey = "", block
         contentContainerStyle={[styles.controls, { paddingBottom: bottom }]}
       >
         <ReaderControls {...leafing} />
-        {status}
-        <PositionStrip {...leafing} isBrief={!!status} />
+        {notice}
+        <PositionStrip {...leafing} isBrief={!!block} />
         {!!blockActions && (
           <Line style={styles.actions}>
-            <Button kind="quiet" label={t("quran.fromPaper")} onPress={() => setDialog("range")} />
+            <Button kind="quiet" label={t("quran.fromPaper")} onPress={() => setDialog("range")} style={styles.log} />
             {blockActions}
           </Line>
         )}
@@ -123,6 +131,7 @@ const styles = StyleSheet.create({
   foot: { flexGrow: 0, maxHeight: "40%" },
   controls: { paddingTop: SPACE.s, paddingHorizontal: SPACE.s },
   actions: { justifyContent: "space-evenly", gap: 0 },
+  log: { paddingHorizontal: SPACE.xs },
   reveal: { alignItems: "center", justifyContent: "center" },
 });
 

@@ -1,14 +1,11 @@
-import { StyleSheet, View } from "react-native";
 import { shallowEqual } from "react-redux";
 
 import type { Block } from "../../../Blocking/blocks";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectProgress } from "../../../Redux/selectors/quran";
-import { SPACE, TARGET } from "../../../Theme";
 import { SECOND } from "../../../Timekeeping/days";
 import { useWording } from "../hooks/appContext";
-import ProgressBar from "../Ui/ProgressBar";
-import TightLabel from "../Ui/TightLabel";
+import Label from "../Ui/Label";
 
 interface ReadingProgressProps {
   block: Block;
@@ -22,35 +19,17 @@ const minutesAndSeconds = (milliseconds: number) => {
 const ReadingProgress = ({ block }: ReadingProgressProps) => {
   const { t, n } = useWording();
   const { isTimed, target, done } = useAppSelector((state) => selectProgress(state, block), shallowEqual);
-  const isCompleted = block.state === "completed";
   const left = Math.max(0, target - done);
   const remaining = isTimed
     ? t("quran.timeLeft", { time: n(minutesAndSeconds(left)) })
     : t("quran.pagesLeft", { count: left });
 
   return (
-    <View style={styles.progress}>
-      <TightLabel kind="strong" style={styles.words}>
-        {isCompleted ? t("completion.accepted") : remaining}
-      </TightLabel>
-      <View style={styles.bar}>
-        <ProgressBar share={isCompleted || !left ? 1 : done / target} />
-      </View>
-    </View>
+    <Label kind="caption" tone="accent" maxFontSizeMultiplier={1.3}>
+      {block.state === "completed" ? t("completion.accepted") : remaining}
+    </Label>
   );
 };
-
-const styles = StyleSheet.create({
-  progress: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.m,
-    paddingHorizontal: SPACE.m,
-    paddingTop: SPACE.s,
-  },
-  words: { flexShrink: 1 },
-  bar: { flex: 1, minWidth: TARGET },
-});
 
 export default ReadingProgress;
 

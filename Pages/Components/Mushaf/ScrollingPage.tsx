@@ -44,7 +44,7 @@ const ScrollingPage = ({ page, withMeaning, at, picked, onTap, onPick, onReach }
             >
               {first.ayah === 1 && <SurahHeading surah={first.surah} />}
               {withMeaning ? (
-                <AyahWithMeaning ayah={first} picked={picked} isIdle={!at} />
+                <AyahWithMeaning ayah={first} isIdle={!at} />
               ) : (
                 <Ayat ayat={[first, ...rest]} picked={picked} onPick={onPick} style={styles.flowing} />
               )}
