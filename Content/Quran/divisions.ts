@@ -27,9 +27,6 @@ export const firstPageOfSurah = (surah: number): number => pageOf({ surah, ayah:
 export const pagesOfSurah = (surah: number): number[] =>
   span(firstPageOfSurah(surah), pageOf({ surah, ayah: ayahCount(surah) }));
 
-/** The surah with which a page begins. */
-export const surahOfPage = (page: number): number => startOfPage(page).surah;
-
 /** The hizb, and how many of its quarters have gone by, if one of them begins on this page. */
 export const quarterOnPage = (page: number) => {
   const [from = 0, until = Infinity] = layout.pages.slice(page - 1);

@@ -15,6 +15,12 @@ const EXCERPT = { before: 3, ar: 8, en: 16 };
 
 const padded = (text: string) => ` ${text} `;
 
+const holding = (texts: string[], word: string) => {
+  const indexes: number[] = [];
+  texts.forEach((text, index) => text.includes(word) && indexes.push(index));
+  return indexes;
+};
+
 /** `share` says how far through the words the match is. */
 const excerptOf = (words: string[], share: number, length: number) => {
   let rest = share * words.join(" ").length;
@@ -63,13 +69,18 @@ const prepare = async () => {
 
   return (typed: string, limit: number, edition?: Edition): Match[] => {
     const found = new Map<number, Match>();
+    const narrowed = new Map<unknown, number[]>();
     for (const { source, parts, isLastResort } of roundsFor(typed.slice(0, LONGEST_QUERY), edition)) {
       if (isLastResort && found.size) break;
       const { language, texts, words } = source;
-      const [lead = "", ...others] = parts;
-      for (let index = 0; index < texts.length && found.size < limit; index++) {
+      const [lead = ""] = parts;
+      // One pass for the longest word leaves few ayat for all of a source's rounds.
+      const longest = parts.flatMap((part) => part.split(" ")).reduce((a, b) => (b.length > a.length ? b : a));
+      if (!narrowed.has(source)) narrowed.set(source, holding(texts, longest));
+      for (const index of narrowed.get(source) ?? []) {
+        if (found.size >= limit) return [...found.values()];
         const text = texts[index] ?? "";
-        if (!text.includes(lead) || found.has(index) || !others.every((part) => text.includes(part))) continue;
+        if (found.has(index) || !parts.every((part) => text.includes(part))) continue;
         const excerpt = excerptOf(words(index), text.indexOf(lead) / text.length, EXCERPT[language]);
         found.set(index, { ...referenceAt(index), language, excerpt });
       }

@@ -24,7 +24,7 @@ const foldLatin = (name: string) =>
     .replace(/[ow]/g, "u")
     .replaceAll("e", "a")
     .replaceAll("q", "k")
-    .replaceAll("th", "s")
+    .replace(/(.)th/g, "$1s")
     .replace(/(.)\1+/g, "$1")
     .replace(/(..a)h$/, "$1");
 

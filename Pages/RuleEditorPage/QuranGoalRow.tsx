@@ -42,7 +42,7 @@ const QuranGoalRow = ({ rule, change }: DraftProps<QuranRule>) => {
       problem={isRefused && t("editor.outOfRange")}
     >
       <Chips
-        columns={2}
+        columns={canPlan ? 2 : 3}
         label={t("editor.goal")}
         options={measures.map((value) => ({ value, label: t(LABELS[value]) }))}
         chosen={measure}

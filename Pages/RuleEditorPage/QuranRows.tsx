@@ -48,6 +48,7 @@ const QuranRows = (props: DraftProps<QuranRule>) => {
           <>
             <Hint>{t("quranRules.sittingsHint")}</Hint>
             <Chips
+              columns={3}
               label={t("editor.prayers")}
               options={PRAYERS.map((value) => ({ value, label: t(`worship.${value}`) }))}
               chosen={afterPrayers}

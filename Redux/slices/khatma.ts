@@ -112,9 +112,14 @@ export const khatma = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(khatmaClosed, (_, { payload: { next } }) => ({ ...initialState, ...next }))
-      // What was logged under a clock that ran ahead would otherwise earn the block that runs when its time comes.
+      // What was logged under a clock that ran ahead was read by now, and must not earn the block of a day to come.
       .addCase(clockCorrected, (state, { payload: { now } }) => {
-        state.log = state.log.filter(({ at }) => at <= now);
+        for (const entry of state.log.filter(({ at }) => at > now)) {
+          entry.at = now;
+          delete entry.forDay;
+        }
+        for (const [page, at] of Object.entries(state.pages)) if (at > now) state.pages[page] = now;
+        state.startedAt &&= Math.min(state.startedAt, now);
         state.finishChosenAt = Math.min(state.finishChosenAt, now);
         state.position.at = Math.min(state.position.at, now);
       }),

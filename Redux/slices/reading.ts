@@ -63,10 +63,11 @@ export const reading = createSlice({
   },
   extraReducers: (builder) =>
     // What was read under a clock that ran ahead would otherwise count when its day comes.
-    builder.addCase(clockCorrected, ({ lastRead, surahPages }, { payload: { now, today } }) => {
-      if (lastRead && lastRead.at > now) lastRead.at = now;
+    builder.addCase(clockCorrected, ({ lastRead, surahPositions, surahPages }, { payload: { now, today } }) => {
+      for (const position of [lastRead, ...Object.values(surahPositions)])
+        if (position && position.at > now) position.at = now;
       for (const days of Object.values(surahPages)) {
-        for (const [page, day] of Object.entries(days)) if (day > today) delete days[page];
+        for (const [page, day] of Object.entries(days)) if (day > today) days[page] = today;
       }
     }),
 });

@@ -1,4 +1,4 @@
-import { pagesOfJuz, pagesOfSurah, startOfJuz, surahOfPage } from "../../Content/Quran/divisions";
+import { pagesOfJuz, pagesOfSurah, startOfJuz, startOfPage } from "../../Content/Quran/divisions";
 import { ayatOnPage } from "../../Content/Quran/pages";
 import "../../Pages/CompletionPage/QuranCompletion";
 import "../../Pages/QuranPage/QuranPage";
@@ -13,7 +13,7 @@ jest.mock("../../Content/Quran/text.json", () => {
 
 test("the text is evaluated by the first page shown, not by launch, the screens' modules or the lists", async () => {
   await testPhone().launch();
-  for (const find of [pagesOfJuz, pagesOfSurah, startOfJuz, surahOfPage]) find(2);
+  for (const find of [pagesOfJuz, pagesOfSurah, startOfJuz, startOfPage]) find(2);
   lookUp("Baqara 255");
   expect(globalThis.wasTextEvaluated).toBeUndefined();
   ayatOnPage(1);

@@ -8,7 +8,7 @@ import {
   pagesOfSurah,
   span,
   startOfJuz,
-  surahOfPage,
+  startOfPage,
   SURAHS,
 } from "../../Content/Quran/divisions";
 import { LOAD_EDITION, meaningOf } from "../../Content/Quran/meanings";
@@ -44,7 +44,7 @@ test("each surah's pages are those that hold its ayat", () => {
     const own = [...new Set(ayat.filter((each) => each.surah === surah).map(({ page }) => page))];
     expect([firstPageOfSurah(surah), pagesOfSurah(surah)]).toEqual([own[0], own]);
   }
-  expect(pages.map(surahOfPage)).toEqual(pages.map((page) => ayatOnPage(page)[0].surah));
+  expect(pages.map((page) => startOfPage(page).surah)).toEqual(pages.map((page) => ayatOnPage(page)[0].surah));
 });
 
 test("the ajza share out every page once, and open at their first ayah", () => {

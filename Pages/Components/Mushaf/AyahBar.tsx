@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
 export default AyahBar;
 
 /*
-An ayah's name, with its bookmark and Copy. It answers in place, since a toast would show beneath a dialog.
+An ayah's name, with its bookmark and Copy.
 */

@@ -17,16 +17,17 @@ interface PrintedLineProps extends Omit<LeafProps, "page"> {
   fontSize: number;
 }
 
-/** iOS draws nothing outside a text's box, so the box reaches this many ems past the line and past its words. */
+const OVERHANG = 0.3;
+
+/** iOS draws nothing outside a text's box, so the box reaches past the line and past its words. */
 export const printedText = (fontSize: number) => ({
   fontFamily: FONTS.scripture,
   fontSize,
   lineHeight: fontSize * 3,
-  height: fontSize * 3,
+  height: fontSize * 3 + 1,
   marginTop: fontSize * -0.5,
   paddingHorizontal: fontSize * OVERHANG,
 });
-const OVERHANG = 0.3;
 
 const PrintedLine = ({ line, width, fontSize, picked, onTap, onPick }: PrintedLineProps) => {
   const { t } = useWording();

@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
   // Large text scrolls here and leaves the page its room.
   foot: { flexGrow: 0, maxHeight: "40%" },
   controls: { paddingTop: SPACE.s, paddingHorizontal: SPACE.s },
-  actions: { justifyContent: "space-evenly", gap: 0 },
+  actions: { justifyContent: "space-evenly", gap: 0, marginEnd: -SPACE.l },
   log: { paddingHorizontal: SPACE.xs },
   reveal: { alignItems: "center", justifyContent: "center" },
 });
