@@ -7,14 +7,16 @@ import { selectDigits } from "../../Redux/selectors/wording";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { changeLanguage } from "../../Redux/thunks/data";
 import Chips from "../Components/Forms/Chips";
-import { useWording } from "../Components/hooks/appContext";
+import { useServices, useWording } from "../Components/hooks/appContext";
 import Confirm from "../Components/Ui/Confirm";
 import Hint from "../Components/Ui/Hint";
 import Section from "../Components/Ui/Section";
 
 const LanguageSetting = () => {
   const dispatch = useAppDispatch();
-  const { t, language } = useWording();
+  const { t, language, isRtl } = useWording();
+  // As after a kill between storing the language and turning the layout.
+  const isMirrored = useServices().layout.isRtl !== isRtl;
   const digits = useAppSelector(selectDigits);
   const [asked, setAsked] = useState<Language | null>(null);
 
@@ -25,7 +27,7 @@ const LanguageSetting = () => {
         label={t("settings.language")}
         options={LANGUAGES.map((value) => ({ value, label: t(`settings.${value}`) }))}
         chosen={language}
-        onPress={(chosen) => chosen !== language && setAsked(chosen)}
+        onPress={(chosen) => (chosen !== language || isMirrored) && setAsked(chosen)}
       />
       <Hint aria-hidden>{t("settings.digits")}</Hint>
       <Chips

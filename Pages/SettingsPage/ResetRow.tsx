@@ -20,7 +20,7 @@ const ResetRow = () => {
   const backUp = useBackUp();
   const close = () => setQuestion(null);
 
-  // "Keep my data" comes up under the finger that tapped Continue, so a double tap cannot answer both questions.
+  // Both times, the main button is the one that loses nothing.
   return (
     <>
       <Row
@@ -36,14 +36,14 @@ const ResetRow = () => {
             <>
               <Problem text={backUp.problem} />
               <Button label={t("backup.makeFirst")} busy={backUp.isBusy} onPress={backUp.start} />
-              <Button kind="dark" label={t("common.continue")} onPress={() => setQuestion("resetAgain")} />
+              <Button kind="outline" label={t("common.continue")} onPress={() => setQuestion("resetAgain")} />
               <Button kind="quiet" label={t("common.cancel")} onPress={close} />
             </>
           ) : (
             <>
               <Problem text={status === "failed" && t("settings.resetFailed")} />
               <PatientButton
-                kind="dark"
+                kind="outline"
                 label={t("settings.resetConfirm")}
                 busy={status === "busy"}
                 onPress={() => attempt(() => dispatch(eraseData()))}

@@ -1,7 +1,8 @@
 import { copyKeyOf, keyOf } from "../../Redux/storage/keys";
 import { freshScreenTime } from "../../test/inMemoryScreenTime";
 import { clock } from "../phone/clock";
-import { changePhone, freshPhone, usePhone, type KeptPhone } from "../phone/state";
+import { quitApp } from "../phone/runs";
+import { changePhone, freshPhone, replacePhone, usePhone, type KeptPhone } from "../phone/state";
 import { replaceStorage, storage } from "../phone/storage";
 import { entriesOf, SAMPLE_SIZES, sampleDocuments, type SampleSize } from "../sample/sampleData";
 import Choice from "./Choice";
@@ -9,7 +10,10 @@ import Choice from "./Choice";
 const reload = () => window.location.reload();
 
 const install = async (entries: Record<string, string>, changes: Partial<KeptPhone>) => {
-  await Promise.all([replaceStorage(entries), changePhone(changes)]);
+  // The running app and its Screen Time would write over what is installed.
+  await quitApp();
+  await replaceStorage(entries);
+  await replacePhone(changes);
   reload();
 };
 

@@ -49,8 +49,11 @@ export const onPhoneChange = (listener: () => void) => {
   return () => void listeners.delete(listener);
 };
 
+let isReplaced = false;
+
 /** Resolves once the change would survive a reload. */
 export const changePhone = (changes: Partial<Phone>) => {
+  if (isReplaced) return Promise.resolve();
   const before = current.screenTime.reserve;
   current = { ...current, ...changes };
   // The reserve is large, so it has a key of its own.
@@ -60,6 +63,13 @@ export const changePhone = (changes: Partial<Phone>) => {
     ...(reserve === before ? [] : [["reserve", reserve] as [string, unknown]]),
   ]);
   listeners.forEach((listener) => listener());
+  return kept;
+};
+
+/** The last change before a reload. Whatever still runs can no longer write over it. */
+export const replacePhone = (changes: Partial<Phone>) => {
+  const kept = changePhone(changes);
+  isReplaced = true;
   return kept;
 };
 

@@ -42,7 +42,8 @@ test("journey 2: a used phone is backed up, installed afresh and restored with n
     phone: { entitlement: "active" },
   });
   await phone.button(phone.t("completion.prayed")).click();
-  await phone.button(phone.t("common.done")).click();
+  await expect(phone.button(phone.t("common.done"))).toBeVisible();
+  await phone.restart();
   const before = await lookAround(phone);
   expect(Object.keys(before)).toEqual(expect.arrayContaining(["stored occurrences:2026-12", "stored tasks:2026-12"]));
   expect(before.Quran).toContain("١٢٨");
@@ -53,6 +54,7 @@ test("journey 2: a used phone is backed up, installed afresh and restored with n
   await phone.press("Fresh install");
   phone.speak("en");
   await expect(phone.button("English")).toBeVisible();
+  await phone.setClock("2027-01-07T04:35");
   // The App Store knows of the subscription. The file does not.
   await phone.choose("Entitlement", "active");
   await phone.restart();

@@ -3,7 +3,7 @@ import { expect, sampleRule, test } from "./preview";
 const startBlocked = async (phone) => {
   await phone.start({ rules: [sampleRule("r")], at: "2027-01-07T12:10" });
   await phone.button("Back").click();
-  await expect(phone.text("Apps blocked for Dhuhr")).toBeVisible();
+  await expect(phone.text("wait until you have prayed")).toBeVisible();
 };
 
 const endBlocks = async (phone) => {
@@ -55,6 +55,7 @@ test("a damaged rule is named in a notice, while its neighbour goes on blocking"
 test("Retry after a failed change of language changes the direction too", async ({ phone }) => {
   await phone.start({ language: "ar" });
   await phone.tab(phone.t("tabs.Settings")).click();
+  await phone.row(phone.t("settings.language")).click();
   await phone.choose("Storage", "writesFail");
   await phone.radio(phone.t("settings.en")).click();
   await phone.button(phone.t("settings.reload")).click();
@@ -74,6 +75,7 @@ test("a screen that throws gives way to one from which a block can be ended", as
     };
   });
   await phone.button("Add rule").click();
+  await phone.dialog.getByRole("button").first().click();
   await expect(phone.heading("Something went wrong")).toBeVisible();
   expect(phone.faults.splice(0).join()).toContain("Broken on purpose");
   await endBlocks(phone);

@@ -6,6 +6,7 @@ import { keyOf } from "../../Redux/storage/keys";
 import { FORMAT } from "../../Redux/storage/migrations/migrations";
 import { backUp, chooseBackup, restoreBackup } from "../../Redux/thunks/backup";
 import { togglePage } from "../../Redux/thunks/khatma";
+import { applyEntitlement } from "../../Redux/thunks/subscription";
 import { fixtureOf } from "../support/fixtures";
 import { testPhone } from "../support/testPhone";
 import { NOON, stopAfterWrites, usedDocuments, usedPhone, userDocuments } from "../support/usedPhone";
@@ -121,6 +122,9 @@ test("a file in format 1 restores, and its subscription and tokens count for not
   expect(rules.lapsedIds).toEqual(["sample-3", "sample-5"]);
   expect(selectObstacle(phone.state(), rules.list[0])).toBe("apps");
   expect(khatma.pages).toEqual(fixtureOf(1).khatma.pages);
+
+  await phone.act(applyEntitlement("active"));
+  expect(phone.state().rules.list.map(({ enabled }) => enabled)).toEqual([true, true, true, true, false, true]);
 });
 
 test("on the phone that made it, rules keep their apps and a running block goes on", async () => {

@@ -15,7 +15,7 @@ const DamageNotice = () => {
 
   return (
     <Notice icon="lifebuoy" title={t("recovery.damaged")} text={t("recovery.damagedText", { subjects })}>
-      <Button compact kind="plain" label={t("common.ok")} onPress={() => dispatch(damageAcknowledged())} />
+      <Button compact kind="outline" label={t("common.ok")} onPress={() => dispatch(damageAcknowledged())} />
     </Notice>
   );
 };
