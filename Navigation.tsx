@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 // Navigation
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
@@ -34,11 +34,9 @@ import { usePalette, useServices } from "./Pages/Components/hooks/appContext";
 import type { Routes } from "./Pages/Components/Shell/routes";
 import Scene from "./Pages/Components/Shell/Scene";
 import TabBar from "./Pages/Components/Shell/TabBar";
+import { useArrivals } from "./Pages/Components/Shell/useArrivals";
 import MosquePage from "./Pages/MosquePage/MosquePage";
 import RamadanPage from "./Pages/RamadanPage/RamadanPage";
-import { useAppDispatch } from "./Redux/hooks";
-import { followArrivals } from "./Redux/thunks/arrivals";
-import type { ReminderScreen } from "./Services/reminders";
 
 interface NavigationProps {
   /** False straight after onboarding, which leads to Home even if a block has begun. */
@@ -48,17 +46,11 @@ interface NavigationProps {
 const { Navigator, Screen } = createBottomTabNavigator<Routes>();
 
 const Navigation = ({ isLaunch }: NavigationProps) => {
-  const dispatch = useAppDispatch();
-  const { layout, clock } = useServices();
+  const { layout } = useServices();
   const { base } = usePalette();
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => {
-    const show = (screen: ReminderScreen) =>
-      screen === "Completion" ? navigation.navigate(screen, { arrivedAt: clock.now() }) : navigation.navigate(screen);
-    if (isReady) return dispatch(followArrivals(isLaunch, show));
-  }, [clock, dispatch, isLaunch, isReady, navigation]);
+  useArrivals(isReady ? navigation : null, isLaunch);
 
   return (
     <NavigationContainer

@@ -4,6 +4,7 @@ import type { ExpoConfig } from "expo/config";
 
 import { bilingual } from "./Language/bilingual";
 import { common } from "./Language/strings/common";
+import { widget } from "./Language/strings/widget";
 import product from "./product.json";
 import { NIGHT_PALETTES, PALETTES } from "./Theme";
 
@@ -15,13 +16,18 @@ const { en, ar } = bilingual(
       "Mawqut uses your location to work out prayer times where you are. It never leaves your phone.",
     // expo-location links Core Motion, and App Store Connect refuses an upload that does so without this.
     NSMotionUsageDescription: "Mawqut does not read your motion or fitness activity, and never asks for it.",
+    NSAlarmKitUsageDescription:
+      "Mawqut sets the alarm that you chose for Fajr or suhoor, so that it rings even in Silent mode.",
   },
   {
     CFBundleDisplayName: common.ar.appName,
     NSLocationWhenInUseUsageDescription: "يستخدم موقوت موقعك لحساب مواقيت الصلاة حيث أنت، ولا يغادر موقعُك هاتفَك أبدًا.",
     NSMotionUsageDescription: "لا يقرأ موقوت بيانات حركتك أو لياقتك، ولا يطلبها أبدًا.",
+    NSAlarmKitUsageDescription: "يضبط موقوت المنبّه الذي اخترته للفجر أو السحور، ليرنّ ولو كان هاتفك صامتًا.",
   },
 );
+
+const APP_GROUP = `group.${product.bundleId}`;
 
 // What React Native and the Expo modules call, with the reasons that their own manifests give.
 const API_REASONS = {
@@ -50,9 +56,13 @@ const config: ExpoConfig = {
     entitlements: {
       "com.apple.developer.family-controls": true,
       "com.apple.developer.usernotifications.time-sensitive": true,
-      "com.apple.security.application-groups": [`group.${product.bundleId}`],
+      "com.apple.security.application-groups": [APP_GROUP],
     },
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false, UIStatusBarStyle: "UIStatusBarStyleLightContent" },
+    infoPlist: {
+      NSAlarmKitUsageDescription: en.NSAlarmKitUsageDescription,
+      RCTAsyncStorageExcludeFromBackup: false,
+      UIStatusBarStyle: "UIStatusBarStyleLightContent",
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -67,6 +77,10 @@ const config: ExpoConfig = {
   plugins: [
     "./plugins/withoutUnusedCapabilities",
     "./plugins/withExtensions",
+    [
+      "./plugins/withWidgetStrings",
+      { [widget.en.name]: widget.ar.name, [widget.en.description]: widget.ar.description },
+    ],
     "./plugins/withBackgroundStart",
     "@bacons/apple-targets",
     "expo-background-task",
@@ -89,6 +103,29 @@ const config: ExpoConfig = {
         imageWidth: 180,
         backgroundColor: PALETTES.teal.base,
         dark: { image: "./assets/splash.png", backgroundColor: NIGHT_PALETTES.teal.base },
+      },
+    ],
+    [
+      "expo-widgets",
+      {
+        bundleIdentifier: `${product.bundleId}.widgets`,
+        groupIdentifier: APP_GROUP,
+        widgets: [
+          {
+            name: "PrayerWidget",
+            displayName: widget.en.name,
+            description: widget.en.description,
+            ios: {
+              supportedFamilies: [
+                "systemSmall",
+                "systemMedium",
+                "accessoryRectangular",
+                "accessoryCircular",
+                "accessoryInline",
+              ],
+            },
+          },
+        ],
       },
     ],
   ],

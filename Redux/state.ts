@@ -3,6 +3,7 @@ import { combineSlices, createAction, type Reducer } from "@reduxjs/toolkit";
 // Stored
 import { access } from "./slices/access";
 import { adhkar } from "./slices/adhkar";
+import { alerts } from "./slices/alerts";
 import { dhikr } from "./slices/dhikr";
 import { errors } from "./slices/errors";
 import { history } from "./slices/history";
@@ -23,6 +24,7 @@ import { tasks } from "./slices/tasks";
 import { timeline } from "./slices/timeline";
 
 // For this run only
+import { alarmStatus } from "./slices/alarmStatus";
 import { clock } from "./slices/clock";
 import { offer } from "./slices/offer";
 import { storage } from "./slices/storage";
@@ -34,6 +36,8 @@ import { isMonth, SLICE_NAMES, type Documents } from "./storage/format";
 const slices = combineSlices(
   access,
   adhkar,
+  alarmStatus,
+  alerts,
   clock,
   dhikr,
   errors,

@@ -3,10 +3,13 @@ import type { ComponentType } from "react";
 import type { Language } from "../Language/wording";
 import type { ClockTime } from "../Timekeeping/days";
 import type { Coordinates } from "../Timekeeping/timetable";
+import type { Alarms } from "./alarms";
 import type { Files } from "./files";
+import type { Links } from "./links";
 import type { Purchases } from "./purchases";
 import type { Reminders } from "./reminders";
 import type { ScreenTime } from "./screenTime";
+import type { Widgets } from "./widgets";
 
 type Stop = () => void;
 
@@ -94,6 +97,9 @@ export interface Services {
   screenTime: ScreenTime;
   purchases: Purchases;
   reminders: Reminders;
+  alarms: Alarms;
+  widgets: Widgets;
+  links: Links;
   storage: Storage;
   files: Files;
   clock: Clock;

@@ -3,6 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import App from "../App";
 import type { Services } from "../Services/services";
+import LockScreen from "./lockScreen/LockScreen";
+import "./lockScreen/lockScreen.css";
+import RingingAlarm from "./lockScreen/RingingAlarm";
 import ClockFace from "./panel/ClockFace";
 import Controls from "./panel/Controls";
 import HomeScreen from "./panel/HomeScreen";
@@ -21,13 +24,13 @@ const RealApp = memo(function RealApp({ services }: { services: Services }) {
 });
 
 const Preview = ({ services, screenTime }: Pretend) => {
-  const { front, sheet, largeText, run } = usePhone();
+  const { front, sheet, largeText, run, isLocked, alarms } = usePhone();
   const [showsControls, setShowsControls] = useState(false);
   useEffect(() => void document.body.classList.toggle("large-text", largeText), [largeText]);
   const isAway = front !== "mawqut";
   const switchScreen = () => {
     setShowsControls(false);
-    void changePhone({ front: isAway ? "mawqut" : "home" });
+    void changePhone({ front: isAway ? "mawqut" : "home", isLocked: false });
   };
 
   return (
@@ -52,7 +55,8 @@ const Preview = ({ services, screenTime }: Pretend) => {
         </button>
       )}
       {sheet && <div className="over-phone">{sheet}</div>}
-      <HomeScreen screenTime={screenTime} />
+      {isLocked ? <LockScreen /> : <HomeScreen screenTime={screenTime} />}
+      {alarms.set.length > 0 && <RingingAlarm />}
       <Controls services={services} screenTime={screenTime} />
     </div>
   );

@@ -4,6 +4,8 @@ const { join } = require("node:path");
 // apple-targets adds the extensions in a step of its own, after Expo has written the project, so this joins that step.
 const { withXcodeProjectBeta } = require("@bacons/apple-targets/build/with-bacons-xcode");
 
+const { WIDGET_TARGET } = require("./withWidgetStrings");
+
 const GROUP = "Screen Time sources";
 /** From the generated ios/ folder. */
 const MODULE = "../modules/screen-time/ios";
@@ -28,12 +30,13 @@ module.exports = (config) =>
 
     for (const extension of targets.filter(({ props }) => props.productType.endsWith("app-extension"))) {
       extension.setBuildSetting("TARGETED_DEVICE_FAMILY", IPHONE_ONLY);
+      if (extension.props.name === WIDGET_TARGET) continue;
       for (const fileRef of files) extension.getSourcesBuildPhase().ensureFile({ fileRef });
     }
     return mod;
   });
 
 /*
-Extensions link no pods, so each compiles the Screen Time module's shared Swift, from the one copy. They also lose the
-iPad support that apple-targets gives them.
+Screen Time's extensions link no pods, so each compiles the module's shared Swift, from the one copy. They and the
+widgets also lose the iPad support that they are generated with.
 */

@@ -12,9 +12,16 @@ const withoutBackgroundFetch = (config) =>
     return mod;
   });
 
-module.exports = (config) => withoutPush(withoutBackgroundFetch(config));
+const withoutLiveActivities = (config) =>
+  withInfoPlist(config, (mod) => {
+    delete mod.modResults.NSSupportsLiveActivities;
+    delete mod.modResults.NSSupportsLiveActivitiesFrequentUpdates;
+    return mod;
+  });
+
+module.exports = (config) => withoutPush(withoutBackgroundFetch(withoutLiveActivities(config)));
 
 /*
-expo-notifications always adds push, and expo-task-manager background fetch. Our reminders are local, and our
-background refresh is a processing task.
+expo-notifications always adds push, expo-task-manager background fetch, and expo-widgets Live Activities. Our reminders
+are local, our background refresh is a processing task, and we start no activity.
 */

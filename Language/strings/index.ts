@@ -1,6 +1,7 @@
 export { about } from "./about";
 export { access } from "./access";
 export { adhkar } from "./adhkar";
+export { alarm } from "./alarm";
 export { apps } from "./apps";
 export { backup } from "./backup";
 export { calendar } from "./calendar";
@@ -35,6 +36,7 @@ export { tabs } from "./tabs";
 export { tasks } from "./tasks";
 export { time } from "./time";
 export { usage } from "./usage";
+export { widget } from "./widget";
 export { worship } from "./worship";
 
 /*

@@ -1,13 +1,19 @@
 import { useWording } from "../Components/hooks/appContext";
 import Page from "../Components/Shell/Page";
 import type { PageProps } from "../Components/Shell/routes";
-import ReminderSetting from "./ReminderSetting";
+import AlarmSetting from "./AlarmSetting";
+import OtherAlerts from "./OtherAlerts";
+import PermissionNotice from "./PermissionNotice";
+import PrayerAlerts from "./PrayerAlerts";
 
 const AlertsPage = ({ navigation }: PageProps<"Alerts">) => {
   const { t } = useWording();
   return (
     <Page title={t("settings.alerts")} onBack={navigation.goBack}>
-      <ReminderSetting />
+      <PermissionNotice />
+      <AlarmSetting />
+      <PrayerAlerts />
+      <OtherAlerts />
     </Page>
   );
 };

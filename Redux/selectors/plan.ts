@@ -68,11 +68,7 @@ export const selectDayPlanner = createSelector(
 );
 
 export const selectShieldLook = createSelector(
-  [
-    selectWording,
-    ({ settings }: RootState) => settings.color,
-    ({ settings }: RootState) => settings.reminders.coverage,
-  ],
+  [selectWording, ({ settings }: RootState) => settings.color, ({ alerts }: RootState) => alerts.coverage],
   ({ t }, color, warns): ShieldLook => ({
     color: PALETTES[color].base,
     generalTitle: t("shield.generalTitle"),

@@ -48,7 +48,6 @@ export const settingsSchema = z.object({
   moonAnswer: z.object({ on: z.iso.date(), hasBegun: z.boolean() }).nullable().default(null),
   hijriOffset: z.int().min(-MAX_HIJRI_OFFSET).max(MAX_HIJRI_OFFSET),
   isHijriPrimary: z.boolean(),
-  reminders: z.object({ prayers: z.boolean(), blocks: z.boolean(), tasks: z.boolean(), coverage: z.boolean() }),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -76,7 +75,6 @@ const initialState: Settings = {
   moonAnswer: null,
   hijriOffset: 0,
   isHijriPrimary: false,
-  reminders: { prayers: true, blocks: true, tasks: true, coverage: true },
 };
 
 export const settings = createSlice({

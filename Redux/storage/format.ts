@@ -4,6 +4,7 @@ import { timelineSchema } from "../../Timekeeping/timeline";
 import { mosqueSchema } from "../../Worship/mosque";
 import { accessSchema } from "../slices/access";
 import { adhkarSchema } from "../slices/adhkar";
+import { alertsSchema } from "../slices/alerts";
 import { dhikrSchema } from "../slices/dhikr";
 import { errorsSchema } from "../slices/errors";
 import { MONTH_SCHEMAS, type HistoryKind } from "../slices/history";
@@ -51,6 +52,7 @@ const STORED_SLICES = {
   access: { schema: accessSchema, isFact: true, onRestore: "keep" },
   subscription: { schema: subscriptionSchema, isFact: true, onRestore: "keep" },
   prayers: { schema: prayersSchema, subject: "prayers", isFact: true },
+  alerts: { schema: alertsSchema, subject: "settings" },
   mosque: { schema: mosqueSchema, subject: "settings" },
   ramadan: { schema: ramadanSchema, subject: "settings" },
   rules: { schema: rulesSchema, subject: "rules" },

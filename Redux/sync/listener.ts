@@ -4,8 +4,10 @@ import { shallowEqual } from "react-redux";
 import { worshipOf } from "../selectors/done";
 import { selectActive, selectOwedWindows, selectUpcoming } from "../selectors/occurrences";
 import { selectShieldLook } from "../selectors/plan";
+import { selectCurrentPrayer } from "../selectors/prayers";
 import { selectHasAccess, selectRuleContext, selectWorkingRules } from "../selectors/rules";
 import { selectIsReady } from "../selectors/storage";
+import { selectTimetable } from "../selectors/timetable";
 import { selectWording } from "../selectors/wording";
 import { pauseChanged, ruleSaved } from "../slices/rules";
 import { clockCaughtUp, clockCorrected } from "../slices/timeline";
@@ -16,15 +18,20 @@ import { reviewFirstDefaults } from "../thunks/firstDefaults";
 import { publishLifts } from "../thunks/lifts";
 import type { AppDispatch } from "../thunks/thunk";
 import { advance, cachePrayerTimes, endSpentRules } from "./advance";
+import { publishAlarms } from "./alarms";
 import { archiveOccurrences, archiveTasks } from "./archive";
 import { publishPlan } from "./publish";
 import { publishReminders } from "./remind";
+import { publishWidgets } from "./widgets";
 
 type Effect = (api: ListenerEffectAPI<RootState, AppDispatch>, action: UnknownAction) => void | Promise<void>;
 
 /** Long enough for the tap that caused the work to paint first. */
 const AFTER_PAINT = 20;
+// Alarms go before reminders, which stand in for any that iOS does not take.
+const ALARMS_SETTLE = 200;
 const REMINDERS_SETTLE = 300;
+const WIDGETS_SETTLE = 400;
 
 export const syncListener = () => {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>();
@@ -91,7 +98,9 @@ export const syncListener = () => {
       state.prayers,
       state.tasks,
       selectWording(state),
-      state.settings.reminders,
+      state.occurrences.live,
+      state.alerts,
+      state.alarmStatus,
       state.settings.place,
       state.sync.hasPlanFailed,
       state.sync.reminderPermission,
@@ -99,6 +108,36 @@ export const syncListener = () => {
     async ({ dispatch, delay }) => {
       await delay(REMINDERS_SETTLE);
       await dispatch(publishReminders());
+    },
+  );
+  follow(
+    (state) => [
+      state.alerts.alarm,
+      state.alarmStatus.permission,
+      state.clock,
+      state.prayers,
+      state.rules.pause,
+      selectTimetable(state),
+      selectWording(state),
+    ],
+    async ({ dispatch, delay, signal }) => {
+      await delay(ALARMS_SETTLE);
+      await dispatch(publishAlarms(signal));
+    },
+  );
+  follow(
+    (state) => [
+      selectCurrentPrayer(state)?.dueAt,
+      state.prayers,
+      state.khatma,
+      state.settings.color,
+      selectWorkingRules(state),
+      selectTimetable(state),
+      selectWording(state),
+    ],
+    async ({ dispatch, delay, signal }) => {
+      await delay(WIDGETS_SETTLE);
+      await dispatch(publishWidgets(signal));
     },
   );
   follow(
@@ -115,5 +154,5 @@ export const syncListener = () => {
 };
 
 /*
-The one listener that keeps Screen Time and reminders in step with the state.
+The one listener that keeps Screen Time, reminders, alarms and widgets in step with the state.
 */

@@ -1,14 +1,16 @@
 import {
   addNotificationResponseReceivedListener,
+  dismissNotificationAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestPermissionsAsync,
   setNotificationHandler,
   type NotificationResponse,
 } from "expo-notifications";
 
-import type { Reminders } from "../reminders";
-import { reminderIn, replacePending } from "./pendingReminders";
+import { REMINDER_ACTIONS, type Reminders } from "../reminders";
+import { COVERAGE, reminderIn, replacePending } from "./pendingReminders";
 
 let lastReplacement = Promise.resolve();
 let lastTap: string | undefined;
@@ -17,17 +19,26 @@ export const reminders: Reminders = {
   getPermission: async () => (await getPermissionsAsync()).status,
   requestPermission: async () =>
     (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } })).status,
-  replaceAll: (wanted) => {
-    const replace = () => replacePending(wanted);
+  replaceAll: (wanted, labels) => {
+    const replace = () => replacePending(wanted, labels);
     return (lastReplacement = lastReplacement.then(replace, replace));
+  },
+  dismiss: async (isSpent) => {
+    const shown = (await getPresentedNotificationsAsync()).flatMap(({ request }) => reminderIn(request) ?? []);
+    await Promise.all(shown.filter(isSpent).map(({ id }) => dismissNotificationAsync(id)));
   },
   onOpened: (listener) => {
     // The library keeps the latest tap for whoever asks, and may also send it as an event.
-    const deliverOnce = ({ notification: { request, date } }: NotificationResponse) => {
+    const deliverOnce = ({ actionIdentifier, notification: { request, date } }: NotificationResponse) => {
       const tap = `${request.identifier} ${date}`;
       if (tap === lastTap) return;
       lastTap = tap;
-      listener(reminderIn(request)?.screen ?? "Completion");
+      const reminder = reminderIn(request);
+      listener({
+        screen: reminder?.screen ?? (request.identifier === COVERAGE ? "Home" : "Completion"),
+        prayer: reminder?.prayer,
+        action: REMINDER_ACTIONS.find((action) => action === actionIdentifier),
+      });
     };
     const subscription = addNotificationResponseReceivedListener(deliverOnce);
     const launchTap = getLastNotificationResponse();
@@ -38,14 +49,14 @@ export const reminders: Reminders = {
 
 export const showRemindersInForeground = (): void =>
   setNotificationHandler({
-    handleNotification: async () => ({
+    handleNotification: async ({ request }) => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: true,
+      shouldPlaySound: !reminderIn(request)?.isSilent,
       shouldSetBadge: false,
     }),
   });
 
 /*
-Local notifications: their permission, their order, and where a tap leads. The shield's leads to Completion.
+Local notifications: their permission, their order, and what a tap on one means.
 */

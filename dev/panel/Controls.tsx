@@ -1,3 +1,4 @@
+import LockControls from "../lockScreen/LockControls";
 import { PLACES, type PlaceId } from "../phone/places";
 import { quitApp, refreshOnce } from "../phone/runs";
 import type { Pretend } from "../phone/services";
@@ -32,6 +33,7 @@ const Controls = ({ services, screenTime }: Pretend) => {
           Background refresh
         </button>
       </fieldset>
+      <LockControls set={set} />
       <fieldset>
         <legend>Screen Time</legend>
         <Choice

@@ -1,11 +1,13 @@
 import { RETURN_APPS, RETURN_URLS } from "../../Blocking/returnApps";
 import type { Device, Location, Presence, Services } from "../../Services/services";
 import { inMemoryScreenTime } from "../../test/inMemoryScreenTime";
+import { alarms } from "./alarms";
 import { INSTALLED, say } from "./apps";
 import { clock } from "./clock";
 import { watchHeading } from "./compass";
 import { deliverWarnings } from "./coverageWarning";
 import { files } from "./files";
+import { links } from "./links";
 import { PLACES } from "./places";
 import { purchases } from "./purchases";
 import { deliverDue, reminders } from "./reminders";
@@ -80,6 +82,9 @@ export const phoneServices = () => {
     },
     purchases,
     reminders,
+    alarms,
+    widgets: { replaceTimeline: (widgets) => changePhone({ widgets }) },
+    links,
     storage,
     files,
     // iOS suspends an app in the background.

@@ -2,9 +2,11 @@ import { getMany, setMany } from "idb-keyval";
 import { useSyncExternalStore, type ReactNode } from "react";
 
 import type { Entitlement, PurchaseOutcome } from "../../Services/purchases";
-import type { Reminder, ReminderPermission } from "../../Services/reminders";
+import type { ActionLabels, Reminder, ReminderPermission } from "../../Services/reminders";
 import type { Services } from "../../Services/services";
+import type { WidgetEntry } from "../../Services/widgets";
 import { freshScreenTime } from "../../test/inMemoryScreenTime";
+import { freshAlarms } from "../../test/support/inMemoryAlarms";
 import type { AppId } from "./apps";
 import type { PlaceId } from "./places";
 
@@ -16,6 +18,8 @@ export const freshPhone = () => ({
   heading: 0,
   notifications: "undetermined" as ReminderPermission,
   reminders: [] as Reminder[],
+  actionLabels: null as ActionLabels | null,
+  alarms: freshAlarms(),
   screenTime: freshScreenTime(),
   purchase: "purchased" as PurchaseOutcome | "unreachable",
   entitlement: "unknown" as Entitlement,
@@ -33,6 +37,9 @@ const passing = {
   run: null as { number: number; services: Services; stopper: AbortController; hasScreens: boolean } | null,
   sheet: null as ReactNode,
   banner: null as Reminder | null,
+  isLocked: false,
+  delivered: [] as Reminder[],
+  widgets: [] as WidgetEntry[],
   /** Time skipped as if lived, which timers count too. */
   lived: 0,
 };

@@ -5,6 +5,7 @@ import { parseKey } from "../../Redux/storage/keys";
 import { createApp } from "../../Redux/store";
 import { instantOf } from "../../Timekeeping/zone";
 import { freshScreenTime, inMemoryScreenTime } from "../inMemoryScreenTime";
+import { freshAlarms, inMemoryAlarms } from "./inMemoryAlarms";
 import { documentIn } from "./storedDocuments";
 
 /**
@@ -28,6 +29,15 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
     entitlement: "unknown",
     fix: null,
     reminders: [],
+    alarms: freshAlarms(),
+    alarmService: inMemoryAlarms({
+      now: () => phone.now,
+      ask: async () => true,
+      read: () => phone.alarms,
+      write: (alarms) => (phone.alarms = alarms),
+    }).service,
+    widgets: [],
+    widgetService: { replaceTimeline: async (entries) => void (phone.widgets = entries) },
     entries: new Map(Object.entries(entries ?? entriesOf({ ...onboarded, ...documents }))),
     /** The direction of the next run. */
     isRtl: false,
@@ -115,7 +125,10 @@ export const testPhone = ({ at = "2027-01-07T09:00", place = "Cairo", rules = []
       reminders: whileRunning({
         getPermission: async () => "granted",
         replaceAll: async (reminders) => void (phone.reminders = reminders),
+        dismiss: async () => {},
       }),
+      alarms: whileRunning(phone.alarmService),
+      widgets: whileRunning(phone.widgetService),
       purchases: { currentEntitlement: async () => phone.entitlement },
       clock: {
         now: () => phone.now,

@@ -1,5 +1,5 @@
 import { cpSync, existsSync, readFileSync, symlinkSync, writeFileSync } from "node:fs";
-import { dirname, join } from "node:path";
+import { basename, dirname, join } from "node:path";
 
 import { XcodeProject } from "@bacons/xcode";
 import plist from "@expo/plist";
@@ -15,6 +15,7 @@ const EXTENSIONS = {
   "com.apple.ManagedSettingsUI.shield-configuration-service": "ShieldConfigurationExtension",
   "com.apple.ManagedSettings.shield-action-service": "ShieldActionExtension",
 };
+const WIDGET_POINT = "com.apple.widgetkit-extension";
 const SCREEN_TIME = {
   "com.apple.developer.family-controls": true,
   "com.apple.security.application-groups": ["group.org.example.worship"],
@@ -25,6 +26,7 @@ const copy = scratchFolder();
 const ios = join(copy, "ios");
 let app;
 let extensions;
+let widgets;
 
 const plistAt = (path) => plist.parse(read(ios, path));
 const settingsOf = (target) =>
@@ -39,10 +41,11 @@ beforeAll(async () => {
   symlinkSync(join(ROOT, "node_modules"), join(copy, "node_modules"));
   await run(".bin/expo", ["prebuild", "--platform=ios", "--no-install"], copy);
   [app, ...extensions] = XcodeProject.open(join(ios, "Mawqut.xcodeproj/project.pbxproj")).rootObject.props.targets;
+  widgets = extensions.find((each) => pointOf(each) === WIDGET_POINT);
 }, BUILD_TIMEOUT);
 
-test("the app builds and embeds the three extensions", () => {
-  expect(extensions.map(pointOf).sort()).toEqual(Object.keys(EXTENSIONS).sort());
+test("the app builds and embeds the four extensions", () => {
+  expect(extensions.map(pointOf).sort()).toEqual([...Object.keys(EXTENSIONS), WIDGET_POINT].sort());
   const names = extensions.map(({ props }) => props.name).sort();
   const embedding = app.props.buildPhases.find(({ props }) => props.name === "Embed Foundation Extensions");
   expect(embedding.props.files.map(({ props }) => props.fileRef.props.path).sort()).toEqual(
@@ -53,13 +56,13 @@ test("the app builds and embeds the three extensions", () => {
 
 test("every target is for iPhone from iOS 16.4, with the publisher's team and version", () => {
   const configurations = [app, ...extensions].flatMap(settingsOf);
-  expect(configurations).toHaveLength(8);
+  expect(configurations).toHaveLength(10);
   for (const settings of configurations) {
     expect(settings).toMatchObject({ DEVELOPMENT_TEAM: "ABCDE12345", MARKETING_VERSION: "2.3.4" });
     expect(String(settings.IPHONEOS_DEPLOYMENT_TARGET)).toBe("16.4");
     expect(String(settings.TARGETED_DEVICE_FAMILY)).toBe("1");
   }
-  expect(new Set(configurations.map((settings) => settings.PRODUCT_BUNDLE_IDENTIFIER)).size).toBe(4);
+  expect(new Set(configurations.map((settings) => settings.PRODUCT_BUNDLE_IDENTIFIER)).size).toBe(5);
   expect(JSON.parse(read(ios, "Podfile.properties.json"))["ios.deploymentTarget"]).toBe("16.4");
 });
 
@@ -91,6 +94,48 @@ describe.each(Object.entries(EXTENSIONS))("%s", (point, principal) => {
   });
 });
 
+describe("the widgets", () => {
+  const pathsIn = (phase) => phase.props.files.map(({ props }) => props.fileRef.getRealPath());
+
+  test("share the App Group, and nothing of Screen Time", () => {
+    for (const settings of settingsOf(widgets)) {
+      expect(settings.PRODUCT_BUNDLE_IDENTIFIER).toBe("org.example.worship.widgets");
+      expect(plistAt(settings.CODE_SIGN_ENTITLEMENTS)).toEqual({
+        "com.apple.security.application-groups": ["group.org.example.worship"],
+      });
+    }
+    for (const target of [app, widgets])
+      expect(infoOf(target).ExpoWidgetsAppGroupIdentifier).toBe("group.org.example.worship");
+    expect(pathsIn(widgets.getSourcesBuildPhase()).map((path) => basename(path))).toEqual([
+      "index.swift",
+      "PrayerWidget.swift",
+    ]);
+    expect(read(ios, "Podfile")).toContain(`target "${widgets.props.name}"`);
+    expect(infoOf(app)).not.toHaveProperty("NSSupportsLiveActivities");
+  });
+
+  test("come in five sizes, under the name that the app writes its timeline to", () => {
+    const swift = read(pathsIn(widgets.getSourcesBuildPhase())[1]);
+    expect(swift).toContain(
+      "[.systemSmall, .systemMedium, .accessoryRectangular, .accessoryCircular, .accessoryInline]",
+    );
+    const [, name] = swift.match(/let name: String = (".+")/);
+    expect(read(ROOT, "Services/Phone/widgets.ts")).toContain(`createWidget(${name},`);
+  });
+
+  test("have their name and description in both languages", () => {
+    const swift = read(pathsIn(widgets.getSourcesBuildPhase())[1]);
+    const { strings } = JSON.parse(read(pathsIn(widgets.getResourcesBuildPhase())[0]));
+    const shown = [...swift.matchAll(/\.(?:configurationDisplayName|description)\("(.+)"\)/g)].map(([, key]) =>
+      ["en", "ar"].map((language) => strings[key].localizations[language].stringUnit.value),
+    );
+    expect(shown).toEqual([
+      ["Prayer times", "مواقيت الصلاة"],
+      [expect.stringContaining("prayer"), expect.stringContaining("الصلاة")],
+    ]);
+  });
+});
+
 describe("the app", () => {
   test("has Screen Time, the App Group and time-sensitive notifications, and no push", () => {
     for (const settings of settingsOf(app)) {
@@ -99,9 +144,10 @@ describe("the app", () => {
     }
   });
 
-  test("has only the location and motion strings, once a release drops the development client's prompt", () => {
+  test("has only the alarm, location and motion strings, once a release drops the development client's prompt", () => {
     const prompts = Object.keys(infoOf(app)).filter((key) => key.endsWith("UsageDescription"));
     expect(prompts.sort()).toEqual([
+      "NSAlarmKitUsageDescription",
       "NSLocalNetworkUsageDescription",
       "NSLocationWhenInUseUsageDescription",
       "NSMotionUsageDescription",
@@ -141,7 +187,7 @@ describe("the app", () => {
     expect(info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toEqual(["mawqut", "org.example.worship"]);
   });
 
-  test("has its name and prompt in both languages, and leaves the direction to the user", () => {
+  test("has its name and prompts in both languages, and leaves the direction to the user", () => {
     const info = infoOf(app);
     const stringsIn = (language) => {
       const text = read(ios, `Mawqut/Supporting/${language}.lproj/InfoPlist.strings`);
@@ -151,11 +197,13 @@ describe("the app", () => {
     expect(info).toMatchObject(stringsIn("en"));
     expect(stringsIn("en")).toEqual({
       CFBundleDisplayName: "Mawqut",
+      NSAlarmKitUsageDescription: expect.stringContaining("Fajr or suhoor"),
       NSLocationWhenInUseUsageDescription: expect.stringContaining("prayer times"),
       NSMotionUsageDescription: expect.stringContaining("does not read"),
     });
     expect(stringsIn("ar")).toEqual({
       CFBundleDisplayName: "موقوت",
+      NSAlarmKitUsageDescription: expect.stringContaining("للفجر أو السحور"),
       NSLocationWhenInUseUsageDescription: expect.stringContaining("مواقيت الصلاة"),
       NSMotionUsageDescription: expect.stringContaining("لا يقرأ"),
     });
@@ -184,10 +232,10 @@ describe("the app", () => {
   });
 });
 
-test("both modules are autolinked, each by a class that its Swift declares", async () => {
+test("our modules are autolinked, each by a class that its Swift declares", async () => {
   const { modules } = JSON.parse(await run(".bin/expo-modules-autolinking", ["resolve", "--platform=apple", "--json"]));
   const ours = modules.filter(({ pods }) => pods[0].podspecDir.startsWith(join(ROOT, "modules")));
-  expect(ours.map(({ packageName }) => packageName).sort()).toEqual(["screen-time", "store-billing"]);
+  expect(ours.map(({ packageName }) => packageName).sort()).toEqual(["alarm", "screen-time", "store-billing"]);
   for (const { pods, modules: classes } of ours) {
     expect(swiftIn(pods[0].podspecDir)).toContain(`public final class ${classes[0].class}: Module`);
   }

@@ -18,9 +18,7 @@ const TaskTimeFields = ({ fields: { dueTime }, hasPassed, change }: TaskDraft) =
   const { clock } = useServices();
   const nextPrayer = useAppSelector(selectNextPrayer)?.prayer ?? "fajr";
   const { zone, timetable } = useAppSelector(selectLocalTimes);
-  const reminds = useAppSelector(
-    ({ settings, sync }) => settings.reminders.tasks && sync.reminderPermission === "granted",
-  );
+  const reminds = useAppSelector(({ alerts, sync }) => alerts.tasks && sync.reminderPermission === "granted");
   const prayer = prayerOf(dueTime);
   // The time on the clock that was last set, or else the next full hour.
   const [clockTime, setClockTime] = useState(

@@ -1,4 +1,5 @@
 import type { Documents } from "../format";
+import { migrateAlerts } from "./format2/alerts";
 import { migrateDaily } from "./format2/daily";
 import { migrateOccurrences } from "./format2/occurrences";
 import { migrateQuran } from "./format2/quran";
@@ -10,7 +11,7 @@ import type { Migration } from "./migration";
 export type Migrations = Record<number, Migration[]>;
 
 export const MIGRATIONS: Migrations = {
-  2: [migrateSettings, migrateQuran, migrateDaily, migrateOccurrences, migrateRules],
+  2: [migrateSettings, migrateAlerts, migrateQuran, migrateDaily, migrateOccurrences, migrateRules],
 };
 
 export const latestFormat = (migrations: Migrations): number => Math.max(...Object.keys(migrations).map(Number));

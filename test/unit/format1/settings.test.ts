@@ -28,8 +28,9 @@ const opened = async (place, zone, chosen) => {
 test("settings stored in format 1 open whole, and the city's name then follows the language", async () => {
   const phone = phoneStoredIn(1);
   await phone.launch();
+  const { reminders, ...kept } = fixtureOf(1).settings;
   expect(phone.state().settings).toMatchObject({
-    ...fixtureOf(1).settings,
+    ...kept,
     appearance: "phone",
     replacedDefault: null,
   });
