@@ -52,7 +52,8 @@ const Headline = () => {
       </View>
     );
 
-  const day = owed?.date ?? today;
+  // Far north, a prayer of yesterday can still be to come after midnight.
+  const day = owed?.date ?? (next.date < today ? next.date : today);
   const nameOf = ({ prayer, date }: Omit<DuePrayer, "dueAt">) => t(`worship.${nameOnDay(prayer, date)}`);
   const sunrise = { name: t("worship.sunrise"), at: timetable(next.date).sunrise };
   const from = current ? { name: owed ? "" : nameOf(current), at: current.dueAt } : sunrise;

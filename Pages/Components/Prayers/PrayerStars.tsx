@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectOwedPrayer } from "../../../Redux/selectors/prayers";
-import { selectNextPrayer, selectTimetable } from "../../../Redux/selectors/timetable";
+import { selectShownDay, selectTimetable } from "../../../Redux/selectors/timetable";
 import type { Day } from "../../../Timekeeping/days";
 import type { Prayer } from "../../../Timekeeping/methods";
 import { nameOnDay } from "../../../Timekeeping/timetable";
@@ -48,7 +48,7 @@ const PrayerStar = memo(function PrayerStar({ date, prayer, isOwed }: Omit<DuePr
 const PrayerStars = ({ date }: { date: Day }) => {
   const timetable = useAppSelector(selectTimetable);
   const owed = useAppSelector((state) => selectOwedPrayer(state)?.prayer);
-  const nextDay = useAppSelector((state) => selectNextPrayer(state)?.date ?? date);
+  const nextDay = useAppSelector(selectShownDay);
   if (!timetable) return null;
   // Once Isha has begun, the Fajr that matters is the next one.
   const times = { ...timetable(date), fajr: timetable(nextDay).fajr };
