@@ -95,19 +95,23 @@ test("the first screen shows the shield and says what Mawqut does in both langua
   await expect(phone.text("تُحجب التطبيقات التي تشغلك")).toBeInViewport();
 });
 
-test("when Screen Time fails to ask, onboarding says so, and offers a retry and a way on", async ({ phone }) => {
-  await phone.start({ fresh: true });
-  await phone.button("English").click();
-  await phone.button("Not now").click();
-  await phone.choose("Calls", "fails");
-  await phone.button("Continue").click();
-  await expect(phone.text("iOS did not answer")).toBeVisible();
-  await expect(phone.button("Not now")).toBeVisible();
-  await phone.choose("Calls", "works");
-  await phone.button("Try again").click();
-  await phone.answerSheet();
-  await expect(phone.heading("Reminders")).toBeVisible();
-});
+for (const fault of ["fails", "hangs"]) {
+  test(`when the request for Screen Time ${fault}, onboarding says so, and offers a retry and a way on`, async ({
+    phone,
+  }) => {
+    await phone.start({ fresh: true });
+    await phone.button("English").click();
+    await phone.button("Not now").click();
+    await phone.choose("Calls", fault);
+    await phone.button("Continue").click();
+    await expect(phone.text("iOS did not answer")).toBeVisible();
+    await expect(phone.button("Not now")).toBeVisible();
+    await phone.choose("Calls", "works");
+    await phone.button("Try again").click();
+    await phone.answerSheet();
+    await expect(phone.heading("Reminders")).toBeVisible();
+  });
+}
 
 test("a paste that is far too long is refused beside its field, which keeps what it held", async ({ phone }) => {
   await phone.start({ fresh: true });

@@ -8,6 +8,7 @@ import { SPACE } from "../../../Theme";
 import { usePalette } from "../hooks/appContext";
 import { useStableCallback } from "../hooks/useStableCallback";
 import Icon from "../Ui/Icon";
+import { noteSwipeEnd } from "./lastTap";
 import { SLIDE, SWIPE } from "./motion";
 
 interface SwipeToDeleteProps {
@@ -19,7 +20,10 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
   const { sheet, deep } = usePalette();
   const translateX = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
-  const swiped = useStableCallback(onSwiped);
+  const letGo = useStableCallback((isFarEnough: boolean) => {
+    noteSwipeEnd();
+    if (isFarEnough) onSwiped();
+  });
 
   const pan = useMemo(
     () =>
@@ -33,9 +37,9 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
         .onUpdate(({ translationX }) => translateX.set(translationX))
         .onEnd(({ translationX }, isComplete) => {
           translateX.set(withTiming(0, SLIDE, (isFinished) => isFinished && scheduleOnRN(setIsSwiping, false)));
-          if (isComplete && Math.abs(translationX) > SWIPE.farEnough) scheduleOnRN(swiped);
+          scheduleOnRN(letGo, isComplete && Math.abs(translationX) > SWIPE.farEnough);
         }),
-    [swiped, translateX],
+    [letGo, translateX],
   );
   const moved = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
 
@@ -48,9 +52,7 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
             <Icon name="trash-can-outline" tone="warning" />
           </View>
         )}
-        <Animated.View style={[{ backgroundColor: sheet }, isSwiping && styles.inHand, moved]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={[{ backgroundColor: sheet }, moved]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -58,8 +60,6 @@ const SwipeToDelete = ({ onSwiped, children }: SwipeToDeleteProps) => {
 
 const styles = StyleSheet.create({
   clip: { overflow: "hidden" },
-  // Letting go of a swipe is not a tap.
-  inHand: { pointerEvents: "none" },
   behind: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", padding: SPACE.xl },
 });
 

@@ -16,6 +16,7 @@ export const DOUBLE_TAP = { time: 350, reach: 24 };
 let last: (Spot & { at: number; counted?: Counted }) | undefined;
 let covered: Spot | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
+let isSwipeEnding = false;
 const listeners = new Set<() => void>();
 
 const cover = (spot: Spot | undefined) => {
@@ -25,6 +26,7 @@ const cover = (spot: Spot | undefined) => {
 
 /** Notes a tap, and answers whether it should act. One that should not starts the wait again. */
 export const acceptTap = ({ nativeEvent, timeStamp: at }: GestureResponderEvent, counted?: Counted): boolean => {
+  if (isSwipeEnding) return false;
   const { pageX: x, pageY: y } = nativeEvent;
   // A keyboard's press is at no spot.
   if (!x && !y) return true;
@@ -43,6 +45,12 @@ export const acceptTap = ({ nativeEvent, timeStamp: at }: GestureResponderEvent,
 /** The counter has gone, or counts something else, so a tap that it has just taken is an ordinary one after all. */
 export const stopCounting = (counted: Counted) => {
   if (timer && last?.counted === counted) cover(last);
+};
+
+/** A press that comes with letting go of a swipe is not a tap. */
+export const noteSwipeEnd = () => {
+  isSwipeEnding = true;
+  setTimeout(() => (isSwipeEnding = false));
 };
 
 export const coveredSpot = () => covered;
