@@ -214,6 +214,13 @@ test("search opens an ayah from its words, and says plainly what does not exist"
     await expect(phone.text(message)).toBeVisible();
   }
   expect(fetched.join()).toMatch(/itani/);
+  await search(phone, "Moses");
+  await expect(async () => {
+    await phone.row("Moses").last().scrollIntoViewIfNeeded();
+    await expect(phone.text("These are the first 100")).toBeVisible({ timeout: 200 });
+  }).toPass();
+  await search(phone, "Noah");
+  await expect(phone.row("Aal-i-Imran 33")).toBeInViewport();
   await search(phone, "لا إكراه في الدين");
   await phone.row("Al-Baqara 256").click();
   await expectPage(phone, 42);

@@ -1,4 +1,4 @@
-import { memo, useMemo } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { pageOf, surahName } from "../../../Content/Quran/divisions";
@@ -26,6 +26,8 @@ interface SearchResultsProps {
   onOpen: Open;
 }
 
+/** A keystroke finds and draws one screen of matches. The rest come when the user scrolls. */
+const FIRST = 9;
 const MOST = 100;
 const ICONS = { page: "file-outline", juz: "book-outline", ayah: "format-quote-close" } as const;
 
@@ -78,9 +80,13 @@ const SearchResults = ({ typed, onOpen }: SearchResultsProps) => {
   const edition = useEdition();
   const { value: search, hasFailed, retry } = useLoaded(loadWordSearch);
   const { destinations, missing, isByNumber } = useMemo(() => lookUp(typed), [typed]);
+  const list = useRef<FlatList>(null);
+  const [scrolledFor, setScrolledFor] = useState<string>();
+  const limit = scrolledFor === typed ? MOST : FIRST;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
   const matches = useMemo(
-    () => (isByNumber ? [] : search?.(typed, MOST, edition)),
-    [edition, isByNumber, search, typed],
+    () => (isByNumber ? [] : search?.(typed, limit, edition)),
+    [edition, isByNumber, limit, search, typed],
   );
 
   const nothing = missing
@@ -90,9 +96,9 @@ const SearchResults = ({ typed, onOpen }: SearchResultsProps) => {
   return (
     <FlatList
       data={[...destinations, ...(matches ?? [])]}
-      // A new list for each search starts at its top, and draws only its first screen.
-      key={typed}
-      initialNumToRender={6}
+      ref={list}
+      onEndReached={() => setScrolledFor(typed)}
+      onEndReachedThreshold={0.05}
       windowSize={5}
       automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
