@@ -29,6 +29,7 @@ const PrintedPage = ({ page, width, height, ...touch }: PrintedPageProps) => {
 
   return (
     <Pressable
+      testID="printedPage"
       accessible={false}
       tabIndex={-1}
       onPress={touch.onTap}
