@@ -114,7 +114,9 @@ body > div:not([id]):empty {
   :where(h2, [role="tab"] *, [aria-checked][aria-label] *, [style*="line-height"]):where([dir="auto"]) {
   zoom: 1.3;
 }
-.large-text :where(.phone, [aria-modal]) :where(h1, [aria-hidden][style*="font-size"], svg + *) {
+.large-text
+  :where(.phone, [aria-modal])
+  :where(h1, [aria-hidden][style*="font-size"], svg + *, [data-testid="printedPage"] *) {
   zoom: 1;
 }
 
