@@ -9,7 +9,7 @@ import Icon from "../Ui/Icon";
 interface FrameProps {
   ref: Ref<ScrollView>;
   isShown: boolean;
-  onScrolled: (offset: number) => void;
+  onScrolled: (offset: number, isAtEnd: boolean) => void;
   children: ReactNode;
 }
 
@@ -31,9 +31,9 @@ const Frame = ({ ref, isShown, onScrolled, children }: FrameProps) => {
           ref={ref}
           tabIndex={isShown ? 0 : -1}
           scrollEventThrottle={16}
-          onScroll={({ nativeEvent: { contentOffset } }) => {
+          onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
             measured({ offset: contentOffset.y });
-            onScrolled(contentOffset.y);
+            onScrolled(contentOffset.y, contentOffset.y + layoutMeasurement.height > contentSize.height - 2);
           }}
           onLayout={({ nativeEvent }) => measured({ view: nativeEvent.layout.height })}
           onContentSizeChange={(_, content) => measured({ content })}

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import type { LayoutRectangle, ScrollView } from "react-native";
 
-import { isSameAyah, type Ayah, type Reference } from "../../../Content/Quran/pages";
+import { indexOf, isSameAyah, type Ayah, type Reference } from "../../../Content/Quran/pages";
 
 /** Scrolling has stopped once it has been still for this long. */
 const STILL = 200;
@@ -44,11 +44,13 @@ export const useAyahInView = (
     bringIntoView();
   };
 
-  const onScrolled = (offset: number) => {
+  const onScrolled = (offset: number, isAtEnd: boolean) => {
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
       const { ayah } = tops().findLast(({ top }) => top <= Math.round(offset)) ?? {};
-      if (at && ayah && !isSameAyah(ayah, reached.current)) onReach((reached.current = ayah));
+      if (!at || !ayah || isSameAyah(ayah, at)) return;
+      // A page's last ayat cannot be scrolled to the top, which is no reason to leave them.
+      if (!isAtEnd || indexOf(ayah) > indexOf(at)) onReach((reached.current = ayah));
     }, STILL);
   };
 
