@@ -74,7 +74,7 @@ test("a double tap opens a list of choices, and chooses nothing", async ({ phone
   await phone.start();
   await phone.tab("Settings").click();
   await phone.row("Egyptian").click();
-  await phone.row("Egyptian").dblclick({ delay: 40 });
+  await phone.row("Egyptian").dblclick();
   await expect(phone.app.getByRole("radio", { name: /Egyptian/ })).toBeChecked();
 });
 
@@ -89,7 +89,7 @@ test("a double tap on any task opens its editor and does no more", async ({ phon
     await phone.dialog.getByRole("button", { name: "Save" }).dblclick();
   }
   for (const title of titles) {
-    await phone.row(title).dblclick({ delay: 40 });
+    await phone.row(title).dblclick();
     await expect(phone.dialog.getByRole("textbox").first()).toHaveValue(title);
     await phone.button("Cancel").click();
     await expect(phone.dialog).toHaveCount(0);
@@ -104,7 +104,7 @@ test("a double tap on Reset does not count on the ring beneath it", async ({ pho
   await ring.click({ clickCount: 5 });
   await expect(ring).toHaveAccessibleName(/· 5 ·/);
   await phone.button("Reset").click();
-  await phone.dialog.getByRole("button", { name: "Reset" }).dblclick({ delay: 40 });
+  await phone.dialog.getByRole("button", { name: "Reset" }).dblclick();
   await ring.click();
   await expect(ring).toHaveAccessibleName(/· 1 ·/);
 });

@@ -9,6 +9,14 @@ const meetTheLimit = async (phone, purchase = "purchased") => {
   await phone.toggle("Fourth").click();
 };
 
+const leavePurchasePending = async (phone) => {
+  await meetTheLimit(phone, "pending");
+  await phone.button("Subscribe").click();
+  await expect(phone.dialog).toContainText("waiting for approval");
+  await phone.restart();
+  await phone.tab("Rules").click();
+};
+
 test("acceptance 8: enabling a fourth rule opens the purchase sheet, and the rule stays off", async ({ phone }) => {
   await meetTheLimit(phone);
   await expect(phone.dialog).toContainText(/Mawqut Plus.*\$1\.99 a month.*renews.*Restore purchases.*Terms.*Privacy/);
@@ -50,11 +58,7 @@ test("a purchase that is cancelled, unverified or fails leaves the rule off", as
 test("a pending purchase says so and turns the rule on when approved; a lapse turns it off and names it", async ({
   phone,
 }) => {
-  await meetTheLimit(phone, "pending");
-  await phone.button("Subscribe").click();
-  await expect(phone.dialog).toContainText("waiting for approval");
-  await phone.restart();
-  await phone.tab("Rules").click();
+  await leavePurchasePending(phone);
   await phone.choose("Entitlement", "active");
   await expect(phone.toggle("Fourth")).toBeChecked();
 
@@ -77,11 +81,7 @@ test("Restore says when there is nothing to restore, and confirms a subscription
 test("a pending purchase is still waiting when the sheet is opened again, until the request has run out", async ({
   phone,
 }) => {
-  await meetTheLimit(phone, "pending");
-  await phone.button("Subscribe").click();
-  await expect(phone.dialog).toContainText("waiting for approval");
-  await phone.restart();
-  await phone.tab("Rules").click();
+  await leavePurchasePending(phone);
   await phone.toggle("Fourth").click();
   await expect(phone.dialog).toContainText("waiting for approval");
   await phone.setClock("2027-01-08T09:30");
