@@ -97,14 +97,19 @@ test("a double tap on any task opens its editor and does no more", async ({ phon
   await expect(phone.row("Errand")).toHaveCount(8);
 });
 
-test("a double tap on Reset does not count on the ring beneath it", async ({ phone }) => {
+test("a double tap on Reset does not count on the ring beneath it", async ({ phone, page }) => {
+  await page.setViewportSize({ width: 375, height: 700 });
   await phone.start();
   await phone.tab("Dhikr").click();
   const ring = phone.button(/^Tap to count/);
   await ring.click({ clickCount: 5 });
   await expect(ring).toHaveAccessibleName(/· 5 ·/);
   await phone.button("Reset").click();
-  await phone.dialog.getByRole("button", { name: "Reset" }).dblclick();
+  const confirm = phone.dialog.getByRole("button", { name: "Reset" });
+  const [above, beneath] = [await confirm.boundingBox(), await ring.boundingBox()];
+  expect(above.y + above.height / 2).toBeGreaterThan(beneath.y);
+  expect(above.y + above.height / 2).toBeLessThan(beneath.y + beneath.height);
+  await confirm.dblclick();
   await ring.click();
   await expect(ring).toHaveAccessibleName(/· 1 ·/);
 });
