@@ -134,12 +134,13 @@ export const PrayerWidget = (props: PrayerWidgetProps, widget: WidgetEnvironment
       {text(each.time, 14, "text")}
     </VStack>
   );
-  const pages = !!face.pages && <Link destination={face.pagesUrl}>{text(face.pages, 12, "accent")}</Link>;
-  return whole(1, [
-    row(14, [text(face.hijri, 12, "soft"), text(next, 12, "soft"), pages]),
-    text(face.headline, 16, "text"),
-    countdown(26),
+  const pages = !!face.pages && <Link destination={face.pagesUrl}>{text(face.pages, 11, "accent")}</Link>;
+  // A timer takes all the width that it is offered.
+  const boxed = <VStack modifiers={[frame({ width: 112 })]}>{countdown(26)}</VStack>;
+  return whole(8, [
+    row(4, [text(face.headline, 18, "text"), boxed]),
     row(0, face.stars.map(column)),
+    row(14, [text(face.hijri, 11, "soft"), text(next, 11, "soft"), pages]),
   ]);
 };
 

@@ -11,7 +11,6 @@ export const alarm = bilingual(
     minutes: "Minutes before",
     ramadanOnly: "Only in Ramadan",
     next: "Next ring: {{moment}}",
-    until: "Set through {{date}}. Opening Mawqut sets more, and it tells you before they end.",
     untilUnwarned: "Set through {{date}}. Open Mawqut before then to set more.",
     noDay: "Choose at least one day, or the alarm will not ring.",
     noPlace: "The alarm needs your place, to know when Fajr is.",
@@ -33,6 +32,7 @@ export const alarm = bilingual(
     end: "Its last morning is {{date}}. Opening the app sets more.",
     failedAll: "iOS did not take it, and notifications are off. Mawqut tries again when next opened.",
     unavailable: "Before iOS 26 it comes as a notification, with one short sound.",
+    until: "Set through {{date}}. Opening Mawqut extends that, and you are told before it ends.",
   },
   {
     title: "المنبّه",

@@ -25,7 +25,7 @@ const AlarmSetting = () => {
   );
   // What is typed but refused is not stored, and the alarm keeps its last good time.
   const [isRefused, setIsRefused] = useState(false);
-  const [, attempt] = useAttempt();
+  const [asking, attempt] = useAttempt();
 
   const turn = (isOn: boolean) => {
     setIsRefused(false);
@@ -45,7 +45,7 @@ const AlarmSetting = () => {
       </View>
       {alarm.isOn ? (
         <>
-          <AlarmWarning />
+          {asking !== "busy" && <AlarmWarning />}
           <NextRing />
           <Chips
             label={t("alarm.before")}

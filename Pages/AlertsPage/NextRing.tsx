@@ -1,7 +1,9 @@
+import { useSyncExternalStore } from "react";
+
 import { isPausedOn } from "../../Blocking/pause";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectLastRing, selectRings } from "../../Redux/selectors/alarm";
-import { useWording } from "../Components/hooks/appContext";
+import { useServices, useWording } from "../Components/hooks/appContext";
 import { useRoutes } from "../Components/Shell/routes";
 import Button from "../Components/Ui/Button";
 import Notice from "../Components/Ui/Notice";
@@ -9,7 +11,8 @@ import Notice from "../Components/Ui/Notice";
 const NextRing = () => {
   const { t, moment, date } = useWording();
   const { navigate } = useRoutes();
-  const [next] = useAppSelector(selectRings);
+  const [{ clock }, rings] = [useServices(), useAppSelector(selectRings)];
+  const next = useSyncExternalStore(clock.everySecond, () => rings.find(({ at }) => at > clock.now()));
   const last = useAppSelector(selectLastRing);
   const hasPlace = useAppSelector(({ settings }) => !!settings.place);
   const canWarn = useAppSelector(({ sync }) => sync.reminderPermission === "granted");

@@ -131,6 +131,9 @@
   height: 0.68em;
   border: 1px solid;
 }
+.widget .Image[style*="font-weight: 400"] {
+  opacity: 0.55;
+}
 .widget .Image::after {
   rotate: 45deg;
 }

@@ -70,7 +70,7 @@ const MODIFIERS: Record<string, (...args: never[]) => Modifier> = {
     fontWeight: weight.endsWith("bold") ? 700 : 400,
   }),
   foregroundStyle: (color: string) => ({ color }),
-  frame: () => ({ flex: 1 }),
+  frame: ({ width }: { width?: number }) => (width ? { width } : { flex: 1 }),
   lineLimit: (lines: number) => ({ whiteSpace: lines > 1 ? "normal" : "nowrap" }),
   minimumScaleFactor: () => ({}),
   monospacedDigit: () => ({ fontVariantNumeric: "tabular-nums" }),

@@ -1,8 +1,13 @@
+import { useWindowDimensions } from "react-native";
+
 import { useAppSelector } from "../../../Redux/hooks";
 import { aDayOn, weekFrom } from "../../../Timekeeping/days";
 import { useWording } from "../hooks/appContext";
 import Chips from "./Chips";
 import { toggled } from "./toggled";
+
+/** Seven targets fit on one line of a screen this wide. */
+const ONE_LINE_FROM = 360;
 
 interface WeekdayChipsProps {
   /** 0 is Sunday. */
@@ -12,10 +17,12 @@ interface WeekdayChipsProps {
 
 const WeekdayChips = ({ days, onChange }: WeekdayChipsProps) => {
   const { t, date } = useWording();
+  const { width } = useWindowDimensions();
   const week = weekFrom(useAppSelector(({ clock }) => clock.firstWeekday));
   return (
     <Chips
       tight
+      columns={width < ONE_LINE_FROM ? 4 : undefined}
       label={t("editor.days")}
       options={week.map((value) => ({
         value,
