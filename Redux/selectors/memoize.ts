@@ -1,6 +1,10 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
+import { windowsOn } from "../../Blocking/windows";
 import type { RootState } from "../state";
+
+export const knownWindowsOn = weakMapMemoize(windowsOn);
 
 /** For a selector that hands the whole state on to others: it runs again only when one of `inputs` has changed. */
 export const memoizedOn = <Result>(inputs: (state: RootState) => unknown[], select: (state: RootState) => Result[]) => {
@@ -15,5 +19,5 @@ export const memoizedOn = <Result>(inputs: (state: RootState) => unknown[], sele
 };
 
 /*
-A list that keeps its identity for as long as its members do.
+Lists that keep their identity for as long as what they are made from does.
 */

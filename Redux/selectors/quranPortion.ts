@@ -3,7 +3,6 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { LIMITS } from "../../Blocking/kinds/kind";
 import { measureOf, type QuranRule } from "../../Blocking/kinds/quran";
 import { isPausedOn } from "../../Blocking/pause";
-import { windowsOn } from "../../Blocking/windows";
 import type { Day } from "../../Timekeeping/days";
 import { endOfRamadan, monthAround } from "../../Timekeeping/months";
 import { unreadFrom } from "../../Worship/khatma";
@@ -12,6 +11,7 @@ import { pagesAskedBy, shareOf, type Sitting } from "../../Worship/khatmaSitting
 import { ramadanYearOn } from "../../Worship/ramadan";
 import type { RootState } from "../state";
 import { selectKhatmaPage, selectLoggedOn, selectLoggings, selectPagesLeft } from "./khatma";
+import { knownWindowsOn } from "./memoize";
 import { selectRuleContext, selectRules, selectWorkingRules } from "./rules";
 
 /** The one rule that follows the finish date. */
@@ -44,8 +44,6 @@ const selectPagesDue = (state: RootState, day: Day, plan = selectPlanRule(state)
 export const selectPaceFor = (state: RootState, finishBy: Day, plan = selectPlanRule(state)): number =>
   (finishBy === state.khatma.finishBy && selectPagesDue(state, state.clock.today, plan)) ||
   pagesADay(selectPagesLeft(state), selectReadingDays(state, state.clock.today, finishBy, plan));
-
-const knownWindowsOn = weakMapMemoize(windowsOn);
 
 /** A plan with no date ahead asks for its rule's own pages. */
 export const selectSittingsOf = (state: RootState, rule: QuranRule, day: Day): (Sitting & { id: string })[] => {

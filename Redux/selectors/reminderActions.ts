@@ -1,16 +1,13 @@
-import { weakMapMemoize } from "@reduxjs/toolkit";
-
 import type { Block } from "../../Blocking/blocks";
 import { FIRMNESS } from "../../Blocking/firmness";
 import type { Rule } from "../../Blocking/kinds/kinds";
-import { windowsOn, type BlockWindow } from "../../Blocking/windows";
+import type { BlockWindow } from "../../Blocking/windows";
 import { REMINDER_ACTIONS, type ReminderAction } from "../../Services/reminders";
 import { isSamePrayer, type DuePrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
 import { selectActiveBlocks, selectLater } from "./blocks";
+import { knownWindowsOn } from "./memoize";
 import { selectRuleContext, selectWorkingRules } from "./rules";
-
-const knownWindowsOn = weakMapMemoize(windowsOn);
 
 const isFor = (window: BlockWindow, due: DuePrayer) =>
   window.type === "prayer" && window.date === due.date && isSamePrayer(window, due);

@@ -21,7 +21,7 @@ const exercise = (folder) => {
   return seen;
 };
 
-describe.each(["screen-time", "store-billing"])("%s", (folder) => {
+describe.each(["alarm", "screen-time", "store-billing"])("%s", (folder) => {
   const swift = swiftIn(join(ROOT, "modules", folder, "ios"));
 
   test("TypeScript asks for the module by its Swift name", () => {
