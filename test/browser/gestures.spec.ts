@@ -107,9 +107,10 @@ test("a double tap on Reset does not count on the ring beneath it", async ({ pho
   await phone.button("Reset").click();
   const confirm = phone.dialog.getByRole("button", { name: "Reset" });
   const [above, beneath] = [await confirm.boundingBox(), await ring.boundingBox()];
-  expect(above.y + above.height / 2).toBeGreaterThan(beneath.y);
-  expect(above.y + above.height / 2).toBeLessThan(beneath.y + beneath.height);
-  await confirm.dblclick();
+  const position = { x: above.width / 2, y: above.height - 4 };
+  expect(above.y + position.y).toBeGreaterThan(beneath.y);
+  expect(above.y + position.y).toBeLessThan(beneath.y + beneath.height);
+  await confirm.dblclick({ position });
   await ring.click();
   await expect(ring).toHaveAccessibleName(/· 1 ·/);
 });
