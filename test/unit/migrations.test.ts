@@ -51,7 +51,7 @@ const TRACES = {
   pastKhatmas: "1795860780000",
   phrases: "حسبي الله ونعم الوكيل",
   prayers: '"at":1798514820000',
-  reading: '"page":293',
+  reading: '"surah":18,"ayah":1',
   rules: '"leadMinutes":15',
   settings: "القاهرة",
   tasks: '"today-1"',

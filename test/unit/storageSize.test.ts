@@ -4,8 +4,9 @@ import { settingsChanged } from "../../Redux/slices/settings";
 import { countDhikr, savePhrase } from "../../Redux/thunks/dhikr";
 import { loadMonths } from "../../Redux/thunks/history";
 import { logPages, startNewKhatma, togglePage } from "../../Redux/thunks/khatma";
-import { saveRule } from "../../Redux/thunks/rules";
+import { pauseRules, saveRule } from "../../Redux/thunks/rules";
 import { checkTask, deleteTask, shiftTask } from "../../Redux/thunks/tasks";
+import { tokenFor } from "../inMemoryScreenTime";
 import { pray } from "../support/blockingPhone";
 import { usedDocuments, usedPhone, userDocuments } from "../support/usedPhone";
 
@@ -42,9 +43,11 @@ test.each([
   ["praying", 1, () => pray],
   ["changing the method", 4, (tap) => settingsChanged({ method: tap % 2 ? "Egypt" : "ISNA" })],
   ["turning a rule off and on", 16, (tap) => saveRule({ ...rule(tap >> 1), enabled: tap % 2 === 1 })],
+  ["choosing a rule's apps", 3, (tap) => saveRule({ ...rule(tap), appSelectionToken: tokenFor(["x"]).padEnd(10_000) })],
   ["marking a page", 44, (tap) => togglePage(561 + tap)],
   ["starting the 32nd khatma", 1, () => startNewKhatma()],
   ["logging the whole Quran", 1, () => logPages(span(1, 604))],
+  ["pausing", 1, () => pauseRules(["prayer", "quran", "adhkar"], 7)],
 ])("%s writes at most 16 kB", async (_, taps, actionOf) => {
   const sizes = [];
   for (let tap = 0; tap < taps; tap++) {
