@@ -54,8 +54,8 @@ const selectTimes = (state: RootState, timetable: Timetable, coming: { prayer: P
   const nameOf = ({ prayer, date }: Omit<DuePrayer, "dueAt">) => t(`worship.${nameOnDay(prayer, date)}`);
   const [owed, fast] = [selectOwedPrayer(state), selectFast(state)];
   const to = owed?.endsAt ?? coming.at;
-  // After midnight, an Isha that is still owed keeps its own day's stars.
-  const date = owed?.date ?? state.clock.today;
+  // Even while last night's Isha is owed: yesterday's Fajr would be a wrong time to eat suhoor by.
+  const date = state.clock.today;
   return {
     headline:
       fast?.at === to
@@ -69,7 +69,7 @@ const selectTimes = (state: RootState, timetable: Timetable, coming: { prayer: P
       return {
         name,
         time,
-        state: isPrayed ? "prayed" : prayer === owed?.prayer ? "owed" : "plain",
+        state: isPrayed ? "prayed" : prayer === owed?.prayer && date === owed.date ? "owed" : "plain",
         spoken: joined(name, time, isPrayed && t("widget.prayed")),
       };
     }),

@@ -14,20 +14,22 @@ const LockScreen = () => {
         <Widget family="accessoryRectangular" />
         <Widget family="accessoryCircular" />
       </div>
-      {[...delivered].reverse().map((reminder) => (
-        <article key={reminder.id} aria-label={reminder.title}>
-          <button onClick={() => openReminder(reminder)}>
-            {reminder.isTimeSensitive && <small>{say("Time Sensitive", "عاجل")}</small>}
-            {reminder.isSilent && <small>{say("No sound", "بلا صوت")}</small>}
-            <b>{reminder.title}</b> {reminder.body}
-          </button>
-          {reminder.actions?.map((action) => (
-            <button key={action} onClick={() => openReminder(reminder, action)}>
-              {actionLabels?.[action]}
+      <div className="notifications">
+        {[...delivered].reverse().map((reminder) => (
+          <article key={reminder.id} aria-label={reminder.title}>
+            <button onClick={() => openReminder(reminder)}>
+              {reminder.isTimeSensitive && <small>{say("Time Sensitive", "عاجل")}</small>}
+              {reminder.isSilent && <small>{say("No sound", "بلا صوت")}</small>}
+              <b>{reminder.title}</b> {reminder.body}
             </button>
-          ))}
-        </article>
-      ))}
+            {reminder.actions?.map((action) => (
+              <button key={action} onClick={() => openReminder(reminder, action)}>
+                {actionLabels?.[action]}
+              </button>
+            ))}
+          </article>
+        ))}
+      </div>
       <button className="unlock" onClick={() => changePhone({ isLocked: false })}>
         {say("Unlock", "فتح القفل")}
       </button>

@@ -27,10 +27,16 @@
   display: flex;
   gap: 16px;
 }
+.lock-screen .notifications {
+  display: grid;
+  gap: 8px;
+  align-self: stretch;
+  max-height: 180px;
+  overflow: auto;
+}
 .lock-screen article {
   display: flex;
   flex-wrap: wrap;
-  align-self: stretch;
   border-radius: 18px;
   background: #ffffff26;
 }

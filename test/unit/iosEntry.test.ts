@@ -84,9 +84,9 @@ const loadBundle = async (entries = {}, { launchUrl = null } = {}) => {
     widgets,
     shielding: async () => (await service.getReport()).shieldingIds,
     sendLink: (url) => Linking.addEventListener.mock.calls[0][1]({ url }),
-    /** Lets iOS show what is due by this time today, and then taps one notification. */
-    tapAt: (time, id, button) => {
-      jest.setSystemTime(instantOf(ZONE, "2027-01-07", time));
+    /** Lets iOS show what is due by this time, and then taps one notification. */
+    tapAt: (time, id, button, day = "2027-01-07") => {
+      jest.setSystemTime(instantOf(ZONE, day, time));
       centre.deliverDue();
       return testing.act(() => settled(centre.tap(centre.delivered.get(id), { button })));
     },
@@ -187,6 +187,16 @@ describe("a prayer's reminder, through expo-notifications and back", () => {
     press("I prayed");
     await testing.act(() => jest.advanceTimersByTimeAsync(2 * SECOND));
     expect(centre.delivered.size).toBe(0);
+  });
+
+  test("yesterday's marks yesterday's prayer and says so, and the rest of that age are taken away", async () => {
+    const { centre, openScreens, tapAt, shielding, storage } = await loadBundle(ONBOARDED);
+    await openScreens();
+    await tapAt("12:10", DHUHR, "I prayed", "2027-01-08");
+    expect(await marksIn(storage)).toEqual(["dhuhr"]);
+    expect(await shielding()).toEqual([expect.stringContaining("2027-01-08_dhuhr")]);
+    expect(testing.screen.getByText("Dhuhr of Thursday 7 January is marked as prayed")).toBeTruthy();
+    expect(["07_asr", "08_dhuhr"].map((id) => centre.delivered.has(`prayer_2027-01-${id}`))).toEqual([false, true]);
   });
 
   test.each(["I prayed", "Later"])("%s on Dhuhr's, during Asr, leaves Asr blocked", async (button) => {

@@ -28,7 +28,7 @@ const starsAt = (moment) =>
 test.each([
   ["2027-01-07T09:00", "Dhuhr in", "2027-01-07T12:01", "29 Rajab", "plain plain plain plain plain"],
   ["2027-01-07T12:01", "Dhuhr ends in", "2027-01-07T14:52", "29 Rajab", "plain owed plain plain plain"],
-  ["2027-01-08T00:00", "Isha ends in", "2027-01-08T05:20", "30 Rajab", "plain plain plain plain owed"],
+  ["2027-01-08T00:00", "Isha ends in", "2027-01-08T05:20", "30 Rajab", "plain plain plain plain plain"],
   ["2027-01-08T05:20", "Fajr ends in", "2027-01-08T06:52", "30 Rajab", "owed plain plain plain plain"],
 ])("at %s they show %s", async (moment, headline, to, hijri, stars) => {
   await start();
