@@ -1,6 +1,6 @@
 import { firmest, type Firmness } from "./firmness";
 import { kindOf, type Rule } from "./kinds/kinds";
-import { ranOut, type Occurrence } from "./occurrence";
+import { verdictOn, type Occurrence } from "./occurrence";
 
 /** One act of worship that apps wait for. Several rules for the same prayer make one block. */
 export type Block = Occurrence & {
@@ -14,10 +14,10 @@ export type Block = Occurrence & {
 };
 
 // A block is in the first of these states that any of its occurrences is in.
-const PRECEDENCE = ["active", "completed", "scheduled", "heldToEnd", "skipped", "expired"];
+const PRECEDENCE = ["active", "completed", "scheduled", "missed", "skipped", "kept", "expired"];
 
 const rank = (occurrence: Occurrence) =>
-  PRECEDENCE.indexOf(ranOut(occurrence) && occurrence.wasHeldToEnd ? "heldToEnd" : occurrence.state) * 4 +
+  PRECEDENCE.indexOf(verdictOn(occurrence) ?? occurrence.state) * 4 +
   Number(occurrence.shieldedSince === null) * 2 +
   Number(kindOf(occurrence).owesNothing(occurrence));
 

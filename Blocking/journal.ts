@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { occurrenceFor, type Occurrence } from "./occurrence";
+import { occurrenceFor, windowIdOf, type Occurrence } from "./occurrence";
 import type { BlockWindow } from "./windows";
 
 import type { Day } from "../Timekeeping/days";
@@ -29,7 +29,9 @@ export const windowOf = ({
 }: Occurrence): BlockWindow => window;
 
 const withShielding = (occurrence: Occurrence, entry: Entry | undefined): Occurrence => {
-  const told = entry?.blocked ?? [];
+  // Where it has lost the entry, the block still began.
+  const { shieldedSince: began } = occurrence;
+  const told: Occurrence["blocked"] = entry?.blocked ?? (began === null ? [] : [[began, began]]);
   const shieldedSince = entry?.shieldedSince ?? null;
   // The journal may have lost its earlier stretches, as when the clock went back.
   const earlier = occurrence.blocked.filter(
@@ -51,8 +53,14 @@ export const withJournal = (
   isBelieved: (entry: Entry) => boolean,
 ): Occurrence[] => {
   const entries = new Map(journal.map((entry) => [entry.id, entry]));
-  const next = live.map((each) => withShielding(each, entries.get(each.id)));
-  for (const { id } of live) entries.delete(id);
+  // After a journey, a window can begin under the id of one that ran and ended while the app was closed.
+  const apart = live.map((each) => {
+    if ((entries.get(each.id)?.expiresAt ?? Infinity) > each.startsAt) return each;
+    const { id } = occurrenceFor({ ...each, id: windowIdOf(each.id) }, live);
+    return { ...each, id, blockKey: `${each.blockKey}~` };
+  });
+  const next = apart.map((each) => withShielding(each, entries.get(each.id)));
+  for (const { id } of next) entries.delete(id);
 
   const byDate: Record<Day, Occurrence[]> = {};
   for (const each of next) (byDate[each.date] ??= []).push(each);

@@ -1,8 +1,7 @@
 import { z } from "zod";
-import type { BlockWindow } from "./windows";
+import { isForPrayer, type BlockWindow } from "./windows";
 
-import { isSamePrayer } from "../Worship/prayers";
-import { subjectWith } from "./kinds/kinds";
+import { kindOf, subjectWith } from "./kinds/kinds";
 
 export const occurrenceSchema = subjectWith({
   /** Its window's id, with "~2" and so on where the window has been begun before. */
@@ -46,13 +45,23 @@ export const isPostponed = ({ later }: Occurrence, now: number): boolean => !!la
 export const ranOut = ({ state, endedAt, expiresAt }: Occurrence): boolean =>
   state === "expired" && endedAt === expiresAt;
 
+/** Only for one that iOS held to the end of its window. */
+export const verdictOn = (occurrence: Occurrence) =>
+  ranOut(occurrence) && occurrence.wasHeldToEnd
+    ? kindOf(occurrence).owesNothing(occurrence)
+      ? "kept"
+      : "missed"
+    : null;
+
 export const windowIdOf = (id: string): string => id.replace(/~\d+$/, "");
 
-const isSameBlock = (a: BlockWindow, b: BlockWindow) =>
-  a.date === b.date &&
-  (a.type === "prayer" && b.type === "prayer"
-    ? isSamePrayer(a, b)
-    : a.type === b.type && a.ruleId === b.ruleId && a.startsAt === b.startsAt);
+const isSameBlock = (known: Occurrence, window: BlockWindow) =>
+  window.type === "prayer"
+    ? isForPrayer(known, window)
+    : known.type === window.type &&
+      known.ruleId === window.ruleId &&
+      known.startsAt === window.startsAt &&
+      !ranOut(known);
 
 /** A window's next occurrence, after those on record. */
 export const occurrenceFor = (window: BlockWindow, known: Occurrence[]): Occurrence => {

@@ -13,9 +13,9 @@ export const isOf = (occurrence: Occurrence, window: BlockWindow): boolean =>
     ? isSamePrayer(occurrence, window)
     : occurrence.type === window.type);
 
-/** A skip holds for the window as it was. One that has been moved to later blocks again. */
-const settles = ({ state, final, endedAt }: Occurrence, { startsAt }: BlockWindow) =>
-  state === "active" || state === "completed" || (final && startsAt <= (endedAt ?? Infinity));
+/** A skip holds for the whole of a prayer's time. Any other window that has been moved to later blocks again. */
+const settles = ({ state, final, endedAt }: Occurrence, { type, startsAt }: BlockWindow) =>
+  state === "active" || state === "completed" || (final && (type === "prayer" || startsAt <= (endedAt ?? Infinity)));
 
 /** The windows that still need an occurrence. */
 export const unsettled = (windows: BlockWindow[], live: Occurrence[]): BlockWindow[] =>
@@ -28,7 +28,7 @@ interface Moment {
   isDone: (occurrence: Occurrence) => boolean;
   /** The user has just edited or paused its rule. Only then is a block that this ends a skip. */
   isByUser: (occurrence: Occurrence) => boolean;
-  /** A change of place, zone or times does not shorten it. */
+  /** A change of place, zone or times does not move it. */
   holdsFirm: (occurrence: Occurrence) => boolean;
   isClockDoubted: boolean;
 }
@@ -37,10 +37,14 @@ const carriedOn = (active: Occurrence, { now, windows, isDone, isByUser, holdsFi
   if (active.expiresAt <= now) return { ...active, state: "expired", endedAt: active.expiresAt };
   if (isDone(active)) return finish(active, "completed", now);
 
+  if (!isByUser(active) && active.startsAt <= now && holdsFirm(active)) return active;
+
   const window = windows.find((each) => isOf(active, each));
-  const isShortened = !window || window.expiresAt < active.expiresAt;
-  if (isShortened && !isByUser(active) && active.startsAt <= now && holdsFirm(active)) return active;
-  if (!window) return cutShort(active, isByUser(active) ? "skipped" : "expired", now);
+  if (!window) {
+    const isReplaced =
+      active.type !== "prayer" && windows.some(({ ruleId, type }) => ruleId === active.ruleId && type === active.type);
+    return cutShort(active, isByUser(active) && !isReplaced ? "skipped" : "expired", now);
+  }
   const moved = {
     ...active,
     ...window,

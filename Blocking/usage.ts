@@ -2,8 +2,7 @@ import { addDays, daysBetween, MINUTE, type Day } from "../Timekeeping/days";
 import { startOfDay } from "../Timekeeping/zone";
 import type { DuePrayer } from "../Worship/prayers";
 import { blocksOf, type Block } from "./blocks";
-import { kindOf } from "./kinds/kinds";
-import { blockedUntil, ranOut, type Occurrence } from "./occurrence";
+import { blockedUntil, verdictOn, type Occurrence } from "./occurrence";
 
 export const ENDINGS = ["completed", "kept", "missed", "skipped"] as const;
 export type Ending = (typeof ENDINGS)[number];
@@ -22,9 +21,7 @@ export const isOnRecord = (occurrence: Occurrence): boolean => occurrence.final 
 /** Null while it runs, and for a block with no verdict. A prayer's follows its mark, which can come later or be taken back. */
 export const endingOf = (block: Block, isPrayed: (due: DuePrayer) => boolean): Ending | null => {
   if (block.type === "prayer" ? isPrayed(block) : block.state === "completed") return "completed";
-  if (block.state === "skipped") return "skipped";
-  if (!ranOut(block) || !block.wasHeldToEnd) return null;
-  return kindOf(block).owesNothing(block) ? "kept" : "missed";
+  return block.state === "skipped" ? "skipped" : verdictOn(block);
 };
 
 /** Overlaps count once. */

@@ -1,5 +1,6 @@
 import { addDays, DAY, daysFrom, weekdayOf, type Day } from "../Timekeeping/days";
 import { dayAt } from "../Timekeeping/zone";
+import { isSamePrayer, type DuePrayer } from "../Worship/prayers";
 import { ramadanYearOn } from "../Worship/ramadan";
 import type { RuleContext, Span } from "./kinds/kind";
 import { kindOf, type Rule, type Subject } from "./kinds/kinds";
@@ -7,6 +8,9 @@ import { isPausedOn, pausedUntil, type Pause } from "./pause";
 
 /** `name` is its rule's, and `zone` the phone's, when it was planned. */
 export type BlockWindow = Subject & Span & { id: string; ruleId: string; name: string; zone: string; date: Day };
+
+export const isForPrayer = (window: BlockWindow, due: DuePrayer): boolean =>
+  window.type === "prayer" && window.date === due.date && isSamePrayer(window, due);
 
 // Ramadan's nights come before its days.
 const isInSeason = ({ ramadanOf, type }: Rule, date: Day, { hijriOffset }: RuleContext) =>

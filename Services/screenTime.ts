@@ -83,7 +83,8 @@ export interface AppSelection {
 
 export interface Lift {
   id: string;
-  outcome: "completed" | "skipped";
+  /** "ended" is with no verdict. */
+  outcome: "completed" | "skipped" | "ended";
   at: number;
 }
 

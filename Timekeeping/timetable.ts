@@ -23,7 +23,7 @@ interface DatedPrayer {
   at: number;
 }
 
-const FRIDAY = 5;
+export const FRIDAY = 5;
 
 export const timetableFor = (
   { latitude, longitude }: Coordinates,

@@ -6,7 +6,7 @@ import { PRAYERS, type Prayer } from "../Timekeeping/methods";
 import { nameOnDay, type Timetable } from "../Timekeeping/timetable";
 import { instantOf } from "../Timekeeping/zone";
 
-export const MAX_IQAMA = 180;
+const MAX_IQAMA = 180;
 
 export const mosqueSchema = z.object({
   /** Minutes after the adhan. A prayer without any has its iqama at once. */

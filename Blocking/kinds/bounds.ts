@@ -1,10 +1,11 @@
 import { z } from "zod";
-import { clockTime } from "./kind";
-import { TIME_NAMES, type TimeName } from "../../Timekeeping/methods";
-import { addDays, type ClockTime, type Day } from "../../Timekeeping/days";
+import { clockTime, type RuleContext } from "./kind";
+import { TIME_NAMES, type Prayer, type TimeName } from "../../Timekeeping/methods";
+import { addDays, MINUTE, type ClockTime, type Day } from "../../Timekeeping/days";
 import type { LocalTimes } from "../../Timekeeping/timetable";
 import { instantOf } from "../../Timekeeping/zone";
 import type { Wording } from "../../Language/wording";
+import { ramadanYearOn } from "../../Worship/ramadan";
 
 export const anchorSchema = z.union([clockTime, z.enum(TIME_NAMES)]);
 
@@ -28,6 +29,17 @@ export const anchorOn = (anchor: Anchor, date: Day, { zone, timetable }: LocalTi
 
 export const endOn = (start: Anchor, end: Anchor, date: Day, local: LocalTimes): number | undefined =>
   anchorOn(end, addDays(date, Number(endsNextDay(start, end))), local);
+
+/** In Ramadan, a block that starts with Maghrib leaves the time to eat that the user asked for. */
+export const afterIftar = (
+  prayer: Prayer | undefined,
+  start: number,
+  date: Day,
+  { iftar, hijriOffset, timetable }: RuleContext,
+): number =>
+  prayer === "maghrib" && timetable && iftar && ramadanYearOn(date, hijriOffset) === iftar.year
+    ? Math.max(start, timetable(date).maghrib + iftar.minutes * MINUTE)
+    : start;
 
 export const nameOfAnchor = (anchor: Anchor, { t, clock }: Wording): string =>
   isTimeName(anchor) ? t(`worship.${anchor}`) : clock(anchor);

@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { commonRule, LIMITS, type Kind, type RuleContext, type Span } from "./kind";
 import { PRAYERS, type Prayer } from "../../Timekeeping/methods";
-import { aDayOn, MINUTE, type Day } from "../../Timekeeping/days";
-import { nameOnDay, type Timetable } from "../../Timekeeping/timetable";
+import { MINUTE, type Day } from "../../Timekeeping/days";
+import { FRIDAY, nameOnDay, type Timetable } from "../../Timekeeping/timetable";
 import { endOfPrayer } from "../../Worship/prayers";
 import { iqamaAt } from "../../Worship/mosque";
-import { ramadanYearOn } from "../../Worship/ramadan";
 import type { Wording } from "../../Language/wording";
+import { afterIftar } from "./bounds";
 
 const leadMinutes = z.int().min(0).max(LIMITS.leadMinutes);
 
@@ -24,7 +24,7 @@ export const prayerRule = commonRule.extend({
 export const prayerSubject = z.object({
   type: z.literal("prayer"),
   prayer: z.enum(PRAYERS),
-  endsByItself: z.literal(true).optional(),
+  endsByItself: z.boolean().default(false),
 });
 
 export type PrayerRule = z.infer<typeof prayerRule>;
@@ -40,7 +40,7 @@ const spanOf = (
   context: RuleContext,
   timetable: Timetable,
 ): PrayerSubject & Span => {
-  const { mosque, zone, iftar, hijriOffset } = context;
+  const { mosque, zone } = context;
   const [dueAt, end] = [timetable(date)[prayer], endOfPrayer(timetable, date, prayer)];
   const isJumuah = nameOnDay(prayer, date) === "jumuah";
   // An iqama that the season has pushed out of the prayer's time must not cost the block.
@@ -49,10 +49,9 @@ const spanOf = (
 
   const lead = (isJumuah ? rule.jumuahLeadMinutes : null) ?? rule.leadMinutes;
   const start = (rule.startsFrom === "iqama" ? iqama : dueAt) - lead * MINUTE;
-  const waitsForIftar = prayer === "maghrib" && iftar && ramadanYearOn(date, hijriOffset) === iftar.year;
-  const startsAt = waitsForIftar ? Math.max(start, dueAt + iftar.minutes * MINUTE) : start;
+  const startsAt = afterIftar(prayer, start, date, context);
 
-  const span = { type: "prayer", prayer, startsAt, dueAt, expiresAt: end } as const;
+  const span = { type: "prayer", prayer, endsByItself: false, startsAt, dueAt, expiresAt: end } as const;
   if (rule.congregationMinutes === null) return span;
   const length = (rule.congregationMinutes + (isJumuah ? KHUTBA_MINUTES : 0)) * MINUTE;
   return { ...span, endsByItself: true, expiresAt: Math.min(end, Math.max(iqama, startsAt) + length) };
@@ -85,7 +84,7 @@ export const prayerKind: Kind<PrayerRule, PrayerSubject> = {
   problems: (rule, { timetable, mosque }) => ({
     noPlace: !timetable,
     noPrayer: !rule.prayers.length,
-    noIqama: followsMosque(rule) && !Object.keys(mosque.iqama).length,
+    noIqama: followsMosque(rule) && !mosque.jumuahTime && !Object.keys(mosque.iqama).length,
   }),
   title: ({ prayers }, { t, list }) =>
     prayers.length === PRAYERS.length
@@ -109,11 +108,9 @@ export const prayerKind: Kind<PrayerRule, PrayerSubject> = {
   goal: (rule, wording) => leadInWords(rule, rule.leadMinutes, wording),
 };
 
-export const followsMosque = (rule: PrayerRule): boolean =>
-  rule.startsFrom === "iqama" || rule.congregationMinutes !== null;
+const followsMosque = (rule: PrayerRule): boolean => rule.startsFrom === "iqama" || rule.congregationMinutes !== null;
 
-export const hasJumuah = ({ prayers, days }: PrayerRule): boolean =>
-  prayers.includes("dhuhr") && days.some((day) => nameOnDay("dhuhr", aDayOn(day)) === "jumuah");
+export const hasJumuah = ({ prayers, days }: PrayerRule): boolean => prayers.includes("dhuhr") && days.includes(FRIDAY);
 
 /** "15 min before the adhan". */
 export const leadInWords = ({ startsFrom }: PrayerRule, count: number, { t }: Wording): string =>

@@ -4,8 +4,9 @@ import { pagesOfSurah, surahName, SURAHS } from "../../Content/Quran/divisions";
 import type { Wording } from "../../Language/wording";
 import { addDays, HOUR } from "../../Timekeeping/days";
 import { PRAYERS } from "../../Timekeeping/methods";
+import { FRIDAY } from "../../Timekeeping/timetable";
 import { startOfDay } from "../../Timekeeping/zone";
-import { anchorOn, endOn, type Anchor } from "./bounds";
+import { afterIftar, anchorOn, endOn, type Anchor } from "./bounds";
 import { clockTime, commonRule, LIMITS, type Kind } from "./kind";
 
 const surahNumber = z.int().min(1).max(SURAHS.length);
@@ -35,7 +36,7 @@ export const quranSubject = z.object({
 export type QuranRule = z.infer<typeof quranRule>;
 
 const NO_GOAL = { durationMinutes: null, pageTarget: null, surah: null, isPlan: false };
-const [AL_KAHF, AL_MULK, FRIDAY] = [18, 67, 5];
+const [AL_KAHF, AL_MULK] = [18, 67];
 
 /** What a rule starts with, by how its reading is measured. */
 export const FIRST_GOALS = {
@@ -104,7 +105,7 @@ export const quranKind: Kind<QuranRule, z.infer<typeof quranSubject>> = {
       isQuranMode: rule.scope === "allExcept",
       surah,
       ...(starts.length > 1 && { sitting: afterPrayers[index] }),
-      startsAt,
+      startsAt: afterIftar(afterPrayers[index], startsAt, date, context),
       dueAt: startsAt,
       expiresAt: Math.min(starts[index + 1] ?? end, end),
     }));

@@ -36,6 +36,7 @@ export const home = bilingual(
     kept: "Kept",
     toCome: "Still to come",
     earlier: "Earlier today",
+    putOff: "To be combined",
   },
   {
     dates: "{{weekday}} {{hijri}} | {{gregorian}}",
@@ -80,6 +81,7 @@ export const home = bilingual(
     kept: "تم الالتزام بها",
     toCome: "بقية اليوم",
     earlier: "ما مضى من اليوم",
+    putOff: "مؤخَّرة للجمع",
   },
 );
 

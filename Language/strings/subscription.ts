@@ -32,8 +32,8 @@ export const subscription = bilingual(
     free: "Free: up to {{limit}} rules can be on.",
     see: "See the subscription",
     manage: "Manage subscription",
-    lapsed: "Your subscription has ended",
     lapsedText: "These rules are kept, but turned off: {{rules}}.",
+    lapsed: "No subscription is active",
   },
   {
     title: "الاشتراك",
@@ -81,8 +81,8 @@ export const subscription = bilingual(
     free: "مجاني: يمكن تفعيل {{limit}} قواعد.",
     see: "اعرض الاشتراك",
     manage: "إدارة الاشتراك",
-    lapsed: "انتهى اشتراكك",
     lapsedText: "بقيت هذه القواعد محفوظة لكنها أُوقفت: {{rules}}.",
+    lapsed: "لا يوجد اشتراك سارٍ",
   },
 );
 

@@ -3,10 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { isBlocking, isPostponed } from "../../Blocking/occurrence";
 import { useAppSelector } from "../../Redux/hooks";
-import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { selectBlockFor } from "../../Redux/selectors/blocks";
 import { selectOwedPrayer } from "../../Redux/selectors/prayers";
 import { SPACE } from "../../Theme";
-import { isSamePrayer } from "../../Worship/prayers";
 import { useWording } from "../Components/hooks/appContext";
 import PrayedButton from "../Components/Prayers/PrayedButton";
 import BlockCard from "../Components/Rules/BlockCard";
@@ -21,9 +20,7 @@ const MainAction = () => {
   const { navigate } = useRoutes();
   const { t, time } = useWording();
   const owed = useAppSelector(selectOwedPrayer, shallowEqual);
-  const block = useAppSelector((state) =>
-    selectActiveBlocks(state).find((each) => !!owed && each.type === "prayer" && isSamePrayer(each, owed)),
-  );
+  const block = useAppSelector((state) => owed && selectBlockFor(state, owed));
   const openUntil = useAppSelector(({ clock }) => block && isPostponed(block, clock.now) && block.later?.until);
   if (!owed) return <BlockCard />;
 

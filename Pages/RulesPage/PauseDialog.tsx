@@ -80,5 +80,5 @@ const PauseDialog = ({ onClose }: PauseDialogProps) => {
 export default PauseDialog;
 
 /*
-Pauses the prayer rules, or all of them. It asks for no reason.
+Pauses the kinds of worship that the user ticks. It asks for no reason.
 */

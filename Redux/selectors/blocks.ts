@@ -4,8 +4,9 @@ import { blocksOf, type Block } from "../../Blocking/blocks";
 import { firmest, FIRMNESS, LAST_CALL, LATER_MINUTES, type Firmness } from "../../Blocking/firmness";
 import type { Rule } from "../../Blocking/kinds/kinds";
 import { isPostponed } from "../../Blocking/occurrence";
+import { isForPrayer } from "../../Blocking/windows";
 import { MINUTE } from "../../Timekeeping/days";
-import { endOfPrayer } from "../../Worship/prayers";
+import { endOfPrayer, type DuePrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
 import { selectNow } from "./clock";
 import { selectActive, selectLive } from "./occurrences";
@@ -33,6 +34,9 @@ export const selectActiveBlocks = createSelector([selectActive, selectRulesById,
   return blocksOf(active, rules).sort((a, b) => rank(a) - rank(b));
 });
 
+export const selectBlockFor = (state: RootState, due: DuePrayer): Block | undefined =>
+  selectActiveBlocks(state).find((block) => isForPrayer(block, due));
+
 export const selectBlockByKey = createSelector(
   [selectActiveBlocks, selectLive, selectRulesById, (_: RootState, key: string | undefined) => key],
   (active, live, rules, key) =>
@@ -47,7 +51,10 @@ export const selectBlockByKey = createSelector(
 export const selectLater = (state: RootState, block: Block, now: number) => {
   const ids = selectActive(state).flatMap((each) => {
     const { laters } = FIRMNESS[selectRulesById(state).get(each.ruleId)?.firmness ?? "firm"];
-    return each.blockKey === block.key && !isPostponed(each, now) && (each.later?.times ?? 0) < laters ? each.id : [];
+    const used = selectLive(state)
+      .filter(({ ruleId, blockKey }) => ruleId === each.ruleId && blockKey === block.key)
+      .reduce((sum, { later }) => sum + (later?.times ?? 0), 0);
+    return each.blockKey === block.key && !isPostponed(each, now) && used < laters ? each.id : [];
   });
   const timetable = selectTimetable(state);
   const limit =

@@ -22,7 +22,7 @@ export const selectActive = createSelector([selectLive], (live) => live.filter(i
 });
 
 /** Those that touch the next 48 hours. */
-export const selectWindows = createSelector(
+const selectWindows = createSelector(
   [selectWorkingRules, ({ rules }: RootState) => rules.pause, selectRuleContext, selectNow],
   (rules, pause, context, now) => windowsBetween(rules, pause, context, now, now + HORIZON),
   { memoize: lruMemoize },
@@ -61,7 +61,7 @@ export const selectNextBoundary = createSelector(
       startOfDay(zone, addDays(today, 1)),
       retryAt,
       nextPrayer?.at ?? 0,
-      currentPrayer?.endsAt ?? 0,
+      ...(currentPrayer ? [currentPrayer.dueAt + FIRMNESS.firm.prayedAfter, currentPrayer.endsAt] : []),
     ];
     return Math.min(...moments.filter((at) => at > now));
   },

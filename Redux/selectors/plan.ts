@@ -3,12 +3,11 @@ import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 import { noteOf, windowOf } from "../../Blocking/journal";
 import type { Rule } from "../../Blocking/kinds/kinds";
 import { blockTitle } from "../../Blocking/titles";
-import { windowsOn, type BlockWindow } from "../../Blocking/windows";
+import { isForPrayer, windowsOn, type BlockWindow } from "../../Blocking/windows";
 import type { Wording } from "../../Language/wording";
 import type { PlannedWindow, RuleTerms, ScheduledBlock, ShieldLook } from "../../Services/screenTime";
 import { PALETTES } from "../../Theme";
 import type { Day } from "../../Timekeeping/days";
-import { isSamePrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
 import { selectActive, selectUpcoming } from "./occurrences";
 import { selectRuleContext, selectRulesById, selectWorkingRules } from "./rules";
@@ -32,9 +31,7 @@ const toPlanned = (windows: BlockWindow[], rules: Map<string, Rule>, wording: Wo
     const { id, ruleId, startsAt, expiresAt } = window;
     const planned = { id, ruleId, startsAt, expiresAt, title: blockTitle(window, wording), note: noteOf(window) };
     if (window.type !== "prayer" || firmnessOf(window) !== "gentle") return planned;
-    const sharing = windows.filter(
-      (each) => each.type === "prayer" && each.date === window.date && isSamePrayer(each, window),
-    );
+    const sharing = windows.filter((each) => isForPrayer(each, window));
     return sharing.some((each) => firmnessOf(each) === "firm")
       ? planned
       : { ...planned, prayed: { from: window.dueAt, ids: sharing.map((each) => each.id) } };

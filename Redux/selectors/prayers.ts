@@ -1,16 +1,25 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { firmest, FIRMNESS } from "../../Blocking/firmness";
+import { FIRMNESS } from "../../Blocking/firmness";
 import { isActive } from "../../Blocking/occurrence";
 import { isPausedOn } from "../../Blocking/pause";
-import { addDays, daysFrom, type Day } from "../../Timekeeping/days";
+import { isForPrayer, windowsOn } from "../../Blocking/windows";
+import { addDays, daysFrom, type ClockTime, type Day } from "../../Timekeeping/days";
 import { PRAYERS, type Prayer } from "../../Timekeeping/methods";
-import { startOfDay } from "../../Timekeeping/zone";
+import { instantOf } from "../../Timekeeping/zone";
 import { COMBINES_WITH, endOfPrayer, isSamePrayer, type DuePrayer, type Mark } from "../../Worship/prayers";
 import type { RootState } from "../state";
 import { selectNow, selectToday } from "./clock";
-import { selectRulesById } from "./rules";
+import { selectRuleContext, selectWorkingRules } from "./rules";
 import { selectLocalTimes } from "./timetable";
+
+const WITHOUT_PLACE: Record<Prayer, ClockTime> = {
+  fajr: "03:00",
+  dhuhr: "11:30",
+  asr: "14:00",
+  maghrib: "16:00",
+  isha: "17:30",
+};
 
 export const selectMark = ({ prayers }: Pick<RootState, "prayers">, due: DuePrayer): Mark | undefined =>
   prayers.days[due.date]?.find((mark) => isSamePrayer(mark, due));
@@ -25,7 +34,11 @@ export const selectDuePrayer = (state: RootState, date: Day, prayer: Prayer): Du
   const { zone, timetable } = selectLocalTimes(state);
   const isOver = !timetable || endOfPrayer(timetable, date, prayer) <= state.clock.now;
   const marked = isOver ? state.prayers.days[date]?.findLast((mark) => mark.prayer === prayer) : undefined;
-  return { date, prayer, dueAt: marked?.dueAt ?? timetable?.(date)[prayer] ?? startOfDay(zone, date) };
+  return {
+    date,
+    prayer,
+    dueAt: marked?.dueAt ?? timetable?.(date)[prayer] ?? instantOf(zone, date, WITHOUT_PLACE[prayer]),
+  };
 };
 
 /** The earlier prayer that was put off to be combined with this one. */
@@ -34,13 +47,16 @@ export const selectPutOffFor = (state: RootState, { date, prayer }: DuePrayer): 
   return mark && { date, prayer: mark.prayer, dueAt: mark.dueAt };
 };
 
-/** When a prayer can be marked: at its start, or a little after while a Firm block waits for it. */
+/** When a prayer can be marked: at its start, or a little after if a Firm rule has it. */
 export const selectMarkableAt = (state: RootState, due: DuePrayer): number => {
-  const waiting = state.occurrences.live.filter(
-    (each) => isActive(each) && each.type === "prayer" && each.date === due.date && isSamePrayer(each, due),
-  );
-  return (
-    due.dueAt + FIRMNESS[firmest(waiting.map(({ ruleId }) => selectRulesById(state).get(ruleId)?.firmness))].prayedAfter
+  const firm = selectWorkingRules(state).filter(({ type, firmness }) => type === "prayer" && firmness === "firm");
+  const windows = firm.flatMap((rule) => [
+    ...windowsOn(rule, due.date, selectRuleContext(state), state.rules.pause),
+    ...state.occurrences.live.filter((each) => each.ruleId === rule.id && isActive(each)),
+  ]);
+  return Math.max(
+    due.dueAt,
+    ...windows.flatMap((each) => (isForPrayer(each, due) ? each.dueAt + FIRMNESS.firm.prayedAfter : [])),
   );
 };
 

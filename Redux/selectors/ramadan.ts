@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { addDays, daysFrom, type Day } from "../../Timekeeping/days";
-import { hijriDateFor, RAMADAN } from "../../Timekeeping/hijri";
+import { hijriDateFor, MAX_HIJRI_OFFSET, RAMADAN } from "../../Timekeeping/hijri";
 import { endOfRamadan } from "../../Timekeeping/months";
 import { observanceOn } from "../../Timekeeping/observances";
 import { possibleReturns } from "../../Timekeeping/timeline";
@@ -10,6 +10,7 @@ import { comingRamadan, ramadanYearOn } from "../../Worship/ramadan";
 import type { RootState } from "../state";
 import { selectActiveRuleIds } from "./blocks";
 import { selectNow, selectToday } from "./clock";
+import { selectPlanRule } from "./quranPortion";
 import { selectRules } from "./rules";
 import { selectTimetable } from "./timetable";
 
@@ -24,10 +25,13 @@ export const selectRamadanYear = (state: RootState): number => comingRamadan(sta
 export const selectEndOfRamadan = (state: RootState): Day => endOfRamadan(state.clock.today, selectOffset(state));
 
 /** The rules that this year's set-up has made. */
-export const selectRamadanRules = createSelector([selectRules, selectRamadanYear], (rules, year) => {
-  const own = rules.filter(({ ramadanOf }) => ramadanOf === year);
-  return { khatma: own.find(({ type }) => type === "quran"), tarawih: own.find(({ type }) => type === "quiet") };
-});
+export const selectRamadanRules = (state: RootState) => {
+  const [plan, year] = [selectPlanRule(state), selectRamadanYear(state)];
+  return {
+    khatma: plan?.ramadanOf === year || state.khatma.finishBy === selectEndOfRamadan(state) ? plan : undefined,
+    tarawih: selectRules(state).find(({ type, ramadanOf }) => type === "quiet" && ramadanOf === year),
+  };
+};
 
 /** The end of suhoor through the night before a fast, and iftar through its day. `night` is set in the last ten. */
 export const selectFast = createSelector(
@@ -52,10 +56,10 @@ export const selectEid = (state: RootState) => {
 export const selectIsRamadanNear = (state: RootState): boolean =>
   [0, NOTICE_DAYS].some((days) => ramadanYearOn(addDays(state.clock.today, days), selectOffset(state)));
 
-/** The rules made for a Ramadan that is over. They wait a day after a leap of the clock, which may be a wrong one. */
+/** The rules made for a Ramadan that is over, under any Hijri adjustment and even if the clock is set back. */
 export const selectSpentRuleIds = (state: RootState): string[] => {
   const { clock, timeline } = state;
-  const year = comingRamadan(dayAt(clock.zone, Math.min(clock.now, ...possibleReturns(timeline))), selectOffset(state));
+  const year = comingRamadan(dayAt(clock.zone, Math.min(clock.now, ...possibleReturns(timeline))), -MAX_HIJRI_OFFSET);
   return selectRules(state).flatMap(({ id, ramadanOf }) =>
     ramadanOf && ramadanOf < year && !selectActiveRuleIds(state).has(id) ? id : [],
   );

@@ -1,20 +1,12 @@
-import type { Block } from "../../Blocking/blocks";
 import { FIRMNESS } from "../../Blocking/firmness";
 import type { Rule } from "../../Blocking/kinds/kinds";
-import type { BlockWindow } from "../../Blocking/windows";
+import { isForPrayer } from "../../Blocking/windows";
 import { REMINDER_ACTIONS, type ReminderAction } from "../../Services/reminders";
-import { isSamePrayer, type DuePrayer } from "../../Worship/prayers";
+import type { DuePrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
-import { selectActiveBlocks, selectLater } from "./blocks";
+import { selectBlockFor, selectLater } from "./blocks";
 import { knownWindowsOn } from "./memoize";
 import { selectRuleContext, selectWorkingRules } from "./rules";
-
-const isFor = (window: BlockWindow, due: DuePrayer) =>
-  window.type === "prayer" && window.date === due.date && isSamePrayer(window, due);
-
-/** The block that is waiting for this prayer now. */
-export const selectBlockFor = (state: RootState, due: DuePrayer): Block | undefined =>
-  selectActiveBlocks(state).find((block) => isFor(block, due));
 
 /** The buttons of a notification about a prayer that comes at this time. */
 export const selectActionsAt = (state: RootState, due: DuePrayer, at: number): ReminderAction[] => {
@@ -22,7 +14,7 @@ export const selectActionsAt = (state: RootState, due: DuePrayer, at: number): R
   const windowOf = (rule: Rule) =>
     rule.type === "prayer"
       ? knownWindowsOn(rule, due.date, context, state.rules.pause).find(
-          (each) => isFor(each, due) && at < each.expiresAt,
+          (each) => isForPrayer(each, due) && at < each.expiresAt,
         )
       : undefined;
   const isOffered = {

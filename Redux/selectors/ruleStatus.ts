@@ -43,19 +43,20 @@ export const selectEffectOnRunning = (state: RootState, edited: Rule, now: numbe
 };
 
 /** Whether Screen Time is known to hold this rule as it now stands. */
-export const selectIsConfirmed = ({ sync }: RootState, rule: Rule): boolean =>
-  sync.confirmed ? sync.confirmed.rules.includes(rule) : !sync.hasPlanFailed;
+const selectIsConfirmed = ({ sync, rules }: RootState, rule: Rule): boolean =>
+  sync.confirmed ? sync.confirmed.rules.includes(rule) && sync.confirmed.pause === rules.pause : !sync.hasPlanFailed;
 
 /** What a rule is doing, or when it next blocks. */
 export const selectRuleStatus = (state: RootState, rule: Rule) => {
   const { now } = state.clock;
   const own = state.occurrences.live.filter(({ ruleId }) => ruleId === rule.id);
   if (own.some(({ lifting }) => lifting)) return state.sync.hasLiftFailed ? "stillBlocking" : "sending";
-  if (!rule.enabled) return "off";
+  const isStillHeld = state.sync.hasPlanFailed && state.sync.confirmed?.rules.some(({ id }) => id === rule.id);
+  if (!rule.enabled) return isStillHeld ? "unscheduled" : "off";
   const obstacle = selectObstacle(state, rule);
   if (obstacle) return obstacle;
-  if (selectPause(state)?.holds.includes(kindOf(rule).worship)) return "paused";
   if (!selectIsConfirmed(state, rule)) return state.sync.hasPlanFailed ? "unscheduled" : "sending";
+  if (selectPause(state)?.holds.includes(kindOf(rule).worship)) return "paused";
 
   const running = own.filter(isActive);
   if (running.some(isBlocking)) return "blocking";

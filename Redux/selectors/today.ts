@@ -1,13 +1,14 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
-import { kindOf, type Rule } from "../../Blocking/kinds/kinds";
-import { isActive, isBlocking, isPostponed, ranOut, type Occurrence } from "../../Blocking/occurrence";
+import type { Rule } from "../../Blocking/kinds/kinds";
+import { isActive, isBlocking, isPostponed, verdictOn, type Occurrence } from "../../Blocking/occurrence";
 import { windowsOn, type BlockWindow } from "../../Blocking/windows";
 import type { RootState } from "../state";
 import { selectToday } from "./clock";
 import { selectIsDone, worshipOf } from "./done";
 import { memoizedOn } from "./memoize";
 import { selectLive, selectUpcoming } from "./occurrences";
+import { selectIsPrayed } from "./prayers";
 import { selectRuleContext, selectRules, selectWorkingRules } from "./rules";
 
 export interface RuleToday {
@@ -15,7 +16,7 @@ export interface RuleToday {
   /** The one that matters now: the running one, else the next, else the last. */
   window: BlockWindow;
   blockKey?: string;
-  status: Occurrence["state"] | "unconfirmed" | "later" | "kept";
+  status: Occurrence["state"] | "unconfirmed" | "later" | "kept" | "putOff";
 }
 
 const selectTodaysWindows = createSelector(
@@ -25,7 +26,7 @@ const selectTodaysWindows = createSelector(
 );
 
 const statusOf = (occurrence: Occurrence, now: number): RuleToday["status"] => {
-  if (ranOut(occurrence) && occurrence.wasHeldToEnd && kindOf(occurrence).owesNothing(occurrence)) return "kept";
+  if (verdictOn(occurrence) === "kept") return "kept";
   if (!isActive(occurrence) || isBlocking(occurrence)) return occurrence.state;
   return isPostponed(occurrence, now) ? "later" : "unconfirmed";
 };
@@ -53,7 +54,14 @@ export const selectRulesToday = memoizedOn(inputsOf, (state: RootState): RuleTod
       const own = occurrences.filter(isOwn);
       const open = own.find(isActive) ?? own.find((each) => each.state === "scheduled");
       const last = selectTodaysWindows(state).findLast(isOwn);
-      if (!open && last && selectIsDone(state, last)) return [{ rule, window: last, status: "completed" }];
+      if (!open && last && selectIsDone(state, last))
+        return [
+          {
+            rule,
+            window: last,
+            status: last.type === "prayer" && !selectIsPrayed(state, last) ? "putOff" : "completed",
+          },
+        ];
       const shown = open ?? own.at(-1);
       return shown
         ? [

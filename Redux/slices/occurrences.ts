@@ -36,9 +36,9 @@ export const occurrences = createSlice({
         journalFrom: Math.min(state.journalFrom, now),
         falseAfter: Math.min(state.falseAfter ?? now, now),
       }))
-      .addCase(clockCaughtUp, (state, { payload }) => {
-        state.live = current(state).live.filter(({ isDoubtful, expiresAt }) => !isDoubtful || expiresAt > payload);
-        state.journalFrom = payload;
+      .addCase(clockCaughtUp, (state, { payload: { latest } }) => {
+        state.live = current(state).live.filter(({ isDoubtful, expiresAt }) => !isDoubtful || expiresAt > latest);
+        state.journalFrom = latest;
       }),
 });
 

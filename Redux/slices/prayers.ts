@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { clockCorrected } from "./timeline";
+import { makeRoomFor } from "./recordedDays";
 
 import { isSamePrayer, markSchema, type DuePrayer, type Mark } from "../../Worship/prayers";
 
@@ -16,9 +17,9 @@ export const prayers = createSlice({
   reducers: {
     prayersMarked: ({ days }, { payload }: PayloadAction<(DuePrayer & Pick<Mark, "at" | "isPutOff">)[]>) => {
       for (const { date, prayer, dueAt, at, isPutOff } of payload) {
-        const others = days[date]?.filter((each) => !isSamePrayer(each, { prayer, dueAt }));
-        days[date] = [...(others ?? []), { prayer, dueAt, at, ...(isPutOff && { isPutOff }) }];
-        if (!others) for (const old of Object.keys(days).sort().slice(0, -KEPT_DAYS)) delete days[old];
+        makeRoomFor(date, days, KEPT_DAYS);
+        const others = days[date]?.filter((each) => !isSamePrayer(each, { prayer, dueAt })) ?? [];
+        days[date] = [...others, { prayer, dueAt, at, ...(isPutOff && { isPutOff }) }];
       }
     },
     prayersUnmarked: ({ days }, { payload }: PayloadAction<DuePrayer[]>) => {

@@ -5,9 +5,9 @@ import { LIMITS } from "../../Blocking/kinds/kind";
 import { ruleSchema, type Rule } from "../../Blocking/kinds/kinds";
 import { pauseSchema, type Pause } from "../../Blocking/pause";
 import { FREE_RULES } from "../../Blocking/rule";
-import { addDays, daysBetween } from "../../Timekeeping/days";
+import { addDays, daysBetween, type Day } from "../../Timekeeping/days";
 import { subscribed, subscriptionLapsed } from "./subscription";
-import { clockCorrected } from "./timeline";
+import { clockCaughtUp, clockCorrected } from "./timeline";
 
 export const rulesSchema = z.object({
   list: z.array(ruleSchema),
@@ -23,6 +23,11 @@ const initialState: z.infer<typeof rulesSchema> = {
   isLapseTold: false,
 };
 
+const redate = (pause: Pause, madeOn: Day) => {
+  pause.endsOn &&= addDays(madeOn, daysBetween(pause.madeOn, pause.endsOn));
+  pause.madeOn = madeOn;
+};
+
 export const rules = createSlice({
   name: "rules",
   initialState,
@@ -34,17 +39,13 @@ export const rules = createSlice({
       const index = list.findIndex(({ id }) => id === payload.id);
       list[index < 0 ? list.length : index] = payload;
     },
-    ruleDeleted: (state, { payload }: PayloadAction<string>) => {
-      state.list = state.list.filter(({ id }) => id !== payload);
-    },
     pauseChanged: (state, { payload }: PayloadAction<Pause | null>) => {
       state.pause = payload;
     },
     lapseAcknowledged: (state) => {
       state.isLapseTold = true;
     },
-    /** Rules whose purpose is over, such as Ramadan's at Eid. */
-    rulesEnded: (state, { payload: ids }: PayloadAction<string[]>) => {
+    rulesDeleted: (state, { payload: ids }: PayloadAction<string[]>) => {
       state.list = state.list.filter(({ id }) => !ids.includes(id));
     },
   },
@@ -62,13 +63,14 @@ export const rules = createSlice({
         lapsedIds.length = 0;
       })
       .addCase(clockCorrected, ({ pause }, { payload: { today } }) => {
-        if (!pause || pause.madeOn <= today) return;
-        pause.endsOn &&= addDays(today, daysBetween(pause.madeOn, pause.endsOn));
-        pause.madeOn = today;
+        if (pause && pause.madeOn > today) redate(pause, today);
+      })
+      .addCase(clockCaughtUp, ({ pause }, { payload: { today, behindSince } }) => {
+        if (pause?.behindSince === behindSince) redate(pause, today);
       }),
 });
 
-export const { ruleSaved, ruleDeleted, pauseChanged, lapseAcknowledged, rulesEnded } = rules.actions;
+export const { ruleSaved, pauseChanged, lapseAcknowledged, rulesDeleted } = rules.actions;
 
 /*
 The user's blocking rules, and the pause that can hold them.

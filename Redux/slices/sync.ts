@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Rule } from "../../Blocking/kinds/kinds";
+import type { Pause } from "../../Blocking/pause";
 import type { ReminderPermission } from "../../Services/reminders";
 import { SECOND } from "../../Timekeeping/days";
 
@@ -9,7 +10,7 @@ const RETRY_AFTER = 30 * SECOND;
 interface SyncState {
   hasPlanFailed: boolean;
   hasLiftFailed: boolean;
-  confirmed: { rules: Rule[] } | null;
+  confirmed: { rules: Rule[]; pause: Pause | null } | null;
   retryAt: number;
   requests: number;
   release: { ruleIds: string[] } | null;
@@ -19,7 +20,7 @@ interface SyncState {
 const initialState: SyncState = {
   hasPlanFailed: false,
   hasLiftFailed: false,
-  confirmed: null, // the rules of the last plan that Screen Time took
+  confirmed: null, // what the last plan that Screen Time took was made from
   retryAt: 0,
   requests: 0, // each has the plan handed over again, changed or not
   release: null, // the latest lifts that left nothing blocked
@@ -30,8 +31,8 @@ export const sync = createSlice({
   name: "sync",
   initialState,
   reducers: {
-    planConfirmed: (state, { payload: rules }: PayloadAction<Rule[]>) => {
-      state.confirmed = { rules };
+    planConfirmed: (state, { payload }: PayloadAction<SyncState["confirmed"]>) => {
+      state.confirmed = payload;
       state.hasPlanFailed = false;
     },
     planFailed: (state, { payload: at }: PayloadAction<number>) => {

@@ -8,8 +8,8 @@ const initialState: Timeline = { latest: 0, elapsed: 0, leaps: [], behindSince: 
 /** A clock that ran ahead has been set back. Whatever is stamped later than `now` was stamped wrongly. */
 export const clockCorrected = createAction<{ now: number; today: Day }>("timeline/clockCorrected");
 
-/** A clock that was behind has been set forward again, past this moment, which it had reached before. */
-export const clockCaughtUp = createAction<number>("timeline/clockCaughtUp");
+/** A clock that was behind has been set forward again, past `latest`. */
+export const clockCaughtUp = createAction<Timeline & { today: Day }>("timeline/clockCaughtUp");
 
 export const timeline = createSlice({
   name: "timeline",

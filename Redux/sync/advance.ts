@@ -9,7 +9,7 @@ import { selectSpentRuleIds } from "../selectors/ramadan";
 import { selectWorkingRules } from "../selectors/rules";
 import { selectTimesToCache } from "../selectors/timetable";
 import { prayerTimesCached } from "../slices/prayerTimes";
-import { pauseChanged, ruleSaved, rulesEnded } from "../slices/rules";
+import { pauseChanged, ruleSaved, rulesDeleted } from "../slices/rules";
 import { changeOccurrences } from "../thunks/occurrences";
 import type { AppThunk } from "../thunks/thunk";
 
@@ -37,7 +37,7 @@ export const advance =
 
 export const endSpentRules = (): AppThunk => (dispatch, getState) => {
   const ids = selectSpentRuleIds(getState());
-  if (ids.length) dispatch(rulesEnded(ids));
+  if (ids.length) dispatch(rulesDeleted(ids));
 };
 
 export const cachePrayerTimes = (): AppThunk => (dispatch, getState) => {

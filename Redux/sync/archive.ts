@@ -67,7 +67,26 @@ export const archiveOccurrences = (): AppThunk<Promise<void>> => async (dispatch
   const past = new Set(state.occurrences.live.filter(isPast));
   if (!past.size) return;
   const months = dispatch(storedMonths()).length;
-  if (!(await dispatch(putInHistory("occurrences", [...past].filter(isOnRecord))))) return;
+  // A day lived twice, under a clock left behind, keeps its first record.
+  const stored = new Set(
+    (
+      await dispatch(
+        loadMonths(
+          "occurrences",
+          [...past].map(({ date }) => monthOf(date)),
+        ),
+      )
+    ).map(({ id }) => id),
+  );
+  if (
+    !(await dispatch(
+      putInHistory(
+        "occurrences",
+        [...past].filter((each) => isOnRecord(each) && !stored.has(each.id)),
+      ),
+    ))
+  )
+    return;
   dispatch(changeOccurrences((live) => live.filter((each) => !past.has(each))));
   if (dispatch(storedMonths()).length > months) await dispatch(dropOldestDays());
 };

@@ -34,7 +34,7 @@ export const publishPlan =
             screenTime.cancelAll().then(() => screenTime.getReport()),
           ));
       if (signal.aborted) return false;
-      dispatch(planConfirmed(selectWorkingRules(state)));
+      dispatch(planConfirmed({ rules: selectWorkingRules(state), pause: state.rules.pause }));
       dispatch(confirmLifts((id) => !report.shieldingIds.includes(id)));
       dispatch(takeReport(report));
       await dispatch(forgetStored(report, blocks));

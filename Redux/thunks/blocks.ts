@@ -42,8 +42,15 @@ export const postponeBlock =
     const { ids, minutes: allowed } = selectLater(getState(), block, clock.now());
     if (!allowed.includes(minutes)) return false;
     const until = clock.now() + minutes * MINUTE;
+    // Counted from now, so that a call that hangs, is retried and then answers counts once.
+    const used = new Map(selectActive(getState()).map(({ id, later }) => [id, later?.times]));
     const postponing = screenTime.postpone(ids, until).then(() => {
-      dispatch(amendOccurrences(ids, (each) => ({ ...each, later: { until, times: (each.later?.times ?? 0) + 1 } })));
+      dispatch(
+        amendOccurrences(ids, (each) => ({
+          ...each,
+          later: { until, times: (used.get(each.id) ?? 0) + 1 },
+        })),
+      );
       dispatch(announceRelease(selectActive(getState()).filter(({ id }) => ids.includes(id))));
       dispatch(planRequested());
     });

@@ -16,7 +16,7 @@ export const readClock =
       ? afterReading(state.timeline, now, Math.round(clock.elapsed()))
       : { timeline: state.timeline };
     if (was === "ahead") dispatch(clockCorrected({ now, today }));
-    if (was === "behind") dispatch(clockCaughtUp(state.timeline.latest));
+    if (was === "behind") dispatch(clockCaughtUp({ ...state.timeline, today }));
     if (!shallowEqual(timeline, state.timeline)) dispatch(timelineMoved(timeline));
     dispatch(clockRead({ ...regional, now, today, isRtl: layout.isRtl }));
   };

@@ -1,6 +1,8 @@
 import { isBlocking, type Occurrence } from "../../Blocking/occurrence";
+import type { Lift } from "../../Services/screenTime";
 import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
+import { selectMark } from "../selectors/prayers";
 import { appsReleased, liftFailed, liftsConfirmed } from "../slices/sync";
 import type { RootState } from "../state";
 import { noted } from "./errors";
@@ -10,6 +12,11 @@ import type { AppThunk } from "./thunk";
 export const LIFT_DEADLINE = 4 * SECOND;
 
 const selectAwaitingLift = ({ occurrences }: RootState) => occurrences.live.filter(({ lifting }) => lifting);
+
+const selectOutcome = (state: RootState, ended: Occurrence): Lift["outcome"] => {
+  if (!ended.final || (ended.type === "prayer" && selectMark(state, ended)?.isPutOff)) return "ended";
+  return ended.state === "completed" ? "completed" : "skipped";
+};
 
 /** The toast comes only once nothing is left blocked. */
 export const announceRelease =
@@ -41,7 +48,7 @@ export const publishLifts =
   async (dispatch, getState, { screenTime, clock }) => {
     const ended = selectAwaitingLift(getState());
     if (!ended.length) return;
-    const lifts = ended.map(({ id, state }) => screenTime.lift(id, state === "completed" ? "completed" : "skipped"));
+    const lifts = ended.map((each) => screenTime.lift(each.id, selectOutcome(getState(), each)));
     try {
       await dispatch(noted("lift", withTimeout(LIFT_DEADLINE, Promise.all(lifts))));
       dispatch(confirmLifts((id) => ended.some((each) => each.id === id)));

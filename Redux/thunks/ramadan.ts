@@ -1,12 +1,11 @@
 import type { QuietRule } from "../../Blocking/kinds/quiet";
 import { newRule, type PickedApps } from "../../Blocking/rule";
-import { weekFrom } from "../../Timekeeping/days";
 import { PRAYERS } from "../../Timekeeping/methods";
 import { selectPlanRule } from "../selectors/quranPortion";
 import { selectEndOfRamadan, selectRamadanRules, selectRamadanYear } from "../selectors/ramadan";
 import { ramadanAnswered } from "../slices/ramadan";
 import { startNewKhatma } from "./khatma";
-import { planKhatma } from "./khatmaPlan";
+import { chooseFinishDate, planKhatma } from "./khatmaPlan";
 import { deleteRule, saveRule } from "./rules";
 import type { AppThunk } from "./thunk";
 
@@ -27,18 +26,18 @@ export const setUpRamadan =
   (dispatch, getState, { device, clock }) => {
     const [ramadanOf, made] = [selectRamadanYear(getState()), selectRamadanRules(getState())];
     dispatch(ramadanAnswered({ year: ramadanOf, minutes: iftarMinutes }));
-    if (!khatma && made.khatma) dispatch(deleteRule(made.khatma.id));
-    if (!tarawih && made.tarawih) dispatch(deleteRule(made.tarawih.id));
+    if (!khatma && made.khatma) dispatch(chooseFinishDate(null));
+    // The user's own plan is only turned off.
+    for (const rule of [!khatma && made.khatma, !tarawih && made.tarawih]) {
+      if (!rule || !rule.ramadanOf) continue;
+      dispatch(saveRule({ ...rule, enabled: false }));
+      dispatch(deleteRule(rule.id));
+    }
 
     if (khatma && !made.khatma) {
       dispatch(startNewKhatma());
-      const plan = {
-        afterPrayers: [...PRAYERS],
-        days: weekFrom(0),
-        ramadanOf,
-        ...(!selectPlanRule(getState()) && apps),
-      };
-      dispatch(planKhatma(selectEndOfRamadan(getState()), plan));
+      const fresh = { afterPrayers: [...PRAYERS], ramadanOf, ...apps };
+      dispatch(planKhatma(selectEndOfRamadan(getState()), selectPlanRule(getState()) ? {} : fresh));
     }
     if (tarawih && !made.tarawih) {
       dispatch(saveRule({ ...newRule(device.newId(), "quiet", clock.now()), ...TARAWIH, ...apps, ramadanOf }));

@@ -1,5 +1,5 @@
 import { withJournal } from "../../Blocking/journal";
-import { finish, isActive, ranOut, type Occurrence } from "../../Blocking/occurrence";
+import { cutShort, finish, isActive, ranOut, type Occurrence } from "../../Blocking/occurrence";
 import type { Lift, ScheduledBlock, ScreenTimeReport } from "../../Services/screenTime";
 import { withTimeout } from "../../Services/withTimeout";
 import { SECOND } from "../../Timekeeping/days";
@@ -35,7 +35,10 @@ export const takeReport =
       if (each.type === "prayer" && lift.outcome === "completed" && !selectMark(state, each)) {
         marks.push(...[selectPutOffFor(state, each) ?? [], each].flat().map((due) => ({ ...due, at: lift.at })));
       }
-      return { ...finish(each, lift.outcome, lift.at), lifting: false };
+      return {
+        ...(lift.outcome === "ended" ? cutShort(each, "expired", lift.at) : finish(each, lift.outcome, lift.at)),
+        lifting: false,
+      };
     });
     dispatch(changeOccurrences(() => live));
     if (marks.length) dispatch(prayersMarked(marks));

@@ -2,10 +2,9 @@ import type { Rule } from "../../Blocking/kinds/kinds";
 import type { Pausable } from "../../Blocking/pause";
 import { addDays } from "../../Timekeeping/days";
 import { selectActiveRuleIds } from "../selectors/blocks";
-import { selectLatestDay } from "../selectors/clock";
 import { selectHasRoomFor } from "../selectors/rules";
 import { offerOpened } from "../slices/offer";
-import { pauseChanged, ruleDeleted, ruleSaved } from "../slices/rules";
+import { pauseChanged, ruleSaved, rulesDeleted } from "../slices/rules";
 import type { AppThunk } from "./thunk";
 
 /** The only way in for a rule, so the limits hold by every route. Answers whether the rule is on. */
@@ -23,7 +22,7 @@ export const deleteRule =
   (id: string): AppThunk<boolean> =>
   (dispatch, getState) => {
     if (selectActiveRuleIds(getState()).has(id)) return false;
-    dispatch(ruleDeleted(id));
+    dispatch(rulesDeleted([id]));
     return true;
   };
 
@@ -31,8 +30,8 @@ export const deleteRule =
 export const pauseRules =
   (holds: Pausable[], days: number | null): AppThunk =>
   (dispatch, getState) => {
-    const madeOn = selectLatestDay(getState());
-    dispatch(pauseChanged({ holds, madeOn, endsOn: days === null ? null : addDays(madeOn, days) }));
+    const [madeOn, { behindSince }] = [getState().clock.today, getState().timeline];
+    dispatch(pauseChanged({ holds, madeOn, behindSince, endsOn: days === null ? null : addDays(madeOn, days) }));
   };
 
 /*

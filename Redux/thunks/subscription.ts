@@ -11,7 +11,11 @@ export const applyEntitlement =
     const { rules, offer, subscription } = getState();
     const waiting = rules.list.find(({ id }) => id === (offer.ruleId ?? subscription.waitingRuleId));
     dispatch(subscribed());
-    if (waiting) dispatch(saveRule({ ...waiting, enabled: true }));
+    // Ramadan's set-up makes its rules together.
+    const prompting = rules.list.filter(
+      (rule) => rule === waiting || (!!rule.ramadanOf && rule.ramadanOf === waiting?.ramadanOf),
+    );
+    for (const rule of prompting) dispatch(saveRule({ ...rule, enabled: true }));
   };
 
 /** Rejects when the store is unreachable or refuses. */

@@ -1,3 +1,4 @@
+import { uptime } from "../../modules/screen-time";
 import { SECOND } from "../../Timekeeping/days";
 import type { Clock } from "../services";
 
@@ -16,7 +17,7 @@ const tick = () => {
 
 export const clock: Clock = {
   now: () => Date.now(),
-  elapsed: () => performance.now(),
+  elapsed: uptime,
   everySecond: (listener) => {
     if (!listeners.size) awaitNextSecond();
     listeners.add(listener);

@@ -8,7 +8,7 @@ setInterval(tick, SECOND);
 
 export const clock: Clock = {
   now: () => Date.now() + phone().clockOffset,
-  elapsed: () => performance.now() + phone().lived,
+  elapsed: () => Date.now() + phone().lived,
   everySecond: (listener) => (listeners.add(listener), () => listeners.delete(listener)),
 };
 

@@ -12,6 +12,8 @@ import type { PlaceId } from "./places";
 
 export const freshPhone = () => ({
   clockOffset: 0,
+  /** Time skipped as if lived, which timers count too. */
+  lived: 0,
   place: "Cairo" as PlaceId,
   location: "ask" as "ask" | "allowed" | "denied" | "timeout",
   compass: "good" as "good" | "poor" | "none",
@@ -40,8 +42,6 @@ const passing = {
   isLocked: false,
   delivered: [] as Reminder[],
   widgets: [] as WidgetEntry[],
-  /** Time skipped as if lived, which timers count too. */
-  lived: 0,
 };
 
 type Phone = KeptPhone & typeof passing;

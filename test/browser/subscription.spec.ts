@@ -109,7 +109,7 @@ test("after a lapse, Restore takes the notice away and turns the rules back on",
     phone: { entitlement: "lapsed" },
   });
   await phone.tab("Rules").click();
-  await expect(phone.text("Your subscription has ended")).toBeVisible();
+  await expect(phone.text("No subscription is active")).toBeVisible();
   await phone.tab("Settings").click();
   await phone.row("Subscription").click();
   await phone.choose("Entitlement", "active");
@@ -118,5 +118,5 @@ test("after a lapse, Restore takes the notice away and turns the rules back on",
   await phone.button("Back").click();
   await phone.tab("Rules").click();
   await expect(phone.toggle("Fourth")).toBeChecked();
-  await expect(phone.text("Your subscription has ended")).toHaveCount(0);
+  await expect(phone.text("No subscription is active")).toHaveCount(0);
 });

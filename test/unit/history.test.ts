@@ -1,10 +1,12 @@
 import { PLACES } from "../../dev/phone/places";
 import { sampleRule } from "../../dev/sample/sampleData";
+import { selectDuePrayer, selectIsPrayed } from "../../Redux/selectors/prayers";
+import { settingsChanged } from "../../Redux/slices/settings";
 import { logPages } from "../../Redux/thunks/khatma";
 import { saveRule } from "../../Redux/thunks/rules";
 import { applyEntitlement } from "../../Redux/thunks/subscription";
 import { HOUR } from "../../Timekeeping/days";
-import { clockTimeAt } from "../../Timekeeping/zone";
+import { clockTimeAt, instantOf } from "../../Timekeeping/zone";
 import { blockingPhone, NO_USAGE, pray, skip } from "../support/blockingPhone";
 
 jest.useFakeTimers();
@@ -98,4 +100,94 @@ test.each([
   expect(phone.isBlocked()).toBe(false);
   await phone.setClock(phone.now + HOUR);
   expect(await phone.blocksOn(TODAY)).toEqual(["Dhuhr 12:01 no verdict"]);
+});
+
+const prayed = (phone, date, prayer) => selectIsPrayed(phone.state(), selectDuePrayer(phone.state(), date, prayer));
+/** Real time passes: both clocks move. */
+const live = (phone, to) => {
+  phone.elapsed += instantOf(phone.zone, ...to.split("T")) - phone.now;
+  return phone.setClock(to);
+};
+
+test("missed with the app closed, then opened in London inside the same window", async () => {
+  const phone = await blockingPhone({
+    rules: [sampleRule("q", { type: "quran", startTime: "20:30", endTime: "21:30" })],
+  });
+  phone.stop();
+  await live(phone, `${TODAY}T22:45`);
+  phone.zone = "Europe/London";
+  await phone.launch();
+  expect(await phone.blocksOn(TODAY)).toEqual(["Quran reading 20:30 missed", "Quran reading 20:30 active"]);
+});
+
+test("prayed on the shield in Apia, opened in Honolulu on the same date", async () => {
+  const phone = await blockingPhone({ place: "Apia", rules: [sampleRule("r", { firmness: "gentle" })] });
+  phone.stop();
+  await live(phone, `${TODAY}T13:00`);
+  phone.screenTime.pressSecondButton();
+  await live(phone, "2027-01-08T13:00");
+  phone.zone = HONOLULU.zone;
+  await phone.launch();
+  await phone.moveTo(HONOLULU);
+  const ids = phone
+    .state()
+    .occurrences.live.filter(({ date, prayer }) => date === TODAY && prayer === "dhuhr")
+    .map(({ id }) => id);
+  expect([phone.isBlocked(), prayed(phone, TODAY, "dhuhr"), ids.length]).toEqual([true, false, 2]);
+});
+
+test("a new place ends a block, and the app dies before the write: no skip", async () => {
+  const phone = await blockingPhone({ at: `${TODAY}T12:03` });
+  phone.beforeWrite = () => phone.stop();
+  await phone.act(
+    settingsChanged({ place: { ...phone.state().settings.place, latitude: 31.2001, longitude: 29.9187 } }),
+  );
+  phone.beforeWrite = () => {};
+  await live(phone, `${TODAY}T12:20`);
+  await phone.launch();
+  expect([await phone.blocksOn(TODAY), phone.isBlocked()]).toEqual([["Dhuhr 12:01 active"], true]);
+});
+
+test("a skip holds through a small move", async () => {
+  const phone = await blockingPhone({ at: `${TODAY}T12:03` });
+  await phone.act(skip);
+  await live(phone, `${TODAY}T14:30`);
+  await phone.moveTo(PLACES.Alexandria);
+  expect([phone.isBlocked(), await phone.blocksOn(TODAY)]).toEqual([false, ["Dhuhr 12:01 skipped"]]);
+});
+
+test("a miss stays when only the end is moved later", async () => {
+  const phone = await blockingPhone({
+    rules: [sampleRule("q", { type: "quran", startTime: "09:00", endTime: "10:00" })],
+  });
+  await live(phone, `${TODAY}T11:00`);
+  await phone.edit("q", { endTime: "22:00" });
+  expect(await phone.usage(TODAY)).toMatchObject({ missed: 1 });
+});
+
+test("quiet time moved across midnight while it runs is no skip", async () => {
+  const phone = await blockingPhone({ at: `${TODAY}T01:00`, rules: [sampleRule("s", { type: "quiet" })] });
+  await live(phone, `${TODAY}T01:10`);
+  await phone.edit("s", { from: { anchor: "00:30", minutes: 0 } });
+  expect(await phone.usage("2027-01-06")).toMatchObject({ skipped: 0 });
+});
+
+test("running mosque block changed to wait for I prayed", async () => {
+  const phone = await blockingPhone({
+    at: `${TODAY}T12:05`,
+    rules: [sampleRule("r", { prayers: ["dhuhr"], congregationMinutes: 15 })],
+  });
+  await phone.edit("r", { congregationMinutes: null });
+  await live(phone, `${TODAY}T15:00`);
+  expect(await phone.blocksOn(TODAY)).toEqual(["Dhuhr 12:01 missed"]);
+});
+
+test("a skip is a skip beside a mosque rule", async () => {
+  const phone = await blockingPhone({
+    at: `${TODAY}T12:05`,
+    rules: [sampleRule("m", { congregationMinutes: 15 }), sampleRule("r")],
+  });
+  await live(phone, `${TODAY}T13:00`);
+  await phone.act(skip);
+  expect(await phone.blocksOn(TODAY)).toEqual(["Dhuhr 12:01 skipped"]);
 });

@@ -16,8 +16,10 @@ const exercise = (folder) => {
   jest.doMock("expo", () => ({
     requireNativeModule: (name) => ((seen.name = name), new Proxy({}, { get: (_, method) => recorder(method) })),
   }));
-  const [service] = Object.values(jest.requireActual(join(ROOT, "modules", folder)));
-  Object.values(service).forEach((method) => method("given", "given", RESERVE));
+  const exported = Object.values(jest.requireActual(join(ROOT, "modules", folder)));
+  exported
+    .flatMap((each) => (typeof each === "function" ? each : Object.values(each)))
+    .forEach((method) => method("given", "given", RESERVE));
   return seen;
 };
 

@@ -47,7 +47,12 @@ const loadBundle = async (entries = {}, { launchUrl = null } = {}) => {
       widgets.isLoaded = true;
       return { Widget };
     },
-    MawqutScreenTime: { ...service, scheduleOccurrences: schedule, addListener: () => ({ remove: () => {} }) },
+    MawqutScreenTime: {
+      ...service,
+      scheduleOccurrences: schedule,
+      uptime: () => performance.now(),
+      addListener: () => ({ remove: () => {} }),
+    },
     StoreBilling: { currentEntitlement: async () => "unknown" },
   };
   const [registerRootComponent, defineTask, registerTaskAsync, hide] = [jest.fn(), jest.fn(), jest.fn(), jest.fn()];

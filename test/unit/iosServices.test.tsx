@@ -11,6 +11,7 @@ import { layout } from "../../Services/Phone/layout";
 import TimePicker from "../../Services/Phone/TimePicker";
 import { HOUR, MINUTE, SECOND } from "../../Timekeeping/days";
 
+jest.mock("../../modules/screen-time", () => ({ uptime: () => performance.now() }));
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
 jest.mock("expo-keep-awake", () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
 jest.mock("expo-localization", () => ({ ...jest.requireActual("expo-localization"), getCalendars: jest.fn() }));

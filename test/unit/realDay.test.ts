@@ -1,15 +1,20 @@
 import { PAUSABLE } from "../../Blocking/pause";
+import { problemsWith } from "../../Blocking/problems";
 import { PLACES } from "../../dev/phone/places";
-import { sampleRule } from "../../dev/sample/sampleData";
-import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { sampleRule, settingsIn } from "../../dev/sample/sampleData";
+import { selectActiveBlocks, selectLater } from "../../Redux/selectors/blocks";
 import { selectDuePrayer, selectIsPrayed } from "../../Redux/selectors/prayers";
+import { selectRuleContext } from "../../Redux/selectors/rules";
+import { selectRulesToday } from "../../Redux/selectors/today";
+import { mosqueSaved } from "../../Redux/slices/mosque";
 import { pauseChanged } from "../../Redux/slices/rules";
+import { settingsChanged } from "../../Redux/slices/settings";
 import { postponeBlock } from "../../Redux/thunks/blocks";
 import { markCombined, markPrayers, putOffPrayer, unmarkPrayers } from "../../Redux/thunks/prayers";
 import { pauseRules, saveRule } from "../../Redux/thunks/rules";
 import { MINUTE } from "../../Timekeeping/days";
 import { PRAYERS } from "../../Timekeeping/methods";
-import { dayAt } from "../../Timekeeping/zone";
+import { dayAt, instantOf } from "../../Timekeeping/zone";
 import { tokenFor } from "../inMemoryScreenTime";
 import { blockingPhone, NO_USAGE, pray, skip } from "../support/blockingPhone";
 
@@ -210,4 +215,93 @@ describe("a pause", () => {
     await phone.act(pauseChanged(null));
     expect(phone.isBlocked()).toBe(true);
   });
+});
+
+const prayed = (phone, date, prayer) => selectIsPrayed(phone.state(), selectDuePrayer(phone.state(), date, prayer));
+const block = (phone) => selectActiveBlocks(phone.state())[0];
+/** Real time passes: both clocks move. */
+const live = (phone, to) => {
+  phone.elapsed += instantOf(phone.zone, ...to.split("T")) - phone.now;
+  return phone.setClock(to);
+};
+const failWrites = (phone) => (phone.beforeWrite = () => Promise.reject(new Error("full")));
+
+test("put off + failed write is not recorded as prayed", async () => {
+  const phone = await blockingPhone({ at: `${TODAY}T12:10` });
+  failWrites(phone);
+  await phone.act(putOffPrayer(block(phone)));
+  phone.beforeWrite = () => {};
+  await phone.launch();
+  expect(prayed(phone, TODAY, "dhuhr")).toBe(false);
+});
+
+test("Home does not call a put-off prayer completed", async () => {
+  const phone = await blockingPhone({ at: `${TODAY}T12:10`, rules: [sampleRule("r", { prayers: ["dhuhr"] })] });
+  await phone.act(putOffPrayer(block(phone)));
+  const status = selectRulesToday(phone.state())[0].status;
+  await live(phone, `${TODAY}T15:00`);
+  expect(status).toBe("putOff");
+});
+
+test("a prayer marked with no place is not asked for again", async () => {
+  const phone = await blockingPhone({
+    at: `${TODAY}T13:00`,
+    documents: { settings: { ...settingsIn("Cairo", "en"), place: null } },
+  });
+  await phone.act(markPrayers([selectDuePrayer(phone.state(), TODAY, "dhuhr")]));
+  await phone.moveTo(PLACES.Cairo);
+  expect([prayed(phone, TODAY, "dhuhr"), phone.isBlocked()]).toEqual([true, false]);
+});
+
+test("a Jumu'ah-only rule needs only the Jumu'ah time", async () => {
+  const phone = await blockingPhone();
+  await phone.act(mosqueSaved({ iqama: {}, jumuahTime: "12:30" }));
+  const rule = sampleRule("j", { prayers: ["dhuhr"], days: [5], startsFrom: "iqama", congregationMinutes: 15 });
+  expect(problemsWith(rule, selectRuleContext(phone.state()), TODAY).noIqama).toBe(false);
+});
+
+test("Later is twice a block, through a mark taken back", async () => {
+  const phone = await blockingPhone({ at: `${TODAY}T12:05` });
+  for (const to of ["12:11", "12:17"]) {
+    await phone.act(postponeBlock(block(phone), 5));
+    await live(phone, `${TODAY}T${to}`);
+  }
+  await phone.act(pray);
+  await phone.act(unmarkPrayers([selectDuePrayer(phone.state(), TODAY, "dhuhr")]));
+  expect(selectLater(phone.state(), block(phone), phone.now).minutes).toEqual([]);
+});
+
+test("Firm: tuning the time earlier gives no early I prayed", async () => {
+  const phone = await blockingPhone({
+    at: `${TODAY}T11:50`,
+    rules: [sampleRule("r", { firmness: "firm", leadMinutes: 15 })],
+  });
+  await phone.act(settingsChanged({ adjustments: { dhuhr: -20 } }));
+  await phone.act(pray);
+  await phone.act(settingsChanged({ adjustments: {} }));
+  expect(phone.isBlocked()).toBe(true);
+});
+
+test("Firm: a setting tried and put back does not lengthen the block", async () => {
+  const phone = await blockingPhone({
+    at: `${TODAY}T12:05`,
+    rules: [sampleRule("r", { firmness: "firm", congregationMinutes: 15 })],
+  });
+  await phone.act(mosqueSaved({ iqama: { dhuhr: 100 }, jumuahTime: null }));
+  await phone.act(mosqueSaved({ iqama: { dhuhr: 10 }, jumuahTime: null }));
+  await live(phone, `${TODAY}T13:30`);
+  expect(phone.isBlocked()).toBe(false);
+});
+
+test("a Later that hangs, is retried and answers late counts once", async () => {
+  const phone = await blockingPhone({ at: `${TODAY}T12:05` });
+  const { postpone } = phone.screenTime.service;
+  let answer;
+  const gate = new Promise((resolve) => (answer = resolve));
+  phone.screenTime.service.postpone = (...args) => gate.then(() => postpone(...args));
+  await phone.launch();
+  for (let times = 0; times < 2; times++) await phone.act(postponeBlock(block(phone), 5)).catch(() => {});
+  answer();
+  await live(phone, `${TODAY}T12:11`);
+  expect(block(phone).later.times).toBe(1);
 });

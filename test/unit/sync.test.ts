@@ -6,9 +6,9 @@ import { settingsChanged } from "../../Redux/slices/settings";
 import { keyOf } from "../../Redux/storage/keys";
 import { countDhikr } from "../../Redux/thunks/dhikr";
 import { choosePlace } from "../../Redux/thunks/place";
-import { deleteRule, saveRule } from "../../Redux/thunks/rules";
+import { deleteRule, pauseRules, saveRule } from "../../Redux/thunks/rules";
 import { addDays, DAY, HOUR, MINUTE } from "../../Timekeeping/days";
-import { clockTimeAt } from "../../Timekeeping/zone";
+import { clockTimeAt, instantOf } from "../../Timekeeping/zone";
 import { tokenFor } from "../inMemoryScreenTime";
 import { blockingPhone, pray } from "../support/blockingPhone";
 import { historyIn } from "../support/storedDocuments";
@@ -199,4 +199,19 @@ test("a block is over at the very instant that it expires", async () => {
   expect([phone.stateOf("r_2027-01-07_fajr"), phone.isBlocked()]).toEqual(["active", true]);
   await phone.setClock(sunrise);
   expect([await phone.blocksOn("2027-01-07"), phone.isBlocked()]).toEqual([["Fajr 05:20 missed"], false]);
+});
+
+const TODAY = "2027-01-07";
+/** Real time passes: both clocks move. */
+const live = (phone, to) => {
+  phone.elapsed += instantOf(phone.zone, ...to.split("T")) - phone.now;
+  return phone.setClock(to);
+};
+
+test("a rule does not say Paused under a shield", async () => {
+  const phone = await blockingPhone();
+  phone.screenTime.setBehaviour("fails");
+  await phone.act(pauseRules(["prayer"], 7));
+  await live(phone, `${TODAY}T12:30`);
+  expect([phone.isBlocked(), phone.statusOf("r")]).not.toEqual([true, "paused"]);
 });

@@ -105,7 +105,7 @@ test("a rule is summed up in one sentence", () => {
   expect(say({ jumuahLeadMinutes: 45, enabled: false })).toBe(
     "This rule is off. When on, it blocks the app you chose from the start of each prayer until you have prayed. On Friday, from 45 minutes before Jumu’ah.",
   );
-  expect(say({ type: "quran", scope: "allExcept", days: [1, 4], pageTarget: 2 })).toBe(
+  expect(say({ type: "quran", scope: "allExcept", days: [1, 4], pageTarget: 2, durationMinutes: null })).toBe(
     "Blocks all apps but one at 20:30 on Monday and Thursday until you have read 2 pages of Quran.",
   );
 });

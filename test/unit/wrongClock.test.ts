@@ -1,5 +1,7 @@
+import { sampleRule } from "../../dev/sample/sampleData";
 import { pauseRules } from "../../Redux/thunks/rules";
 import { DAY, daysFrom } from "../../Timekeeping/days";
+import { instantOf } from "../../Timekeeping/zone";
 import { blockingPhone, NO_USAGE, pray, skip } from "../support/blockingPhone";
 
 jest.useFakeTimers();
@@ -74,4 +76,41 @@ test("a day that was really lived is not taken for a leap of the clock", async (
   await phone.act(pray);
   await setClocks(phone, "2027-01-07T12:11", "2027-01-08T12:12");
   expect(phone.isBlocked()).toBe(false);
+});
+
+const TODAY = "2027-01-07";
+/** Real time passes: both clocks move. */
+const live = (phone, to) => {
+  phone.elapsed += instantOf(phone.zone, ...to.split("T")) - phone.now;
+  return phone.setClock(to);
+};
+
+test("clock ahead a day, put right with the app closed, opened next noon", async () => {
+  const phone = await blockingPhone({
+    at: `${TODAY}T18:40`,
+    rules: [sampleRule("r"), sampleRule("q", { type: "quran", startTime: "12:00", endTime: "13:00" })],
+  });
+  await phone.act(pray);
+  await phone.setClock("2027-01-08T18:40");
+  await phone.act(pray);
+  phone.stop();
+  await phone.setClock(`${TODAY}T18:42`);
+  phone.screenTime.callBack();
+  await live(phone, "2027-01-08T12:10");
+  await phone.launch();
+  const atNoon = await phone.blocksOn("2027-01-08");
+  await live(phone, "2027-01-08T18:50");
+  expect({ atNoon, isha: phone.isBlocked() }).toEqual({
+    atNoon: ["Fajr 05:20 missed", "Quran reading 12:00 active", "Jumu’ah 12:02 active"],
+    isha: true,
+  });
+});
+
+test("first run under a clock a year ahead; corrected; pause 2 days", async () => {
+  const phone = await blockingPhone({ at: "2028-01-07T09:00" });
+  await phone.setClock(`${TODAY}T09:05`);
+  await phone.act(pauseRules(["prayer"], 2));
+  await live(phone, "2027-01-08T12:30");
+  await live(phone, "2027-01-10T12:30");
+  expect([phone.state().rules.pause.endsOn, phone.isBlocked()]).toEqual(["2027-01-09", true]);
 });

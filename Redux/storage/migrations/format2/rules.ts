@@ -1,17 +1,17 @@
 import { z } from "zod";
 import { zoneInFormat1 } from "./zone";
 
-import { addDays, HOUR } from "../../../../Timekeeping/days";
 import { dayAt } from "../../../../Timekeeping/zone";
 import { withEach, withFields, type Fields, type Migration } from "../migration";
 
-/** It ended at any hour, and silenced prayer alerts. It now runs on to the next morning. */
+/** It ended at any hour, and silenced prayer alerts. */
 const pauseFrom = ({ scope, until }: Fields, zone: string) => {
   const end = z.number().min(0).max(1e14).safeParse(until).data;
   return {
     holds: scope === "all" ? ["prayer", "quran", "adhkar", "quiet", "alerts"] : ["prayer", "alerts"],
     madeOn: "1970-01-01",
-    endsOn: end ? addDays(dayAt(zone, end - 4 * HOUR), 1) : until,
+    endsOn: end ? dayAt(zone, end) : until,
+    endsAt: end,
   };
 };
 
