@@ -3,16 +3,16 @@ import type { MessageFace, WidgetEntry, WidgetStar } from "../../Services/widget
 import { PALETTES } from "../../Theme";
 import { addDays, daysFrom, type Day } from "../../Timekeeping/days";
 import { hijriDateFor } from "../../Timekeeping/hijri";
-import { PRAYERS, TIME_NAMES, type Prayer } from "../../Timekeeping/methods";
-import { nameOnDay, type Timetable } from "../../Timekeeping/timetable";
+import { PRAYERS, TIME_NAMES } from "../../Timekeeping/methods";
+import { nameOnDay, prayersAfter, type Timetable } from "../../Timekeeping/timetable";
 import { startOfDay } from "../../Timekeeping/zone";
 import { runsOf } from "../../Worship/khatma";
 import type { DuePrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
-import { selectDuePrayer, selectIsPrayed, selectOwedPrayer } from "./prayers";
+import { selectCurrentPrayer, selectDuePrayer, selectIsPrayed, selectMark } from "./prayers";
 import { selectPortionOn } from "./quranPortion";
 import { selectFast } from "./ramadan";
-import { selectNextPrayer } from "./timetable";
+import { selectLocalTimes } from "./timetable";
 import { selectDigits, selectWording } from "./wording";
 
 /** Locales that iOS lists, chosen only for their digits. */
@@ -32,15 +32,9 @@ export const selectMessageFace = (state: RootState, reason: "noPlace" | "ended")
   return { ...selectLook(state), url: urlOf("home"), message: t(`widget.${reason}`), brief: t("widget.open") };
 };
 
-/** The state as it will be at that time if nothing is done. Others can see a widget, so it knows of no pause. */
-const stateAt = (state: RootState, today: Day, now: number): RootState => ({
-  ...state,
-  clock: { ...state.clock, today, now },
-  rules: { ...state.rules, pause: null },
-});
-
-const selectPages = (state: RootState) => {
-  const [{ isSet, left }, { t, n }] = [selectPortionOn(state, state.clock.today), selectWording(state)];
+const selectPages = (state: RootState, day: Day) => {
+  const unpaused = { ...state, rules: { ...state.rules, pause: null } };
+  const [{ isSet, left }, { t, n }] = [selectPortionOn(unpaused, day), selectWording(state)];
   const [run, ...others] = runsOf(left);
   if (!run) return isSet ? t("widget.pagesRead") : "";
   if (others.length) return t("khatma.leftToday", { count: left.length });
@@ -49,20 +43,24 @@ const selectPages = (state: RootState) => {
     : t("widget.page", { page: run.first });
 };
 
-const selectTimes = (state: RootState, timetable: Timetable, coming: { prayer: Prayer; date: Day; at: number }) => {
+const selectTimes = (state: RootState, timetable: Timetable, date: Day, at: number) => {
   const { t, shortTime, joined } = selectWording(state);
   const nameOf = ({ prayer, date }: Omit<DuePrayer, "dueAt">) => t(`worship.${nameOnDay(prayer, date)}`);
-  const [owed, fast] = [selectOwedPrayer(state), selectFast(state)];
+  // Through their memos, the selectors would keep every instant for good.
+  const current = selectCurrentPrayer.resultFunc(selectLocalTimes(state), date, at);
+  const fast = selectFast.resultFunc(timetable, date, at, state.settings.hijriOffset);
+  const [coming] = prayersAfter(timetable, state.clock.zone, at, 1);
+  if (!coming) return undefined;
+  const owed = current && !selectMark(state, current) ? current : undefined;
   const to = owed?.endsAt ?? coming.at;
-  // Even while last night's Isha is owed: yesterday's Fajr would be a wrong time to eat suhoor by.
-  const date = state.clock.today;
   return {
     headline:
       fast?.at === to
         ? t(`widget.${fast.name}`)
         : t(owed ? "widget.endsIn" : "widget.in", { prayer: nameOf(owed ?? coming) }),
-    countdown: { from: state.clock.now, to },
+    countdown: { from: at, to },
     next: { name: fast ? t(`calendar.${fast.name}`) : nameOf(coming), time: shortTime((fast ?? coming).at) },
+    // Today's, even while last night's Isha is owed: yesterday's Fajr would be a wrong time to eat suhoor by.
     stars: PRAYERS.map((prayer): WidgetStar => {
       const due = selectDuePrayer(state, date, prayer);
       const [name, time, isPrayed] = [nameOf(due), shortTime(timetable(date)[prayer]), selectIsPrayed(state, due)];
@@ -85,7 +83,7 @@ export const selectEntriesOn = (state: RootState, timetable: Timetable, day: Day
     ...selectLook(state),
     url: urlOf("block"),
     hijri: `${n(hijri.day)} ${hijriMonth(hijri.month)}`,
-    pages: selectPages(stateAt(state, day, start)),
+    pages: selectPages(state, day),
     pagesUrl: urlOf("reader"),
   };
   const changes = daysFrom(addDays(day, -1), 3)
@@ -94,12 +92,11 @@ export const selectEntriesOn = (state: RootState, timetable: Timetable, day: Day
   return [...new Set([start, ...changes])]
     .sort((a, b) => a - b)
     .flatMap((at) => {
-      const then = stateAt(state, day, at);
-      const coming = selectNextPrayer(then);
-      return coming ? { at, face: { ...ofDay, ...selectTimes(then, timetable, coming) } } : [];
+      const times = selectTimes(state, timetable, day, at);
+      return times ? { at, face: { ...ofDay, ...times } } : [];
     });
 };
 
 /*
-What the widgets will show at each moment, by the same selectors as Home.
+What the widgets will show at each moment if nothing is done. Others can see them, so they know of no pause.
 */
