@@ -198,8 +198,10 @@ test("large text flows, and reopens at the same ayah", async ({ phone, page }) =
   await phone.start({ settings: { readingSize: READING_SIZE.max }, documents: readUpTo(2) });
   await openReader(phone, 3);
   await expect(ornament(phone, "٦")).toHaveCSS("font-size", `${READING_SIZE.max}px`);
+  await page.waitForTimeout(300);
   await ornament(phone, "١٢").evaluate((element) => element.scrollIntoView({ block: "center" }));
   await page.waitForTimeout(600);
+  await expect(ornament(phone, "١٢")).toBeInViewport();
   await phone.restart();
   await openReader(phone, 3);
   await expect(ornament(phone, "١١")).toBeInViewport();

@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useRef } from "react";
 import type { LayoutRectangle, ScrollView } from "react-native";
 
 import { indexOf, isSameAyah, type Ayah, type Reference } from "../../../Content/Quran/pages";
+import { useStableCallback } from "../hooks/useStableCallback";
 
 /** Scrolling has stopped once it has been still for this long. */
 const STILL = 200;
@@ -33,11 +34,11 @@ export const useAyahInView = (
     reached.current = at;
     scroller.current?.scrollTo({ y: tops().find(({ ayah }) => isSameAyah(ayah, at))?.top ?? 0, animated: false });
   };
-  const follow = useEffectEvent(() => at && !isSameAyah(at, reached.current) && bringIntoView());
+  const follow = useStableCallback(() => at && !isSameAyah(at, reached.current) && bringIntoView());
   useEffect(() => {
     follow();
     return () => clearTimeout(timer.current);
-  }, [at]);
+  }, [at, follow]);
 
   const onMeasured = (index: number, box: LayoutRectangle) => {
     boxes.current[index] = box;
