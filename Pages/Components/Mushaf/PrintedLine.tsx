@@ -1,7 +1,8 @@
-import { Pressable, StyleSheet, Text, View } from "react-native";
+import { Pressable, StyleSheet, Text, View, type GestureResponderEvent } from "react-native";
+import { useRef } from "react";
 
 import { fitLine, type AyatLine } from "../../../Content/Quran/lines";
-import { isSameAyah } from "../../../Content/Quran/pages";
+import { isSameAyah, type Reference } from "../../../Content/Quran/pages";
 import { drawn } from "../../../Content/Quran/script";
 import { FONTS } from "../../../Fonts";
 import { useWording } from "../hooks/appContext";
@@ -36,6 +37,17 @@ const PrintedLine = ({ line, width, fontSize, picked, onTap, onPick }: PrintedLi
   const { scale, space, spaceWidth } = fitLine(line, width / fontSize);
   const type = { ...printedText(fontSize), marginHorizontal: fontSize * (spaceWidth / 2 - OVERHANG) };
 
+  // In a browser, letting go would tap the dialog that has opened under the finger.
+  const isHeld = useRef(false);
+  const hold = (ayah: Reference) => {
+    isHeld.current = true;
+    onPick(ayah);
+  };
+  const letGo = (event: GestureResponderEvent) => {
+    if (isHeld.current && event.cancelable) event.preventDefault();
+    isHeld.current = false;
+  };
+
   // The row is wider than its words, so that they cannot wrap where iOS measures them a little wider than we did.
   return (
     <View style={[styles.line, { width: width / scale + fontSize, transform: [{ scaleX: scale }] }, useRowFromRight()]}>
@@ -47,7 +59,8 @@ const PrintedLine = ({ line, width, fontSize, picked, onTap, onPick }: PrintedLi
           accessibilityActions={[{ name: "activate", label: t("quran.meaning") }]}
           onAccessibilityAction={() => onPick(piece)}
           onPress={piece.isOrnament ? () => onPick(piece) : onTap}
-          onLongPress={() => onPick(piece)}
+          onLongPress={() => hold(piece)}
+          onTouchEnd={letGo}
           style={[styles.piece, isSameAyah(piece, picked) && highlight]}
         >
           <Text allowFontScaling={false} style={[styles.text, type, { color: piece.isOrnament ? ornament : ink }]}>
