@@ -251,3 +251,34 @@ test("the basmala stands where it belongs, with its shadda on page 597", async (
     await expect(openPage(phone).getByText(/^\u0628\u0651\u0650\u0633\u0652\u0645/)).toHaveCount(doubled);
   }
 });
+
+test.describe("with a finger", () => {
+  test.use({ hasTouch: true, viewport: { width: 390, height: 844 } });
+
+  test("a hold opens an ayah, a swipe turns the page, and one from the edge goes back", async ({
+    phone,
+    page,
+    context,
+  }) => {
+    await phone.start({ documents: readUpTo(2) });
+    await openReader(phone, 3);
+    const session = await context.newCDPSession(page);
+    const touch = async (from, to, y) => {
+      for (let step = 0; step <= 10; step++) {
+        const touchPoints = [{ x: from + ((to - from) * step) / 10, y }];
+        await session.send("Input.dispatchTouchEvent", { type: step ? "touchMove" : "touchStart", touchPoints });
+        await page.waitForTimeout(80);
+      }
+      await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+      await page.waitForTimeout(400);
+    };
+
+    await touch(200, 200, 110);
+    await phone.button("Close").click();
+    await page.waitForTimeout(400);
+    await touch(100, 250, 400);
+    await expectPage(phone, 4);
+    await touch(6, 200, 400);
+    await expect(phone.button("Read page 4")).toBeVisible();
+  });
+});
