@@ -1,19 +1,18 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { Files } from "../files";
 
 export const files: Files = {
   share: async (name, text) => {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    try {
-      file.write(text);
-      await shareAsync(file.uri);
-    } finally {
-      if (file.exists) file.delete();
-    }
+    // The sheet can answer while it is still open, so a file stays until the next one, or until iOS clears the cache.
+    const folder = new Directory(Paths.cache, "shared");
+    if (folder.exists) folder.delete();
+    const file = new File(folder, name);
+    file.create({ intermediates: true });
+    file.write(text);
+    await shareAsync(file.uri);
   },
 
   choose: async () => {

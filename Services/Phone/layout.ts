@@ -15,7 +15,7 @@ export const layout: Layout = {
     // English on an Arabic phone needs the first, and Arabic on an English phone the second.
     I18nManager.allowRTL(rtl);
     I18nManager.forceRTL(rtl);
-    if (rtl !== layout.isRtl) Restart.restart();
+    if (rtl !== layout.isRtl) Restart.restart("direction");
   },
 };
 

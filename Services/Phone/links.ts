@@ -1,4 +1,5 @@
 import { Linking } from "react-native";
+import Restart from "react-native-restart";
 
 import { heldEvent } from "../heldEvent";
 import type { Links } from "../links";
@@ -11,7 +12,8 @@ export const links: Links = { onOpened: opened.listen };
 export const listenForLinks = async (): Promise<void> => {
   Linking.addEventListener("url", ({ url }) => opened.send(url));
   const launchedBy = await Linking.getInitialURL();
-  if (launchedBy) opened.send(launchedBy);
+  // A restart for a change of direction keeps the link that launched the app.
+  if (launchedBy && !(await Restart.getReason())) opened.send(launchedBy);
 };
 
 /*

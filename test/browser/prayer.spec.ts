@@ -135,9 +135,7 @@ test("the toast opens the app that the rule names, and explains when it cannot",
   await expect(phone.text("use the app switcher")).toBeVisible();
 });
 
-test("a block that starts while a dialog is open comes first, and the dialog returns with its screen", async ({
-  phone,
-}) => {
+test("a dialog that was left open keeps its choices, and the block comes once it is closed", async ({ phone }) => {
   await phone.start({ rules: [dhuhrRule] });
   await phone.tab("Rules").click();
   await phone.button("Pause rules").click();
@@ -145,9 +143,9 @@ test("a block that starts while a dialog is open comes first, and the dialog ret
   await phone.openApp("instagram");
   await phone.press("Next prayer");
   await phone.shield.getByText("Open the app to complete").click();
-  await phone.button("I prayed").click();
-  await phone.button("Done").click();
   await expect(phone.checkbox("Quran rules")).toBeChecked();
+  await phone.button("Cancel").click();
+  await expect(phone.heading("It is time for Dhuhr")).toBeVisible();
 });
 
 test("the shield leads to the new block, not to the Quran block that was finished before it", async ({ phone }) => {

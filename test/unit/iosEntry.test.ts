@@ -65,6 +65,7 @@ const loadBundle = async (entries = {}, { launchUrl = null } = {}) => {
   replace("expo-localization", { getCalendars: () => [{ timeZone: ZONE, uses24hourClock: true, firstWeekday: 7 }] });
   replace("expo-splash-screen", { hide });
   jest.doMock("expo-background-task", () => ({ registerTaskAsync, BackgroundTaskResult: { Success: 1, Failed: 2 } }));
+  jest.doMock("react-native-restart", () => ({ getReason: async () => null }));
   jest.doMock("expo-task-manager", () => ({ defineTask }));
   jest.doMock(
     "react-native-safe-area-context",

@@ -5,9 +5,9 @@ import { selectActiveRuleIds } from "../../../Redux/selectors/blocks";
 import { deleteRule } from "../../../Redux/thunks/rules";
 import { useWording } from "../hooks/appContext";
 import Button from "../Ui/Button";
-import Confirm from "../Ui/Confirm";
 import Dialog from "../Ui/Dialog";
 import Label from "../Ui/Label";
+import Question from "../Ui/Question";
 
 interface DeleteRuleDialogProps {
   rule: Rule;
@@ -20,19 +20,24 @@ const DeleteRuleDialog = ({ rule, onClose, onDeleted = onClose }: DeleteRuleDial
   const wording = useWording();
   const { t } = wording;
 
-  return useAppSelector((state) => selectActiveRuleIds(state).has(rule.id)) ? (
-    <Dialog title={t("rules.cannotDelete")} onClose={onClose}>
-      <Label centered>{t("rules.cannotDeleteText")}</Label>
-      <Button label={t("common.ok")} onPress={onClose} />
+  const isRunning = useAppSelector((state) => selectActiveRuleIds(state).has(rule.id));
+
+  return (
+    <Dialog title={t(isRunning ? "rules.cannotDelete" : "rules.deleteTitle")} onClose={onClose}>
+      {isRunning ? (
+        <>
+          <Label centered>{t("rules.cannotDeleteText")}</Label>
+          <Button label={t("common.ok")} onPress={onClose} />
+        </>
+      ) : (
+        <Question
+          text={t("rules.deleteText", { rule: ruleTitle(rule, wording) })}
+          action={t("common.delete")}
+          onConfirm={() => dispatch(deleteRule(rule.id)) && onDeleted()}
+          onCancel={onClose}
+        />
+      )}
     </Dialog>
-  ) : (
-    <Confirm
-      title={t("rules.deleteTitle")}
-      text={t("rules.deleteText", { rule: ruleTitle(rule, wording) })}
-      action={t("common.delete")}
-      onConfirm={() => dispatch(deleteRule(rule.id)) && onDeleted()}
-      onCancel={onClose}
-    />
   );
 };
 

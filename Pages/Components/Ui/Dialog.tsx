@@ -8,6 +8,7 @@ import TapCover from "../Gestures/TapCover";
 import { usePalette } from "../hooks/appContext";
 import { InFrontContext } from "../hooks/inFrontContext";
 import Label from "./Label";
+import { useCountedAsOpen } from "./openDialogs";
 import Toasts from "./Toasts";
 
 interface DialogProps {
@@ -20,8 +21,10 @@ interface DialogProps {
 
 const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
   const { sheet, raised, edge, backdrop } = usePalette();
-  // A block can bring Completion to the front at any moment. The dialog comes back with its own screen.
-  if (!useContext(InFrontContext)) return null;
+  const isInFront = useContext(InFrontContext);
+  useCountedAsOpen(isInFront);
+  // One of its buttons can lead to another screen. The dialog comes back with its own.
+  if (!isInFront) return null;
 
   const outside = (
     <Pressable
