@@ -49,12 +49,13 @@ const spanOf = (
 
   const lead = (isJumuah ? rule.jumuahLeadMinutes : null) ?? rule.leadMinutes;
   const start = (rule.startsFrom === "iqama" ? iqama : dueAt) - lead * MINUTE;
-  const startsAt = afterIftar(prayer, start, date, context);
+  // The congregation does not wait for anyone to finish eating.
+  const startsAt = Math.min(afterIftar(prayer, start, date, context), followsMosque(rule) ? iqama : Infinity);
 
   const span = { type: "prayer", prayer, endsByItself: false, startsAt, dueAt, expiresAt: end } as const;
   if (rule.congregationMinutes === null) return span;
   const length = (rule.congregationMinutes + (isJumuah ? KHUTBA_MINUTES : 0)) * MINUTE;
-  return { ...span, endsByItself: true, expiresAt: Math.min(end, Math.max(iqama, startsAt) + length) };
+  return { ...span, endsByItself: true, expiresAt: Math.min(end, iqama + length) };
 };
 
 const startOf = ({ startsFrom }: PrayerRule, lead: number, prayers: string, { t, duration }: Wording) =>

@@ -91,7 +91,6 @@ export const editor = bilingual(
   {
     editTitle: "تعديل القاعدة",
     prayers: "الصلوات",
-    lead: "دقائق قبل الصلاة",
     starts: "البداية",
     startTime: "وقت البدء",
     fixedTime: "في وقت محدد",
@@ -139,13 +138,11 @@ export const editor = bilingual(
     name: "الاسم",
     none: "لا شيء",
     returnApp: "العودة إلى",
-    returnHint: "لا يُخبر النظام موقوت بالتطبيق الذي أردته. اختر تطبيقًا لتعود إليه بضغطة.",
     adhan: "من الأذان",
     iqama: "من الإقامة",
     whenPrayed: "حين أصلّي",
     afterCongregation: "بعد الجماعة",
     congregation: "دقائق بعد الإقامة",
-    congregationHint: "ينتهي الحجب وحده ولا يُعدّ فائتًا، ويزيد يوم الجمعة {{khutba}}.",
     noIqama: "حدّد أولًا مواعيد الإقامة في مسجدك.",
     asDhuhr: "مثل الظهر",
     minutesAfter: "دقائق بعده",
@@ -173,6 +170,9 @@ export const editor = bilingual(
     weakensRunning: "يسري التغيير فورًا على الحجب الجاري.",
     saveAnyway: "احفظ على أي حال",
     saveOff: "احفظها متوقفة",
+    lead: "التبكير بالدقائق",
+    congregationHint: "ينتهي الحجب تلقائيًا ولا يُعدّ فائتًا، ويزيد يوم الجمعة {{khutba}}.",
+    returnHint: "لا يعرف موقوت أيّ تطبيق أردت فتحه. اختر تطبيقًا لتعود إليه بضغطة.",
   },
 );
 

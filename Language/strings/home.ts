@@ -76,12 +76,12 @@ export const home = bilingual(
     endsIn: "ينتهي وقتها بعد {{duration}}",
     nextIn: "{{prayer}} بعد {{duration}}",
     appsWait: "تطبيقاتك محجوبة حتى تصلّي",
-    untilTime: "تُفتح {{time}}",
     later: "مؤجَّلة",
-    kept: "تم الالتزام بها",
     toCome: "بقية اليوم",
     earlier: "ما مضى من اليوم",
     putOff: "مؤخَّرة للجمع",
+    kept: "التزمت بها",
+    untilTime: "تُفتح الساعة {{time}}",
   },
 );
 

@@ -14,11 +14,12 @@ export const iqama = bilingual(
     hasJumuah: "It begins at a set time",
     jumuahTime: "Khutba time",
     notJumuah: "Choose a time from about Dhuhr ({{dhuhr}}) until before Asr ({{asr}}).",
+    khutbaAt: "Khutba {{time}}",
+    iqamaAt: "Iqama {{time}}",
   },
   {
     title: "مسجدي",
     detail: "مواعيد الإقامة والجمعة",
-    set: "حدّد مواعيد مسجدي",
     text: "يمكن أن تبدأ قاعدة الصلاة من الإقامة، وأن تنتهي وحدها بعد الجماعة.",
     iqama: "الدقائق بين الأذان والإقامة",
     minutes: "الدقائق حتى إقامة {{prayer}}",
@@ -28,6 +29,9 @@ export const iqama = bilingual(
     hasJumuah: "تبدأ في وقت محدد",
     jumuahTime: "وقت الخطبة",
     notJumuah: "اختر وقتًا من قُرب الظهر ({{dhuhr}}) إلى ما قبل العصر ({{asr}}).",
+    set: "حدّد مواعيد مسجدك",
+    khutbaAt: "الخطبة {{time}}",
+    iqamaAt: "الإقامة {{time}}",
   },
 );
 

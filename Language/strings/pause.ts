@@ -34,7 +34,6 @@ export const pause = bilingual(
     until: "حتى {{moment}}",
     open: "حتى الاستئناف",
     resume: "استئناف",
-    text: "سيتوقف: {{what}}. وما سوى ذلك مستمر. لا يُحسب الموقوف فائتًا، ويُتخطّى حجبه الجاري.",
     nothing: "اختر ما تريد إيقافه.",
     prayer: "قواعد الصلاة",
     quran: "قواعد القرآن",
@@ -44,6 +43,7 @@ export const pause = bilingual(
     paused: "موقوف مؤقتًا: {{what}}",
     endsAtFajr: "ينتهي فجر {{day}}.",
     endsAtMidnight: "ينتهي مع بداية {{day}}.",
+    text: "يشمل الإيقاف: {{what}}، ويستمر ما سواه. لا يُحسب الموقوف فائتًا، ويُتخطّى حجبه الجاري.",
   },
 );
 

@@ -19,7 +19,6 @@ export const ramadan = bilingual(
     roomText:
       "The khatma and tarawih are one rule each, and time to eat needs none. A rule past the limit is saved turned off, until you subscribe or turn another off.",
     khatma: "Finish the Quran by Eid",
-    khatmaText: "Your apps wait for a few pages after each prayer: about four, for a whole khatma.",
     eat: "Time to eat",
     eatText: "Maghrib’s block starts after you have broken your fast.",
     tarawihText:
@@ -28,6 +27,8 @@ export const ramadan = bilingual(
     eidAlFitr: "Eid Mubarak",
     eidAlAdha: "Eid Mubarak",
     eidText: "May Allah accept from us and from you.",
+    khatmaText: "Your apps wait after each prayer until you have read its share. Pages a day: {{number}}.",
+    saved: "Ramadan is set up",
   },
   {
     suhoor: "السحور",
@@ -42,19 +43,21 @@ export const ramadan = bilingual(
     text: "اختر ما يعينك في هذا الشهر، وكلّه ينتهي وحده يوم العيد.",
     offer: "استعدّ لرمضان",
     offerText: "ختمة، ووقت للإفطار، والتراويح",
-    setUp: "جهّز رمضان",
     room: "المتبقي من القواعد المجانية: {{room}} من {{limit}}",
     roomText:
       "الختمة قاعدة والتراويح قاعدة، ووقت الإفطار لا يحتاج إلى قاعدة. ما زاد على الحد يُحفظ متوقفًا حتى تشترك أو توقف قاعدة أخرى.",
     khatma: "ختم القرآن قبل العيد",
-    khatmaText: "تنتظرك تطبيقاتك حتى تقرأ صفحات بعد كل صلاة، نحو أربع لختمة كاملة.",
     eat: "وقت للإفطار",
     eatText: "يبدأ حجب المغرب بعد أن تفطر.",
-    tarawihText: "وقت هدوء كل ليلة، من {{from}} إلى {{until}} دقيقة بعد العشاء، ولك تغييره من القواعد.",
     timetable: "إمساكية رمضان",
     eidAlFitr: "عيد فطر مبارك",
     eidAlAdha: "عيد أضحى مبارك",
     eidText: "تقبّل الله منا ومنكم.",
+    tarawihText:
+      "تُحجب تطبيقاتك كل ليلة من الدقيقة {{from}} إلى الدقيقة {{until}} بعد أذان العشاء، ولك تغيير ذلك من القواعد.",
+    setUp: "ابدأ الإعداد",
+    khatmaText: "تُحجب تطبيقاتك بعد كل صلاة حتى تقرأ نصيبها من وردك. عدد الصفحات يوميًا: {{number}}.",
+    saved: "تم إعداد رمضان",
   },
 );
 

@@ -29,7 +29,7 @@ export const rules = bilingual(
     idle: "no block this week",
     full: "iOS can block for {{limit}} rules at most. Turn one off first.",
     voidAppsText:
-      "“{{rule}}” blocks nothing until you do. iOS forgets the chosen apps when Screen Time access is removed.",
+      "“{{rule}}” blocks nothing until you do. iOS forgets the chosen apps on a new phone, and when Screen Time access is removed.",
   },
   {
     freeCount: "المفعَّل {{on}} من {{limit}} قواعد مجانية",
@@ -58,7 +58,7 @@ export const rules = bilingual(
     due: "حان وقتها ولم يبدأ الحجب",
     idle: "لا حجب هذا الأسبوع",
     full: "لا يقبل النظام أكثر من {{limit}} قاعدة مفعَّلة. أوقف إحداها أولًا.",
-    voidAppsText: "لن تحجب «{{rule}}» شيئًا حتى تفعل، فالنظام ينسى التطبيقات المختارة عند سحب الإذن.",
+    voidAppsText: "لن تحجب «{{rule}}» شيئًا حتى تفعل، فالنظام ينسى التطبيقات المختارة على هاتف جديد وعند سحب الإذن.",
   },
 );
 

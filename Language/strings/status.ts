@@ -41,7 +41,7 @@ export const status = bilingual(
     copiedText: "ليس فيه موقع ولا مواقيت ولا أسماء.",
     covered: "مدى الجدولة",
     coveredHint: "الحجب مخطَّط لمدة {{days}} يومًا. لدى النظام منه ما يكفي حتى {{moment}}، ويُسلَّم الباقي تباعًا.",
-    coveredWhole: "لدى النظام كل الحجب لمدة {{days}} يومًا.",
+    coveredWhole: "الحجب كله مجدول في النظام لمدة {{days}} يومًا.",
   },
 );
 

@@ -25,11 +25,11 @@ export const widget = bilingual(
     iftar: "الإفطار بعد",
     prayed: "صلّيتها",
     open: "افتح موقوت",
-    noPlace: "حدّد مكانك في موقوت لتظهر المواقيت",
     ended: "افتح موقوت لتحديث المواقيت",
-    page: "وردك: ص {{page}}",
     pages: "وردك: ص {{range}}",
     pagesRead: "تمّ ورد اليوم",
+    noPlace: "حدّد موقعك في موقوت لتظهر المواقيت",
+    page: "وردك: الصفحة {{page}}",
   },
 );
 

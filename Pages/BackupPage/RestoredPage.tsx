@@ -34,7 +34,12 @@ const RestoredPage = () => {
 
   const pick = (rule: Rule) =>
     picker.pick(rule, (apps) => {
-      if (apps.appCount || rule.scope === "allExcept") dispatch(saveRule({ ...rule, ...apps }));
+      // Rules that shared a choice on the old phone share the new one.
+      const sharing = rules.filter(
+        ({ scope, appSelectionToken }) => scope === rule.scope && appSelectionToken === rule.appSelectionToken,
+      );
+      if (apps.appCount || rule.scope === "allExcept")
+        for (const each of needsApps(rule) ? sharing : [rule]) dispatch(saveRule({ ...each, ...apps }));
     });
 
   const footer = (

@@ -4,7 +4,7 @@ import WorshipView from "./WorshipView";
 
 import type { Block } from "../../Blocking/blocks";
 import { kindOf } from "../../Blocking/kinds/kinds";
-import { isActive, isPostponed } from "../../Blocking/occurrence";
+import { isActive, isBlocking, isPostponed } from "../../Blocking/occurrence";
 import type { Worship } from "../../Blocking/pause";
 import { blockTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
@@ -43,13 +43,14 @@ const CompletionPage = ({ navigation, route: { params } }: PageProps<"Completion
   if (!block) return <AllClear isCompleted={last?.state === "completed"} onBack={onBack} />;
 
   const hasOthers = active.some(({ key }) => key !== block.key);
-  const note =
-    block.state === "expired"
+  const blocking = active.find(isBlocking);
+  const note = isActive(block)
+    ? block.later &&
+      isPostponed(block, now) &&
+      t(blocking ? "completion.waitsUntil" : "completion.openUntil", { time: time(block.later.until) })
+    : block.state === "expired"
       ? t("completion.ranOut")
-      : isActive(block) &&
-        block.later &&
-        isPostponed(block, now) &&
-        t("completion.openUntil", { time: time(block.later.until) });
+      : blocking && t("home.blockedFor", { worship: blockTitle(blocking, wording) });
   const header = (hasOthers || hasLiftFailed || !!note) && (
     <>
       {hasOthers && (

@@ -13,6 +13,7 @@ import Button from "../Components/Ui/Button";
 import Card from "../Components/Ui/Card";
 import Hero from "../Components/Ui/Hero";
 import type { CompletionProps } from "./completion";
+import OnwardButton from "./OnwardButton";
 
 const PrayerDone = ({ block, onBack }: CompletionProps<OfType<Block, "prayer">>) => {
   const { navigate } = useRoutes();
@@ -32,10 +33,7 @@ const PrayerDone = ({ block, onBack }: CompletionProps<OfType<Block, "prayer">>)
       {isPrayed && (
         <Button kind="outline" icon="dots-circle" label={t("dhikr.tasbih")} onPress={() => navigate("Tasbih")} />
       )}
-      <Button
-        label={t(next ? "common.continue" : "common.done")}
-        onPress={next ? () => navigate("Completion", { blockKey: next.key }) : onBack}
-      />
+      <OnwardButton onDone={onBack} />
     </>
   );
 

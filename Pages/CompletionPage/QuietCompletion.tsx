@@ -1,6 +1,6 @@
 import type { Block } from "../../Blocking/blocks";
 import type { OfType } from "../../Blocking/kinds/kinds";
-import { blockTitle } from "../../Blocking/titles";
+import { worshipTitle } from "../../Blocking/titles";
 import { useWording } from "../Components/hooks/appContext";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
 import Page from "../Components/Shell/Page";
@@ -13,7 +13,7 @@ const QuietCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block
   const { t, moment } = wording;
   return (
     <Page
-      title={blockTitle(block, wording)}
+      title={block.name || t("common.appName")}
       header={header}
       onBack={onBack}
       footer={<WaysOut block={block} onDone={onBack} />}
@@ -21,7 +21,7 @@ const QuietCompletion = ({ block, header, onBack }: CompletionProps<OfType<Block
       <Hero
         icon={RULE_ICONS.quiet}
         size={168}
-        title={t("completion.quiet")}
+        title={worshipTitle(block, wording)}
         text={t("completion.quietText", { end: moment(block.expiresAt) })}
       />
     </Page>

@@ -2,10 +2,9 @@ import { StyleSheet } from "react-native";
 
 import type { Block } from "../../Blocking/blocks";
 import { isActive } from "../../Blocking/occurrence";
-import { useWording } from "../Components/hooks/appContext";
 import LaterButton from "../Components/Rules/LaterButton";
-import Button from "../Components/Ui/Button";
 import Line from "../Components/Ui/Line";
+import OnwardButton from "./OnwardButton";
 import SkipButton from "./SkipButton";
 
 interface WaysOutProps {
@@ -14,14 +13,13 @@ interface WaysOutProps {
 }
 
 const WaysOut = ({ block, onDone }: WaysOutProps) => {
-  const { t } = useWording();
   return isActive(block) ? (
     <Line style={styles.line}>
       <LaterButton block={block} />
       <SkipButton block={block} />
     </Line>
   ) : (
-    <Button kind="quiet" icon="check" label={t("common.done")} onPress={onDone} />
+    <OnwardButton kind="quiet" onDone={onDone} />
   );
 };
 

@@ -6,9 +6,11 @@ import { useAppSelector } from "../../Redux/hooks";
 import { selectCurrentPrayer, selectOwedPrayer } from "../../Redux/selectors/prayers";
 import { selectFast } from "../../Redux/selectors/ramadan";
 import { selectNextPrayer, selectTimetable } from "../../Redux/selectors/timetable";
+import { selectWasKept } from "../../Redux/selectors/today";
 import { SPACE } from "../../Theme";
 import { hijriDateFor } from "../../Timekeeping/hijri";
 import { nameOnDay } from "../../Timekeeping/timetable";
+import { iqamaAt } from "../../Worship/mosque";
 import type { DuePrayer } from "../../Worship/prayers";
 import { useWording } from "../Components/hooks/appContext";
 import { useToday } from "../Components/hooks/useToday";
@@ -39,6 +41,9 @@ const Headline = () => {
   const owed = useAppSelector(selectOwedPrayer, shallowEqual);
   const next = useAppSelector(selectNextPrayer, shallowEqual);
   const fast = useAppSelector(selectFast, shallowEqual);
+  const wasKept = useAppSelector((state) => !!owed && selectWasKept(state, owed));
+  const lead = owed ?? (next && { ...next, dueAt: next.at });
+  const iqama = useAppSelector(({ mosque, clock }) => lead && iqamaAt(mosque, lead, clock.zone));
   const title = (text: string) => (
     <Label role="heading" kind="display" centered>
       {text}
@@ -58,7 +63,7 @@ const Headline = () => {
   const sunrise = { name: t("worship.sunrise"), at: timetable(next.date).sunrise };
   const from = current ? { name: owed ? "" : nameOf(current), at: current.dueAt } : sunrise;
   const to = owed?.prayer === "fajr" ? sunrise : { name: nameOf(next), at: next.at };
-  const leadingFast = !owed && fast?.at === next.at && fast;
+  const leadingFast = (!owed || wasKept) && fast?.at === next.at && fast;
   const countdown = leadingFast ? (`ramadan.${leadingFast.name}Lead` as const) : owed ? "home.endsIn" : "home.in";
 
   return (
@@ -78,6 +83,13 @@ const Headline = () => {
           />
         ) : (
           from !== sunrise && <Hint>{`${sunrise.name} ${shortTime(sunrise.at)}`}</Hint>
+        )}
+        {lead && !!iqama && iqama > lead.dueAt && !wasKept && (
+          <Hint>
+            {t(nameOnDay(lead.prayer, lead.date) === "jumuah" ? "iqama.khutbaAt" : "iqama.iqamaAt", {
+              time: shortTime(iqama),
+            })}
+          </Hint>
         )}
         {fast && !leadingFast && (
           <Countdown

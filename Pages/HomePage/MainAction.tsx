@@ -1,10 +1,12 @@
 import { shallowEqual } from "react-redux";
 import { StyleSheet, View } from "react-native";
 
-import { isBlocking, isPostponed } from "../../Blocking/occurrence";
+import { isBlocking } from "../../Blocking/occurrence";
+import { worshipTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectBlockFor } from "../../Redux/selectors/blocks";
 import { selectOwedPrayer } from "../../Redux/selectors/prayers";
+import { selectLeadingBlock } from "../../Redux/selectors/today";
 import { SPACE } from "../../Theme";
 import { useWording } from "../Components/hooks/appContext";
 import PrayedButton from "../Components/Prayers/PrayedButton";
@@ -16,12 +18,27 @@ import Icon from "../Components/Ui/Icon";
 import Line from "../Components/Ui/Line";
 import Tap from "../Components/Ui/Tap";
 
-const MainAction = () => {
+const BlockLine = () => {
   const { navigate } = useRoutes();
-  const { t, time } = useWording();
+  const wording = useWording();
+  const { t, time } = wording;
+  const block = useAppSelector(selectLeadingBlock);
+  if (!block) return null;
+  const openUntil = !isBlocking(block) && block.later?.until;
+  const held =
+    block.type === "prayer" ? t("home.appsWait") : t("home.blockedFor", { worship: worshipTitle(block, wording) });
+  return (
+    <Tap onPress={() => navigate("Completion", { blockKey: block.key })} style={styles.standing}>
+      <Icon name={openUntil ? "lock-open-variant-outline" : "lock-outline"} size={16} tone="soft" />
+      <Hint style={styles.words}>{openUntil ? t("completion.openUntil", { time: time(openUntil) }) : held}</Hint>
+      <Icon name="chevron-right" size={16} tone="soft" />
+    </Tap>
+  );
+};
+
+const MainAction = () => {
   const owed = useAppSelector(selectOwedPrayer, shallowEqual);
   const block = useAppSelector((state) => owed && selectBlockFor(state, owed));
-  const openUntil = useAppSelector(({ clock }) => block && isPostponed(block, clock.now) && block.later?.until);
   if (!owed) return <BlockCard />;
 
   return (
@@ -30,15 +47,7 @@ const MainAction = () => {
         <PrayedButton due={owed} style={styles.prayed} />
         {block && <LaterButton kind="outline" block={block} />}
       </Line>
-      {block && (isBlocking(block) || !!openUntil) && (
-        <Tap onPress={() => navigate("Completion", { blockKey: block.key })} style={styles.standing}>
-          <Icon name={openUntil ? "lock-open-variant-outline" : "lock-outline"} size={16} tone="soft" />
-          <Hint style={styles.words}>
-            {openUntil ? t("completion.openUntil", { time: time(openUntil) }) : t("home.appsWait")}
-          </Hint>
-          <Icon name="chevron-right" size={16} tone="soft" />
-        </Tap>
-      )}
+      <BlockLine />
     </View>
   );
 };

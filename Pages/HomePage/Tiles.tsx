@@ -60,6 +60,7 @@ const Tiles = () => {
       <Line>
         <AdhkarTile period="morning" />
         <AdhkarTile period="evening" />
+        <Tile icon="circle-multiple-outline" label={t("dhikr.tasbih")} onPress={() => navigate("Tasbih")} />
         <Tile icon="compass-outline" label={t("qibla.title")} onPress={() => navigate("Qibla")} />
       </Line>
     </>

@@ -1,13 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { isBlocking } from "../../Blocking/occurrence";
 import { goalOf } from "../../Blocking/summary";
 import { ruleTitle, worshipTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
-import { selectActiveBlocks } from "../../Redux/selectors/blocks";
-import { selectOwedPrayer } from "../../Redux/selectors/prayers";
-import { isToCome, selectRulesToday, type RuleToday } from "../../Redux/selectors/today";
+import { isToCome, selectLeadingBlock, selectRulesToday, type RuleToday } from "../../Redux/selectors/today";
 import { useWording } from "../Components/hooks/appContext";
 import AddRuleDialog from "../Components/Rules/AddRuleDialog";
 import { RULE_ICONS } from "../Components/Rules/ruleIcons";
@@ -16,7 +13,7 @@ import Hint from "../Components/Ui/Hint";
 import ListHeading from "../Components/Ui/ListHeading";
 import Row from "../Components/Ui/Row";
 
-const SHOWN = 5;
+const SHOWN = 4;
 
 const RuleLine = ({ rule, window, blockKey, status }: RuleToday) => {
   const { navigate } = useRoutes();
@@ -57,8 +54,8 @@ const TodaysRules = () => {
   const { navigate } = useRoutes();
   const { t } = useWording();
   const today = useAppSelector(selectRulesToday);
-  // The card above already stands for that block.
-  const carded = useAppSelector((state) => !selectOwedPrayer(state) && selectActiveBlocks(state).find(isBlocking)?.key);
+  // That block is already named above.
+  const leading = useAppSelector((state) => selectLeadingBlock(state)?.key);
   const hasRules = useAppSelector(({ rules }) => rules.list.length > 0);
   const [isAdding, setIsAdding] = useState(false);
   const toRules = { detail: t("home.seeRules"), onPress: () => navigate("Rules") };
@@ -72,7 +69,7 @@ const TodaysRules = () => {
     );
   if (!today.length) return <Row star="shield-moon-outline" title={t("home.nothingToday")} {...toRules} />;
 
-  const toCome = today.filter((each) => isToCome(each) && !(carded && each.blockKey === carded));
+  const toCome = today.filter((each) => isToCome(each) && !(leading && each.blockKey === leading));
   return (
     toCome.length > 0 && (
       <View>

@@ -3,16 +3,20 @@ import { useState } from "react";
 
 import { ruleFrom } from "../../Blocking/readyMade";
 import { FREE_RULES, latestApps, type PickedApps } from "../../Blocking/rule";
+import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectPagesLeft } from "../../Redux/selectors/khatma";
 import { selectEndOfRamadan, selectRamadanRules, selectRamadanYear } from "../../Redux/selectors/ramadan";
 import { selectRoom } from "../../Redux/selectors/rules";
 import { MAX_IFTAR } from "../../Redux/slices/ramadan";
 import type { RootState } from "../../Redux/state";
 import { setUpRamadan, TARAWIH, type RamadanChoices } from "../../Redux/thunks/ramadan";
+import { monthAround } from "../../Timekeeping/months";
 import NumberField from "../Components/Forms/NumberField";
 import ToggleRow from "../Components/Forms/ToggleRow";
 import { useWording } from "../Components/hooks/appContext";
 import PlaceNotice from "../Components/Notices/PlaceNotice";
+import { toastOnceStored } from "../Components/Notices/toastOnceStored";
 import PatientButton from "../Components/Rules/PatientButton";
 import { useAppPicker } from "../Components/Rules/useAppPicker";
 import Page from "../Components/Shell/Page";
@@ -43,6 +47,12 @@ const RamadanPage = ({ navigation }: PageProps<"Ramadan">) => {
   const [choices, setChoices] = useState(saved);
   const room = useAppSelector((state) => (state.subscription.isSubscriber ? null : Math.max(0, selectRoom(state))));
   const lastDay = useAppSelector(selectEndOfRamadan);
+  const pace = useAppSelector((state) => {
+    const days = monthAround(lastDay, true, state.settings.hijriOffset).days.filter(
+      ({ date }) => date >= state.clock.today,
+    );
+    return Math.ceil((selectPagesLeft(state) || PAGE_COUNT) / days.length);
+  });
   const apps = useAppSelector(
     ({ rules, access }) => latestApps(rules.list, "selected", access.revocations),
     shallowEqual,
@@ -53,6 +63,7 @@ const RamadanPage = ({ navigation }: PageProps<"Ramadan">) => {
   const finish = (chosen: PickedApps) => {
     navigation.goBack();
     dispatch(setUpRamadan(choices, chosen));
+    dispatch(toastOnceStored({ title: t("ramadan.saved") }));
   };
   const save = () =>
     apps.appCount || !(khatma || tarawih)
@@ -83,7 +94,7 @@ const RamadanPage = ({ navigation }: PageProps<"Ramadan">) => {
       )}
       <Card>
         <ToggleRow label={t("ramadan.khatma")} value={khatma} onChange={(isOn) => change({ khatma: isOn })} />
-        <Hint>{t("ramadan.khatmaText")}</Hint>
+        <Hint>{t("ramadan.khatmaText", { number: pace })}</Hint>
       </Card>
       <Card>
         <ToggleRow

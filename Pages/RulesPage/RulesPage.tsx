@@ -4,7 +4,7 @@ import { FlatList } from "react-native";
 import { RULE_TYPES, type Rule } from "../../Blocking/kinds/kinds";
 import { FREE_RULES } from "../../Blocking/rule";
 import { useAppSelector } from "../../Redux/hooks";
-import { selectPause, selectRules } from "../../Redux/selectors/rules";
+import { selectPause, selectRules, selectRulesOn } from "../../Redux/selectors/rules";
 import { useWording } from "../Components/hooks/appContext";
 import AccessNotice from "../Components/Notices/AccessNotice";
 import LapseNotice from "../Components/Notices/LapseNotice";
@@ -38,7 +38,7 @@ const RulesPage = () => {
   const [isAdding, setIsAdding] = useState(false);
   const [isPausing, setIsPausing] = useState(false);
 
-  const on = rules.filter(({ enabled }) => enabled).length;
+  const on = useAppSelector((state) => selectRulesOn(state).length);
   const grouped = RULE_TYPES.flatMap((type) => rules.filter((rule) => rule.type === type));
 
   return (

@@ -18,7 +18,7 @@ const NightSetting = () => {
         label={t("settings.nightColors")}
         options={APPEARANCES.map((value) => ({ value, label: t(`settings.${value}`) }))}
         chosen={chosen}
-        onPress={(appearance) => dispatch(settingsChanged({ appearance, appearanceBeforeSwitch: appearance }))}
+        onPress={(appearance) => dispatch(settingsChanged({ appearance, nightSwitch: undefined }))}
       />
       {chosen === "sunset" && !hasPlace && <Hint>{t("settings.sunsetNeedsPlace")}</Hint>}
     </Section>

@@ -9,6 +9,7 @@ import { PRAYERS } from "../../Timekeeping/methods";
 import { nameOnDay, type Timetable } from "../../Timekeeping/timetable";
 import { instantOf } from "../../Timekeeping/zone";
 import { endOfPrayer, type DuePrayer } from "../../Worship/prayers";
+import { ramadanYearOn } from "../../Worship/ramadan";
 import { MINUTES_BEFORE_END } from "../slices/alerts";
 import type { RootState } from "../state";
 import { selectLastRing, selectNotifiedRings } from "./alarm";
@@ -51,7 +52,11 @@ const prayers: Source = (state, now) => {
       ...aboutPrayer(state, due, due.dueAt),
       id: `prayer_${due.date}_${due.prayer}`,
       title: t("completion.due", { prayer: t(`worship.${nameOnDay(due.prayer, due.date)}`) }),
-      body: joined(time(due.dueAt), state.settings.place?.cityName),
+      body: joined(
+        due.prayer === "maghrib" && !!ramadanYearOn(due.date, state.settings.hijriOffset) && t("ramadan.iftar"),
+        time(due.dueAt),
+        state.settings.place?.cityName,
+      ),
       screen: "Home",
     }));
 };

@@ -7,6 +7,7 @@ import type { Rule } from "../../Blocking/kinds/kinds";
 import { obstacleTo } from "../../Blocking/obstacles";
 import { endOfPause, type Pause } from "../../Blocking/pause";
 import { FREE_RULES } from "../../Blocking/rule";
+import { comingRamadan } from "../../Worship/ramadan";
 import type { RootState } from "../state";
 
 export const selectRules = ({ rules }: RootState) => rules.list;
@@ -29,10 +30,16 @@ export const selectWorkingRules = createSelector(
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
+/** Those that count towards the limits. A Ramadan's stop counting at Eid. */
+export const selectRulesOn = ({ rules, clock, settings }: RootState): Rule[] =>
+  rules.list.filter(
+    ({ enabled, ramadanOf }) => enabled && !(ramadanOf && ramadanOf < comingRamadan(clock.today, settings.hijriOffset)),
+  );
+
 /** How many more rules can be turned on, not counting this one. */
-export const selectRoom = ({ rules, subscription }: RootState, ruleId?: string): number =>
-  (subscription.isSubscriber ? LIMITS.enabledRules : FREE_RULES) -
-  rules.list.filter(({ id, enabled }) => enabled && id !== ruleId).length;
+export const selectRoom = (state: RootState, ruleId?: string): number =>
+  (state.subscription.isSubscriber ? LIMITS.enabledRules : FREE_RULES) -
+  selectRulesOn(state).filter(({ id }) => id !== ruleId).length;
 
 /** A rule that is on keeps its room, even in data that is past the limit. */
 export const selectHasRoomFor = (state: RootState, ruleId: string): boolean =>

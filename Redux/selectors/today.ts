@@ -1,14 +1,17 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
+import type { Block } from "../../Blocking/blocks";
 import type { Rule } from "../../Blocking/kinds/kinds";
 import { isActive, isBlocking, isPostponed, verdictOn, type Occurrence } from "../../Blocking/occurrence";
-import { windowsOn, type BlockWindow } from "../../Blocking/windows";
+import { isForPrayer, windowsOn, type BlockWindow } from "../../Blocking/windows";
+import type { DuePrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
+import { selectActiveBlocks, selectBlockFor } from "./blocks";
 import { selectToday } from "./clock";
 import { selectIsDone, worshipOf } from "./done";
 import { memoizedOn } from "./memoize";
 import { selectLive, selectUpcoming } from "./occurrences";
-import { selectIsPrayed } from "./prayers";
+import { selectIsPrayed, selectOwedPrayer } from "./prayers";
 import { selectRuleContext, selectRules, selectWorkingRules } from "./rules";
 
 export interface RuleToday {
@@ -30,6 +33,17 @@ const statusOf = (occurrence: Occurrence, now: number): RuleToday["status"] => {
   if (!isActive(occurrence) || isBlocking(occurrence)) return occurrence.state;
   return isPostponed(occurrence, now) ? "later" : "unconfirmed";
 };
+
+/** The block that Home names above its list: one that is blocking, else that of the prayer owed. */
+export const selectLeadingBlock = (state: RootState): Block | undefined => {
+  const owed = selectOwedPrayer(state);
+  const own = owed && selectBlockFor(state, owed);
+  return selectActiveBlocks(state).find(isBlocking) ?? (own && isPostponed(own, state.clock.now) ? own : undefined);
+};
+
+/** Whether this prayer's block has ended by itself after the congregation. */
+export const selectWasKept = (state: RootState, due: DuePrayer): boolean =>
+  selectLive(state).some((each) => isForPrayer(each, due) && verdictOn(each) === "kept");
 
 export const isToCome = ({ status }: RuleToday): boolean =>
   ["scheduled", "active", "unconfirmed", "later"].includes(status);

@@ -37,7 +37,7 @@ export const settingsSchema = z.object({
   digits: z.enum(DIGITS).nullable(),
   color: z.enum(APP_COLORS),
   appearance: z.enum(APPEARANCES).default("phone"),
-  appearanceBeforeSwitch: z.enum(APPEARANCES).optional(),
+  nightSwitch: z.object({ isNight: z.boolean(), at: z.number() }).optional(),
   readingSize: z.number().positive(),
   place: savedPlace.nullable(),
   lastSeen: z.object({ zone: z.string(), fix: coordinates.nullable(), on: z.iso.date().optional() }).nullable(),

@@ -3,7 +3,7 @@ import type { RuleType } from "../../Blocking/kinds/kinds";
 import { finish, isActive } from "../../Blocking/occurrence";
 import { withTimeout } from "../../Services/withTimeout";
 import { MINUTE } from "../../Timekeeping/days";
-import { selectLater } from "../selectors/blocks";
+import { selectActiveBlocks, selectLater } from "../selectors/blocks";
 import { selectIsDone } from "../selectors/done";
 import { selectActive } from "../selectors/occurrences";
 import { planRequested } from "../slices/sync";
@@ -35,12 +35,16 @@ export const reopenBlocks =
     );
   };
 
-/** "Later". Answers whether the block allows it; rejects if Screen Time does not take it. */
+/** "Later", for every running block that allows it. Answers whether this one does; rejects if Screen Time refuses. */
 export const postponeBlock =
   (block: Block, minutes: number): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { clock, screenTime }) => {
-    const { ids, minutes: allowed } = selectLater(getState(), block, clock.now());
-    if (!allowed.includes(minutes)) return false;
+    const idsOf = (each: Block) => {
+      const later = selectLater(getState(), each, clock.now());
+      return later.minutes.includes(minutes) ? later.ids : [];
+    };
+    if (!idsOf(block).length) return false;
+    const ids = selectActiveBlocks(getState()).flatMap(idsOf);
     const until = clock.now() + minutes * MINUTE;
     // Counted from now, so that a call that hangs, is retried and then answers counts once.
     const used = new Map(selectActive(getState()).map(({ id, later }) => [id, later?.times]));

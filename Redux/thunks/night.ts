@@ -1,18 +1,16 @@
-import { selectIsNight } from "../selectors/night";
+import { selectIsNight, selectIsUsuallyNight } from "../selectors/night";
 import { settingsChanged } from "../slices/settings";
 import type { AppThunk } from "./thunk";
 
 export const switchNight =
   (isPhoneDark: boolean): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { clock }) => {
     const state = getState();
-    const wantsNight = !selectIsNight(state, isPhoneDark);
-    const before = state.settings.appearanceBeforeSwitch ?? state.settings.appearance;
-    const fixed = wantsNight ? "night" : "day";
-    const appearance = selectIsNight(state, isPhoneDark, before) === wantsNight ? before : fixed;
-    dispatch(settingsChanged({ appearance, appearanceBeforeSwitch: before }));
+    const isNight = !selectIsNight(state, isPhoneDark);
+    const isAsUsual = selectIsUsuallyNight(state, isPhoneDark) === isNight;
+    dispatch(settingsChanged({ nightSwitch: isAsUsual ? undefined : { isNight, at: clock.now() } }));
   };
 
 /*
-The reader's switch between day and night. Switching back returns to what the user chose in Settings.
+The reader's switch between day and night. It holds for some hours, and leaves the choice in Settings alone.
 */

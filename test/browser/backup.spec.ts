@@ -64,11 +64,10 @@ test("journey 2: a used phone is backed up, installed afresh and restored with n
 
   phone.speak("ar");
   await expect(phone.page.locator("html")).toHaveAttribute("dir", "rtl");
-  for (let rule = 0; rule < 4; rule++) {
-    await phone.row(phone.t("backup.chooseFor", { rule: "" })).click();
-    if (!rule) await phone.answerSheet();
-    await phone.pickApps("tiktok");
-  }
+  // The four rules shared one choice of apps.
+  await phone.row(phone.t("backup.chooseFor", { rule: "" })).click();
+  await phone.answerSheet();
+  await phone.pickApps("tiktok");
   await phone.button(phone.t("common.continue")).click();
   await phone.answerSheet();
   expect(await lookAround(phone)).toEqual(before);

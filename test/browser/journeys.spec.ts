@@ -239,8 +239,8 @@ test("journey 7: from Sha'ban to Eid, with a week's pause", async ({ phone }) =>
   await phone.openApp("mawqut");
   await expect(phone.text(/Suhoor ends in 4\d minutes/)).toBeVisible();
   await phone.quit();
-  await phone.expectShield("Quran", "2027-02-08T17:45");
-  await expect(phone.shield).not.toContainText("Maghrib");
+  await phone.expectShield("Quran", "2027-02-08T17:30");
+  await phone.expectShield(null, "2027-02-08T17:45");
   await phone.expectShield("Maghrib", "2027-02-08T18:05");
 
   await phone.expectShield("Quran", "2027-02-15T16:40");

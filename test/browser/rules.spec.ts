@@ -109,8 +109,8 @@ test("a pause lifts the block, shows on Home, and can be resumed", async ({ phon
   await phone.tab("Rules").click();
   await phone.button("Pause rules").click();
   await phone.field("Days").fill("3");
-  await phone.checkbox("Prayer alerts").click();
-  await expect(phone.dialog).toContainText("This holds: Prayer rules and Prayer alerts.");
+  await phone.checkbox("Prayer alerts and alarm").click();
+  await expect(phone.dialog).toContainText("This holds: Prayer rules and Prayer alerts and alarm.");
   await phone.button("Pause").click();
   await phone.openApp("instagram");
   await expect(phone.openedApp("instagram")).toBeVisible();

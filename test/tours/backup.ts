@@ -9,7 +9,7 @@ export default [
   {
     refused: [tab("tabs.Settings"), (phone) => chooseFile(phone, sampleBackup("en").slice(0, 999))],
     contents: [cancel, (phone) => chooseFile(phone, sampleBackup(phone.wording.language).replace('"teal"', '"pink"'))],
-    apps: [button("backup.confirm"), next, pick],
-    ready: [next, pick, next, pick, next, pick],
+    apps: [button("backup.confirm")],
+    ready: [next, pick],
   },
 ];

@@ -24,6 +24,15 @@ test("the reader's switch outlasts a restart, and switching back returns to foll
   expect(isNight()).toBe(true);
 });
 
+test("the reader's switch does not outlast the night", async () => {
+  const phone = await phoneWith({ appearance: "sunset" });
+  await phone.setClock("2027-01-07T20:00");
+  await phone.act(switchNight(false));
+  expect(selectIsNight(phone.state(), false)).toBe(false);
+  await phone.setClock("2027-01-08T20:00");
+  expect(selectIsNight(phone.state(), false)).toBe(true);
+});
+
 test("with no place, Maghrib to sunrise follows the phone", async () => {
   const phone = await phoneWith({ appearance: "sunset", place: null });
   expect([true, false].map((isDark) => selectIsNight(phone.state(), isDark))).toEqual([true, false]);

@@ -1,6 +1,7 @@
 import { appsOf } from "../../Blocking/rule";
 import { sampleRule } from "../../dev/sample/sampleData";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { selectRoom } from "../../Redux/selectors/rules";
 import { selectTimetable } from "../../Redux/selectors/timetable";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { setUpRamadan } from "../../Redux/thunks/ramadan";
@@ -58,4 +59,24 @@ test("unticking the khatma while a sitting runs", async () => {
     1,
     null,
   ]);
+});
+
+test("time to eat does not move a block off its congregation", async () => {
+  const rules = [sampleRule("r", { prayers: ["maghrib"], startsFrom: "iqama", congregationMinutes: 15 })];
+  const phone = await blockingPhone({
+    rules,
+    at: "2027-02-08T09:00",
+    documents: { mosque: { iqama: { maghrib: 10 }, jumuahTime: null } },
+  });
+  await phone.act(setUpRamadan({ khatma: false, tarawih: false, iftarMinutes: 20 }, APPS));
+  // Maghrib is at 17:38.
+  expect(await phone.blockedAt("2027-02-08T17:50", "2027-02-08T18:08")).toEqual([true, false]);
+});
+
+test("its rules stop counting towards the free limit at Eid", async () => {
+  const phone = await blockingPhone({ at: "2027-03-08T09:00" });
+  await phone.act(setUpRamadan({ khatma: false, tarawih: true, iftarMinutes: null }, APPS));
+  expect(selectRoom(phone.state())).toBe(1);
+  await phone.setClock("2027-03-09T09:00");
+  expect(selectRoom(phone.state())).toBe(2);
 });

@@ -59,6 +59,15 @@ describe("Later", () => {
     expect([await phone.act(later(5)), phone.isBlocked()]).toEqual([false, true]);
   });
 
+  test("opens the apps of every block that is running and allows it", async () => {
+    const phone = await blockingPhone({
+      rules: [sampleRule("r"), sampleRule("a", { type: "eveningAdhkar" })],
+      at: at("15:00"),
+    });
+    await phone.act(later(15));
+    expect(await phone.blockedAt(at("15:14"), at("15:15"))).toEqual([false, true]);
+  });
+
   test("leaves the apps of a Firm rule on the same prayer blocked", async () => {
     const firm = sampleRule("f", { firmness: "firm", appSelectionToken: tokenFor(["tiktok"]) });
     const phone = await blockingPhone({ rules: [sampleRule("g", { firmness: "gentle" }), firm], at: at("12:10") });

@@ -2,6 +2,7 @@ import { ruleTitle } from "../../../Blocking/titles";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { lapseAcknowledged } from "../../../Redux/slices/rules";
 import { useWording } from "../hooks/appContext";
+import RestoreButton from "../Subscription/RestoreButton";
 import Button from "../Ui/Button";
 import Notice from "../Ui/Notice";
 
@@ -21,6 +22,7 @@ const LapseNotice = () => {
       title={t("subscription.lapsed")}
       text={t("subscription.lapsedText", { rules: joined(...titles) })}
     >
+      <RestoreButton />
       <Button kind="outline" compact label={t("common.ok")} onPress={() => dispatch(lapseAcknowledged())} />
     </Notice>
   );

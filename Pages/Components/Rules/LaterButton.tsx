@@ -4,8 +4,9 @@ import { StyleSheet } from "react-native";
 
 import type { Block } from "../../../Blocking/blocks";
 import { LAST_CALL, LATER_MINUTES } from "../../../Blocking/firmness";
+import { isBlocking } from "../../../Blocking/occurrence";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
-import { selectLater } from "../../../Redux/selectors/blocks";
+import { selectActiveBlocks, selectLater } from "../../../Redux/selectors/blocks";
 import { postponeBlock } from "../../../Redux/thunks/blocks";
 import { MINUTE } from "../../../Timekeeping/days";
 import { useServices, useWording } from "../hooks/appContext";
@@ -27,7 +28,12 @@ const LaterDialog = ({ block, onClose }: LaterButtonProps & { onClose: () => voi
   const { clock } = useServices();
   const [status, attempt] = useAttempt();
   const allowed = useAppSelector((state) => selectLater(state, block, clock.now()).minutes, shallowEqual);
-  const [isPartial] = useState(block.firmness === "firm");
+  const isPartial = useAppSelector((state) =>
+    selectActiveBlocks(state).some((each) => {
+      const { ids, minutes } = selectLater(state, each, clock.now());
+      return isBlocking(each) && (ids.length < each.ids.length || minutes.length < allowed.length);
+    }),
+  );
   const postpone = (minutes: number) =>
     attempt(async () => (await dispatch(postponeBlock(block, minutes))) && onClose());
 

@@ -6,7 +6,7 @@ export const RULE_ICONS: Record<RuleType, IconName> = {
   quran: "book-open-page-variant",
   morningAdhkar: "weather-sunset-up",
   eveningAdhkar: "weather-night",
-  quiet: "sleep",
+  quiet: "moon-waning-crescent",
 };
 
 /*
