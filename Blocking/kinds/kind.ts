@@ -39,6 +39,8 @@ export const commonRule = z.object({
   blocksWebsites: z.boolean().default(false),
   /** Opaque. Empty when nothing is selected. */
   appSelectionToken: z.string(),
+  /** In a backup, which holds no token: the first rule that had the same apps. */
+  appsLike: z.string().optional(),
   appCount: z.int().min(0),
   /** How often Screen Time access had been revoked when the apps were picked. The next revocation voids them. */
   revocationsAtPick: z.int().min(0),

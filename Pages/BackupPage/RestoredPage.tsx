@@ -35,9 +35,7 @@ const RestoredPage = () => {
   const pick = (rule: Rule) =>
     picker.pick(rule, (apps) => {
       // Rules that shared a choice on the old phone share the new one.
-      const sharing = rules.filter(
-        ({ scope, appSelectionToken }) => scope === rule.scope && appSelectionToken === rule.appSelectionToken,
-      );
+      const sharing = rules.filter(({ scope, appsLike }) => scope === rule.scope && appsLike === rule.appsLike);
       if (apps.appCount || rule.scope === "allExcept")
         for (const each of needsApps(rule) ? sharing : [rule]) dispatch(saveRule({ ...each, ...apps }));
     });

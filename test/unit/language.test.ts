@@ -33,7 +33,7 @@ test("no Arabic string holds a Latin letter, or a value that its English lacks",
   const names = (text) => text.match(/{{\w+}}/g) ?? [];
   const faulty = Object.entries(subjects).flatMap(([subject, both]) =>
     Object.entries(both.ar).flatMap(([key, text]) => {
-      const english = both.en[key.replace(/_\w+$/, "_other")];
+      const english = both.en[key.replace(/_(zero|one|two|few|many)$/, "_other")];
       const isFaulty =
         /[A-Za-z]/.test(text.replace(/{{\w+}}/g, "")) || names(text).some((name) => !english.includes(name));
       return isFaulty ? [`${subject}.${key}`] : [];

@@ -2,11 +2,13 @@ import { SAMPLE_SIZES, sampleRule } from "../../dev/sample/sampleData";
 import { selectBackupContents } from "../../Redux/selectors/backup";
 import { selectObstacle } from "../../Redux/selectors/rules";
 import { backupWithinLimit } from "../../Redux/storage/backup/backupFile";
+import { withoutThisPhone } from "../../Redux/storage/backup/transfer";
 import { keyOf } from "../../Redux/storage/keys";
 import { FORMAT } from "../../Redux/storage/migrations/migrations";
 import { backUp, chooseBackup, restoreBackup } from "../../Redux/thunks/backup";
 import { togglePage } from "../../Redux/thunks/khatma";
 import { applyEntitlement } from "../../Redux/thunks/subscription";
+import { tokenFor } from "../inMemoryScreenTime";
 import { fixtureOf } from "../support/fixtures";
 import { testPhone } from "../support/testPhone";
 import { NOON, stopAfterWrites, usedDocuments, usedPhone, userDocuments } from "../support/usedPhone";
@@ -40,7 +42,7 @@ const restore = async (phone) => phone.act(restoreBackup(await phone.act(chooseB
 
 const appsAside = ({ rules, ...others }) => ({
   ...others,
-  rules: { ...rules, list: rules.list.map(({ appSelectionToken, revocationsAtPick, ...rule }) => rule) },
+  rules: { ...rules, list: rules.list.map(({ appSelectionToken, appsLike, revocationsAtPick, ...rule }) => rule) },
 });
 
 let text, original;
@@ -189,4 +191,12 @@ test("a backup that would be too large to restore leaves out only the oldest blo
   const backup = backupWithinLimit(documents, 0);
   expect(Object.keys(JSON.parse(backup.text).documents)).toEqual(["occurrences:2026-12", "tasks:2020-01"]);
   expect(backup.isWhole).toBe(false);
+});
+
+test("a backup remembers which rules shared their apps, and only those", async () => {
+  const rules = [sampleRule("a"), sampleRule("b", { appSelectionToken: tokenFor(["youtube"]) }), sampleRule("c")];
+  const phone = testPhone({ rules });
+  await phone.launch();
+  const restored = withoutThisPhone(withoutThisPhone(phone.state()));
+  expect(restored.rules.list.map(({ appsLike }) => appsLike)).toEqual(["a", "b", "a"]);
 });

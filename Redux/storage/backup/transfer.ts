@@ -8,9 +8,15 @@ import { SLICE_NAMES, sliceOf, type Documents } from "../format";
 /** Takes out what means nothing elsewhere: iOS's tokens for apps, the last location fix, and blocks that have not ended. */
 export const withoutThisPhone = (state: RootState): RootState => {
   const { rules, settings, occurrences } = state;
+  const withoutApps = (rule: Rule): Rule => {
+    const first = rules.list.find(
+      ({ appSelectionToken }) => appSelectionToken && appSelectionToken === rule.appSelectionToken,
+    );
+    return { ...rule, appSelectionToken: "", revocationsAtPick: 0, appsLike: first?.id ?? rule.appsLike ?? rule.id };
+  };
   return {
     ...state,
-    rules: { ...rules, list: rules.list.map((rule) => ({ ...rule, appSelectionToken: "", revocationsAtPick: 0 })) },
+    rules: { ...rules, list: rules.list.map(withoutApps) },
     settings: { ...settings, lastSeen: settings.lastSeen && { ...settings.lastSeen, fix: null } },
     occurrences: {
       ...occurrences,
