@@ -21,22 +21,22 @@ import Label from "../Components/Ui/Label";
 import Line from "../Components/Ui/Line";
 
 const Dates = () => {
-  const { t, date, hijri, joined } = useWording();
+  const { t, date, hijri } = useWording();
   const today = useToday();
-  const city = useAppSelector(({ settings }) => settings.place?.cityName);
   const hijriOffset = useAppSelector(({ settings }) => settings.hijriOffset);
   const dates = {
     weekday: date(today, "weekday"),
     hijri: hijri(hijriDateFor(today, hijriOffset)),
     gregorian: date(today, "full"),
   };
-  return <Hint centered>{joined(t("home.dates", dates), city)}</Hint>;
+  return <Hint centered>{t("home.dates", dates)}</Hint>;
 };
 
 const Headline = () => {
   const { t, shortTime, joined } = useWording();
   const today = useToday();
   const timetable = useAppSelector(selectTimetable);
+  const city = useAppSelector(({ settings }) => settings.place?.cityName);
   const current = useAppSelector(selectCurrentPrayer, shallowEqual);
   const owed = useAppSelector(selectOwedPrayer, shallowEqual);
   const next = useAppSelector(selectNextPrayer, shallowEqual);
@@ -74,6 +74,7 @@ const Headline = () => {
       <DayBar from={from} to={to} />
       <PrayerStars date={day} />
       <Line style={styles.notes}>
+        <Hint typed>{city}</Hint>
         {to === sunrise ? (
           <Countdown
             kind="small"

@@ -1,7 +1,9 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useContext } from "react";
 
 import { usePalette } from "../Components/hooks/appContext";
+import { InFrontContext } from "../Components/hooks/inFrontContext";
 import AccessNotice from "../Components/Notices/AccessNotice";
 import CompareNotice from "../Components/Notices/CompareNotice";
 import DamageNotice from "../Components/Notices/DamageNotice";
@@ -12,6 +14,7 @@ import PlaceNotice from "../Components/Notices/PlaceNotice";
 import SyncNotice from "../Components/Notices/SyncNotice";
 import TimesChangedNotice from "../Components/Notices/TimesChangedNotice";
 import Sheet, { sheetContent } from "../Components/Ui/Sheet";
+import Toasts from "../Components/Ui/Toasts";
 import GapNotice from "./GapNotice";
 import Headline from "./Headline";
 import KhatmaCard from "./KhatmaCard";
@@ -20,6 +23,9 @@ import SeasonNotice from "./SeasonNotice";
 import Tiles from "./Tiles";
 import TodaysRules, { EarlierRules } from "./TodaysRules";
 import VoidAppsNotice from "./VoidAppsNotice";
+
+/** At the top they would cover the headline. */
+const LowToasts = () => useContext(InFrontContext) && <Toasts takesOver position="bottom" />;
 
 const HomePage = () => {
   const { base } = usePalette();
@@ -48,6 +54,7 @@ const HomePage = () => {
           <EarlierRules />
         </Sheet>
       </ScrollView>
+      <LowToasts />
     </View>
   );
 };

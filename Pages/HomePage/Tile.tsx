@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 import { SPACE } from "../../Theme";
 import Card from "../Components/Ui/Card";
 import Icon, { type IconName } from "../Components/Ui/Icon";
-import Label from "../Components/Ui/Label";
 import StarBadge from "../Components/Ui/StarBadge";
+import TightLabel from "../Components/Ui/TightLabel";
 
 interface TileProps {
   icon: IconName;
@@ -17,16 +17,17 @@ interface TileProps {
 const Tile = ({ icon, label, doneLabel, onPress }: TileProps) => (
   <Card aria-label={doneLabel} onPress={onPress} style={styles.tile}>
     {doneLabel ? <StarBadge holds="check" filled size={26} /> : <Icon name={icon} size={26} />}
-    <Label kind="small" centered>
+    <TightLabel kind="small" centered>
       {label}
-    </Label>
+    </TightLabel>
   </Card>
 );
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: 64,
+    flexBasis: "22%",
+    alignSelf: "stretch",
     alignItems: "center",
     gap: SPACE.xs,
     paddingHorizontal: 2,

@@ -103,16 +103,16 @@ const RamadanPage = ({ navigation }: PageProps<"Ramadan">) => {
           onChange={(isOn) => change({ iftarMinutes: isOn ? FIRST_IFTAR : null })}
         />
         <Hint>{t("ramadan.eatText")}</Hint>
-        {iftarMinutes !== null && (
-          <NumberField
-            label={t("editor.minutes")}
-            value={iftarMinutes}
-            min={1}
-            max={MAX_IFTAR}
-            onChange={(minutes) => change({ iftarMinutes: minutes })}
-          />
-        )}
       </Card>
+      {iftarMinutes !== null && (
+        <NumberField
+          label={t("editor.minutes")}
+          value={iftarMinutes}
+          min={1}
+          max={MAX_IFTAR}
+          onChange={(minutes) => change({ iftarMinutes: minutes })}
+        />
+      )}
       <Card>
         <ToggleRow label={t("worship.tarawih")} value={tarawih} onChange={(isOn) => change({ tarawih: isOn })} />
         <Hint>{t("ramadan.tarawihText", { from: TARAWIH.from.minutes, until: TARAWIH.until.minutes })}</Hint>

@@ -1,7 +1,7 @@
 import { appFor } from "../../Redux/store";
 import type { Services } from "../../Services/services";
-import { whileRunning } from "../../test/support/whileRunning";
 import { changePhone, onPhoneChange, phone } from "./state";
+import { whileRunning } from "./whileRunning";
 
 let runs = 0;
 

@@ -62,7 +62,7 @@ const Dialog = ({ title, onClose, holdsInput, children }: DialogProps) => {
           {children}
         </ScrollView>
       </View>
-      <Toasts inDialog />
+      <Toasts takesOver />
       <TapCover />
     </ReactNativeModal>
   );

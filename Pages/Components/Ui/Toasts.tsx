@@ -52,18 +52,24 @@ const config: ToastConfig = {
 
 const onHide = () => (showing = undefined);
 
-const Toasts = ({ inDialog }: { inDialog?: boolean }) => {
+interface ToastsProps {
+  /** It takes the messages from the app's own place for as long as it is mounted. */
+  takesOver?: boolean;
+  position?: "top" | "bottom";
+}
+
+const Toasts = ({ takesOver, position = "top" }: ToastsProps) => {
   const [message, setMessage] = useState<Message>();
   const { top } = useSafeAreaInsets();
   const reducesMotion = useReducedMotion();
 
   useLayoutEffect(() => {
-    hosts.splice(inDialog ? hosts.length : 0, 0, setMessage);
+    hosts.splice(takesOver ? hosts.length : 0, 0, setMessage);
     return () => {
       hosts.splice(hosts.indexOf(setMessage), 1);
       if (showing?.host === setMessage) showOnTop(showing.message);
     };
-  }, [inDialog]);
+  }, [takesOver]);
 
   useLayoutEffect(() => {
     if (message) Toast.show({ props: message, visibilityTime: (message.action ? 8 : 4) * SECOND, onHide });
@@ -75,6 +81,8 @@ const Toasts = ({ inDialog }: { inDialog?: boolean }) => {
       <Toast
         type="notice"
         config={config}
+        position={position}
+        bottomOffset={SPACE.m}
         topOffset={top + BELOW_BACK_BUTTON}
         animationConfig={reducesMotion ? { type: "timing", duration: 0 } : undefined}
       />
