@@ -17,7 +17,7 @@ test("acceptance 1: a fresh install with location and MWL shows today's times, b
     await phone.answerSheet(false);
   }
 
-  await expect(phone.text("Thursday 29 Rajab 1448 · 7 January 2027 · Cairo")).toBeVisible();
+  await expect(phone.text("Thursday 29 Rajab 1448 · 7 January 2027")).toBeVisible();
   await expect(phone.app.first()).toContainText(/Fajr5:27.Dhuhr12:02.Asr2:52.Maghrib5:11.Isha6:3[01]/u);
   await expect(phone.text("in 3 hours and 2 minutes")).toBeVisible();
   await expect(phone.button("No tasks")).toBeVisible();

@@ -37,7 +37,7 @@ test("a fix over 50 km away offers the update once, and the place can be kept", 
   await phone.start({ phone: { location: "allowed", place: "Alexandria" } });
   await phone.button("Keep it").click();
   await phone.restart();
-  await expect(phone.text(/· Cairo/)).toBeVisible();
+  await expect(phone.text(/^Cairo$/)).toBeVisible();
   await expect(phone.text("Have you travelled?")).toHaveCount(0);
 });
 

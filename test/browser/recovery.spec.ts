@@ -43,7 +43,7 @@ test("a damaged rule is named in a notice, while its neighbour goes on blocking"
   await expect(phone.text("Something in rules (1 entry) could not be read")).toBeVisible();
   await phone.button("OK").click();
   await phone.restart();
-  await expect(phone.text(/· Cairo/)).toBeVisible();
+  await expect(phone.text(/^Cairo$/)).toBeVisible();
   await expect(phone.text("Some data was damaged")).toBeHidden();
   await phone.setClock("2027-01-07T12:10");
   await phone.openApp("instagram");
