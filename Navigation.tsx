@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 // Navigation
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
@@ -35,6 +33,7 @@ import type { Routes } from "./Pages/Components/Shell/routes";
 import Scene from "./Pages/Components/Shell/Scene";
 import TabBar from "./Pages/Components/Shell/TabBar";
 import { useArrivals } from "./Pages/Components/Shell/useArrivals";
+import { usePreloading } from "./Pages/Components/Shell/usePreloading";
 import MosquePage from "./Pages/MosquePage/MosquePage";
 import RamadanPage from "./Pages/RamadanPage/RamadanPage";
 
@@ -49,21 +48,24 @@ const Navigation = ({ isLaunch }: NavigationProps) => {
   const { layout } = useServices();
   const { base } = usePalette();
   const navigation = useNavigationContainerRef<Routes>();
-  const [isReady, setIsReady] = useState(false);
-  useArrivals(isReady ? navigation : null, isLaunch);
+  const isUndecided = useArrivals(navigation, isLaunch);
+  usePreloading();
 
   return (
     <NavigationContainer
       ref={navigation}
-      onReady={() => setIsReady(true)}
       theme={DarkTheme}
       direction={layout.isRtl ? "rtl" : "ltr"}
       documentTitle={{ enabled: false }}
     >
       <Navigator
         backBehavior="fullHistory"
-        tabBar={(props) => <TabBar {...props} />}
-        screenLayout={({ route, children }) => <Scene name={route.name}>{children}</Scene>}
+        tabBar={(props) => !isUndecided && <TabBar {...props} />}
+        screenLayout={({ route, children }) => (
+          <Scene name={route.name} isProvisional={isUndecided && route.name === "Home"}>
+            {children}
+          </Scene>
+        )}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: base } }}
       >
         <Screen name="Home" component={HomePage} />

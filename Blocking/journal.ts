@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { occurrenceFor, windowIdOf, type Occurrence } from "./occurrence";
+import { groupedBy, occurrenceFor, windowIdOf, type Occurrence } from "./occurrence";
 import type { BlockWindow } from "./windows";
 
-import type { Day } from "../Timekeeping/days";
 import { subjectWith } from "./kinds/kinds";
 
 const noteSchema = subjectWith({ name: z.string(), zone: z.string(), date: z.iso.date(), dueAt: z.number() });
@@ -29,8 +28,9 @@ export const windowOf = ({
 }: Occurrence): BlockWindow => window;
 
 const withShielding = (occurrence: Occurrence, entry: Entry | undefined): Occurrence => {
-  // Where it has lost the entry, the block still began.
   const { shieldedSince: began } = occurrence;
+  if (!entry && began === null) return occurrence;
+  // Where it has lost the entry, the block still began.
   const told: Occurrence["blocked"] = entry?.blocked ?? (began === null ? [] : [[began, began]]);
   const shieldedSince = entry?.shieldedSince ?? null;
   // The journal may have lost its earlier stretches, as when the clock went back.
@@ -62,8 +62,7 @@ export const withJournal = (
   const next = apart.map((each) => withShielding(each, entries.get(each.id)));
   for (const { id } of next) entries.delete(id);
 
-  const byDate: Record<Day, Occurrence[]> = {};
-  for (const each of next) (byDate[each.date] ??= []).push(each);
+  const byDate = groupedBy(next, ({ date }) => date);
   for (const entry of [...entries.values()].filter(isBelieved)) {
     const { id, ruleId, startsAt, expiresAt } = entry;
     // The last release's plan has no notes.

@@ -55,6 +55,12 @@ export const verdictOn = (occurrence: Occurrence) =>
 
 export const windowIdOf = (id: string): string => id.replace(/~\d+$/, "");
 
+export const groupedBy = (occurrences: Occurrence[], keyOf: (occurrence: Occurrence) => string) => {
+  const groups: Record<string, Occurrence[]> = {};
+  for (const each of occurrences) (groups[keyOf(each)] ??= []).push(each);
+  return groups;
+};
+
 const isSameBlock = (known: Occurrence, window: BlockWindow) =>
   window.type === "prayer"
     ? isForPrayer(known, window)
@@ -63,11 +69,11 @@ const isSameBlock = (known: Occurrence, window: BlockWindow) =>
       known.startsAt === window.startsAt &&
       !ranOut(known);
 
-/** A window's next occurrence, after those on record. */
+/** A window's next occurrence, after those on record. Only those of its own date matter. */
 export const occurrenceFor = (window: BlockWindow, known: Occurrence[]): Occurrence => {
-  const taken = new Set(known.flatMap(({ id, ruleId }) => (ruleId === window.ruleId ? id : [])));
+  const isTaken = (id: string) => known.some((each) => each.id === id);
   let id = window.id;
-  for (let attempt = 2; taken.has(id); attempt++) id = `${window.id}~${attempt}`;
+  for (let attempt = 2; isTaken(id); attempt++) id = `${window.id}~${attempt}`;
   return {
     ...window,
     id,

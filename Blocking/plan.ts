@@ -1,6 +1,15 @@
 import { HOUR } from "../Timekeeping/days";
 import { isSamePrayer } from "../Worship/prayers";
-import { cutShort, finish, isActive, occurrenceFor, ranOut, windowIdOf, type Occurrence } from "./occurrence";
+import {
+  cutShort,
+  finish,
+  groupedBy,
+  isActive,
+  occurrenceFor,
+  ranOut,
+  windowIdOf,
+  type Occurrence,
+} from "./occurrence";
 import type { BlockWindow } from "./windows";
 
 export const HORIZON = 48 * HOUR;
@@ -18,8 +27,10 @@ const settles = ({ state, final, endedAt }: Occurrence, { type, startsAt }: Bloc
   state === "active" || state === "completed" || (final && (type === "prayer" || startsAt <= (endedAt ?? Infinity)));
 
 /** The windows that still need an occurrence. */
-export const unsettled = (windows: BlockWindow[], live: Occurrence[]): BlockWindow[] =>
-  windows.filter((window) => !live.some((each) => isOf(each, window) && settles(each, window)));
+export const unsettled = (windows: BlockWindow[], live: Occurrence[]): BlockWindow[] => {
+  const known = groupedBy(live, ({ id }) => windowIdOf(id));
+  return windows.filter((window) => !known[window.id]?.some((each) => isOf(each, window) && settles(each, window)));
+};
 
 interface Moment {
   now: number;

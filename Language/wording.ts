@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 import { ar } from "date-fns/locale/ar";
 import { enUS } from "date-fns/locale/en-US";
 import { parseISO } from "date-fns/parseISO";
-import { createInstance, type FormatterModule, type PostProcessorModule } from "i18next";
+import { createInstance } from "i18next";
 
 import { inDigits, type Digits } from "./numbers";
 import * as subjects from "./strings";
@@ -35,38 +35,28 @@ const DATE_PATTERNS = {
   full: "d MMMM y",
 };
 
-// i18next would fill in a "{{name}}" that the user typed, so braces in values travel as a noncharacter.
-const HIDDEN_BRACE = "\uFDD0";
-
-const braces: PostProcessorModule = {
-  type: "postProcessor",
-  name: "braces",
-  process: (text) => text.replaceAll(HIDDEN_BRACE, "{"),
-};
-
-const numbersIn = (digits: Digits): FormatterModule => ({
-  type: "formatter",
-  init: () => {},
-  add: () => {},
-  addCached: () => {},
-  format: (value: unknown) => (typeof value === "number" ? inDigits(value, digits) : String(value)),
-});
+const PLACEHOLDER = /\{\{(\w+)\}\}/g;
 
 const translatorFor = (language: Language, digits: Digits) => {
   const translation = Object.fromEntries(Object.entries(subjects).map(([name, both]) => [name, both[language]]));
-  const instance = createInstance().use(braces).use(numbersIn(digits));
-  void instance.init({
-    lng: language,
-    resources: { [language]: { translation } },
-    initAsync: false,
-    postProcess: braces.name,
-    interpolation: { alwaysFormat: true, escape: (text) => text.replaceAll("{", HIDDEN_BRACE) },
-  });
-  // Most strings take no values, and a plan or a list asks for the same few hundreds of times.
-  const translate = instance.t as (key: string, values?: object) => string;
-  const plain: Record<string, string> = {};
-  return ((key: string, values?: object) =>
-    values ? translate(key, values) : (plain[key] ??= translate(key))) as typeof instance.t;
+  const instance = createInstance();
+  void instance.init({ lng: language, resources: { [language]: { translation } }, initAsync: false });
+  const lookUp = instance.t as (key: string, options: object) => string;
+
+  // i18next finds each sentence once. Its own filling in is slow in a list, and would fill a "{{name}}" that the user typed.
+  const sentences: Record<string, string> = {};
+  return ((key: string, values?: Record<string, unknown>) => {
+    const count = values?.count;
+    const sentence = (sentences[count === undefined ? key : `${key} ${count}`] ??= lookUp(key, {
+      count,
+      skipInterpolation: true,
+    }));
+    if (!values) return sentence;
+    return sentence.replace(PLACEHOLDER, (_, name: string) => {
+      const value = values[name];
+      return typeof value === "number" ? inDigits(value, digits) : String(value);
+    });
+  }) as typeof instance.t;
 };
 
 export const wordingFor = ({ language, digits, uses24Hour }: WordingChoices) => {

@@ -23,10 +23,15 @@ const RealApp = memo(function RealApp({ services }: { services: Services }) {
   );
 });
 
+/** The panel is no part of the app, so it keeps out of the way of its start. */
+const PANEL_DELAY = 300;
+
 const Preview = ({ services, screenTime }: Pretend) => {
   const { front, sheet, largeText, run, isLocked, alarms } = usePhone();
   const [showsControls, setShowsControls] = useState(false);
   useEffect(() => void document.body.classList.toggle("large-text", largeText), [largeText]);
+  const [hasPanel, setHasPanel] = useState(false);
+  useEffect(() => void setTimeout(() => setHasPanel(true), PANEL_DELAY), []);
   const isAway = front !== "mawqut";
   const switchScreen = () => {
     setShowsControls(false);
@@ -55,9 +60,9 @@ const Preview = ({ services, screenTime }: Pretend) => {
         </button>
       )}
       {sheet && <div className="over-phone">{sheet}</div>}
-      {isLocked ? <LockScreen /> : <HomeScreen screenTime={screenTime} />}
+      {isLocked ? <LockScreen /> : (hasPanel || isAway) && <HomeScreen screenTime={screenTime} />}
       {alarms.set.length > 0 && <RingingAlarm />}
-      <Controls services={services} screenTime={screenTime} />
+      {hasPanel && <Controls services={services} screenTime={screenTime} />}
     </div>
   );
 };

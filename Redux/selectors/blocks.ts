@@ -37,6 +37,9 @@ export const selectActiveBlocks = createSelector([selectActive, selectRulesById,
 export const selectBlockFor = (state: RootState, due: DuePrayer): Block | undefined =>
   selectActiveBlocks(state).find((block) => isForPrayer(block, due));
 
+export const selectIsBlockWaiting = (state: RootState): boolean =>
+  selectActiveBlocks(state).some((block) => !isPostponed(block, state.clock.now));
+
 export const selectBlockByKey = createSelector(
   [selectActiveBlocks, selectLive, selectRulesById, (_: RootState, key: string | undefined) => key],
   (active, live, rules, key) =>

@@ -8,7 +8,7 @@ import { selectCurrentPrayer } from "./prayers";
 import { memoizedOn } from "./memoize";
 
 import { FIRMNESS } from "../../Blocking/firmness";
-import { isActive, occurrenceFor } from "../../Blocking/occurrence";
+import { groupedBy, isActive, occurrenceFor } from "../../Blocking/occurrence";
 import { HORIZON, unsettled } from "../../Blocking/plan";
 import { windowsBetween } from "../../Blocking/windows";
 import { addDays } from "../../Timekeeping/days";
@@ -35,9 +35,10 @@ export const selectOwedWindows = memoizedOn(
 );
 
 /** The occurrences still to begin, soonest first. */
-export const selectUpcoming = createSelector([selectOwedWindows, selectLive], (windows, live) =>
-  unsettled(windows, live).map((window) => occurrenceFor(window, live)),
-);
+export const selectUpcoming = createSelector([selectOwedWindows, selectLive], (windows, live) => {
+  const known = groupedBy(live, ({ date }) => date);
+  return unsettled(windows, live).map((window) => occurrenceFor(window, known[window.date] ?? []));
+});
 
 /** The next moment at which anything starts, ends or is due. */
 export const selectNextBoundary = createSelector(

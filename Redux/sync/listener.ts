@@ -1,8 +1,14 @@
-import { createListenerMiddleware, isAnyOf, type ListenerEffectAPI, type UnknownAction } from "@reduxjs/toolkit";
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  weakMapMemoize,
+  type ListenerEffectAPI,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 
 import { worshipOf } from "../selectors/done";
-import { selectActive, selectOwedWindows, selectUpcoming } from "../selectors/occurrences";
+import { selectActive, selectOwedWindows } from "../selectors/occurrences";
 import { selectShieldLook } from "../selectors/plan";
 import { selectCurrentPrayer } from "../selectors/prayers";
 import { selectHasAccess, selectRuleContext, selectWorkingRules } from "../selectors/rules";
@@ -38,10 +44,12 @@ export const syncListener = () => {
   const running = new Set<Promise<void>>();
 
   /** Runs when the state has loaded, and after each change to these inputs. A new run cancels the one before. */
-  const follow = (inputs: (state: RootState) => unknown[], effect: Effect) =>
+  const follow = (inputs: (state: RootState) => unknown[], effect: Effect) => {
+    // Asking again about the state before would make selectors forget their answer for the present one.
+    const inputsOf = weakMapMemoize(inputs);
     startListening({
       predicate: (_, state, before) =>
-        selectIsReady(state) && !(selectIsReady(before) && shallowEqual(inputs(state), inputs(before))),
+        selectIsReady(state) && !(selectIsReady(before) && shallowEqual(inputsOf(before), inputsOf(state))),
       effect: (action, api) => {
         api.cancelActiveListeners();
         const run: Promise<void> = Promise.resolve(effect(api, action)).finally(() => running.delete(run));
@@ -49,6 +57,7 @@ export const syncListener = () => {
         return run;
       },
     });
+  };
 
   // What the windows are made from. They are planned from the clock's last reading, so it is read again.
   follow(
@@ -93,7 +102,7 @@ export const syncListener = () => {
   );
   follow(
     (state) => [
-      selectUpcoming(state),
+      selectOwedWindows(state),
       state.clock,
       state.prayers,
       state.tasks,

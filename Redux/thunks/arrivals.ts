@@ -1,9 +1,8 @@
-import { isPostponed } from "../../Blocking/occurrence";
 import type { Period } from "../../Content/Adhkar/adhkar";
 import { linkIn, type Link } from "../../Services/links";
 import type { ReminderScreen } from "../../Services/reminders";
 import { selectAdhkarDay } from "../selectors/adhkar";
-import { selectActiveBlocks } from "../selectors/blocks";
+import { selectActiveBlocks, selectIsBlockWaiting } from "../selectors/blocks";
 import type { RootState } from "../state";
 import { readClock } from "./clock";
 import { actOnReminder } from "./reminderActions";
@@ -15,6 +14,8 @@ export type Destination = { screen: ReminderScreen | "Reader" | "Qibla" } | { sc
 interface Screens {
   show(destination: Destination): void;
   tell(message: string): void;
+  /** The launch has led to its screen, or leads nowhere. */
+  onLaunched(): void;
 }
 
 /** The set whose counts began last. */
@@ -36,7 +37,7 @@ const destinationOf = (state: RootState, link: Link): Destination =>
 
 /** Leads to the right screen whenever the user comes into the app. Returns a function that stops it. */
 export const followArrivals =
-  (isLaunch: boolean, { show, tell }: Screens): AppThunk<() => void> =>
+  (isLaunch: boolean, { show, tell, onLaunched }: Screens): AppThunk<() => void> =>
   (dispatch, getState, { device, screenTime, reminders, links }) => {
     // Closing a system sheet also makes the app active, but the user never left.
     let wasAway = device.presence() === "background";
@@ -52,11 +53,10 @@ export const followArrivals =
     const showAnyBlock = async () => {
       const arrival = arrivals;
       await dispatch(catchUpWithScreenTime());
-      const state = getState();
-      const isBlocked = selectActiveBlocks(state).some((block) => !isPostponed(block, state.clock.now));
-      if (isBlocked && arrival === arrivals) show({ screen: "Completion" });
+      if (selectIsBlockWaiting(getState()) && arrival === arrivals) show({ screen: "Completion" });
     };
-    if (isLaunch && !wasAway) void showAnyBlock();
+    if (isLaunch && !wasAway) void showAnyBlock().finally(onLaunched);
+    else onLaunched();
 
     const stops = [
       () => arrivals++,

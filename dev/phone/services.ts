@@ -60,6 +60,7 @@ const location: Location = {
 };
 
 export const phoneServices = () => {
+  let showing: ReturnType<typeof setTimeout>;
   const screenTime = inMemoryScreenTime({
     now: clock.now,
     zone: () => PLACES[phone().place].zone,
@@ -68,8 +69,11 @@ export const phoneServices = () => {
       askPermission(say("Allow Mawqut to use Screen Time?", "السماح لموقوت بالوصول إلى مدة استخدام الجهاز؟")),
     askApps: (chosen, _, text) => askApps(chosen, text),
     initial: phone().screenTime,
-    // Looking at a shield can deliver callbacks, and that happens while React draws.
-    onChange: (state) => queueMicrotask(() => changePhone({ screenTime: state })),
+    // Later, because looking at a shield can deliver callbacks while React draws, and a tap should not wait for the panel.
+    onChange: (state) => {
+      clearTimeout(showing);
+      showing = setTimeout(() => changePhone({ screenTime: state }));
+    },
   });
   clock.everySecond(deliverDue);
   deliverWarnings(screenTime);

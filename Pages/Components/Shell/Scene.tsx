@@ -1,29 +1,37 @@
 import { useIsFocused, useNavigationState } from "@react-navigation/native";
-import { useMemo, type ReactNode } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { InFrontContext } from "../hooks/inFrontContext";
 import { isTab } from "./routes";
+import Unhurried from "./Unhurried";
 
 interface SceneProps {
   name: string;
+  /** It is in front only until the launch has found its screen, so it is not worth drawing yet. */
+  isProvisional: boolean;
   children: ReactNode;
 }
 
-const Scene = ({ name, children }: SceneProps) => {
+const Scene = ({ name, isProvisional, children }: SceneProps) => {
   const isMounted = useNavigationState(({ history, routes }) => {
     const visited = (history as { key: string }[]).map(({ key }) => routes.find((route) => route.key === key)?.name);
     return isTab(name) || visited.includes(name, visited.findLastIndex(isTab) + 1);
   });
   const isInFront = useIsFocused();
+  const [hasShown, setHasShown] = useState(!isProvisional);
+  if (!hasShown && isInFront && !isProvisional) setHasShown(true);
   const insets = useSafeAreaInsets();
   // Under a tab, the tab bar already clears the home indicator.
   const ownInsets = useMemo(() => (isTab(name) ? { ...insets, bottom: 0 } : insets), [insets, name]);
 
   return (
-    isMounted && (
+    isMounted &&
+    hasShown && (
       <SafeAreaInsetsContext value={ownInsets}>
-        <InFrontContext value={isInFront}>{children}</InFrontContext>
+        <InFrontContext value={isInFront}>
+          <Unhurried isHidden={!isInFront}>{children}</Unhurried>
+        </InFrontContext>
       </SafeAreaInsetsContext>
     )
   );

@@ -1,19 +1,23 @@
 import type { NavigationContainerRef } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
+import { useStore } from "react-redux";
 import type { Routes } from "./routes";
 import { useAppDispatch } from "../../../Redux/hooks";
 import { useServices } from "../hooks/appContext";
 import { followArrivals, type Destination } from "../../../Redux/thunks/arrivals";
 import { showToast } from "../Ui/Toasts";
 import { afterDialogs } from "../Ui/openDialogs";
+import type { RootState } from "../../../Redux/state";
+import { selectIsBlockWaiting } from "../../../Redux/selectors/blocks";
 
-/** `navigation` is null until it is ready. */
-export const useArrivals = (navigation: NavigationContainerRef<Routes> | null, isLaunch: boolean) => {
+/** Answers whether the launch is still likely to lead to a block. */
+export const useArrivals = (navigation: NavigationContainerRef<Routes>, isLaunch: boolean) => {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
+  const store = useStore<RootState>();
+  const [isUndecided, setIsUndecided] = useState(() => isLaunch && selectIsBlockWaiting(store.getState()));
 
   useEffect(() => {
-    if (!navigation) return;
     const go = (to: Destination) => {
       if (to.screen === "Adhkar") navigation.navigate("Adhkar", { period: to.period });
       else if (to.screen === "Completion") navigation.navigate("Completion", { arrivedAt: clock.now() });
@@ -21,8 +25,11 @@ export const useArrivals = (navigation: NavigationContainerRef<Routes> | null, i
       else navigation.navigate(to.screen);
     };
     const tell = (title: string) => showToast({ icon: "bell-outline", title });
-    return dispatch(followArrivals(isLaunch, { show: (to) => afterDialogs(() => go(to)), tell }));
+    const show = (to: Destination) => afterDialogs(() => go(to));
+    return dispatch(followArrivals(isLaunch, { show, tell, onLaunched: () => setIsUndecided(false) }));
   }, [clock, dispatch, isLaunch, navigation]);
+
+  return isUndecided;
 };
 
 /*

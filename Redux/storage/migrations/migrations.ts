@@ -11,7 +11,10 @@ import type { Migration } from "./migration";
 export type Migrations = Record<number, Migration[]>;
 
 export const MIGRATIONS: Migrations = {
-  2: [migrateSettings, migrateAlerts, migrateQuran, migrateDaily, migrateOccurrences, migrateRules],
+  // A getter, so that a launch with nothing to migrate evaluates none of them.
+  get 2() {
+    return [migrateSettings, migrateAlerts, migrateQuran, migrateDaily, migrateOccurrences, migrateRules];
+  },
 };
 
 export const latestFormat = (migrations: Migrations): number => Math.max(...Object.keys(migrations).map(Number));
