@@ -1,8 +1,8 @@
-import { addDays, daysBetween, MINUTE, type Day } from "../Timekeeping/days";
+import { addDays, daysFrom, MINUTE, type Day } from "../Timekeeping/days";
 import { startOfDay } from "../Timekeeping/zone";
 import type { DuePrayer } from "../Worship/prayers";
 import { blocksOf, type Block } from "./blocks";
-import { blockedUntil, verdictOn, type Occurrence } from "./occurrence";
+import { blockedUntil, groupedBy, verdictOn, type Occurrence } from "./occurrence";
 
 export const ENDINGS = ["completed", "kept", "missed", "skipped"] as const;
 export type Ending = (typeof ENDINGS)[number];
@@ -36,9 +36,12 @@ const coveredBy = (stretches: Stretches) => {
 
 /** Each stretch is cut at midnight in the zone where it passed, so a journey changes no past day. */
 const minutesOn = (date: Day, occurrences: Occurrence[], now: number) => {
+  const midnights: Record<string, [number, number]> = {};
   const stretches = occurrences.flatMap((each): Stretches => {
-    if (Math.abs(daysBetween(each.date, date)) > 1) return [];
-    const [start, end] = [startOfDay(each.zone, date), startOfDay(each.zone, addDays(date, 1))];
+    const [start, end] = (midnights[each.zone] ??= [
+      startOfDay(each.zone, date),
+      startOfDay(each.zone, addDays(date, 1)),
+    ]);
     return blockedUntil(each, now).map(([from, to]) => [Math.max(from, start), Math.min(to, end)]);
   });
   return Math.round(coveredBy(stretches.filter(([from, to]) => from < to)) / MINUTE);
@@ -50,9 +53,11 @@ export const usageOn = (
   occurrences: Occurrence[],
   isPrayed: (due: DuePrayer) => boolean,
   now: number,
-): DayUsage[] =>
-  days.map((date) => {
-    const own = occurrences.filter((each) => each.date === date && isOnRecord(each));
+): DayUsage[] => {
+  const byDate = groupedBy(occurrences, ({ date }) => date);
+  return days.map((date) => {
+    const own = byDate[date]?.filter(isOnRecord) ?? [];
+    const near = daysFrom(addDays(date, -1), 3).flatMap((day) => byDate[day] ?? []);
     const endings = blocksOf(own, new Map()).map((block) => endingOf(block, isPrayed));
     const count = (ending: Ending) => endings.filter((each) => each === ending).length;
     return {
@@ -62,9 +67,10 @@ export const usageOn = (
       kept: count("kept"),
       missed: count("missed"),
       skipped: count("skipped"),
-      minutes: minutesOn(date, occurrences, now),
+      minutes: minutesOn(date, near, now),
     };
   });
+};
 
 /*
 What the blocks of each day came to: how many began, how they ended, and for how long apps were blocked.

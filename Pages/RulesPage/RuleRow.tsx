@@ -28,7 +28,8 @@ interface RuleRowProps {
 
 const WARNINGS: ReturnType<typeof selectRuleStatus>[] = ["access", "apps", "place", "unscheduled", "stillBlocking"];
 
-const RuleRow = ({ rule, onDelete }: RuleRowProps) => {
+/** Apart from the gesture, so that a change of status does not set that up again. */
+const RuleFace = ({ rule }: Pick<RuleRowProps, "rule">) => {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const { navigate } = useRoutes();
@@ -50,18 +51,16 @@ const RuleRow = ({ rule, onDelete }: RuleRowProps) => {
 
   return (
     <>
-      <SwipeToDelete onSwiped={() => onDelete(rule)}>
-        <Row
-          star={RULE_ICONS[rule.type]}
-          title={title}
-          detail={joined(!warns && status !== "off" && goalOf(rule, wording), standing)}
-          warns={warns}
-          onPress={() => navigate("RuleEditor", { ruleId: rule.id })}
-          control={
-            <Toggle label={title} value={rule.enabled} onChange={isRunning ? () => setIsConfirming(true) : turn} />
-          }
-        />
-      </SwipeToDelete>
+      <Row
+        star={RULE_ICONS[rule.type]}
+        title={title}
+        detail={joined(!warns && status !== "off" && goalOf(rule, wording), standing)}
+        warns={warns}
+        onPress={() => navigate("RuleEditor", { ruleId: rule.id })}
+        control={
+          <Toggle label={title} value={rule.enabled} onChange={isRunning ? () => setIsConfirming(true) : turn} />
+        }
+      />
       {isConfirming && (
         <PatientConfirm
           wait={FIRMNESS[rule.firmness].changeWait}
@@ -75,6 +74,12 @@ const RuleRow = ({ rule, onDelete }: RuleRowProps) => {
     </>
   );
 };
+
+const RuleRow = ({ rule, onDelete }: RuleRowProps) => (
+  <SwipeToDelete onSwiped={() => onDelete(rule)}>
+    <RuleFace rule={rule} />
+  </SwipeToDelete>
+);
 
 export default memo(RuleRow);
 

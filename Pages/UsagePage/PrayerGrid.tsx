@@ -20,6 +20,8 @@ const PrayerGrid = () => {
       <FlatList
         data={days}
         keyExtractor={(day) => day}
+        initialNumToRender={13}
+        maxToRenderPerBatch={3}
         windowSize={5}
         contentContainerStyle={[sheetList, styles.list]}
         ListHeaderComponent={<Hint centered>{t("usage.gridHint")}</Hint>}

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { selectRuleContext, selectWorkingRules } from "./rules";
-import { selectNow } from "./clock";
+import { selectNow, selectToday } from "./clock";
 import { selectIsDone, worshipOf } from "./done";
 import { selectNextPrayer } from "./timetable";
 import { selectCurrentPrayer } from "./prayers";
@@ -21,11 +21,20 @@ export const selectActive = createSelector([selectLive], (live) => live.filter(i
   memoizeOptions: { resultEqualityCheck: shallowEqual },
 });
 
-/** Those that touch the next 48 hours. */
-const selectWindows = createSelector(
-  [selectWorkingRules, ({ rules }: RootState) => rules.pause, selectRuleContext, selectNow],
-  (rules, pause, context, now) => windowsBetween(rules, pause, context, now, now + HORIZON),
+const selectWindowsFromToday = createSelector(
+  [selectWorkingRules, ({ rules }: RootState) => rules.pause, selectRuleContext, selectToday],
+  (rules, pause, context, today) => {
+    const [from, to] = [startOfDay(context.zone, today), startOfDay(context.zone, addDays(today, 1))];
+    return windowsBetween(rules, pause, context, from, to + HORIZON);
+  },
   { memoize: lruMemoize },
+);
+
+/** Those that touch the next 48 hours. Most readings of the clock leave them as they were. */
+export const selectWindows = createSelector(
+  [selectWindowsFromToday, selectNow],
+  (windows, now) => windows.filter(({ startsAt, expiresAt }) => expiresAt > now && startsAt < now + HORIZON),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** Worship already done is never asked for again. */

@@ -241,6 +241,7 @@ const DragList = ({ list, ids, onDrop, ...rest }: DragListProps) => {
         keyExtractor={(id) => id}
         CellRendererComponent={Cell}
         contentContainerStyle={sheetList}
+        maxToRenderPerBatch={3}
         scrollEnabled={!held}
         // The row in hand must stay drawn, however far the list scrolls from its place.
         windowSize={DRAWN + passed}
