@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 // Libraries
-import { useFonts } from "expo-font";
+import { loadAsync } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -30,15 +30,22 @@ interface AppProps {
   onReady?: () => void;
 }
 
-const Screens = ({ onReady }: Pick<AppProps, "onReady">) => {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
+/** They begin in the first render, and not after it, so that they load while the store is built. */
+const useIsLoadingFonts = () => {
+  const [loading] = useState(() => Promise.allSettled([loadAsync(FONT_FILES)]));
+  const [isLoading, setIsLoading] = useState(true);
+  useEffect(() => void loading.then(() => setIsLoading(false)), [loading]);
+  return isLoading;
+};
+
+const Screens = ({ isLoadingFonts, onReady }: Pick<AppProps, "onReady"> & { isLoadingFonts: boolean }) => {
   const status = useAppSelector(({ storage }) => storage.status);
   const isOnboarded = useAppSelector(({ settings }) => settings.isOnboarded);
   const isOfferOpen = useAppSelector(({ offer }) => offer.isOpen);
   const isJustRestored = useAppSelector(({ recovery }) => recovery.isJustRestored);
   const [isLaunch, setIsLaunch] = useState(true);
   if (isLaunch && status === "ready" && !isOnboarded) setIsLaunch(false);
-  const isWaiting = status === "loading" || !(hasFonts || fontError);
+  const isWaiting = status === "loading" || isLoadingFonts;
 
   useEffect(() => {
     if (!isWaiting) onReady?.();
@@ -68,6 +75,7 @@ const Screens = ({ onReady }: Pick<AppProps, "onReady">) => {
 };
 
 const App = ({ services, onReady }: AppProps) => {
+  const isLoadingFonts = useIsLoadingFonts();
   const { store, refresh } = appFor(services);
   useEffect(() => void refresh(), [refresh]);
 
@@ -77,7 +85,7 @@ const App = ({ services, onReady }: AppProps) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
           <AppProvider services={services}>
-            <Screens onReady={onReady} />
+            <Screens isLoadingFonts={isLoadingFonts} onReady={onReady} />
           </AppProvider>
         </Provider>
       </SafeAreaProvider>

@@ -37,13 +37,10 @@ const withShielding = (occurrence: Occurrence, entry: Entry | undefined): Occurr
   const earlier = occurrence.blocked.filter(
     ([from]) => from !== shieldedSince && !told.some(([start]) => start === from),
   );
-  const next = {
-    ...occurrence,
-    blocked: [...earlier, ...told],
-    shieldedSince,
-    wasHeldToEnd: entry?.wasHeldToEnd ?? occurrence.wasHeldToEnd,
-  };
-  return JSON.stringify(next) === JSON.stringify(occurrence) ? occurrence : next;
+  const [blocked, wasHeldToEnd] = [[...earlier, ...told], entry?.wasHeldToEnd ?? occurrence.wasHeldToEnd];
+  const isUnchanged =
+    shieldedSince === began && wasHeldToEnd === occurrence.wasHeldToEnd && blocked.join() === occurrence.blocked.join();
+  return isUnchanged ? occurrence : { ...occurrence, blocked, shieldedSince, wasHeldToEnd };
 };
 
 /** Takes in what really shielded, and adds the blocks that began while the app was closed. */

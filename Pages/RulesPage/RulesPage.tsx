@@ -50,7 +50,7 @@ const RulesPage = () => {
     >
       <FlatList
         data={grouped}
-        initialNumToRender={8}
+        initialNumToRender={9}
         maxToRenderPerBatch={3}
         windowSize={3}
         contentContainerStyle={sheetList}

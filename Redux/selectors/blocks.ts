@@ -3,7 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { blocksOf, type Block } from "../../Blocking/blocks";
 import { firmest, FIRMNESS, LAST_CALL, LATER_MINUTES, type Firmness } from "../../Blocking/firmness";
 import type { Rule } from "../../Blocking/kinds/kinds";
-import { isPostponed } from "../../Blocking/occurrence";
+import { isActive, isPostponed } from "../../Blocking/occurrence";
 import { isForPrayer } from "../../Blocking/windows";
 import { MINUTE } from "../../Timekeeping/days";
 import { endOfPrayer, type DuePrayer } from "../../Worship/prayers";
@@ -52,12 +52,13 @@ export const selectBlockByKey = createSelector(
 
 /** The occurrences of a block that "Later" would open, and the minutes that it may be for. */
 export const selectLater = (state: RootState, block: Block, now: number) => {
-  const ids = selectActive(state).flatMap((each) => {
+  const own = selectLive(state).filter(({ blockKey }) => blockKey === block.key);
+  const ids = own.filter(isActive).flatMap((each) => {
     const { laters } = FIRMNESS[selectRulesById(state).get(each.ruleId)?.firmness ?? "firm"];
-    const used = selectLive(state)
-      .filter(({ ruleId, blockKey }) => ruleId === each.ruleId && blockKey === block.key)
+    const used = own
+      .filter(({ ruleId }) => ruleId === each.ruleId)
       .reduce((sum, { later }) => sum + (later?.times ?? 0), 0);
-    return each.blockKey === block.key && !isPostponed(each, now) && used < laters ? each.id : [];
+    return !isPostponed(each, now) && used < laters ? each.id : [];
   });
   const timetable = selectTimetable(state);
   const limit =

@@ -38,11 +38,13 @@ export const keysOf = (fields: Fields): string[] => Object.keys(fields).filter((
 
 /** Whether two values are the same JSON, in any order of keys. */
 export const isSameJson = (one: unknown, other: unknown): boolean => {
+  if (one === other) return true;
   if (Array.isArray(one) && Array.isArray(other))
     return one.length === other.length && one.every((item, index) => isSameJson(item, other[index]));
-  if (!isFields(one) || !isFields(other)) return one === other;
-  const keys = keysOf(one);
-  return keys.length === keysOf(other).length && keys.every((key) => isSameJson(one[key], other[key]));
+  if (!isFields(one) || !isFields(other)) return false;
+  for (const key in one) if (!isSameJson(one[key], other[key])) return false;
+  for (const key in other) if (one[key] === undefined && other[key] !== undefined) return false;
+  return true;
 };
 
 /** The text's length and its 32-bit FNV-1a hash. */
