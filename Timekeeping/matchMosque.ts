@@ -1,4 +1,4 @@
-import { methodsIn, methodsNear, type Locality } from "./countries";
+import { defaultsIn, methodsIn, methodsNear, type Locality } from "./countries";
 import { DAY, MINUTE, type Day } from "./days";
 import {
   ANGLES,
@@ -30,7 +30,19 @@ export interface MosqueMatch {
 const LATEST = { fajr: 12, sunrise: 5, dhuhr: 8, asr: 8, maghrib: 7, isha: 12 };
 const EARLIEST = { fajr: 20, sunrise: 12, dhuhr: 3, asr: 5, maghrib: 3, isha: 20 };
 /** The minutes of adjustment that a less likely choice must save. */
-const COSTS = { foreignMethod: 2.5, nightRule: 3, ownAngles: 10 };
+const COSTS = { worldwideMethod: 2.5, foreignMethod: 5, nightRule: 3, ownAngles: 10 };
+const WORLDWIDE: Method[] = ["MWL", "ISNA", "Egypt", "UmmAlQura", "Karachi", "Moonsighting", "Jafari"];
+/** Many mosques add a few minutes for safety. These hold all year, so they say little about the method. */
+const MARGIN = { minutes: 5, discount: 0.75 };
+/** Rounding and a town's width can put a mosque's time this many minutes before its own method's. */
+const SLACK = 3;
+
+const costOf = (name: TimeName, minutes: number) => {
+  const size = Math.abs(minutes);
+  if (size > MAX_ADJUSTMENT) return 100 * size;
+  const isMargin = name !== "fajr" && name !== "isha" && (name === "sunrise" ? minutes < 0 : minutes > 0);
+  return isMargin ? size - MARGIN.discount * Math.min(size, MARGIN.minutes) : size;
+};
 
 const variantsOf = (calculation: Calculation, methods: Method[], nightRules: readonly NightRule[]) =>
   methods.flatMap((method) =>
@@ -74,9 +86,9 @@ export const matchMosque = (
   const candidates = variantsOf({ ...plain, customAngles }, methodsNear(place), NIGHT_RULES).map((calculation) => {
     const { method, nightRule } = calculation;
     const times = timesOf(calculation);
-    const sizes = names.map((name) => Math.abs(minutesPast(times, name)));
-    const strangeness = method === "Custom" ? COSTS.ownAngles : local.includes(method) ? 0 : COSTS.foreignMethod;
-    const cost = sizes.reduce((sum, size) => sum + (size > MAX_ADJUSTMENT ? 100 * size : size), strangeness);
+    const fromAbroad = WORLDWIDE.includes(method) ? COSTS.worldwideMethod : COSTS.foreignMethod;
+    const strangeness = method === "Custom" ? COSTS.ownAngles : local.includes(method) ? 0 : fromAbroad;
+    const cost = names.reduce((sum, name) => sum + costOf(name, minutesPast(times, name)), strangeness);
     return { calculation, times, cost: cost + (nightRule === "angle" ? 0 : COSTS.nightRule) };
   });
   const best = leastBy(candidates, ({ cost }) => cost);
@@ -92,12 +104,13 @@ export const matchMosque = (
   const familiar = variantsOf(plain, [...local, "MWL"], ["angle"])
     .map(timesOf)
     .concat(best.cost < COSTS.ownAngles ? best.times : []);
+  const usual = timesOf({ ...plain, ...defaultsIn(place), asrSchool: "standard", nightRule: "angle" });
   const doubtOf = (name: TimeName) => {
     const past = familiar.map((each) => minutesPast(each, name));
     // Between the two schools' Asr, a time is the earlier one's iqama.
-    const sinceLast = Math.min(...past.filter((minutes) => minutes >= -(name === "asr" ? EARLIEST.asr : 0)));
+    const sinceLast = Math.min(...past.filter((minutes) => minutes >= -(name === "asr" ? EARLIEST.asr : SLACK)));
     if (Math.max(...past) < -EARLIEST[name]) return "early";
-    if (sinceLast > LATEST[name] && sinceLast < Infinity) return "late";
+    if (sinceLast > LATEST[name] && sinceLast < Infinity && wanted[name] > usual[name]) return "late";
     if (times[name] !== wanted[name]) return wanted[name] > times[name] ? "late" : "early";
   };
   const outOfOrder = names.filter((name, index) => wanted[name] <= wanted[names[index - 1] ?? name] && index > 0);

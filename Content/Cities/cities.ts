@@ -14,15 +14,20 @@ const LONGEST_QUERY = 60;
 const MOST_WORDS = 6;
 const [TOWN, METROPOLIS] = [Math.cbrt(15_000), Math.cbrt(1_000_000)];
 
-type Kind = "whole" | "begun" | "otherBegun" | "slipped" | "sounded";
+/** Words that begin many names, and alone tell nothing of which was meant. */
+const COMMON_WORDS = foldedWords(
+  "وادي عين رأس بئر مدينة كفر بيت دير قصر قلعة برج سوق تل بني سيدي wadi oued ain ras bir kafr",
+);
+
+type Kind = "country" | "whole" | "begun" | "otherBegun" | "slipped" | "sounded";
 
 /** The first that finds anything is the answer. */
 const ATTEMPTS: { kinds: Kind[]; isGuess?: boolean; dropsRest?: boolean }[] = [
-  { kinds: ["whole", "begun"] },
-  { kinds: ["otherBegun"] },
+  { kinds: ["country", "whole", "begun"] },
+  { kinds: ["otherBegun"], isGuess: true },
   { kinds: ["slipped"], isGuess: true },
   // The last words may be a county or a district that we do not know.
-  { kinds: ["whole"], isGuess: true, dropsRest: true },
+  { kinds: ["country", "whole"], isGuess: true, dropsRest: true },
   { kinds: ["sounded"], isGuess: true },
 ];
 
@@ -73,6 +78,11 @@ const lookupsFor = (cities: Gazetteer, key: string): Record<Kind, Lookup[]> => {
   const when = (isLongEnough: boolean, ...lookups: Lookup[]) => (isLongEnough ? lookups : []);
 
   return {
+    country: [
+      [keys, `=${key},`, (index) => cities.sizeOf(index) >= METROPOLIS],
+      [keys, `##${key},`],
+      [keys, `#${key},`],
+    ],
     whole: [
       [keys, `=${key},`, (index) => cities.sizeOf(index) >= TOWN],
       [keys, `,${key},`, (index) => cities.sizeOf(index) >= METROPOLIS],
@@ -94,7 +104,7 @@ const lookupsFor = (cities: Gazetteer, key: string): Record<Kind, Lookup[]> => {
   };
 };
 
-/** The best matches for "Rochester" or "Rochester, Minnesota". Within a kind of match, larger cities come first. */
+/** The best matches for "Rochester", "Rochester, MN" or "Qatar". Within a kind of match, larger cities come first. */
 export const matchCities = (cities: Gazetteer, typed: string, limit: number): CityMatch[] => {
   const query = typed.trim().slice(0, LONGEST_QUERY);
   const words = query.length < 2 ? [] : foldedWords(query).slice(0, MOST_WORDS);
@@ -103,7 +113,9 @@ export const matchCities = (cities: Gazetteer, typed: string, limit: number): Ci
   for (const { kinds, isGuess = false, dropsRest } of ATTEMPTS) {
     // The first words are taken for the city, and the rest for where it is.
     for (let count = Math.min(words.length, beforeComma); count > 0; count--) {
-      const lookups = lookupsFor(cities, keyOfWords(words.slice(0, count)) || words.join(""));
+      const key = keyOfWords(words.slice(0, count)) || words.join("");
+      if (dropsRest && COMMON_WORDS.includes(key)) continue;
+      const lookups = lookupsFor(cities, key);
       const rest = dropsRest ? "" : words.slice(count).join("");
       const regions = rest ? new Set(cities.regions.filter(({ areas }) => namesAreas(rest, areas))) : null;
       if (regions?.size === 0) continue;

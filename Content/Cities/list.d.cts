@@ -9,7 +9,10 @@ declare const list: {
   /** Percent-encoded, since Hermes stores a text that is all ASCII at half the size. */
   latinNames: string;
   arabicNames: string;
-  /** "=cairo,kairo,": folded, with "=" before the city's own names and a comma after each. */
+  /**
+   * "=cairo,kairo,##egypt,": folded, with "=" before the city's own names and a comma after each.
+   * A country's names follow "##" in its capital's line, and "#" in its largest cities'.
+   */
   latinKeys: string;
   arabicKeys: string;
   consonants: string;

@@ -3,11 +3,9 @@ import { bilingual } from "../bilingual";
 export const mosque = bilingual(
   {
     title: "Match my mosque",
-    detail: "Type today’s times from its timetable",
     hint: "Type when each prayer begins today on your mosque’s timetable: the adhan, not the iqama. Digits alone will do.",
     optional: "{{name}} (optional)",
     ours: "Currently {{time}}",
-    find: "Find the match",
     unreadable: "Enter a time, such as {{example}}.",
     outOfOrder: "{{name}} must come after {{previous}}. Check both times.",
     late: "This looks like the iqama. Enter the time at which {{name}} begins.",
@@ -19,15 +17,15 @@ export const mosque = bilingual(
     earlier: "{{minutes}} min earlier",
     oneDay: "One day cannot show every season. Compare again in a few weeks, and before Ramadan.",
     use: "Use these times",
+    detail: "Type today’s times from its timetable",
+    find: "Find the match",
     applied: "Prayer times now match your mosque",
   },
   {
     title: "مطابقة المسجد",
-    detail: "اكتب مواقيت اليوم من تقويمه",
     hint: "اكتب وقت دخول كل صلاة اليوم كما في تقويم مسجدك: وقت الأذان لا الإقامة. تكفي الأرقام وحدها.",
     optional: "{{name}} (اختياري)",
     ours: "حاليًا {{time}}",
-    find: "ابحث عن المطابقة",
     unreadable: "أدخل وقتًا مثل {{example}}.",
     outOfOrder: "يجب أن يكون {{name}} بعد {{previous}}. راجع الوقتين.",
     late: "يبدو أن هذا وقت الإقامة. أدخل وقت أذان {{name}}.",
@@ -39,7 +37,9 @@ export const mosque = bilingual(
     earlier: "تقديم {{minutes}} د",
     oneDay: "يوم واحد لا يكشف فروق الفصول، فأعد المقارنة بعد أسابيع وقبل رمضان.",
     use: "اعتمد هذه المواقيت",
-    applied: "صارت المواقيت مطابقة لمسجدك",
+    detail: "اكتب مواقيت اليوم من تقويم مسجدك",
+    find: "طابِق المواقيت",
+    applied: "صارت المواقيت مطابقة لمواقيت مسجدك",
   },
 );
 

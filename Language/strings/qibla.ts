@@ -11,7 +11,6 @@ export const qibla = bilingual(
     east: "E",
     south: "S",
     west: "W",
-    waiting: "Reading the compass…",
     right: "Turn to your right",
     left: "Turn to your left",
     aligned: "You are facing the qibla",
@@ -24,6 +23,7 @@ export const qibla = bilingual(
     useCompass: "Use the compass",
     close: "You are close to the Kaaba",
     closeText: "This near, a small error in your location changes the direction. Follow a mosque’s qibla if you can.",
+    waiting: "Reading the compass…",
   },
   {
     title: "القبلة",
@@ -35,7 +35,6 @@ export const qibla = bilingual(
     east: "شرق",
     south: "جنوب",
     west: "غرب",
-    waiting: "جارٍ قراءة البوصلة…",
     right: "استدر إلى يمينك",
     left: "استدر إلى يسارك",
     aligned: "أنت متجه إلى القبلة",
@@ -48,6 +47,7 @@ export const qibla = bilingual(
     useCompass: "استخدم البوصلة",
     close: "أنت قريب من الكعبة",
     closeText: "على هذا القرب يتغيّر الاتجاه بأدنى خطأ في الموقع، فاتبع قبلة أقرب مسجد إن استطعت.",
+    waiting: "جارٍ تحديد الاتجاه…",
   },
 );
 

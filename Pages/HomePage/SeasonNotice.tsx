@@ -1,4 +1,5 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectMoonQuestion } from "../../Redux/selectors/place";
 import { selectEid, selectIsRamadanNear, selectRamadanYear } from "../../Redux/selectors/ramadan";
 import { ramadanAnswered } from "../../Redux/slices/ramadan";
 import { useWording } from "../Components/hooks/appContext";
@@ -10,7 +11,7 @@ const SeasonNotice = () => {
   const dispatch = useAppDispatch();
   const { navigate } = useRoutes();
   const { t } = useWording();
-  const eid = useAppSelector(selectEid);
+  const eid = useAppSelector((state) => !selectMoonQuestion(state) && selectEid(state));
   const year = useAppSelector(selectRamadanYear);
   const isOffered = useAppSelector((state) => state.ramadan.answeredFor !== year && selectIsRamadanNear(state));
   if (eid) return <Notice icon="star-crescent" title={t(`ramadan.${eid}`)} text={t("ramadan.eidText")} />;

@@ -1,5 +1,5 @@
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { settingsChanged } from "../../Redux/slices/settings";
+import { adjustHijri } from "../../Redux/thunks/hijri";
 import { hijriDateFor, MAX_HIJRI_OFFSET } from "../../Timekeeping/hijri";
 import SignedStepper from "../Components/Forms/SignedStepper";
 import { useWording } from "../Components/hooks/appContext";
@@ -18,7 +18,7 @@ const HijriSetting = () => {
         detail={t("settings.today", { date: hijri(hijriDateFor(today, offset)) })}
         value={offset}
         limit={MAX_HIJRI_OFFSET}
-        onChange={(hijriOffset) => dispatch(settingsChanged({ hijriOffset }))}
+        onChange={(hijriOffset) => dispatch(adjustHijri({ hijriOffset }))}
       />
     </Section>
   );

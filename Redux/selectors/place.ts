@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { defaultsIn, trustIn } from "../../Timekeeping/countries";
+import { DAY } from "../../Timekeeping/days";
 import { moonQuestionOn } from "../../Timekeeping/moon";
 import { hasAdjustments } from "../../Timekeeping/prayerTimes";
 import { timetableFor } from "../../Timekeeping/timetable";
@@ -11,6 +12,14 @@ import { selectCalculation, selectShownDay, selectTimetable } from "./timetable"
 /** How far our suggestion can be trusted. Null once the user has chosen another method or tuned the times. */
 export const selectTrust = ({ settings: { place, method, adjustments } }: RootState) =>
   place?.country && method === defaultsIn(place).method && !hasAdjustments(adjustments) ? trustIn(place) : null;
+
+/** Why Home invites a comparison with the mosque, if it does. It waits a day after onboarding's invitation. */
+export const selectReasonToCompare = (state: RootState) => {
+  const { place, replacedDefault } = state.settings;
+  if (!place || place.isCompared || replacedDefault) return null;
+  const trust = Math.abs(state.clock.now - (place.invitedAt ?? 0)) < DAY ? null : selectTrust(state);
+  return trust === "checked" ? null : trust;
+};
 
 /** A day's times under the default that an update replaced, and under the new one. */
 export const selectChangeOfDefault = createSelector(
@@ -24,13 +33,14 @@ export const selectChangeOfDefault = createSelector(
     },
 );
 
-/** From Maghrib, or six o'clock without a place, until midnight. */
+/** From Maghrib, or six o'clock without a place, and all through a first day that the user has not confirmed. */
 export const selectMoonQuestion = createSelector(
   [selectTimetable, ({ clock }: RootState) => clock, ({ settings }: RootState) => settings],
-  (timetable, { now, today, zone }, { hijriOffset, moonAnswer }) =>
-    now >= (timetable?.(today).maghrib ?? instantOf(zone, today, "18:00"))
-      ? moonQuestionOn(today, hijriOffset, moonAnswer)
-      : null,
+  (timetable, { now, today, zone }, { hijriOffset, moonAnswer }) => {
+    const question = moonQuestionOn(today, hijriOffset, moonAnswer);
+    if (!question || question.isShownAsBegun) return question;
+    return now >= (timetable?.(today).maghrib ?? instantOf(zone, today, "18:00")) ? question : null;
+  },
 );
 
 /*

@@ -21,6 +21,8 @@ const savedPlace = coordinates.extend({
   zone: z.string().optional(),
   /** The user has said that these are their mosque's times. */
   isCompared: z.boolean().optional(),
+  /** When onboarding invited that comparison. */
+  invitedAt: z.number().optional(),
 });
 const tuning = z.object({
   method: z.enum(METHODS),

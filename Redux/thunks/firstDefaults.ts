@@ -3,7 +3,7 @@ import { loadGazetteer } from "../../Content/Cities/gazetteer";
 import { defaultsIn } from "../../Timekeeping/countries";
 import { firstDefaultAt } from "../../Timekeeping/firstDefaults";
 import { isSameTown } from "../../Timekeeping/globe";
-import { namesOfPlace, surveyOf } from "../../Timekeeping/places";
+import { namesOfPlace, surveyOf, zoneIfAt } from "../../Timekeeping/places";
 import { hasAdjustments } from "../../Timekeeping/prayerTimes";
 import { selectWording } from "../selectors/wording";
 import { settingsChanged } from "../slices/settings";
@@ -17,7 +17,8 @@ export const reviewFirstDefaults = (): AppThunk<Promise<void>> => async (dispatc
   const { place, lastSeen, method, asrSchool, nightRule, adjustments, hasFirstDefaults } = getState().settings;
   if (!place || !hasFirstDefaults) return;
 
-  const survey = surveyOf(cities, place, lastSeen?.zone);
+  const zone = lastSeen ? zoneIfAt(place, lastSeen) : undefined;
+  const survey = surveyOf(cities, place, zone);
   const usual = defaultsIn(survey);
   const isOutdated = method !== usual.method && method === firstDefaultAt(cities, place);
   const moves = isOutdated && nightRule === "angle" && !hasAdjustments(adjustments);
@@ -27,7 +28,7 @@ export const reviewFirstDefaults = (): AppThunk<Promise<void>> => async (dispatc
   const isCitysName = matchCities(cities, place.cityName, 6).some(
     ({ city, isGuess }) => !isGuess && isSameTown(city, place),
   );
-  const names = { ...namesOfPlace(cities, place), [selectWording(getState()).language]: place.cityName };
+  const names = { ...namesOfPlace(cities, place, zone), [selectWording(getState()).language]: place.cityName };
   dispatch(
     settingsChanged({
       hasFirstDefaults: false,

@@ -1,7 +1,7 @@
 import { loadGazetteer, type Names } from "../../Content/Cities/gazetteer";
 import { defaultsIn } from "../../Timekeeping/countries";
 import { isSameTown } from "../../Timekeeping/globe";
-import { namesOfPlace, surveyOf } from "../../Timekeeping/places";
+import { namesOfPlace, surveyOf, zoneIfAt } from "../../Timekeeping/places";
 import { hasAdjustments } from "../../Timekeeping/prayerTimes";
 import type { Coordinates } from "../../Timekeeping/timetable";
 import { selectPhoneNow } from "../selectors/travel";
@@ -49,19 +49,22 @@ export const choosePlace =
     const cities = await loadGazetteer();
     const { settings, clock } = getState();
     const from = settings.place && surveyOf(cities, settings.place, settings.place.zone);
-    const to = surveyOf(cities, chosen, clock.zone);
-    const names = chosen.cityName ? undefined : (chosen.names ?? namesOfPlace(cities, chosen));
+    const lastSeen = selectPhoneNow(getState());
+    const zone = zoneIfAt(chosen, lastSeen);
+    const to = surveyOf(cities, chosen, zone);
+    const names = chosen.cityName ? undefined : (chosen.names ?? namesOfPlace(cities, chosen, zone));
     const place = {
       ...to,
       ...(names && { names }),
       cityName: names?.[selectWording(getState()).language] ?? chosen.cityName ?? "",
       isCompared: !!settings.place?.isCompared && isSameTown(settings.place, to),
+      ...(!settings.isOnboarded && { invitedAt: clock.now }),
     };
     dispatch(
       settingsChanged({
         ...tuningAfterMove(settings, from, to),
         place,
-        lastSeen: selectPhoneNow(getState()),
+        lastSeen,
         replacedDefault: null,
       }),
     );

@@ -264,6 +264,7 @@ test("journey 7: from Sha'ban to Eid, with a week's pause", async ({ phone }) =>
 
   await phone.expectShield(null, "2027-03-09T09:00");
   await phone.openApp("mawqut");
+  await phone.button("Yes, today").click();
   await expect(phone.text("Eid Mubarak")).toBeVisible();
   await phone.expectShield("Maghrib", "2027-03-09T18:05");
   await phone.expectShield(null, "2027-03-09T20:00");

@@ -134,6 +134,16 @@ test("Home asks about the moon for Ramadan and again for Shawwal", async ({ phon
   await expect(phone.text("The first of Shawwal is Wednesday 10 March")).toBeVisible();
 });
 
+test("before dawn on an unconfirmed Eid, Home asks instead of greeting, and the fast can go on", async ({ phone }) => {
+  await phone.start({ at: "2027-03-09T04:00" });
+  await expect(phone.text("Is today the first of Shawwal where you live?")).toBeVisible();
+  await expect(phone.text("Eid Mubarak")).toHaveCount(0);
+  await phone.button("No, tomorrow").click();
+  await expect(phone.text(/Suhoor ends in/)).toBeVisible();
+  await phone.setClock("2027-03-10T07:00");
+  await expect(phone.text("Eid Mubarak")).toBeVisible();
+});
+
 test("the qibla is felt once when found, and never on a poor reading", async ({ phone }) => {
   const face = (degrees) => phone.page.getByLabel("Heading", { exact: true }).fill(String(degrees));
   await phone.start();

@@ -11,7 +11,8 @@ export default [
     iftar: [button("common.save"), at("2027-02-17T17:00"), button("completion.prayed")],
     lastTen: [at("2027-03-02T23:30"), button("completion.prayed")],
     quiet: [(phone) => phone.row(phone.t("home.blockedFor", { worship: phone.t("worship.sleep") })).click()],
-    eid: [back, at("2027-03-09T09:00")],
+    eidInDoubt: [back, at("2027-03-09T09:00")],
+    eid: [button("moon.today")],
     ranOut: [(phone) => phone.quit(), at("2027-08-01T09:00"), restart],
   },
 ];

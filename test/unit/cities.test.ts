@@ -44,6 +44,20 @@ test.each([
   ["Birmingham, AL", "Birmingham US"],
   ["london ontario", "London CA"],
   ["Hyderabad Sindh", "Hyderabad PK"],
+  ["الشيخ زايد", "Sheikh Zayed City EG"],
+  ["التجمع الخامس", "Fifth Settlement EG"],
+  ["سيئون", "Seiyun YE"],
+  ["وادي الدواسر", "Wadi ad-Dawasir SA"],
+  ["وادي حلفا", "Wadi Halfa SD"],
+  ["حقل", "Haql SA"],
+  ["شرورة", "Sharurah SA"],
+  ["البحرين", "Manama BH"],
+  ["قطر", "Doha QA"],
+  ["السعودية", "Riyadh SA"],
+  ["مصر", "Cairo EG"],
+  ["Lebanon", "Beirut LB"],
+  ["Lebanon, PA", "Lebanon US"],
+  ["UAE", "Abu Dhabi AE"],
 ])("%j finds %s first", async (typed, expected) => {
   const [first] = await searchCities(typed, 6);
   expect([nameOf(first), first.isGuess]).toEqual([expected, false]);
@@ -57,6 +71,7 @@ test.each([
   ["ٹوبہ ٹیک سنگھ", "Toba Tek Singh PK"],
   ["ديوزبري", "Dewsbury GB"],
   ["Bradford West Yorkshire", "Bradford GB"],
+  ["حقل الر", "Bayt Sahur PS"],
   ["Rochster, Minnesota", "Rochester US"],
 ])("%j is answered with %s, as a guess", async (typed, expected) => {
   const [first] = await searchCities(typed, 6);
@@ -67,14 +82,38 @@ test.each(["Rochester, Minnesota", "rochester mn usa", "Rochester minn"])("%j gi
   expect((await searchCities(typed, 6))[0].city.areas).toMatchObject([{ en: "Minnesota" }, { en: "United States" }]);
 });
 
-test.each(["", "c", "|||", ",,", "zzzzqq", "🌙🌙", "x".repeat(40)])("%j finds nothing", async (typed) => {
-  expect(await searchCities(typed, 6)).toEqual([]);
+test.each(["", "c", "|||", ",,", "zzzzqq", "وادي الظلمات", "🌙🌙", "x".repeat(40)])(
+  "%j finds nothing",
+  async (typed) => {
+    expect(await searchCities(typed, 6)).toEqual([]);
+  },
+);
+
+test.each([
+  ["البحرين", "BH"],
+  ["قطر", "QA"],
+  ["Jordan", "JO"],
+])("%s offers only its own cities", async (typed, country) => {
+  expect((await searchCities(typed, 6)).map(({ city }) => city.country)).toEqual(Array(6).fill(country));
+});
+
+test.each([
+  [29.29, 34.94, "Asia/Riyadh", "SA", /^حقل$/],
+  [21.8, 31.35, "Africa/Khartoum", "SD", /^وادي حلفا$/],
+  [17.47, 47.11, "Asia/Riyadh", "SA", /^شرورة$/],
+  [37.055, 41.22, "Asia/Damascus", "SY", /^القامشلي$/],
+  [37.07, 41.215, "Europe/Istanbul", "TR", /Nusaybin|نصيبين/],
+  [32.315, 35.02, "Asia/Jerusalem", "PS", /^طولكرم$/],
+  // The Saudi side of the Batha crossing, over 200 km from any Saudi town that we list.
+  [24.13, 51.56, "Asia/Riyadh", "SA", /^قرب /],
+])("a fix at %d, %d in %s stays on its side of the border", async (latitude, longitude, zone, country, name) => {
+  const asked = [await loadGazetteer(), { latitude, longitude }, zone] as const;
+  expect([surveyOf(...asked).country, namesOfPlace(...asked).ar]).toEqual([country, expect.stringMatching(name)]);
 });
 
 test.each(["Jerusalem", "القدس"])("%s is listed once, with no country", async (typed) => {
-  expect(await searchCities(typed, 6)).toMatchObject([
-    { city: { names: { en: "Jerusalem", ar: "القدس" }, areas: [] } },
-  ]);
+  const found = (await searchCities(typed, 6)).filter((match) => nameOf(match) !== "Qadsayya SY");
+  expect(found).toMatchObject([{ city: { names: { en: "Jerusalem", ar: "القدس" }, areas: [] } }]);
 });
 
 test.each([
@@ -96,6 +135,8 @@ test.each([
   ["Figuig", 32.109, -1.229, "Africa/Casablanca", "MoroccoHabous standard"],
   ["Beni Ounif, across the border from Figuig", 32.05, -1.25, "Africa/Algiers", "Algeria standard"],
   ["Strasbourg, chosen from Germany", 48.584, 7.746, "Europe/Berlin", "FranceMosques standard"],
+  ["Haql, chosen from Jordan", 29.29, 34.94, "Asia/Amman", "UmmAlQura standard"],
+  ["Makkah, chosen from Egypt", 21.4225, 39.8262, "Africa/Cairo", "UmmAlQura standard"],
   ["Tulkarm", 32.3104, 35.0286, "Asia/Hebron", "Egypt standard"],
   ["Birmingham", 52.48, -1.9, "Europe/London", "Moonsighting standard"],
   ["Kazan", 55.79, 49.12, "Europe/Moscow", "RussiaMuftiate hanafi"],

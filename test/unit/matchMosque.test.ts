@@ -6,9 +6,21 @@ import { matchMosque } from "../../Timekeeping/matchMosque";
 import { PRAYERS } from "../../Timekeeping/methods";
 import { clockTimeAt } from "../../Timekeeping/zone";
 
+const TOWNS = {
+  ...PLACES,
+  Riyadh: { latitude: 24.7136, longitude: 46.6753, zone: "Asia/Riyadh" },
+  Leeds: { latitude: 53.8, longitude: -1.549, zone: "Europe/London" },
+};
+
+const byAdhan = (id, date, method, changes) => {
+  const parameters = Object.assign(adhan.CalculationMethod[method](), changes);
+  const times = new adhan.PrayerTimes(TOWNS[id], new Date(`${date}T12:00`), parameters);
+  return PRAYERS.map((prayer) => clockTimeAt(TOWNS[id].zone, +times[prayer])).join(" ");
+};
+
 const match = (id, country, method, date, texts) => {
   const typed = Object.fromEntries(texts.split(" ").map((text, index) => [PRAYERS[index], readingsOfTime(text)]));
-  return matchMosque(typed, date, { ...PLACES[id], country }, PLACES[id].zone, {
+  return matchMosque(typed, date, { ...TOWNS[id], country }, TOWNS[id].zone, {
     method,
     asrSchool: "standard",
     adjustments: { asr: 9 },
@@ -56,9 +68,7 @@ test.each([
   ["Moonsighting", "standard", "MoonsightingCommittee"],
   ["Tehran", "standard", "Tehran"],
 ])("times that adhan gives for %s with the %s Asr are recognised in Chicago", (method, asrSchool, theirs) => {
-  const parameters = Object.assign(adhan.CalculationMethod[theirs](), asrSchool === "hanafi" && { madhab: "hanafi" });
-  const times = new adhan.PrayerTimes(PLACES.Chicago, new Date(2027, 4, 20), parameters);
-  const texts = PRAYERS.map((prayer) => clockTimeAt("America/Chicago", +times[prayer])).join(" ");
+  const texts = byAdhan("Chicago", "2027-05-20", theirs, asrSchool === "hanafi" && { madhab: "hanafi" });
   const { calculation, doubts } = match("Chicago", "US", "ISNA", "2027-05-20", texts);
   expect([calculation.method, calculation.asrSchool, doubts]).toEqual([method, asrSchool, {}]);
   expect(Object.values(calculation.adjustments).filter((minutes) => Math.abs(minutes) > 1)).toEqual([]);
@@ -73,6 +83,29 @@ test.each([
 ])("%s is doubted: %j", (texts, doubts, isExact) => {
   const found = inCairo(texts);
   expect([found.doubts, found.isExact]).toEqual([doubts, isExact]);
+});
+
+test.each([
+  ["02-10", 120],
+  ["02-11", 120],
+  ["02-20", 118],
+  ["02-08", 90],
+  ["01-10", 90],
+])("Riyadh's Isha on %s, %d minutes after Maghrib, is not taken for the iqama", (day, ishaInterval) => {
+  const texts = byAdhan("Riyadh", `2027-${day}`, "UmmAlQura", { ishaInterval });
+  expect(match("Riyadh", "SA", "UmmAlQura", `2027-${day}`, texts).doubts).toEqual({});
+});
+
+test.each([
+  ["Leeds", "GB", "01-07"],
+  ["Leeds", "GB", "02-10"],
+  ["Leeds", "GB", "10-15"],
+  ["Chicago", "US", "02-10"],
+])("margins for safety in %s, %s, on %s do not bring another country's method", (id, country, day) => {
+  const methodAdjustments = { dhuhr: 5, maghrib: 3 };
+  const texts = byAdhan(id, `2027-${day}`, "MuslimWorldLeague", { methodAdjustments });
+  const { calculation, doubts } = match(id, country, "Moonsighting", `2027-${day}`, texts);
+  expect([calculation.method, doubts]).toEqual(["MWL", {}]);
 });
 
 test("an Isha after midnight is in order", () => {

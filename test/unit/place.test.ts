@@ -1,8 +1,11 @@
 import { PLACES } from "../../dev/phone/places";
 import { settingsIn } from "../../dev/sample/sampleData";
+import { selectMoonQuestion, selectReasonToCompare } from "../../Redux/selectors/place";
 import { selectLocalTimes, selectNextPrayer, selectShownDay, selectTimetable } from "../../Redux/selectors/timetable";
 import { selectHasTravelled } from "../../Redux/selectors/travel";
 import { settingsChanged } from "../../Redux/slices/settings";
+import { adjustHijri } from "../../Redux/thunks/hijri";
+import { chooseFinishDate } from "../../Redux/thunks/khatmaPlan";
 import { choosePlace } from "../../Redux/thunks/place";
 import { keepPlace } from "../../Redux/thunks/travel";
 import { MINUTE } from "../../Timekeeping/days";
@@ -100,6 +103,55 @@ test("Ramadan's Isha follows the Hijri adjustment", async () => {
   await phone.act(settingsChanged({ hijriOffset: -1 }));
   expect(gap()).toBe(90);
 });
+
+test("coordinates typed far from where the phone is get their own country", async () => {
+  const phone = await launched();
+  await openIn(phone, "Cairo", "2027-01-08");
+  await phone.act(choosePlace({ latitude: 27.68, longitude: 35.48 }));
+  expect(phone.state().settings).toMatchObject({ method: "UmmAlQura", place: { country: "SA" } });
+});
+
+test("Home waits a day before it repeats onboarding's invitation to compare", async () => {
+  const phone = await launched(
+    { isOnboarded: false, place: null, method: "MWL" },
+    { place: "London", at: "2027-01-07T23:50" },
+  );
+  await phone.act(choosePlace(PLACES.London));
+  await phone.act(settingsChanged({ isOnboarded: true }));
+  await phone.launch();
+  await phone.setClock("2027-01-08T09:00");
+  expect(selectReasonToCompare(phone.state())).toBeNull();
+  await phone.setClock("2027-01-09T09:00");
+  expect(selectReasonToCompare(phone.state())).toBe("disputed");
+});
+
+test.each([
+  ["02-08T04:00", 9],
+  ["03-08T17:00", undefined],
+  ["03-09T04:00", 10],
+  ["03-09T17:00", 10],
+  ["03-10T04:00", undefined],
+])("unanswered, at %s Home asks about month %s", async (at, month) => {
+  const phone = await launched({}, { at: `2027-${at}` });
+  expect(selectMoonQuestion(phone.state())?.month).toBe(month);
+});
+
+test.each([
+  ["02-07", "03-08", -1, "03-09"],
+  ["02-20", "03-08", 2, "03-06"],
+  ["03-09", "03-08", -1, "03-09"],
+  ["02-07", "03-01", -1, "03-01"],
+])(
+  "on %s, a finish date of %s and an adjustment of %d give %s, until it is undone",
+  async (today, chosen, hijriOffset, moved) => {
+    const phone = await launched({}, { at: `2027-${today}T20:00` });
+    await phone.act(chooseFinishDate(`2027-${chosen}`));
+    await phone.act(adjustHijri({ hijriOffset }));
+    expect(phone.state().khatma.finishBy).toBe(`2027-${moved}`);
+    await phone.act(adjustHijri({ hijriOffset: 0 }));
+    expect(phone.state().khatma.finishBy).toBe(`2027-${chosen}`);
+  },
+);
 
 // By Umm al-Qura, Sha'ban 1448 has 30 days, Ramadan begins on 8 February 2027, and Shawwal 29 days later, on 9 March.
 test.each([

@@ -1,5 +1,5 @@
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
-import { selectTrust } from "../../../Redux/selectors/place";
+import { selectReasonToCompare } from "../../../Redux/selectors/place";
 import { settingsChanged } from "../../../Redux/slices/settings";
 import { useWording } from "../hooks/appContext";
 import { useRoutes } from "../Shell/routes";
@@ -11,11 +11,11 @@ const CompareNotice = () => {
   const { navigate } = useRoutes();
   const { t } = useWording();
   const place = useAppSelector(({ settings }) => settings.place);
-  const trust = useAppSelector((state) => !state.settings.replacedDefault && selectTrust(state));
-  if (!place || place.isCompared || !trust || trust === "checked") return null;
+  const reason = useAppSelector(selectReasonToCompare);
+  if (!place || !reason) return null;
 
   return (
-    <Notice icon="mosque" title={t("prayerTimes.compare")} text={t(`prayerTimes.${trust}`)}>
+    <Notice icon="mosque" title={t("prayerTimes.compare")} text={t(`prayerTimes.${reason}`)}>
       <Button
         kind="quiet"
         label={t("prayerTimes.theyMatch")}

@@ -1,14 +1,14 @@
 import { shallowEqual } from "react-redux";
-import { toastOnceStored } from "./toastOnceStored";
 
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectMoonQuestion } from "../../../Redux/selectors/place";
-import { settingsChanged } from "../../../Redux/slices/settings";
+import { adjustHijri } from "../../../Redux/thunks/hijri";
 import { addDays, type Day } from "../../../Timekeeping/days";
 import { useWording } from "../hooks/appContext";
 import { useToday } from "../hooks/useToday";
 import Button from "../Ui/Button";
 import Notice from "../Ui/Notice";
+import { toastOnceStored } from "./toastOnceStored";
 
 const MoonNotice = () => {
   const dispatch = useAppDispatch();
@@ -21,7 +21,7 @@ const MoonNotice = () => {
   const { isShownAsBegun, ifTomorrow, otherwise } = question;
   const month = hijriMonth(question.month);
   const answer = (hijriOffset: number, firstDay: Day | null) => {
-    dispatch(settingsChanged({ hijriOffset, moonAnswer: { on: today, hasBegun: !!firstDay } }));
+    dispatch(adjustHijri({ hijriOffset, moonAnswer: { on: today, hasBegun: !!firstDay } }));
     void dispatch(
       toastOnceStored({
         title: firstDay
@@ -30,7 +30,7 @@ const MoonNotice = () => {
         text: hijriOffset === offset ? undefined : t("moon.moved"),
         action: {
           label: t("common.undo"),
-          onPress: () => dispatch(settingsChanged({ hijriOffset: offset, moonAnswer: null })),
+          onPress: () => dispatch(adjustHijri({ hijriOffset: offset, moonAnswer: null })),
         },
       }),
     );
@@ -39,7 +39,7 @@ const MoonNotice = () => {
   return (
     <Notice
       icon="moon-waxing-crescent"
-      title={t("moon.question", { month })}
+      title={t(isShownAsBegun ? "moon.begunQuestion" : "moon.question", { month })}
       text={t(isShownAsBegun ? "moon.begunText" : "moon.text")}
     >
       <Button
@@ -48,7 +48,12 @@ const MoonNotice = () => {
         label={t(isShownAsBegun ? "moon.today" : "moon.later")}
         onPress={() => answer(otherwise, isShownAsBegun ? today : null)}
       />
-      <Button compact kind="plain" label={t("moon.tomorrow")} onPress={() => answer(ifTomorrow, addDays(today, 1))} />
+      <Button
+        compact
+        kind="plain"
+        label={t(isShownAsBegun ? "moon.notToday" : "moon.tomorrow")}
+        onPress={() => answer(ifTomorrow, addDays(today, 1))}
+      />
     </Notice>
   );
 };
@@ -56,5 +61,5 @@ const MoonNotice = () => {
 export default MoonNotice;
 
 /*
-Asks whether Ramadan or Shawwal begins tomorrow, and sets the Hijri adjustment. Neither answer is the suggested one.
+Asks when Ramadan or Shawwal begins, and sets the Hijri adjustment. Neither answer is the suggested one.
 */

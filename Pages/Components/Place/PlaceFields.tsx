@@ -1,12 +1,15 @@
 import { useMemo, useState } from "react";
+import { shallowEqual } from "react-redux";
 
 import { loadGazetteer } from "../../../Content/Cities/gazetteer";
 import { countCharacters, trimTyped } from "../../../Language/characters";
 import { parseAxis, parsePair, type Axis } from "../../../Language/coordinates";
+import { useAppSelector } from "../../../Redux/hooks";
+import { selectPhoneNow } from "../../../Redux/selectors/travel";
 import type { SavedPlace } from "../../../Redux/slices/settings";
 import type { ChosenPlace } from "../../../Redux/thunks/place";
 import { kilometresBetween } from "../../../Timekeeping/globe";
-import { namesOfPlace } from "../../../Timekeeping/places";
+import { namesOfPlace, zoneIfAt } from "../../../Timekeeping/places";
 import Field from "../Forms/Field";
 import { useWording } from "../hooks/appContext";
 import { useLoaded } from "../hooks/useLoaded";
@@ -26,6 +29,7 @@ const RANGES = { latitude: { limit: 90, example: 21.42 }, longitude: { limit: 18
 const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
   const { t, n, language } = useWording();
   const cities = useLoaded(loadGazetteer).value;
+  const phone = useAppSelector(selectPhoneNow, shallowEqual);
   const textsOf = (pair: Record<Axis, number> | null) => ({
     latitude: n(pair?.latitude ?? ""),
     longitude: n(pair?.longitude ?? ""),
@@ -45,9 +49,9 @@ const PlaceFields = ({ initial, onChosen }: PlaceFieldsProps) => {
   const found = useMemo(
     () =>
       hasMoved && cities && latitude !== null && longitude !== null
-        ? namesOfPlace(cities, { latitude, longitude })
+        ? namesOfPlace(cities, { latitude, longitude }, zoneIfAt({ latitude, longitude }, phone))
         : undefined,
-    [cities, hasMoved, latitude, longitude],
+    [cities, hasMoved, latitude, longitude, phone],
   );
   const name = typedName ?? (hasMoved ? found?.[language] : initial?.cityName) ?? "";
   const names = hasMoved ? found : initial?.names;
