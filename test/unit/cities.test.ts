@@ -104,8 +104,8 @@ test.each([
   [37.055, 41.22, "Asia/Damascus", "SY", /^القامشلي$/],
   [37.07, 41.215, "Europe/Istanbul", "TR", /Nusaybin|نصيبين/],
   [32.315, 35.02, "Asia/Jerusalem", "PS", /^طولكرم$/],
-  // The Saudi side of the Batha crossing, over 200 km from any Saudi town that we list.
-  [24.13, 51.56, "Asia/Riyadh", "SA", /^قرب /],
+  // Debdeb is 20 km from Ghadames in Libya, and over 200 from any Algerian town that we list.
+  [29.97, 9.42, "Africa/Algiers", "DZ", /^قرب /],
 ])("a fix at %d, %d in %s stays on its side of the border", async (latitude, longitude, zone, country, name) => {
   const asked = [await loadGazetteer(), { latitude, longitude }, zone] as const;
   expect([surveyOf(...asked).country, namesOfPlace(...asked).ar]).toEqual([country, expect.stringMatching(name)]);
