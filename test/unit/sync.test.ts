@@ -191,8 +191,8 @@ test.each(["fails", "hangs"])("while Screen Time %s, a rule never claims more th
   ]);
 });
 
-test("a block is over at the very instant that it expires", async () => {
-  const phone = await blockingPhone({ at: "2027-01-07T06:00" });
+test.each(["standard", "firm"])("a %s block is over at the very instant that it expires", async (firmness) => {
+  const phone = await blockingPhone({ rules: [sampleRule("r", { firmness })], at: "2027-01-07T06:00" });
   const sunrise = Date.UTC(2027, 0, 7, 4, 52);
   await phone.setClock(sunrise - 1);
   await phone.launch();
