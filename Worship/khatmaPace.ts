@@ -4,18 +4,31 @@ import { dayAt, startOfDay } from "../Timekeeping/zone";
 
 const WEEK = 7;
 
+/** More pages than this, logged at once, were read over an unknown time. Later on it takes a third of the Quran. */
+const CATCHING_UP = { onFirstDay: 30, later: 200 };
+
+const withoutCatchingUp = (readAt: number[], endOfFirstDay: number) => {
+  const sizes = new Map<number, number>();
+  for (const at of readAt) sizes.set(at, (sizes.get(at) ?? 0) + 1);
+  return readAt.filter((at) => (sizes.get(at) ?? 0) <= CATCHING_UP[at < endOfFirstDay ? "onFirstDay" : "later"]);
+};
+
 /**
  * When the pages left will be read at the average of seven days, or of the days since the khatma began if fewer.
- * Today is one of them once a page has been read in it. Null after a week without reading.
+ * Today is one of them once a page has been read in it. Catching up is no reading. Null after a week without any.
  */
-export const finishEstimate = (left: number, readAt: number[], today: Day, zone: string): Day | null => {
+export const finishEstimate = (left: number, loggedAt: number[], today: Day, zone: string): Day | null => {
+  if (!left || !loggedAt.length) return null;
+  const began = dayAt(zone, Math.min(...loggedAt));
+  const endOfFirstDay = startOfDay(zone, addDays(began, 1));
+  const readAt = withoutCatchingUp(loggedAt, endOfFirstDay);
   const readSince = (day: Day) => {
     const [from, until] = [startOfDay(zone, day), startOfDay(zone, addDays(today, 1))];
     return readAt.filter((at) => at >= from && at < until).length;
   };
-  if (!left || !readSince(addDays(today, 1 - WEEK))) return null;
+  if (!readSince(addDays(today, 1 - WEEK))) return null;
   const last = readSince(today) ? today : addDays(today, -1);
-  const days = Math.min(WEEK, daysToRead(dayAt(zone, Math.min(...readAt)), last));
+  const days = Math.min(WEEK, daysToRead(dayAt(zone, Math.min(endOfFirstDay, ...readAt)), last));
   return addDays(last, Math.ceil((left * days) / readSince(addDays(last, 1 - days))));
 };
 

@@ -1,6 +1,7 @@
 /** One window of a rule that asks for pages. */
 export interface Sitting {
   startsAt: number;
+  expiresAt: number;
   pages: number;
   /** For a plan: it asks for nothing once the day has this many pages. */
   dayTotal?: number;
@@ -18,15 +19,18 @@ const usedBefore = (until: number, sittings: Sitting[], loggedBy: (moment: numbe
   const starts = [...new Set(sittings.map(({ startsAt }) => startsAt))]
     .filter((at) => at < until)
     .sort((a, b) => a - b);
-  return starts.reduce((used, start, index) => {
-    const targets = sittings.flatMap((each) => (each.startsAt === start ? targetAfter(used, each) : []));
-    return Math.min(used + Math.max(...targets), loggedBy(starts[index + 1] ?? until));
+  return starts.reduce((used, start) => {
+    const together = sittings.filter(({ startsAt }) => startsAt === start);
+    return Math.max(
+      used,
+      ...together.map((each) => Math.min(used + targetAfter(used, each), loggedBy(each.expiresAt))),
+    );
   }, 0);
 };
 
 export const pagesAskedBy = (sittings: Sitting[]): number => usedBefore(Infinity, sittings, () => Infinity);
 
-/** `loggedAt` has a moment for each distinct page of the day. A sitting that was missed takes none from a later one. */
+/** `loggedAt` has a moment for each distinct page of the day. The earliest sitting takes them, until it runs out. */
 export const progressOf = (sitting: Sitting, sittings: Sitting[], loggedAt: number[]) => {
   const used = usedBefore(sitting.startsAt, sittings, (moment) => loggedAt.filter((at) => at < moment).length);
   return { target: targetAfter(used, sitting), done: loggedAt.length - used };

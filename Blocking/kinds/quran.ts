@@ -2,12 +2,13 @@ import { z } from "zod";
 
 import { pagesOfSurah, surahName, SURAHS } from "../../Content/Quran/divisions";
 import type { Wording } from "../../Language/wording";
-import { addDays, HOUR } from "../../Timekeeping/days";
+import { aDayOn, addDays, HOUR, type Day } from "../../Timekeeping/days";
 import { PRAYERS } from "../../Timekeeping/methods";
 import { FRIDAY } from "../../Timekeeping/timetable";
-import { startOfDay } from "../../Timekeeping/zone";
-import { afterIftar, anchorOn, endOn, type Anchor } from "./bounds";
-import { clockTime, commonRule, LIMITS, type Kind } from "./kind";
+import { instantOf, startOfDay } from "../../Timekeeping/zone";
+import { iqamaAt } from "../../Worship/mosque";
+import { afterIftar, endOn } from "./bounds";
+import { clockTime, commonRule, LIMITS, type Kind, type RuleContext } from "./kind";
 
 const surahNumber = z.int().min(1).max(SURAHS.length);
 
@@ -81,6 +82,23 @@ const GOAL_IN_WORDS: typeof READING_IN_WORDS = {
   plan: (_, { t }) => t("quranRules.planGoal"),
 };
 
+export const amountInWords = (rule: QuranRule, wording: Wording): string =>
+  GOAL_IN_WORDS[measureOf(rule)](rule, wording);
+
+/** A surah is known by when it is read: on Friday, or after Isha. */
+const occasionInWords = (rule: QuranRule, wording: Wording) => [
+  ...(rule.days.length === 1 ? rule.days.map((day) => wording.date(aDayOn(day), "weekday")) : []),
+  rule.afterPrayers.length > 0 && wording.t("quranRules.startsAfter", { prayers: prayersInWords(rule, wording) }),
+];
+
+/** A sitting after a prayer waits for the user's congregation. */
+const startsOn = ({ afterPrayers, startTime }: QuranRule, date: Day, { mosque, timetable, zone }: RuleContext) => {
+  if (!afterPrayers.length) return [instantOf(zone, date, startTime)];
+  return timetable
+    ? afterPrayers.map((prayer) => iqamaAt(mosque, { date, prayer, dueAt: timetable(date)[prayer] }, zone))
+    : [];
+};
+
 export const quranKind: Kind<QuranRule, z.infer<typeof quranSubject>> = {
   worship: "quran",
   create: (common) => ({
@@ -94,8 +112,7 @@ export const quranKind: Kind<QuranRule, z.infer<typeof quranSubject>> = {
   needsPlace: ({ afterPrayers }) => afterPrayers.length > 0,
   spansOn: (rule, date, context) => {
     const { afterPrayers, startTime, endTime, surah } = rule;
-    const anchors: Anchor[] = afterPrayers.length ? afterPrayers : [startTime];
-    const starts = anchors.flatMap((anchor) => anchorOn(anchor, date, context) ?? []);
+    const starts = startsOn(rule, date, context);
     const end =
       (endTime && endOn(afterPrayers.at(-1) ?? startTime, endTime, date, context)) ||
       Math.max(startOfDay(context.zone, addDays(date, 1)), Math.max(...starts) + 3 * HOUR);
@@ -133,7 +150,8 @@ export const quranKind: Kind<QuranRule, z.infer<typeof quranSubject>> = {
         : wording.t("summary.at", { time: wording.clock(rule.startTime) }),
       reading: READING_IN_WORDS[measureOf(rule)](rule, wording),
     }),
-  goal: (rule, wording) => GOAL_IN_WORDS[measureOf(rule)](rule, wording),
+  goal: (rule, wording) =>
+    wording.joined(...(rule.surah ? occasionInWords(rule, wording) : []), amountInWords(rule, wording)),
 };
 
 /*

@@ -14,6 +14,9 @@ export const AJZA = span(1, layout.juz.length);
 
 export const surahName = (surah: number, language: "ar" | "en"): string => layout.surahs[surah - 1]?.[language] ?? "";
 
+/** What its name means in English. A few have two meanings. */
+export const meaningsOfName = (surah: number): string[] => layout.surahs[surah - 1]?.meaning.split(", ") ?? [];
+
 export const ayahCount = (surah: number): number => layout.surahs[surah - 1]?.ayat ?? 0;
 
 export const pageOf = (reference: Reference): number => pageAt(indexOf(reference));

@@ -1,5 +1,5 @@
 import { AJZA, ayahCount, startOfJuz, startOfPage, SURAHS } from "./divisions";
-import { PAGE_COUNT, type Reference } from "./pages";
+import { isSameAyah, PAGE_COUNT, type Reference } from "./pages";
 import { surahsNamed } from "./surahNames";
 
 type Division = "surah" | "page" | "juz";
@@ -55,14 +55,21 @@ const anyOf = (all: Found[]): Found => {
   return destinations.length ? { destinations } : { destinations, missing: all[0]?.missing };
 };
 
+/** A juz that begins with a surah goes by its name, as Juz Amma does. */
+const ajzaNamed = (name: string) =>
+  surahsNamed(name).flatMap((surah) => AJZA.filter((juz) => isSameAyah({ surah, ayah: 1 }, startOfJuz(juz))));
+
 const find = (text: string): Found => {
   if (KURSI.test(text)) return ayahIn(2, 255);
 
   const [first, second] = (text.match(/\d+/g) ?? []).map(Number);
   const words: string[] = text.match(/\p{L}[\p{L}\p{M}'’-]*/gu) ?? [];
   const named = KINDS.filter((kind) => words.some((word) => DIVISIONS[kind].word.test(word)));
-  const name = words.filter((word) => !AYAH_WORD.test(word) && !DIVISIONS.surah.word.test(word)).join(" ");
+  const name = words
+    .filter((word) => !AYAH_WORD.test(word) && !named.some((kind) => DIVISIONS[kind].word.test(word)))
+    .join(" ");
 
+  if (first === undefined && named.includes("juz")) return anyOf(ajzaNamed(name).map((juz) => division("juz", juz)));
   if (first === undefined) return anyOf(surahsNamed(name).map((surah) => division("surah", surah)));
   if (named.includes("page") || named.includes("juz")) return anyOf(named.map((kind) => division(kind, first)));
   const isRange = !!name && /\d\s?[-–]\s?\d/.test(text) && !text.includes(":");

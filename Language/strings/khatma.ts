@@ -54,6 +54,8 @@ export const khatma = bilingual(
     takenBack_one: "{{count}} page taken back",
     takenBack_other: "{{count}} pages taken back",
     removeDate: "Remove the date",
+    saveAndConvertRule: "Save and make your daily rule follow it",
+    nextPortion: "Nothing is due today. Your next portion is on {{date}}.",
   },
   {
     title: "الختمة {{number}}",
@@ -93,7 +95,6 @@ export const khatma = bilingual(
     saveWithRule: "احفظ وأضف قاعدة",
     saveAndEditRule: "احفظ وافتح قاعدتها",
     adjusts: "يُحسب ورد كل يوم من جديد، بحسب ما زدت أو فاتك.",
-    beyondRule: "أقصى ما تطلبه القاعدة {{limit}} صفحة في الجلسة. وزّعها على صلوات أكثر، أو اقرأ الباقي بنفسك.",
     portion: "ورد اليوم: {{which}}",
     pageListed: "الصفحة {{listed}}",
     pagesListed: "الصفحات {{listed}}",
@@ -131,6 +132,9 @@ export const khatma = bilingual(
     takenBack_many: "أُلغي تسجيل {{count}} صفحة",
     takenBack_other: "أُلغي تسجيل {{count}} صفحة",
     removeDate: "احذف الموعد",
+    beyondRule: "أقصى ما تطلبه القاعدة {{limit}} صفحة في الجلسة. وزّع وردك على صلوات أكثر، أو اقرأ الباقي بنفسك.",
+    saveAndConvertRule: "احفظ واجعل قاعدة وردك تتبعه",
+    nextPortion: "لا ورد عليك اليوم. يبدأ وردك القادم في {{date}}.",
   },
 );
 

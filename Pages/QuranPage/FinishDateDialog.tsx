@@ -4,8 +4,8 @@ import { LIMITS } from "../../Blocking/kinds/kind";
 import { PAGE_COUNT } from "../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
 import { selectLoggingWait } from "../../Redux/selectors/quran";
-import { selectPaceFor, selectPlanRule } from "../../Redux/selectors/quranPortion";
-import { chooseFinishDate, planGoal, planKhatma } from "../../Redux/thunks/khatmaPlan";
+import { selectPaceFor, selectPlanRule, selectRuleForPlan } from "../../Redux/selectors/quranPortion";
+import { chooseFinishDate, planGoal, planKhatma, planWithRule } from "../../Redux/thunks/khatmaPlan";
 import { addDays } from "../../Timekeeping/days";
 import { hijriDateFor } from "../../Timekeeping/hijri";
 import { PRAYERS } from "../../Timekeeping/methods";
@@ -35,6 +35,7 @@ const FinishDateDialog = ({ onClose }: FinishDateDialogProps) => {
   const { t, date, hijri, joined } = useWording();
   const today = useToday();
   const plan = useAppSelector(selectPlanRule);
+  const rule = useAppSelector(selectRuleForPlan);
   const seconds = useWait(useAppSelector(selectLoggingWait));
   const saved = useAppSelector(({ khatma }) => khatma.finishBy);
   const offset = useAppSelector(({ settings }) => settings.hijriOffset);
@@ -53,7 +54,8 @@ const FinishDateDialog = ({ onClose }: FinishDateDialogProps) => {
   const daily = useAppSelector((state) => (finishBy ? selectPaceFor(state, finishBy) : 0));
   // A later date, or none, would lighten a Firm block that is running.
   const isHeld = (day: typeof saved) => seconds > 0 && !!plan?.enabled && day !== saved;
-  const afterPrayers = plan?.afterPrayers ?? (daily > LIMITS.pageTarget / 2 && hasPlace ? [...PRAYERS] : []);
+  const isRuleHeld = plan ? isHeld(finishBy) : seconds > 0 && !!rule;
+  const afterPrayers = rule?.afterPrayers ?? (daily > LIMITS.pageTarget / 2 && hasPlace ? [...PRAYERS] : []);
 
   const pick = (value: number) => {
     setDays(value);
@@ -66,8 +68,8 @@ const FinishDateDialog = ({ onClose }: FinishDateDialogProps) => {
   };
   const takeRule = () => {
     choose(finishBy);
-    if (plan && finishBy) {
-      if (dispatch(planKhatma(finishBy))) navigate("RuleEditor", { ruleId: plan.id });
+    if (rule && finishBy) {
+      if (dispatch(planWithRule(finishBy, rule))) navigate("RuleEditor", { ruleId: rule.id });
     } else navigate("RuleEditor", { preset: { type: "quran", afterPrayers, ...planGoal(daily, afterPrayers.length) } });
   };
 
@@ -94,8 +96,8 @@ const FinishDateDialog = ({ onClose }: FinishDateDialogProps) => {
       />
       <Button
         kind="plain"
-        label={t(plan ? "khatma.saveAndEditRule" : "khatma.saveWithRule")}
-        disabled={!finishBy || isHeld(finishBy)}
+        label={t(plan ? "khatma.saveAndEditRule" : rule ? "khatma.saveAndConvertRule" : "khatma.saveWithRule")}
+        disabled={!finishBy || isRuleHeld}
         onPress={takeRule}
       />
       {saved && (

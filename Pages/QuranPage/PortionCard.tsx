@@ -1,10 +1,18 @@
 import { StyleSheet } from "react-native";
 
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
-import { selectIsKhatmaComplete, selectKhatmaPage, selectLastLogged } from "../../Redux/selectors/khatma";
-import { startNewKhatma, undoLogging } from "../../Redux/thunks/khatma";
+import {
+  selectIsKhatmaComplete,
+  selectKhatmaPage,
+  selectLastLogged,
+  selectTurnedPages,
+} from "../../Redux/selectors/khatma";
+import { selectArePagesFirm } from "../../Redux/selectors/quran";
+import { selectNextPortionDay } from "../../Redux/selectors/quranPortion";
+import { logPages, startNewKhatma, undoLogging } from "../../Redux/thunks/khatma";
 import { SPACE } from "../../Theme";
 import { useWording } from "../Components/hooks/appContext";
+import { listedPages } from "../Components/Mushaf/listedPages";
 import type { Open } from "../Components/Mushaf/useLeafing";
 import { usePortion } from "../Components/Mushaf/usePortion";
 import Button from "../Components/Ui/Button";
@@ -14,6 +22,7 @@ import Label from "../Components/Ui/Label";
 import Line from "../Components/Ui/Line";
 import ProgressBar from "../Components/Ui/ProgressBar";
 import StarBadge from "../Components/Ui/StarBadge";
+import { useDayName } from "./useDayName";
 
 interface PortionCardProps {
   onOpen: Open;
@@ -25,12 +34,18 @@ const MOST_STARS = 10;
 
 const PortionCard = ({ onOpen, onLogRange }: PortionCardProps) => {
   const dispatch = useAppDispatch();
-  const { t } = useWording();
+  const wording = useWording();
+  const { t } = wording;
+  const named = useDayName();
   const { read, left, title, note } = usePortion();
   const page = useAppSelector(selectKhatmaPage);
   const isComplete = useAppSelector(selectIsKhatmaComplete);
   const logged = useAppSelector(selectLastLogged);
+  const turned = useAppSelector(selectTurnedPages);
+  const isFirm = useAppSelector(selectArePagesFirm);
+  const nextDay = useAppSelector(selectNextPortionDay);
   const pages = [...read, ...left];
+  const hint = nextDay ? t("khatma.nextPortion", { date: named(nextDay) }) : !pages.length && t("khatma.noPortionHint");
 
   return (
     <Card style={styles.card}>
@@ -48,7 +63,16 @@ const PortionCard = ({ onOpen, onLogRange }: PortionCardProps) => {
           ))}
         </Line>
       )}
-      {!pages.length && !isComplete && <Hint>{t("khatma.noPortionHint")}</Hint>}
+      {!!hint && !isComplete && <Hint>{hint}</Hint>}
+      {turned.length > 0 && !isFirm && (
+        <Button
+          compact
+          kind="outline"
+          icon="check"
+          label={t("quran.markListed", { listed: listedPages(turned, wording) })}
+          onPress={() => dispatch(logPages(turned))}
+        />
+      )}
       <Line>
         <Button
           label={isComplete ? t("khatma.startNew") : t("khatma.read", { page })}

@@ -1,6 +1,5 @@
 import { LIMITS } from "../../Blocking/kinds/kind";
-import { FIRST_GOALS, measureOf, type Measure, type QuranRule } from "../../Blocking/kinds/quran";
-import { goalOf } from "../../Blocking/summary";
+import { amountInWords, FIRST_GOALS, measureOf, type Measure, type QuranRule } from "../../Blocking/kinds/quran";
 import { surahName, SURAHS } from "../../Content/Quran/divisions";
 import { useAppSelector } from "../../Redux/hooks";
 import { selectPaceFor, selectPlanRule } from "../../Redux/selectors/quranPortion";
@@ -38,7 +37,9 @@ const QuranGoalRow = ({ rule, change }: DraftProps<QuranRule>) => {
   return (
     <EditorRow
       label={t("editor.goal")}
-      value={isRefused ? "" : wording.joined(!!rule.surah && surahName(rule.surah, language), goalOf(rule, wording))}
+      value={
+        isRefused ? "" : wording.joined(!!rule.surah && surahName(rule.surah, language), amountInWords(rule, wording))
+      }
       problem={isRefused && t("editor.outOfRange")}
     >
       <Chips

@@ -21,6 +21,12 @@ export const selectReadAmong = ({ khatma }: RootState, pages: number[]): number 
 
 export const selectKhatmaPage = ({ khatma }: RootState): number => pageOf(khatma.position);
 
+/** The pages that the khatma was turned past, and that are still to be marked. */
+export const selectTurnedPages = createSelector(
+  [({ khatma }: RootState) => khatma.turned, selectPages, selectKhatmaPage],
+  (turned, pages, position) => turned.filter((page) => page < position && !(page in pages)),
+);
+
 /** Newest first. */
 export const selectPastKhatmas = createSelector(
   [

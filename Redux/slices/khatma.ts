@@ -30,6 +30,7 @@ export const khatmaSchema = z.object({
   hasEndedPlan: z.boolean().default(false),
   position: positionSchema.default({ surah: 1, ayah: 1, at: 0 }),
   pages: z.record(pageKey, z.number()),
+  turned: z.array(pageNumber).default([]),
   log: z.array(logEntry).default([]),
   removed: z.array(z.object({ page: pageNumber, readAt: z.number(), at: z.number() })),
 });
@@ -45,6 +46,7 @@ const initialState: Khatma = {
   hasEndedPlan: false, // its last page turned the plan's rule off, so taking a page back turns it on again
   position: { surah: 1, ayah: 1, at: 0 },
   pages: {}, // when each page was first read
+  turned: [], // the pages that its position was turned past while they were unmarked
   log: [], // what was logged lately, oldest first: what page targets count, and what Undo takes back
   removed: [], // the pages just toggled off
 };
@@ -92,6 +94,7 @@ export const khatma = createSlice({
       state.removed = state.removed.filter((each) => each.page !== page && at < each.at + SLIP);
       if (readAt !== undefined && !others.length) state.removed.push({ page, readAt, at });
       for (const each of pages) delete state.pages[each];
+      state.turned = state.turned.filter((each) => !pages.includes(each));
       if (pages.map(pageAfter).includes(pageOf(state.position))) moveTo(state, page, at);
     },
     pagesRestored: (state, { payload: { times, at } }: PayloadAction<{ times: PageTimes; at: number }>) => {
@@ -99,6 +102,10 @@ export const khatma = createSlice({
       add(state, times, at);
     },
     khatmaMoved: (state, { payload }: PayloadAction<Position>) => {
+      const [from, to] = [pageOf(state.position), pageOf(payload)];
+      const isUnmarked = (page: number) => page < to && !(page in state.pages);
+      if (from !== to)
+        state.turned = Math.abs(to - from) > 1 ? [] : [...new Set([...state.turned, from])].filter(isUnmarked);
       state.position = payload;
     },
     finishDateChosen: (state, { payload }: PayloadAction<{ day: Day | null; at: number }>) => {

@@ -23,19 +23,22 @@ export const planGoal = (daily: number, sittings: number) => ({
   pageTarget: Math.min(shareOf(daily, 0, sittings || 1), LIMITS.pageTarget),
 });
 
+/** Sets the finish date, and makes this rule its plan. Answers whether it is on. */
+export const planWithRule =
+  (finishBy: Day, rule: QuranRule): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    dispatch(chooseFinishDate(finishBy));
+    const plan = { ...rule, enabled: true };
+    const daily = selectPaceFor(getState(), finishBy, plan);
+    return dispatch(saveRule({ ...plan, ...planGoal(daily, plan.afterPrayers.length) }));
+  };
+
 /** Sets the finish date, and makes the one rule that follows it or brings it up to date. Answers whether the rule is on. */
 export const planKhatma =
   (finishBy: Day, changes: Partial<Omit<QuranRule, "id" | "type">> = {}): AppThunk<boolean> =>
   (dispatch, getState, { clock, device }) => {
-    dispatch(chooseFinishDate(finishBy));
-    const state = getState();
-    const rule = {
-      ...(selectPlanRule(state) ?? newRule(device.newId(), "quran", clock.now())),
-      ...changes,
-      enabled: true,
-    };
-    const daily = selectPaceFor(state, finishBy, rule);
-    return dispatch(saveRule({ ...rule, ...planGoal(daily, rule.afterPrayers.length) }));
+    const rule = selectPlanRule(getState()) ?? newRule(device.newId(), "quran", clock.now());
+    return dispatch(planWithRule(finishBy, { ...rule, ...changes }));
   };
 
 /*

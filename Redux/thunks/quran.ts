@@ -1,7 +1,7 @@
 import { windowIdOf } from "../../Blocking/occurrence";
 import { startOfPage } from "../../Content/Quran/divisions";
 import { isSameAyah, type Reference } from "../../Content/Quran/pages";
-import { selectReadingDay, selectSurahPagesLeft, selectTimedIds } from "../selectors/quran";
+import { selectSurahDay, selectSurahPagesLeft, selectTimedIds } from "../selectors/quran";
 import type { Track } from "../selectors/quranPositions";
 import { khatmaMoved } from "../slices/khatma";
 import {
@@ -36,7 +36,7 @@ export const unlogSurahPages =
 export const logSurahPages =
   (surah: number, pages: number[]): AppThunk<() => void> =>
   (dispatch, getState) => {
-    const day = selectReadingDay(getState(), pages);
+    const day = selectSurahDay(getState(), surah);
     dispatch(surahPagesRead({ surah, pages, day }));
     const [last, left] = [Math.max(...pages), selectSurahPagesLeft(getState(), surah, day)];
     dispatch(movePosition(surah, startOfPage(left.find((page) => page > last) ?? left[0] ?? last, surah)));

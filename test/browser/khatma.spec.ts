@@ -1,6 +1,7 @@
 import { sampleQuran } from "../../dev/sample/quran";
 import { sampleRule } from "../../dev/sample/sampleData";
 import { fillRange } from "../support/mushaf";
+import { byPages } from "../support/quranRules";
 import { expect, test } from "./preview";
 
 const sample = sampleQuran({ khatmas: 2, now: Date.parse("2027-01-07T07:00Z") });
@@ -127,4 +128,14 @@ test("a finish date gives today's portion and one rule, however often it is chan
   await expect(phone.button("Set a finish date")).toBeVisible();
   await phone.tab("Rules").click();
   await expect(phone.toggle("Khatma plan")).not.toBeChecked();
+});
+
+test("a finish date offers to make the daily page rule its plan, and adds no second one", async ({ phone }) => {
+  await openKhatma(phone, { rules: [byPages("wird", 2, { startTime: "21:15" })] });
+  await phone.button("Set a finish date").click();
+  await phone.button("Save and make your daily rule follow it").click();
+  await expect(phone.heading("Khatma plan")).toBeVisible();
+  await phone.button("Save").click();
+  await expect(phone.heading("Today: pages 1–20")).toBeVisible();
+  expect((await phone.stored("rules")).list).toMatchObject([{ id: "wird", isPlan: true, startTime: "21:15" }]);
 });

@@ -1,7 +1,7 @@
 import { span } from "../../Content/Quran/divisions";
 import { INSTALLED } from "../../dev/phone/apps";
 import { expectPage, fillRange, goTo, markPages, openPage, openReader } from "../support/mushaf";
-import { readUpTo } from "../support/quranRules";
+import { bySurah, readUpTo } from "../support/quranRules";
 import { expect, sampleRule, test } from "./preview";
 
 const DURING = "2027-01-07T20:35";
@@ -185,6 +185,69 @@ test("under a Firm block a page takes its time to recite, and one logged any oth
   await phone.press("+1 min");
   await phone.button("Log").click();
   await expect(phone.text("Your apps are open again")).toBeVisible();
+});
+
+for (const language of ["en", "ar"]) {
+  test(`Al-Kahf read by turning its pages is marked with one tap, and undone with one (${language})`, async ({
+    phone,
+  }) => {
+    const { t } = phone;
+    await phone.start({ language, rules: [bySurah("kahf", 18)], at: DURING });
+    for (let page = 294; page <= 304; page++) await phone.button(t("quran.next")).click();
+    await phone.button(t("quran.markListed", { listed: phone.wording.n("293–304") })).click();
+    await expect(phone.text(t("completion.released"))).toBeVisible();
+    await phone.button(t("quran.undoMark")).click();
+    await expect(phone.text(t("quran.pagesLeft", { count: 12 }))).toBeVisible();
+    await expectPage(phone, 293);
+  });
+}
+
+test("today's pages stay today's when they are only turned past, and can be marked after leaving", async ({
+  phone,
+}) => {
+  await phone.start({ rules: [paged] });
+  await openReader(phone);
+  for (let page = 2; page <= 3; page++) await phone.button("Next page").click();
+  await expectPage(phone, 3);
+  await expect(phone.button("Mark 1–2 read")).toBeVisible();
+  await phone.button("Back").click();
+  await expect(phone.heading("Today: pages 1–2")).toBeVisible();
+  await phone.button("Mark 1–2 read").click();
+  await expect.poll(() => pagesStored(phone)).toEqual(["1", "2"]);
+  await expect(phone.button("Read page 3")).toBeVisible();
+});
+
+test("under a Firm block, pages that were only flicked past are not marked with the rest", async ({ phone }) => {
+  await phone.start({ rules: [bySurah("mulk", 67, { firmness: "firm" })], at: DURING });
+  await phone.button("Next page").click();
+  await expect(phone.row("Keep reading")).toBeDisabled();
+  await phone.press("+5 min");
+  await phone.button("Next page").click();
+  await phone.press("+5 min");
+  await phone.button("Mark 563–564 read").click();
+  await expect(phone.text("1 page left to read")).toBeVisible();
+  await expectPage(phone, 562);
+});
+
+test("in a surah's block any ayah of it is read for its rule, and elsewhere its count is named", async ({ phone }) => {
+  await phone.start({ rules: [bySurah("kahf", 18)], at: DURING });
+  await expect(phone.text("Tap an ayah’s number for its meaning")).toBeVisible();
+  await goTo(phone, "page 1");
+  await expect(phone.text("Al-Kahf: 12 pages left")).toBeVisible();
+  await goTo(phone, "18:10");
+  await markPages(phone, 294, 295);
+  await expect(phone.text("10 pages left to read")).toBeVisible();
+  await phone.restart();
+  await expectPage(phone, 296);
+  expect(await pagesStored(phone)).toEqual([]);
+});
+
+test("“Add rule” says when Al-Kahf and Al-Mulk are read", async ({ phone }) => {
+  await phone.start();
+  await phone.tab("Rules").click();
+  await phone.button("Add rule").click();
+  await expect(phone.row("Al-Kahf")).toContainText("Friday");
+  await expect(phone.row("Al-Mulk")).toContainText("After Isha");
 });
 
 test("a rule can ask for any surah after any prayer", async ({ phone }) => {

@@ -237,6 +237,19 @@ test("search opens an ayah from its words, and says plainly what does not exist"
   await expectPage(phone, 42);
 });
 
+test("an ayah found by its English opens with its meaning, once", async ({ phone }) => {
+  await phone.start();
+  await phone.tab("Quran").click();
+  await search(phone, "no compulsion in religion");
+  await phone.row("Al-Baqara 256").click();
+  await expect(phone.dialog).toContainText("There shall be no compulsion in religion");
+  await phone.button("Close").click();
+  await phone.button("Go to").click();
+  await phone.button("Back").click();
+  await expectPage(phone, 42);
+  await expect(phone.dialog).toHaveCount(0);
+});
+
 test("the basmala stands where it belongs, with its shadda on page 597", async ({ phone }) => {
   await phone.start();
   await openReader(phone);

@@ -1,4 +1,4 @@
-import { span } from "../../Content/Quran/divisions";
+import { span, startOfPage } from "../../Content/Quran/divisions";
 import { sampleQuran } from "../../dev/sample/quran";
 import {
   selectFinishEstimate,
@@ -6,6 +6,7 @@ import {
   selectLastLogged,
   selectPagesRead,
   selectPastKhatmas,
+  selectTurnedPages,
 } from "../../Redux/selectors/khatma";
 import { keyOf } from "../../Redux/storage/keys";
 import { retryWrite } from "../../Redux/thunks/data";
@@ -79,6 +80,20 @@ describe("the khatma's position", () => {
     expect(page()).toBe(305);
   });
 
+  test("keeps the unmarked pages that it was turned past, but none that it jumped over", async () => {
+    const turnedAfter = async (...pages) => {
+      for (const each of pages) await later(movePosition("khatma", startOfPage(each)));
+      await phone.launch();
+      return selectTurnedPages(phone.state());
+    };
+    await later(logPages([2]));
+    expect([await turnedAfter(2, 3, 4, 5), await turnedAfter(4), await turnedAfter(582, 583)]).toEqual([
+      [1, 3, 4],
+      [1, 3],
+      [582],
+    ]);
+  });
+
   test("can be set anywhere, and goes round to the first unread page", async () => {
     await later(logPages(span(1, 9)));
     await later(movePosition("khatma", { surah: 78, ayah: 1 }));
@@ -118,6 +133,19 @@ describe("the estimate", () => {
   test("is 302 days for two pages on the first day", async () => {
     await phone.act(logPages([1, 2]));
     expect(selectFinishEstimate(phone.state())).toBe("2027-11-04");
+  });
+
+  test.each([
+    ["on joining", [span(1, 300)]],
+    ["in parts", [span(1, 100), span(101, 200), span(201, 300)]],
+  ])("leaves out 300 pages logged %s", async (_, ranges) => {
+    for (const range of ranges) await later(logPages(range));
+    expect(await estimateAt("2027-01-08T08:00")).toBeNull();
+    await phone.act(logPages([301, 302]));
+    await phone.setClock("2027-01-09T08:00");
+    await phone.act(logPages([303, 304]));
+    // 300 pages at two a day are 150 days.
+    expect(selectFinishEstimate(phone.state())).toBe("2027-06-08");
   });
 
   test("averages seven days after the first week, and there is none after seven without reading", async () => {

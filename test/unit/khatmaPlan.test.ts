@@ -3,7 +3,8 @@ import { sampleRule } from "../../dev/sample/sampleData";
 import { selectActiveBlocks } from "../../Redux/selectors/blocks";
 import { selectKhatmaPage } from "../../Redux/selectors/khatma";
 import { selectProgress } from "../../Redux/selectors/quran";
-import { selectPaceFor, selectPortion } from "../../Redux/selectors/quranPortion";
+import { selectNextPortionDay, selectPaceFor, selectPortion } from "../../Redux/selectors/quranPortion";
+import { mosqueSaved } from "../../Redux/slices/mosque";
 import { logPages } from "../../Redux/thunks/khatma";
 import { planKhatma } from "../../Redux/thunks/khatmaPlan";
 import { pauseRules } from "../../Redux/thunks/rules";
@@ -40,6 +41,21 @@ test("with 40 pages in 2 days, reading today's 20 makes today done", async () =>
   expect(portion()).toEqual({ isSet: true, read: span(565, 584), left: [] });
   expect(selectPaceFor(phone.state(), "2027-01-08")).toBe(20);
   expect([await askedAt("2027-01-07T21:00"), await askedAt("2027-01-08T21:00")]).toEqual([0, 20]);
+});
+
+test.each([
+  // Read before, read today, the date, then what is left today, what the block asks for and the pace.
+  [564, 20, "2027-01-07", [20, 20, 20]],
+  [594, 4, "2027-01-07", [6, 6, 6]],
+  [564, 20, "2027-01-08", [0, 0, 20]],
+  [564, 4, "2027-01-10", [6, 6, 10]],
+  [0, 304, "2027-02-06", [0, 0, 10]],
+])("after %i pages, and %i today, choosing %s counts today's once", async (before, today, finishBy, expected) => {
+  const { phone, portion, askedAt, read } = await planned("2027-03-08", {}, readUpTo(before));
+  await read(today);
+  await phone.act(planKhatma(finishBy));
+  const asked = await askedAt("2027-01-07T21:00");
+  expect([portion().left.length, asked, selectPaceFor(phone.state(), finishBy)]).toEqual(expected);
 });
 
 test("it asks for more after a missed day and less after reading ahead", async () => {
@@ -83,6 +99,15 @@ describe("sittings after the five prayers", () => {
     expect(selectActiveBlocks(phone.state())).toHaveLength(1);
   });
 
+  test("wait for the mosque's iqama, and on Friday for its khutba", async () => {
+    const { phone, read } = await inThirtyDays();
+    // Fajr is at about 05:20.
+    await phone.act(mosqueSaved({ iqama: { fajr: 25 }, jumuahTime: "13:00" }));
+    expect(await phone.blockedAt("2027-01-08T05:40", "2027-01-08T05:50")).toEqual([false, true]);
+    await read(5);
+    expect(await phone.blockedAt("2027-01-08T12:59", "2027-01-08T13:00")).toEqual([false, true]);
+  });
+
   test("never ask for more than 20", async () => {
     const { askedAt } = await planned("2027-01-08", { afterPrayers: [...PRAYERS] });
     expect(await askedAt(TIMES[0])).toBe(20);
@@ -92,7 +117,8 @@ describe("sittings after the five prayers", () => {
 test("one made for Ramadan asks for nothing until it begins on 8 February", async () => {
   const { phone, askedAt, portion } = await planned("2027-03-08", { afterPrayers: [...PRAYERS], ramadanOf: 1448 });
   expect([portion().isSet, selectPaceFor(phone.state(), "2027-03-08")]).toEqual([false, 21]);
-  expect([await askedAt("2027-02-07T13:00"), await askedAt("2027-02-08T13:00")]).toEqual([0, 4]);
+  expect([await askedAt("2027-02-07T13:00"), selectNextPortionDay(phone.state())]).toEqual([0, "2027-02-08"]);
+  expect([await askedAt("2027-02-08T13:00"), selectNextPortionDay(phone.state())]).toEqual([4, undefined]);
 });
 
 test("a new finish date changes the one rule, and keeps its apps and times", async () => {

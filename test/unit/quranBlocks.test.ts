@@ -1,6 +1,6 @@
 import { pageOf, span } from "../../Content/Quran/divisions";
 import { selectPagesRead } from "../../Redux/selectors/khatma";
-import { selectProgress } from "../../Redux/selectors/quran";
+import { selectProgress, selectUnreadOfSurah } from "../../Redux/selectors/quran";
 import { selectOpeningFor } from "../../Redux/selectors/quranPositions";
 import { logPages, startNewKhatma, togglePage } from "../../Redux/thunks/khatma";
 import { logSurahPages, movePosition, runTimers } from "../../Redux/thunks/quran";
@@ -61,7 +61,7 @@ describe("a page target", () => {
     [3, 1],
   ])("shares no page with an earlier sitting: of %i read in the morning, %i count at night", async (read, counted) => {
     const { phone, done } = await launched(
-      [byPages("am", 2, { startTime: "07:00" }), byPages("q", 2)],
+      [byPages("am", 2, { startTime: "07:00", endTime: "09:00" }), byPages("q", 2)],
       "2027-01-07T07:05",
     );
     for (let page = 1; page <= read; page++) await phone.act(logPages([page]));
@@ -69,6 +69,23 @@ describe("a page target", () => {
     expect(done()).toBe(counted);
     await phone.act(logPages([30]));
     expect(done()).toBe(counted + 1);
+  });
+
+  test("shares no page with an earlier sitting that is still running", async () => {
+    const { phone, block } = await launched([byPages("am", 2, { startTime: "07:00" }), byPages("q", 2)]);
+    await phone.act(logPages([1, 2]));
+    expect([block("am").state, block().state]).toEqual(["completed", "active"]);
+    await phone.act(logPages([3, 4]));
+    expect(phone.isBlocked()).toBe(false);
+  });
+
+  test.each([
+    ["20:30", true],
+    ["07:00", false],
+  ])("from %s, missed and then read at 00:20, blocks the next evening: %s", async (startTime, blocks) => {
+    const { phone } = await launched([byPages("q", 2, { startTime })], "2027-01-08T00:20");
+    await phone.act(logPages([1, 2]));
+    expect(await phone.blockedAt("2027-01-08T20:35")).toEqual([blocks]);
   });
 
   test("takes the pages read after midnight, which then do not count for the new day", async () => {
@@ -147,6 +164,21 @@ describe("a surah rule", () => {
     expect(pageOf(selectOpeningFor(phone.state(), block()).at)).toBe(563);
     await phone.setClock("2027-01-08T19:00");
     expect(selectOpeningFor(phone.state(), block())).toEqual({ at: { surah: 67, ayah: 1 }, track: 67 });
+  });
+
+  test("read at 00:20 is that night's, so the next night blocks and starts afresh", async () => {
+    const { phone, block } = await launched([mulk], "2027-01-08T00:20");
+    for (const page of [562, 563, 564]) await phone.act(logSurahPages(67, [page]));
+    expect(selectUnreadOfSurah(phone.state(), 67)).toEqual([]);
+    expect(await phone.blockedAt("2027-01-08T19:00")).toEqual([true]);
+    expect(selectOpeningFor(phone.state(), block()).at).toEqual({ surah: 67, ayah: 1 });
+  });
+
+  test("read before Fajr on Friday is Friday's, though Thursday night's wird is unread", async () => {
+    const kahf = bySurah("q", 18, { days: [5], startTime: "09:00" });
+    const { phone } = await launched([kahf, byPages("wird", 2)], "2027-01-08T04:00");
+    await phone.act(logSurahPages(18, span(293, 304)));
+    expect(await phone.blockedAt("2027-01-08T09:05")).toEqual([false]);
   });
 
   test("can be finished after midnight, without counting for the next night", async () => {

@@ -24,9 +24,11 @@ test.each([
     ],
   ],
   ["36:1", ["Ya-Sin", "yaseen", "Surah Yasin", "يس", "surah 36"]],
-  ["18:1", ["kahf", "AL KAHF", "alkahf", "الكهف", "سوره الكهف", "کہف"]],
+  ["18:1", ["kahf", "AL KAHF", "alkahf", "الكهف", "سوره الكهف", "کہف", "kahaf", "the cave", "Surah The Cave"]],
+  ["2:1", ["cow", "The Cow"]],
+  ["97:1", ["al qadar", "power"]],
   ["55:1", ["rahman", "Al-Raḥmān", "rehman"]],
-  ["3:1", ["al imran", "آل عمران", "page 50", "صفحة ٥٠", "50"]],
+  ["3:1", ["al imran", "Ale Imran", "Aal-e-Imran", "آل عمران", "page 50", "صفحة ٥٠", "50"]],
   ["5:82", ["juz 7", "الجزء ٧"]],
   ["2:238", ["الصلاة الوسطى", "الصلاه الوسطي", "وَالصَّلَاةِ الْوُسْطَى", "the middle prayer"]],
   ["2:183", ["يا أيها الذين آمنوا كتب عليكم الصيام", "ياايها الذين امنو كتب عليكم الصيام"]],
@@ -44,6 +46,17 @@ test("every surah is found first by its name in either language", async () => {
   for (const surah of SURAHS) {
     for (const language of ["ar", "en"]) expect(await found(surahName(surah, language), 1)).toEqual([`${surah}:1`]);
   }
+});
+
+test("a juz is found by the surah that it begins with, and “Allah” names no surah", () => {
+  const named = (typed) => lookUp(typed).destinations.map(({ kind, number }) => `${kind} ${number}`);
+  expect(["juz amma", "جزء عم", "Juz Tabarak", "Allah", "الله"].map(named)).toEqual([
+    ["juz 30"],
+    ["juz 30"],
+    ["juz 29"],
+    [],
+    [],
+  ]);
 });
 
 test("an ayah pasted from the mushaf finds itself", async () => {

@@ -1,16 +1,17 @@
-import { pagesOfSurah, surahName } from "../../../Content/Quran/divisions";
+import { surahName } from "../../../Content/Quran/divisions";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectIsKhatmaComplete, selectKhatmaPage } from "../../../Redux/selectors/khatma";
-import { selectReadingDay, selectSurahPagesLeft } from "../../../Redux/selectors/quran";
+import { selectUnreadOfSurah } from "../../../Redux/selectors/quran";
 import { selectPortion } from "../../../Redux/selectors/quranPortion";
 import { startNewKhatma } from "../../../Redux/thunks/khatma";
 import { movePosition } from "../../../Redux/thunks/quran";
 import { useWording } from "../hooks/appContext";
+import Label from "../Ui/Label";
 import Strip from "./Strip";
 import type { Leafing } from "./useLeafing";
 
 interface PositionStripProps extends Leafing {
-  /** A block's progress is showing, so this speaks only if there is something to do. */
+  /** A block's progress is showing, so this leaves out its own count. */
   isBrief: boolean;
 }
 
@@ -20,13 +21,17 @@ const PositionStrip = ({ surah, at, isAtKhatma, open, isBrief }: PositionStripPr
   const isComplete = useAppSelector(selectIsKhatmaComplete);
   const page = useAppSelector(selectKhatmaPage);
   const { isSet, left } = useAppSelector(selectPortion);
-  const count = useAppSelector(
-    (state) => surah && selectSurahPagesLeft(state, surah, selectReadingDay(state, pagesOfSurah(surah))).length,
+  const count = useAppSelector((state) => surah && selectUnreadOfSurah(state, surah).length);
+  // Whoever reads no Arabic must not be held at a page without knowing the way to its meaning.
+  const brief = language !== "ar" && (
+    <Label kind="caption" tone="soft" centered maxFontSizeMultiplier={1.3}>
+      {t("quran.pressHint")}
+    </Label>
   );
 
   if (surah) {
     const name = surahName(surah, language);
-    return !isBrief && <Strip text={count ? t("quran.pagesLeft", { count }) : t("quran.surahRead", { name })} />;
+    return isBrief ? brief : <Strip text={count ? t("quran.pagesLeft", { count }) : t("quran.surahRead", { name })} />;
   }
   if (isComplete) {
     return (
@@ -44,7 +49,7 @@ const PositionStrip = ({ surah, at, isAtKhatma, open, isBrief }: PositionStripPr
     return <Strip text={t("quran.khatmaIsAt", { page })} action={{ label: t("quran.continueHere"), onPress }} />;
   }
   const portion = left.length ? t("khatma.leftToday", { count: left.length }) : t("khatma.todayDone");
-  return !isBrief && <Strip text={isSet ? portion : t("quran.pressHint")} />;
+  return isBrief ? brief : <Strip text={isSet ? portion : t("quran.pressHint")} />;
 };
 
 export default PositionStrip;

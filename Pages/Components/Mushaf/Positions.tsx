@@ -4,11 +4,10 @@ import { FlatList, View } from "react-native";
 import { pageOf, surahName } from "../../../Content/Quran/divisions";
 import type { Reference } from "../../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
-import { selectSurahPagesLeft } from "../../../Redux/selectors/quran";
+import { selectUnreadOfSurah } from "../../../Redux/selectors/quran";
 import { selectRuleSurahs, selectSurahPosition } from "../../../Redux/selectors/quranPositions";
 import { toggleBookmark } from "../../../Redux/thunks/quran";
 import { useWording } from "../hooks/appContext";
-import { useToday } from "../hooks/useToday";
 import { toastOnceStored } from "../Notices/toastOnceStored";
 import IconButton from "../Ui/IconButton";
 import Row from "../Ui/Row";
@@ -24,8 +23,7 @@ interface PositionsProps {
 
 const SurahRow = ({ surah, onOpen }: { surah: number; onOpen: Open }) => {
   const { t, language } = useWording();
-  const today = useToday();
-  const isRead = useAppSelector((state) => !selectSurahPagesLeft(state, surah, today).length);
+  const isRead = useAppSelector((state) => !selectUnreadOfSurah(state, surah).length);
   const ayah = useAppSelector((state) => selectSurahPosition(state, surah).ayah);
   const at = { surah, ayah };
   return (

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Block } from "../../../Blocking/blocks";
 import { pagesOfSurah } from "../../../Content/Quran/divisions";
-import type { Reference } from "../../../Content/Quran/pages";
 import { useAppDispatch } from "../../../Redux/hooks";
 import { runTimers } from "../../../Redux/thunks/quran";
 import { SPACE } from "../../../Theme";
@@ -44,10 +43,9 @@ const Reader = ({ leafing, onBack, onGoTo, header, block, notice, blockActions }
   const { t } = useWording();
   const { base, paper } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  const { page, at, sought, surah, turnTo, reach, log } = leafing;
+  const { page, at, sought, picked, surah, pick, turnTo, reach, log } = leafing;
   const [hiddenAt, setHiddenAt] = useState<string | null>(null);
   const [dialog, setDialog] = useState<"view" | "range" | null>(null);
-  const [picked, setPicked] = useState<Reference>();
   const statusKey = `${block?.key} ${block?.state}`;
   const isHidden = hiddenAt === statusKey;
   useAnnouncement(t("quran.page", { page }));
@@ -69,6 +67,7 @@ const Reader = ({ leafing, onBack, onGoTo, header, block, notice, blockActions }
       <View style={isHidden && styles.hidden}>
         <ReaderHeader
           surah={at.surah}
+          isOwnSurah={surah === at.surah}
           block={block?.type === "quran" && block.state !== "expired" ? block : undefined}
           onBack={onBack}
           onChooseView={() => setDialog("view")}
@@ -81,7 +80,7 @@ const Reader = ({ leafing, onBack, onGoTo, header, block, notice, blockActions }
         at={at}
         picked={picked ?? sought}
         onTap={toggleControls}
-        onPick={setPicked}
+        onPick={pick}
         onTurn={turnTo}
         onReach={reach}
       />
@@ -118,7 +117,7 @@ const Reader = ({ leafing, onBack, onGoTo, header, block, notice, blockActions }
           onClose={close}
         />
       )}
-      {picked && <AyahDialog ayah={picked} onClose={() => setPicked(undefined)} />}
+      {picked && <AyahDialog ayah={picked} onClose={() => pick(undefined)} />}
     </View>
   );
 };

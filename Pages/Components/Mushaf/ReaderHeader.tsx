@@ -11,13 +11,15 @@ import Label from "../Ui/Label";
 
 interface ReaderHeaderProps {
   surah: number;
+  /** The surah is being read for a rule of its own. */
+  isOwnSurah: boolean;
   block?: Block;
   onBack: () => void;
   onChooseView: () => void;
   onGoTo: () => void;
 }
 
-const ReaderHeader = ({ surah, block, onBack, onChooseView, onGoTo }: ReaderHeaderProps) => {
+const ReaderHeader = ({ surah, isOwnSurah, block, onBack, onChooseView, onGoTo }: ReaderHeaderProps) => {
   const { t, language } = useWording();
   return (
     <View style={styles.header}>
@@ -26,7 +28,7 @@ const ReaderHeader = ({ surah, block, onBack, onChooseView, onGoTo }: ReaderHead
         <Label role="heading" kind="heading" maxFontSizeMultiplier={1} style={styles.title}>
           {t("quran.surah", { name: surahName(surah, language) })}
         </Label>
-        {block && <ReadingProgress block={block} />}
+        {block && <ReadingProgress block={block} shownSurah={isOwnSurah ? surah : null} />}
       </View>
       <NightSwitch />
       <IconButton icon="format-size" label={t("quran.view")} onPress={onChooseView} />

@@ -1,6 +1,7 @@
 import { shallowEqual } from "react-redux";
 
 import type { Block } from "../../../Blocking/blocks";
+import { worshipTitle } from "../../../Blocking/titles";
 import { useAppSelector } from "../../../Redux/hooks";
 import { selectProgress } from "../../../Redux/selectors/quran";
 import { SECOND } from "../../../Timekeeping/days";
@@ -9,6 +10,8 @@ import Label from "../Ui/Label";
 
 interface ReadingProgressProps {
   block: Block;
+  /** The rule's surah that is open, if one is. A count of any other reading is given with its name. */
+  shownSurah: number | null;
 }
 
 const minutesAndSeconds = (milliseconds: number) => {
@@ -16,13 +19,16 @@ const minutesAndSeconds = (milliseconds: number) => {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 };
 
-const ReadingProgress = ({ block }: ReadingProgressProps) => {
-  const { t, n } = useWording();
+const ReadingProgress = ({ block, shownSurah }: ReadingProgressProps) => {
+  const wording = useWording();
+  const { t, n } = wording;
   const { isTimed, target, done } = useAppSelector((state) => selectProgress(state, block), shallowEqual);
   const left = Math.max(0, target - done);
-  const remaining = isTimed
-    ? t("quran.timeLeft", { time: n(minutesAndSeconds(left)) })
-    : t("quran.pagesLeft", { count: left });
+  const pages =
+    block.type === "quran" && (block.surah ?? null) === shownSurah
+      ? t("quran.pagesLeft", { count: left })
+      : t("quran.leftOf", { name: worshipTitle(block, wording), pages: t("summary.pageGoal", { count: left }) });
+  const remaining = isTimed ? t("quran.timeLeft", { time: n(minutesAndSeconds(left)) }) : pages;
 
   return (
     <Label kind="caption" tone="accent" maxFontSizeMultiplier={1.3}>

@@ -61,7 +61,10 @@ const MatchRow = memo(function MatchRow({ surah, ayah, language, excerpt, onOpen
   const { line, text } = usePalette();
   const at = { surah, ayah };
   return (
-    <Tap onPress={() => onOpen({ at, isSought: true })} style={[styles.match, { borderBottomColor: line }]}>
+    <Tap
+      onPress={() => onOpen({ at, isSought: true, needsMeaning: language === "en" })}
+      style={[styles.match, { borderBottomColor: line }]}
+    >
       <Line spread>
         <Label kind="strong">{useAyahName()(at)}</Label>
         <Hint>{t("quran.page", { page: pageOf(at) })}</Hint>

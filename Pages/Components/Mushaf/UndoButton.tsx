@@ -9,16 +9,16 @@ import { toastOnceStored } from "../Notices/toastOnceStored";
 import IconButton from "../Ui/IconButton";
 import type { Leafing } from "./useLeafing";
 
-const UndoButton = ({ track, surah, open }: Leafing) => {
+const UndoButton = ({ track, surah, marked, open }: Leafing) => {
   const dispatch = useAppDispatch();
   const { t } = useWording();
   const logged = useAppSelector(selectLastLogged);
   const surahPage = useAppSelector((state) => surah && selectLastSurahPage(state, surah));
-  const page = surah ? surahPage : logged?.pages[0];
+  const page = surah ? (marked?.[0] ?? surahPage) : logged?.pages[0];
 
   const undo = () => {
     if (!page) return;
-    if (surah) dispatch(unlogSurahPages(surah, [page]));
+    if (surah) dispatch(unlogSurahPages(surah, marked ?? [page]));
     else if (logged) dispatch(undoLogging(logged.at));
     if (surah || logged?.pages.length === 1) open({ at: startOfPage(page, surah), track });
     else if (logged) void dispatch(toastOnceStored({ title: t("khatma.takenBack", { count: logged.pages.length }) }));

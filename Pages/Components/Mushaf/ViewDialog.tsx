@@ -1,3 +1,5 @@
+import { StyleSheet } from "react-native";
+
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
 import { selectReaderView } from "../../../Redux/selectors/quranPositions";
 import { READER_VIEWS, readerChanged } from "../../../Redux/slices/reading";
@@ -6,6 +8,7 @@ import { useWording } from "../hooks/appContext";
 import Button from "../Ui/Button";
 import Dialog from "../Ui/Dialog";
 import Hint from "../Ui/Hint";
+import Line from "../Ui/Line";
 import EditionChips from "./EditionChips";
 import ReadingSize from "./ReadingSize";
 
@@ -29,11 +32,15 @@ const ViewDialog = ({ onHideControls, onClose }: ViewDialogProps) => {
       <Hint>{t(`quran.${view}Hint`)}</Hint>
       {view === "meaning" && <EditionChips />}
       {view !== "printed" && <ReadingSize />}
-      <Button label={t("common.done")} onPress={onClose} />
-      <Button kind="quiet" icon="fullscreen" label={t("quran.hideControls")} onPress={onHideControls} />
+      <Line>
+        <Button kind="outline" label={t("quran.hideControls")} onPress={onHideControls} style={styles.wide} />
+        <Button label={t("common.done")} onPress={onClose} style={styles.wide} />
+      </Line>
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({ wide: { flexGrow: 1 } });
 
 export default ViewDialog;
 

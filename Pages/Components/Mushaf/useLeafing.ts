@@ -1,10 +1,10 @@
 import { useCallback, useState } from "react";
 import { useStore } from "react-redux";
 
-import { pageOf, pagesOfSurah, startOfPage } from "../../../Content/Quran/divisions";
+import { firstPageOfSurah, pageOf, pagesOfSurah, startOfPage } from "../../../Content/Quran/divisions";
 import { PAGE_COUNT, type Reference } from "../../../Content/Quran/pages";
 import { useAppDispatch, useAppSelector } from "../../../Redux/hooks";
-import { selectTrackOf, type Opening, type Track } from "../../../Redux/selectors/quranPositions";
+import { selectReaderView, selectTrackOf, type Opening, type Track } from "../../../Redux/selectors/quranPositions";
 import type { RootState } from "../../../Redux/state";
 import { logPages } from "../../../Redux/thunks/khatma";
 import { logSurahPages, movePosition } from "../../../Redux/thunks/quran";
@@ -16,18 +16,26 @@ interface Shown {
   /** None while the reader is at the khatma's position, and so follows it. */
   at?: Reference;
   sought?: Reference;
+  /** The page from which the user has been turning without marking. The khatma keeps its own. */
+  since?: number;
+  /** The pages of a rule's surah that were just marked together. */
+  marked?: number[];
 }
 
 export const useLeafing = (opening: Opening) => {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const position = useAppSelector(({ khatma }) => khatma.position);
-  const shownFor = (next: Opening): Shown => ({
-    track: selectTrackOf(store.getState(), next),
+  const shownFor = (next: Opening, current?: Track): Shown => ({
+    track: selectTrackOf(store.getState(), next, current),
     at: next.at,
     sought: next.isSought ? next.at : undefined,
+    since: typeof next.track === "number" ? firstPageOfSurah(next.track) : next.at && pageOf(next.at),
   });
-  const [{ track, at = position, sought }, show] = useState(() => shownFor(opening));
+  const pickedFor = (next: Opening) =>
+    next.needsMeaning && selectReaderView(store.getState()) !== "meaning" ? next.at : undefined;
+  const [{ track, at = position, sought, since, marked }, show] = useState(() => shownFor(opening));
+  const [picked, pick] = useState(() => pickedFor(opening));
   const [page, khatmaPage] = [pageOf(at), pageOf(position)];
 
   // Whatever moves the khatma, such as pages logged from paper or an Undo, brings its reader along.
@@ -42,8 +50,9 @@ export const useLeafing = (opening: Opening) => {
   const isAtKhatma = track === "khatma" && page === khatmaPage;
 
   const open: Open = (next) => {
-    const shown = shownFor(next);
+    const shown = shownFor(next, track);
     show(shown);
+    pick(pickedFor(next));
     if (shown.at && shown.track === "other") dispatch(movePosition("other", shown.at));
   };
 
@@ -52,7 +61,7 @@ export const useLeafing = (opening: Opening) => {
     const start = startOfPage(to, surah);
     const movesKhatma = isAtKhatma && (to > page || !(to in store.getState().khatma.pages));
     if (movesKhatma || track !== "khatma") dispatch(movePosition(track, start));
-    show({ track, at: movesKhatma ? undefined : start });
+    show({ track, at: movesKhatma ? undefined : start, since });
   };
 
   const reach = useCallback(
@@ -68,7 +77,8 @@ export const useLeafing = (opening: Opening) => {
     const own = pages.filter(isOfSurah);
     if (surah && own.length === pages.length) {
       const undo = dispatch(logSurahPages(surah, own));
-      show({ track, at: store.getState().reading.surahPositions[surah] });
+      const next = store.getState().reading.surahPositions[surah];
+      show({ track, at: next, since: next && pageOf(next), marked: own });
       return undo;
     }
     const isLedByKhatma =
@@ -77,7 +87,7 @@ export const useLeafing = (opening: Opening) => {
     return dispatch(logPages(pages));
   };
 
-  return { track, surah, page, at, sought, isAtKhatma, open, turnTo, reach, log };
+  return { track, surah, page, at, sought, since, marked, picked, isAtKhatma, open, pick, turnTo, reach, log };
 };
 
 export type Leafing = ReturnType<typeof useLeafing>;

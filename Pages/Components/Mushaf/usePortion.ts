@@ -2,15 +2,16 @@ import { useAppSelector } from "../../../Redux/hooks";
 import { selectPortion } from "../../../Redux/selectors/quranPortion";
 import { runsOf } from "../../../Worship/khatma";
 import { useWording } from "../hooks/appContext";
+import { listedPages } from "./listedPages";
 
 export const usePortion = () => {
-  const { t, n } = useWording();
+  const wording = useWording();
+  const { t } = wording;
   const { isSet, read, left } = useAppSelector(selectPortion);
   const pages = [...new Set([...read, ...left])];
-  const runs = runsOf(pages);
-  const listed = runs.map(({ first, last }) => n(first === last ? first : `${first}–${last}`)).join(t("khatma.comma"));
+  const listed = listedPages(pages, wording);
   const which =
-    runs.length > 2
+    runsOf(pages).length > 2
       ? t("summary.pageGoal", { count: pages.length })
       : t(pages.length > 1 ? "khatma.pagesListed" : "khatma.pageListed", { listed });
 
