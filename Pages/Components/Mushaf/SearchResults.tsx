@@ -93,7 +93,7 @@ const SearchResults = ({ typed, onOpen }: SearchResultsProps) => {
   );
 
   const nothing = missing
-    ? t(`quran.no_${missing.kind}`, { last: missing.count, name: surahName(missing.surah ?? 0, language) })
+    ? t(`quran.${missing.kind}Missing`, { last: missing.count, name: surahName(missing.surah ?? 0, language) })
     : t(matches ? "quran.noMatch" : hasFailed ? "quran.searchFailed" : "common.loading");
 
   return (
