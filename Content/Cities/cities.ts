@@ -60,6 +60,7 @@ const lookupsFor = (cities: Gazetteer, key: string): Record<Kind, Lookup[]> => {
   const isLatin = key < "\u0600";
   const keys = isLatin ? cities.latinKeys : cities.arabicKeys;
   const endsName = (index: number) => Object.values(cities.cityAt(index).names).flatMap(endingsOf).includes(key);
+  const isMetropolis = (index: number) => cities.sizeOf(index) >= METROPOLIS;
   const hasSlip = (pattern: RegExp) => (index: number) =>
     !!keys
       .at(index)
@@ -79,17 +80,17 @@ const lookupsFor = (cities: Gazetteer, key: string): Record<Kind, Lookup[]> => {
 
   return {
     country: [
-      [keys, `=${key},`, (index) => cities.sizeOf(index) >= METROPOLIS],
+      [keys, `=${key},`, isMetropolis],
       [keys, `##${key},`],
       [keys, `#${key},`],
     ],
     whole: [
       [keys, `=${key},`, (index) => cities.sizeOf(index) >= TOWN],
-      [keys, `,${key},`, (index) => cities.sizeOf(index) >= METROPOLIS],
+      [keys, `,${key},`, isMetropolis],
       [keys, `=${key},`],
       [keys, `,${key},`],
     ],
-    begun: [[keys, `=${key}`], ...when(key.length > 3, [keys, `${key},`, endsName])],
+    begun: [[keys, `=${key}`], ...when(key.length > 3, [keys, `,${key}`, isMetropolis], [keys, `${key},`, endsName])],
     otherBegun: [[keys, `,${key}`]],
     slipped: when(
       key.length > 3,

@@ -171,3 +171,7 @@ test("every city is whole, and each of our Arabic names belongs to one", async (
   const ours = readFileSync("Content/Cities/names.tsv", "utf8").trim().split("\n").slice(1);
   expect(ours.filter((line) => !shown.has(line.split("\t")[2]))).toEqual([]);
 });
+
+test("the start of a great city's other name finds it, even where a small town begins the same", async () => {
+  expect((await searchCities("Makk", 5)).map(({ city }) => Math.round(city.latitude))).toContain(21);
+});

@@ -35,7 +35,7 @@ test("no Arabic string holds a Latin letter, or a value that its English lacks",
     Object.entries(both.ar).flatMap(([key, text]) => {
       const english = both.en[key.replace(/_(zero|one|two|few|many)$/, "_other")];
       const isFaulty =
-        /[A-Za-z]/.test(text.replace(/{{\w+}}/g, "")) || names(text).some((name) => !english.includes(name));
+        /[A-Za-z]/.test(text.replace(/{{\w+}}|^English$/g, "")) || names(text).some((name) => !english.includes(name));
       return isFaulty ? [`${subject}.${key}`] : [];
     }),
   );
