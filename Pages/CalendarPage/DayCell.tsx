@@ -28,8 +28,6 @@ interface DayCellProps extends CalendarDay {
 export const COLUMN = 14.28;
 const SIGN_SIZE = 10;
 
-const SteadyLabel = memo(Label);
-
 const DayCell = ({ isChosen, hasTasks, opensBand, closesBand, onPress, ...day }: DayCellProps) => {
   const { date, hijri, isHijri, isToday } = day;
   const { accent, base, raised } = usePalette();
@@ -56,9 +54,9 @@ const DayCell = ({ isChosen, hasTasks, opensBand, closesBand, onPress, ...day }:
         onPress={() => onPress(date)}
         style={[styles.cell, look(isChosen, sign ? base : undefined), isToday && !isChosen && { borderColor: accent }]}
       >
-        <SteadyLabel kind="strong" maxFontSizeMultiplier={1.3} style={styles.primary}>
+        <Label kind="strong" maxFontSizeMultiplier={1.3} style={styles.primary}>
           {n(isHijri ? hijri.day : gregorianDay)}
-        </SteadyLabel>
+        </Label>
         <Label
           kind="caption"
           tone={observance === "ramadan" ? "text" : "soft"}

@@ -45,7 +45,7 @@ const PageGrid = ({ onHeld }: PageGridProps) => {
       renderItem={({ item }) => <JuzPages juz={item} onHeld={onHeld} />}
       getItemLayout={layoutOf}
       initialScrollIndex={opensAt}
-      initialNumToRender={2}
+      initialNumToRender={3}
       maxToRenderPerBatch={1}
       windowSize={3}
       style={styles.grid}

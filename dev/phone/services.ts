@@ -79,10 +79,15 @@ export const phoneServices = () => {
   deliverWarnings(screenTime);
 
   const services: Services = {
-    // The mark lets `npm run bench` see when the call came.
     screenTime: {
       ...screenTime.service,
-      lift: (...args) => (performance.mark("lift"), screenTime.service.lift(...args)),
+      lift: async (...args) => {
+        // The mark lets `npm run bench` see when the call came.
+        performance.mark("lift");
+        await screenTime.service.lift(...args);
+        // iOS never answers within the tap that asked.
+        await new Promise((answer) => setTimeout(answer));
+      },
     },
     purchases,
     reminders,

@@ -3,10 +3,12 @@ import {
   memo,
   useCallback,
   useContext,
+  useDeferredValue,
   useLayoutEffect,
   useMemo,
   useRef,
   useState,
+  type ReactNode,
   type RefObject,
 } from "react";
 import {
@@ -114,8 +116,7 @@ const offsetAfter = (held: Held, pulled: number, offset: number, contentHeight: 
   );
 };
 
-/** Where a row is held to drag it. VoiceOver skips it for the buttons that do the same. */
-export const DragHandle = memo(function DragHandle({ id }: { id: string }) {
+const Draggable = ({ id, children }: { id: string; children: ReactNode }) => {
   const { held, pulled, pickUp, release } = useDragging();
   const isFree = !held || held.id === id;
   const pan = useMemo(
@@ -132,13 +133,19 @@ export const DragHandle = memo(function DragHandle({ id }: { id: string }) {
     [id, isFree, pickUp, pulled, release],
   );
 
-  return (
-    <GestureDetector gesture={pan}>
-      <View aria-hidden collapsable={false} testID="drag-handle" style={styles.handle}>
-        <Icon name="drag-horizontal-variant" tone="soft" />
-      </View>
-    </GestureDetector>
+  return <GestureDetector gesture={pan}>{children}</GestureDetector>;
+};
+
+/** Where a row is held to drag it. VoiceOver skips it for the buttons that do the same. */
+export const DragHandle = memo(function DragHandle({ id }: { id: string }) {
+  // A screenful of gestures is slow to set up, so that comes straight after the rows have shown.
+  const hasGesture = useDeferredValue(true, false);
+  const handle = (
+    <View aria-hidden collapsable={false} testID={hasGesture ? "drag-handle" : undefined} style={styles.handle}>
+      <Icon name="drag-horizontal-variant" tone="soft" />
+    </View>
   );
+  return hasGesture ? <Draggable id={id}>{handle}</Draggable> : handle;
 });
 
 /** Its row follows the finger while it is in hand, and steps aside for another that is. */

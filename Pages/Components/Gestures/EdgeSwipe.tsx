@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { memo, useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -23,12 +23,11 @@ const MOMENTUM = 0.08;
 /** Later than a screen's first frame, and sooner than a finger reaches the edge. */
 const AFTER_OPENING = 150;
 
-const Strip = ({ onBack }: EdgeSwipeProps) => {
+const Strip = memo(function Strip({ goBack }: { goBack: () => void }) {
   const { deep, text } = usePalette();
   const { top } = useSafeAreaInsets();
   const inwards = useServices().layout.isRtl ? -1 : 1;
   const progress = useSharedValue(0);
-  const goBack = useStableCallback(onBack);
 
   const pan = useMemo(
     () =>
@@ -56,9 +55,10 @@ const Strip = ({ onBack }: EdgeSwipeProps) => {
       </View>
     </GestureDetector>
   );
-};
+});
 
 const EdgeSwipe = ({ onBack, children }: EdgeSwipeProps) => {
+  const goBack = useStableCallback(onBack);
   // Completion can be the first screen of a launch, and it should not wait for Reanimated to load.
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
@@ -69,7 +69,7 @@ const EdgeSwipe = ({ onBack, children }: EdgeSwipeProps) => {
   return (
     <>
       {children}
-      {isDrawn && <Strip onBack={onBack} />}
+      {isDrawn && <Strip goBack={goBack} />}
     </>
   );
 };

@@ -8,6 +8,7 @@ import { useAppSelector } from "../../../Redux/hooks";
 import { selectReaderView } from "../../../Redux/selectors/quranPositions";
 import { useWording } from "../hooks/appContext";
 import { usePaper } from "../hooks/usePaper";
+import Unhurried from "../Shell/Unhurried";
 import type { LeafProps } from "./leaf";
 import PageFoot, { FOOT_HEIGHT } from "./PageFoot";
 import PrintedPage from "./PrintedPage";
@@ -38,7 +39,7 @@ const Slide = ({ page, centre, width, isShown, children }: SlideProps) => {
       aria-hidden={!isShown}
       style={[StyleSheet.absoluteFill, moved]}
     >
-      {children}
+      <Unhurried isHidden={!isShown}>{children}</Unhurried>
     </Animated.View>
   );
 };

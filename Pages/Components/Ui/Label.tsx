@@ -1,4 +1,5 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
+import { memo } from "react";
 import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
 import { FONTS } from "../../../Fonts";
@@ -47,7 +48,7 @@ const styles = StyleSheet.create({
   caption: { fontFamily: FONTS.body, fontSize: 12, lineHeight: 19 },
 });
 
-export default Label;
+export default memo(Label);
 
 /*
 All text in the app, in one of its few styles.
