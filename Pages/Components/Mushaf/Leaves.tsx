@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState, type ReactNode } from "react";
+import { useCallback, useDeferredValue, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View, type LayoutRectangle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
@@ -46,7 +46,13 @@ const Slide = ({ page, centre, width, isShown, children }: SlideProps) => {
 
 const Leaves = ({ page, at, picked, onTap, onPick, onTurn, onReach }: LeavesProps) => {
   const view = useAppSelector(selectReaderView);
-  const [size, setSize] = useState<LayoutRectangle>();
+  const frame = useRef<View>(null);
+  const [size, setSize] = useState<Pick<LayoutRectangle, "width" | "height">>();
+  // onLayout would come a frame late, after empty paper.
+  useLayoutEffect(() => {
+    const { offsetWidth: width, offsetHeight: height } = frame.current ?? {};
+    setSize(width && height ? { width, height } : undefined);
+  }, []);
   const { gesture, centre, dragging } = usePageTurn(page, size?.width ?? 1, onTurn);
   // The pages on either side are drawn after the one that shows, and are ready before the next turn.
   const [settled, settledSize] = [useDeferredValue(page), useDeferredValue(size)];
@@ -82,6 +88,7 @@ const Leaves = ({ page, at, picked, onTap, onPick, onTurn, onReach }: LeavesProp
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
+        ref={frame}
         collapsable={false}
         onLayout={({ nativeEvent: { layout } }) => layout.width && setSize(layout)}
         style={[styles.leaves, { backgroundColor: usePaper().paper }]}

@@ -37,6 +37,9 @@ const LaterDialog = ({ block, onClose }: LaterButtonProps & { onClose: () => voi
   const postpone = (minutes: number) =>
     attempt(async () => (await dispatch(postponeBlock(block, minutes))) && onClose());
 
+  // The block has been put off, so it is about to close.
+  if (status === "busy" && !allowed.length) return null;
+
   return (
     <Dialog title={t("completion.later")} onClose={onClose}>
       <Label centered>{t("completion.laterText")}</Label>

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigationState } from "@react-navigation/native";
-import { useMemo, useState, type ReactNode } from "react";
+import { startTransition, useEffect, useMemo, useState, type ReactNode } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { InFrontContext } from "../hooks/inFrontContext";
@@ -13,21 +13,29 @@ interface SceneProps {
   children: ReactNode;
 }
 
+/** A screen that the launch passed over is ready by the time that Back leads to it. */
+const DRAWN_BEHIND_AFTER = 400;
+
 const Scene = ({ name, isProvisional, children }: SceneProps) => {
   const isMounted = useNavigationState(({ history, routes }) => {
     const visited = (history as { key: string }[]).map(({ key }) => routes.find((route) => route.key === key)?.name);
     return isTab(name) || visited.includes(name, visited.findLastIndex(isTab) + 1);
   });
   const isInFront = useIsFocused();
-  const [hasShown, setHasShown] = useState(!isProvisional);
-  if (!hasShown && isInFront && !isProvisional) setHasShown(true);
+  const [isDrawn, setIsDrawn] = useState(!isProvisional);
+  if (!isDrawn && isInFront && !isProvisional) setIsDrawn(true);
+  useEffect(() => {
+    if (isDrawn || isProvisional) return;
+    const timer = setTimeout(() => startTransition(() => setIsDrawn(true)), DRAWN_BEHIND_AFTER);
+    return () => clearTimeout(timer);
+  }, [isDrawn, isProvisional]);
   const insets = useSafeAreaInsets();
   // Under a tab, the tab bar already clears the home indicator.
   const ownInsets = useMemo(() => (isTab(name) ? { ...insets, bottom: 0 } : insets), [insets, name]);
 
   return (
     isMounted &&
-    hasShown && (
+    isDrawn && (
       <SafeAreaInsetsContext value={ownInsets}>
         <InFrontContext value={isInFront}>
           <Unhurried isHidden={!isInFront}>{children}</Unhurried>

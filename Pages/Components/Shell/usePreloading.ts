@@ -1,3 +1,4 @@
+import Slider from "@react-native-community/slider";
 import { useEffect } from "react";
 import { FlatList, TextInput } from "react-native";
 import { Dropdown } from "react-native-element-dropdown";
@@ -11,7 +12,7 @@ const LIBRARIES = [
   () => Animated.View,
   () => [GestureDetector, FlatList, TextInput],
   () => [ReactNativeModal, Toast],
-  () => Dropdown,
+  () => [Dropdown, Slider],
 ];
 
 const AFTER_LAUNCH = 200;
