@@ -21,11 +21,16 @@ const pointAt = async (locator, options) => {
 /** Runs in the page: turns through the mushaf, and names each page whose text wraps, leaves it, or is not justified. */
 const misfitsIn = async (next) => {
   const misfits = [];
+  let height;
   for (let page = 1; page <= 604; page++, next.click()) {
     let article;
     while (!(article = document.querySelector(`article[aria-label="Page ${page}"]:not([aria-hidden="true"])`))) {
       await new Promise(requestAnimationFrame);
     }
+    // When the controls wrap, the page is fitted again once it has been measured.
+    if (height !== article.offsetHeight)
+      for (let frame = 0; frame < 10; frame++) await new Promise(requestAnimationFrame);
+    height = article.offsetHeight;
     const paper = article.firstElementChild.getBoundingClientRect();
     const lines = [...article.firstElementChild.children].map((line) => {
       const boxes = [...line.querySelectorAll("[dir]")].map((text) => {
