@@ -1,33 +1,33 @@
 export interface Packed {
-  /** The character that each stand-in stands for. */
-  characters: Record<string, string>;
-  /** A line for each entry. */
-  text: string;
+  /** Each of `standIns` is written for the character at the same place in `originals`. */
+  standIns: string;
+  originals: string;
+  entries: string[];
 }
 
-const STAND_INS = [..."0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz"];
-const BEYOND_ASCII = /[^\n -~]/g;
+const ASCII = Array.from({ length: 127 }, (_, index) => String.fromCharCode(127 - index));
 
-export const packed = (entries: string[]): Packed => {
-  const text = entries.join("\n");
-  const [wide, free] = [[...new Set(text.match(BEYOND_ASCII))], STAND_INS.filter((each) => !text.includes(each))];
-  const standInFor = (character: string) => free[wide.indexOf(character)] ?? character;
-  return {
-    characters: Object.fromEntries(wide.map((each) => [standInFor(each), each])),
-    text: text.replace(BEYOND_ASCII, standInFor),
-  };
+const swapping = (from: string, to: string) => {
+  const swaps = new Map([...from].map((character, index) => [character, to.charAt(index)]));
+  const any = new RegExp(`[${from.replace(/[\\\]^-]/g, "\\$&")}]`, "g");
+  return (text: string) => text.replace(any, (character) => swaps.get(character) ?? character);
 };
 
-/** An entry is restored only when it is asked for. */
-export const unpacked = ({ characters, text }: Packed) => {
-  const [lines, standIns] = [text.split("\n"), new RegExp(`[${Object.keys(characters).join("")}]`, "g")];
-  const restored = (line = "") => line.replace(standIns, (standIn) => characters[standIn] ?? standIn);
-  return { at: (index: number) => restored(lines[index]), all: () => lines.map(restored) };
+export const pack = (entries: string[]): Packed => {
+  const used = new Set(entries.join(""));
+  const originals = [...used].filter((character) => character > "\x7f").join("");
+  const free = ASCII.filter((character) => !used.has(character)).join("");
+  if (free.length < originals.length) throw new Error("The text has too many different characters to pack");
+  const standIns = free.slice(0, originals.length);
+  return { standIns, originals, entries: entries.map(swapping(originals, standIns)) };
 };
 
-export type Entries = ReturnType<typeof unpacked>;
+/** Gives a function from an index to that entry, exactly as it was packed. */
+export const unpacking = ({ standIns, originals, entries }: Packed) => {
+  const restore = swapping(standIns, originals);
+  return (index: number): string => restore(entries[index] ?? "");
+};
 
 /*
-Hermes stores a text that is all ASCII at half the size, so every other character is written as a letter or digit that
-the text does not use.
+Long texts as ASCII. Hermes stores any other string in two bytes a character, which would add 2 MB to the app.
 */

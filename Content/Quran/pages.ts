@@ -1,4 +1,5 @@
 import layout from "./layout.json";
+import { unpacking } from "./packing";
 
 export interface Reference {
   surah: number;
@@ -25,11 +26,16 @@ export const referenceAt = (index: number): Reference => {
 export const isSameAyah = (one: Reference, other: Reference | null | undefined): boolean =>
   one.surah === other?.surah && one.ayah === other.ayah;
 
-const ayatBetween = (from: number, until?: number): Ayah[] =>
-  // The text is evaluated on first use, not at start-up.
-  (require("./text.json").ayat as string[])
-    .slice(from, until)
-    .map((text, offset) => ({ ...referenceAt(from + offset), text }));
+let unpack: ((index: number) => string) | undefined;
+
+/** The text is evaluated on first use, not at start-up. */
+const textAt = (index: number) => (unpack ??= unpacking(require("./text.json").ayat))(index);
+
+const ayatBetween = (from: number, until = total): Ayah[] =>
+  Array.from({ length: Math.min(until, total) - from }, (_, offset) => ({
+    ...referenceAt(from + offset),
+    text: textAt(from + offset),
+  }));
 
 export const ayatOnPage = (page: number): Ayah[] => ayatBetween(layout.pages[page - 1] ?? total, layout.pages[page]);
 

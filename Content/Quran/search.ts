@@ -39,9 +39,9 @@ const prepare = async () => {
   ]);
   const arabic = (texts: string[]) =>
     ({ language: "ar", texts, words: (index: number) => wordsOf(textOf(referenceAt(index))) }) as const;
-  const english = (all: string[]) => {
-    const texts = all.map((text) => padded(foldEnglish(text)));
-    return { language: "en", texts, words: (index: number) => all[index]?.split(" ") ?? [] } as const;
+  const english = (meaningAt: (index: number) => string) => {
+    const texts = folded.map((_, index) => padded(foldEnglish(meaningAt(index))));
+    return { language: "en", texts, words: (index: number) => meaningAt(index).split(" ") } as const;
   };
   const spelt = arabic(folded.map(padded));
   const skeletons = arabic(folded.map(skeletonOf));

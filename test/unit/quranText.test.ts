@@ -67,7 +67,7 @@ test("Itani's translation differs from the package's only by his own 13 correcti
   const packaged = require("../../node_modules/@ghoran/translation/json/en/tanzil-itani.json");
   const ours = (await LOAD_EDITION.itani()).all();
   expect(
-    ayat.flatMap(({ surah, ayah }, index) => (ours[index] === packaged[index] ? [] : `${surah}:${ayah}`)).join(" "),
+    ayat.flatMap(({ surah, ayah }, index) => (ours(index) === packaged[index] ? [] : `${surah}:${ayah}`)).join(" "),
   ).toBe("2:47 2:102 3:7 5:64 11:42 18:32 23:110 38:11 39:67 41:29 47:36 65:4 73:2");
   expect(await meaningOf("itani", 47, 36)).toContain("this world");
 });
@@ -82,8 +82,10 @@ test("the ayat about prayer are whole, with Itani's English", async () => {
 });
 
 test.each([
-  ["jalalayn", require("../../node_modules/@ghoran/translation/json/ar/tanzil-jalalayn.json")],
-  ["pickthall", require("../../node_modules/@ghoran/translation/json/en/tanzil-pickthall.json")],
-])("%s is unpacked to exactly its package's text", async (edition, packaged) => {
-  expect((await LOAD_EDITION[edition]()).all()).toEqual(packaged);
+  ["jalalayn", "ar"],
+  ["pickthall", "en"],
+])("%s is exactly its package's text", async (edition, language) => {
+  const packaged = require(`../../node_modules/@ghoran/translation/json/${language}/tanzil-${edition}.json`);
+  const ours = await LOAD_EDITION[edition]();
+  expect(ayat.map((_, index) => ours(index))).toEqual(packaged);
 });

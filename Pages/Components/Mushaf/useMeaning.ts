@@ -18,7 +18,7 @@ export const useEnglishEdition = (): Edition => {
 /** `text` is undefined until the edition has loaded. */
 export const useMeaning = (ayat: Reference[], edition: Edition) => {
   const { value, ...rest } = useLoaded(LOAD_EDITION[edition]);
-  return { text: value && ayat.map((ayah) => value.at(indexOf(ayah))).join(" "), ...rest };
+  return { text: value && ayat.map((ayah) => value(indexOf(ayah))).join(" "), ...rest };
 };
 
 /*
