@@ -6,6 +6,7 @@ import { MINUTE } from "../../Timekeeping/days";
 import { selectActiveBlocks, selectLater } from "../selectors/blocks";
 import { selectIsDone } from "../selectors/done";
 import { selectActive } from "../selectors/occurrences";
+import { selectRulesById } from "../selectors/rules";
 import { planRequested } from "../slices/sync";
 import { noted } from "./errors";
 import { announceRelease, LIFT_DEADLINE } from "./lifts";
@@ -23,10 +24,9 @@ export const reopenBlocks =
   (type: RuleType): AppThunk =>
   (dispatch, getState, { clock }) => {
     const state = getState();
-    const undone = state.occurrences.live.filter(
-      (each) =>
-        each.type === type && each.state === "completed" && each.expiresAt > clock.now() && !selectIsDone(state, each),
-    );
+    const undone = state.occurrences.live
+      .filter((each) => each.type === type && selectRulesById(state).get(each.ruleId)?.type === type)
+      .filter((each) => each.state === "completed" && each.expiresAt > clock.now() && !selectIsDone(state, each));
     dispatch(
       amendOccurrences(
         undone.map(({ id }) => id),

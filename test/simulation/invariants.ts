@@ -59,7 +59,12 @@ export const INVARIANTS = {
     );
     return due.filter((window) => {
       const own = promised.occurrences.live.filter(({ id }) => windowIdOf(id) === window.id);
-      const from = Math.max(window.startsAt, ...own.map(({ later }) => later?.until ?? 0));
+      // A "Later" holds on the phone even if the app failed to store it.
+      const laters = [
+        ...own.map(({ later }) => later),
+        ...native.postponed.filter(({ id }) => windowIdOf(id) === window.id),
+      ];
+      const from = Math.max(window.startsAt, ...laters.map((later) => later?.until ?? 0));
       const isExcused =
         selectIsDone(promised, window) ||
         own.some(({ final }) => final) ||

@@ -1,6 +1,8 @@
 import { HOUR, MINUTE } from "../../Timekeeping/days";
 import { notificationCentre } from "../support/notificationCentre";
 
+jest.mock("../../modules/screen-time", () => ({ uptime: () => performance.now() }));
+
 const NOW = Date.UTC(2027, 0, 7, 9);
 const DHUHR = { date: "2027-01-07", prayer: "dhuhr", dueAt: NOW + HOUR };
 const SHIELDS = { identifier: "shield", content: { title: "Dhuhr", body: "Tap to open", data: {} } };

@@ -11,7 +11,7 @@ import { pauseChanged } from "../../Redux/slices/rules";
 import { settingsChanged } from "../../Redux/slices/settings";
 import { postponeBlock } from "../../Redux/thunks/blocks";
 import { markCombined, markPrayers, putOffPrayer, unmarkPrayers } from "../../Redux/thunks/prayers";
-import { pauseRules, saveRule } from "../../Redux/thunks/rules";
+import { deleteRule, pauseRules, saveRule } from "../../Redux/thunks/rules";
 import { MINUTE } from "../../Timekeeping/days";
 import { PRAYERS } from "../../Timekeeping/methods";
 import { dayAt, instantOf } from "../../Timekeeping/zone";
@@ -153,6 +153,14 @@ describe("marks", () => {
     await phone.act(unmarkPrayers([due(phone, "dhuhr")]));
     await phone.launch();
     expect([phone.isBlocked(), await phone.blocksOn(TODAY)]).toEqual([true, ["Dhuhr 12:01 active"]]);
+  });
+
+  test("unmarking Fajr leaves Dhuhr completed, though its rule has been deleted", async () => {
+    const phone = await blockingPhone({ at: at("12:10") });
+    await phone.act(pray);
+    await phone.act(deleteRule(phone.state().rules.list[0].id));
+    await phone.act(unmarkPrayers([due(phone, "fajr")]));
+    expect(await phone.blocksOn(TODAY)).toEqual(["Dhuhr 12:01 completed"]);
   });
 
   test("Asr marked with Dhuhr does not block", async () => {
