@@ -82,10 +82,9 @@ test("the ayat about prayer are whole, with Itani's English", async () => {
 });
 
 test.each([
-  ["jalalayn", "ar"],
-  ["pickthall", "en"],
-])("%s is exactly its package's text", async (edition, language) => {
-  const packaged = require(`../../node_modules/@ghoran/translation/json/${language}/tanzil-${edition}.json`);
+  ["jalalayn", require("../../node_modules/@ghoran/translation/json/ar/tanzil-jalalayn.json")],
+  ["pickthall", require("../../node_modules/@ghoran/translation/json/en/tanzil-pickthall.json")],
+])("%s is exactly its package's text", async (edition, packaged) => {
   const ours = await LOAD_EDITION[edition]();
   expect(ayat.map((_, index) => ours(index))).toEqual(packaged);
 });
