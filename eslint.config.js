@@ -39,7 +39,11 @@ const zones = [
     message: "In Redux/, imports run from sync to thunks to selectors to slices.",
   })),
   { target: "Pages", from: "Redux/sync", message: "No page schedules anything." },
-  { target: [...layers, "modules"], from: ["dev", "test", "bench"], message: "Stand-ins are handed in by dev/." },
+  {
+    target: [...layers, "Widgets", "modules"],
+    from: ["dev", "test", "bench"],
+    message: "Stand-ins are handed in by dev/.",
+  },
   {
     target: [...layers.slice(1).filter((layer) => layer !== "Services"), "Services/*.ts", "dev"],
     from: ["Services/Phone", "modules"],

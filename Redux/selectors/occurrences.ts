@@ -31,7 +31,7 @@ const selectWindowsFromToday = createSelector(
 );
 
 /** Those that touch the next 48 hours. Most readings of the clock leave them as they were. */
-export const selectWindows = createSelector(
+const selectWindows = createSelector(
   [selectWindowsFromToday, selectNow],
   (windows, now) => windows.filter(({ startsAt, expiresAt }) => expiresAt > now && startsAt < now + HORIZON),
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },

@@ -36,7 +36,6 @@ export const khatmaSchema = z.object({
 });
 
 export type Khatma = z.infer<typeof khatmaSchema>;
-export type LogEntry = z.infer<typeof logEntry>;
 
 const initialState: Khatma = {
   number: 1,
