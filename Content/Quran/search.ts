@@ -45,7 +45,7 @@ const prepare = async () => {
   };
   const spelt = arabic(folded.map(padded));
   const skeletons = arabic(folded.map(skeletonOf));
-  const translations = [english(itani.all()), english(pickthall.all())];
+  const translations = [english(itani), english(pickthall)];
 
   /** What a text must hold, from the closest match to the loosest. */
   const roundsFor = (typed: string, edition?: Edition) => {

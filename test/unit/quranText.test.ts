@@ -65,7 +65,7 @@ test("each edition gives an ayah's meaning", async () => {
 
 test("Itani's translation differs from the package's only by his own 13 corrections", async () => {
   const packaged = require("../../node_modules/@ghoran/translation/json/en/tanzil-itani.json");
-  const ours = (await LOAD_EDITION.itani()).all();
+  const ours = await LOAD_EDITION.itani();
   expect(
     ayat.flatMap(({ surah, ayah }, index) => (ours(index) === packaged[index] ? [] : `${surah}:${ayah}`)).join(" "),
   ).toBe("2:47 2:102 3:7 5:64 11:42 18:32 23:110 38:11 39:67 41:29 47:36 65:4 73:2");
