@@ -29,7 +29,7 @@ test("after a change of zone, one tap on Home updates the place and its method",
   await phone.choose("Phone is in", "Makkah");
   await phone.button("Update location").click();
   await expect(phone.text("Umm al-Qura, Makkah")).toBeVisible();
-  await expect(phone.text(/· Mecca/)).toBeVisible();
+  await expect(phone.text(/^Mecca$/)).toBeVisible();
   await expect(phone.text("Have you travelled?")).toHaveCount(0);
 });
 
