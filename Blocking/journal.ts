@@ -43,6 +43,20 @@ const withShielding = (occurrence: Occurrence, entry: Entry | undefined): Occurr
   return isUnchanged ? occurrence : { ...occurrence, blocked, shieldedSince, wasHeldToEnd };
 };
 
+/** Without what it tells of the time before this. */
+export const journalSince = (journal: Entry[], since: number): Entry[] =>
+  journal
+    .filter(({ expiresAt }) => expiresAt > since)
+    .map((entry) => {
+      const { startsAt, blocked, shieldedSince } = entry;
+      if (startsAt >= since) return entry;
+      return {
+        ...entry,
+        blocked: blocked.filter(([, to]) => to > since).map(([from, to]) => [Math.max(from, since), to]),
+        shieldedSince: shieldedSince && Math.max(shieldedSince, since),
+      };
+    });
+
 /** Takes in what really shielded, and adds the blocks that began while the app was closed. */
 export const withJournal = (
   live: Occurrence[],

@@ -92,6 +92,13 @@ export const occurrenceFor = (window: BlockWindow, known: Occurrence[]): Occurre
 export const blockedUntil = ({ blocked, shieldedSince, expiresAt }: Occurrence, now: number): Occurrence["blocked"] =>
   shieldedSince === null ? blocked : [...blocked, [shieldedSince, Math.max(shieldedSince, Math.min(now, expiresAt))]];
 
+/** Keeps its running stretch, which Screen Time forgets when the clock goes back. */
+export const countedUntil = (occurrence: Occurrence, now: number): Occurrence => ({
+  ...occurrence,
+  blocked: blockedUntil(occurrence, now),
+  shieldedSince: null,
+});
+
 export const cutShort = (occurrence: Occurrence, state: Outcome | "expired", at: number): Occurrence => ({
   ...occurrence,
   state,

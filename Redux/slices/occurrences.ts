@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { createSlice, current, freeze, type PayloadAction } from "@reduxjs/toolkit";
-import { clockCaughtUp, clockCorrected } from "./timeline";
+import { clockCaughtUp, clockCorrected, timelineMoved } from "./timeline";
 
-import { occurrenceSchema, type Occurrence } from "../../Blocking/occurrence";
+import { countedUntil, occurrenceSchema, type Occurrence } from "../../Blocking/occurrence";
 import { takenBack } from "../../Blocking/plan";
 
 export const occurrencesSchema = z.object({
@@ -13,7 +13,7 @@ export const occurrencesSchema = z.object({
 
 const initialState: z.infer<typeof occurrencesSchema> = {
   live: [], // those that have begun and are not yet in history
-  journalFrom: 0, // what Screen Time recorded as ending before this happened under a clock that was behind
+  journalFrom: 0, // what Screen Time tells of the time before this happened under a clock that was behind
   falseAfter: null, // history still holds occurrences from after this, which a clock that ran ahead produced
 };
 
@@ -36,8 +36,13 @@ export const occurrences = createSlice({
         journalFrom: Math.min(state.journalFrom, now),
         falseAfter: Math.min(state.falseAfter ?? now, now),
       }))
+      .addCase(timelineMoved, (state, { payload: { latest, behindSince } }) => {
+        if (behindSince !== null) state.live = current(state).live.map((each) => countedUntil(each, latest));
+      })
       .addCase(clockCaughtUp, (state, { payload: { latest } }) => {
-        state.live = current(state).live.filter(({ isDoubtful, expiresAt }) => !isDoubtful || expiresAt > latest);
+        state.live = current(state)
+          .live.filter(({ isDoubtful, expiresAt }) => !isDoubtful || expiresAt > latest)
+          .map((each) => (each.isDoubtful ? each : countedUntil(each, latest)));
         state.journalFrom = latest;
       }),
 });

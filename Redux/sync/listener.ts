@@ -16,7 +16,7 @@ import { selectIsReady } from "../selectors/storage";
 import { selectTimetable } from "../selectors/timetable";
 import { selectWording } from "../selectors/wording";
 import { pauseChanged, ruleSaved } from "../slices/rules";
-import { clockCaughtUp, clockCorrected } from "../slices/timeline";
+import { clockCaughtUp, clockCorrected, timelineMoved } from "../slices/timeline";
 import type { RootState } from "../state";
 import { readClock } from "../thunks/clock";
 import { noted } from "../thunks/errors";
@@ -77,7 +77,7 @@ export const syncListener = () => {
     (state) => [state.clock, state.occurrences.live, ...worshipOf(state)],
     ({ dispatch }, action) => {
       // The reading that follows each of these brings the windows that go with it.
-      if (!isAnyOf(clockCorrected, clockCaughtUp)(action)) dispatch(advance(action));
+      if (!isAnyOf(clockCorrected, clockCaughtUp, timelineMoved)(action)) dispatch(advance(action));
     },
   );
   follow(

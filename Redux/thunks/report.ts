@@ -1,4 +1,4 @@
-import { withJournal } from "../../Blocking/journal";
+import { journalSince, withJournal } from "../../Blocking/journal";
 import { cutShort, finish, isActive, ranOut, type Occurrence } from "../../Blocking/occurrence";
 import type { Lift, ScheduledBlock, ScreenTimeReport } from "../../Services/screenTime";
 import { withTimeout } from "../../Services/withTimeout";
@@ -21,14 +21,15 @@ export const takeReport =
   (report: ScreenTimeReport): AppThunk =>
   (dispatch, getState, { clock }) => {
     const [state, now] = [getState(), clock.now()];
-    const from = selectIsClockBehind(state) || !state.settings.isOnboarded ? Infinity : state.occurrences.journalFrom;
+    const isTrusted = state.settings.isOnboarded && !selectIsClockBehind(state);
+    const { journalFrom } = state.occurrences;
     const lifts = new Map(report.lifted.map((lift) => [lift.id, lift]));
     const marks: (DuePrayer & { at: number })[] = [];
 
     const live = withJournal(
       state.occurrences.live,
-      report.journal,
-      ({ startsAt, expiresAt }) => expiresAt > from && startsAt <= now,
+      journalSince(report.journal, journalFrom <= now ? journalFrom : 0),
+      ({ startsAt }) => isTrusted && startsAt <= now,
     ).map((each) => {
       const lift = lifts.get(each.id);
       if (!lift || !isNews(each, lift, now)) return each;

@@ -136,8 +136,9 @@ export const USER_STEPS = {
     2,
     (world) => (dispatch) => {
       const stop = dispatch(runTimers());
-      world.phone.elapsed += world.random.between(1, 20) * MINUTE;
+      const reading = passTime(world, world.random.between(1, 20) * MINUTE);
       stop();
+      return reading;
     },
   ],
   "read adhkar": [

@@ -114,3 +114,15 @@ test("first run under a clock a year ahead; corrected; pause 2 days", async () =
   await live(phone, "2027-01-10T12:30");
   expect([phone.state().rules.pause.endsOn, phone.isBlocked()]).toEqual(["2027-01-09", true]);
 });
+
+test("a clock that is behind for a moment adds no minutes to a block, and takes none away", async () => {
+  const phone = await blockingPhone({ at: `${TODAY}T12:30` });
+  await live(phone, `${TODAY}T12:40`);
+  await phone.act(pray);
+  await live(phone, `${TODAY}T15:02`);
+  await setClocks(phone, "2027-01-02T15:02", `${TODAY}T15:02`);
+  await live(phone, `${TODAY}T15:07`);
+  await phone.act(pray);
+  // Ten minutes of Dhuhr, and Asr from 14:52.
+  expect(await phone.usage(TODAY)).toMatchObject({ completed: 2, minutes: 25 });
+});
