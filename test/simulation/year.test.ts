@@ -47,6 +47,8 @@ const factsOf = (world) => {
   // The app shows no warning, so it claims that Screen Time holds its plan.
   const isInStep = isOpen && knowsAccess && !state.sync.hasPlanFailed;
   if (isInStep && native.status === "approved") world.promised = state;
+  // Of several sightings at one instant, only the last lasts for any time.
+  if (world.seen.at(-1)?.at === phone.now) world.seen.pop();
   world.seen.push({ at: phone.now, shielding });
   return { world, phone, state, native, shielding, isInStep, promised: world.promised };
 };
