@@ -1,7 +1,8 @@
 import { isActive, type Occurrence } from "../../Blocking/occurrence";
 import { isOnRecord } from "../../Blocking/usage";
-import { addDays, DAY, monthOf, utcDayAt } from "../../Timekeeping/days";
+import { addDays, DAY, monthOf, utcDayAt, type Day } from "../../Timekeeping/days";
 import { possibleReturns } from "../../Timekeeping/timeline";
+import { dayAt } from "../../Timekeeping/zone";
 import { selectIsClockBehind } from "../selectors/clock";
 import { selectTasksToArchive } from "../selectors/tasks";
 import { monthIn, monthName, monthsChanged } from "../slices/history";
@@ -57,13 +58,14 @@ export const archiveOccurrences = (): AppThunk<Promise<void>> => async (dispatch
   const state = getState();
   if (state.occurrences.falseAfter !== null || selectIsClockBehind(state) || state.storage.unsaved) return;
 
-  // What has ended around a moment to which the clock may return stays, so that it does not begin again.
-  const returns = possibleReturns(state.timeline);
+  const isOldAt = ({ date }: Occurrence, day: Day) => date < addDays(day, -1);
+  // What was live at a moment to which the clock may return stays, so that its window and its id are not used again.
+  const returns = possibleReturns(state.timeline).map((at) => ({ at, day: dayAt(state.clock.zone, at) }));
   const isPast = (each: Occurrence) =>
-    each.date < addDays(state.clock.today, -1) &&
+    isOldAt(each, state.clock.today) &&
     !isActive(each) &&
     !each.lifting &&
-    !returns.some((at) => each.startsAt <= at && at < each.expiresAt);
+    !returns.some(({ at, day }) => each.startsAt <= at && !isOldAt(each, day));
   const past = new Set(state.occurrences.live.filter(isPast));
   if (!past.size) return;
   const months = dispatch(storedMonths()).length;

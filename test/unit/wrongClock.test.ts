@@ -1,5 +1,5 @@
 import { sampleRule } from "../../dev/sample/sampleData";
-import { pauseRules } from "../../Redux/thunks/rules";
+import { pauseRules, saveRule } from "../../Redux/thunks/rules";
 import { DAY, daysFrom } from "../../Timekeeping/days";
 import { instantOf } from "../../Timekeeping/zone";
 import { blockingPhone, NO_USAGE, pray, skip } from "../support/blockingPhone";
@@ -125,4 +125,15 @@ test("a clock that is behind for a moment adds no minutes to a block, and takes 
   await phone.act(pray);
   // Ten minutes of Dhuhr, and Asr from 14:52.
   expect(await phone.usage(TODAY)).toMatchObject({ completed: 2, minutes: 25 });
+});
+
+test("after a clock that ran ahead, a missed block and its second try both stay on record", async () => {
+  const rule = sampleRule("q", { type: "quran", startTime: "10:00", endTime: "11:00" });
+  const phone = await blockingPhone({ rules: [rule] });
+  await live(phone, `${TODAY}T14:00`);
+  await setClocks(phone, "2027-01-12T14:00", `${TODAY}T14:00`);
+  await phone.act(saveRule({ ...rule, startTime: "14:00", endTime: "15:00" }));
+  await phone.act(skip);
+  await live(phone, "2027-01-11T09:00");
+  expect(await phone.blocksOn(TODAY)).toEqual(["Quran reading 10:00 missed", "Quran reading 14:00 skipped"]);
 });
