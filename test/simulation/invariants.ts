@@ -67,7 +67,8 @@ export const INVARIANTS = {
       const from = Math.max(window.startsAt, ...laters.map((later) => later?.until ?? 0));
       const isExcused =
         selectIsDone(promised, window) ||
-        own.some(({ final }) => final) ||
+        // A running Firm block keeps its own end, though a journey has moved its window.
+        own.some(({ final, state, expiresAt }) => final || (state === "active" && expiresAt <= phone.now)) ||
         native.lifted.some(({ id }) => windowIdOf(id) === window.id);
       return native.lastWake >= from && !isExcused && !shielding.some((id) => windowIdOf(id) === window.id);
     });

@@ -102,6 +102,9 @@ export const previewDriver = (page) => {
       while (!(await driver.pendingReminders()).length) await page.waitForTimeout(100);
     },
     quit: async () => {
+      // A person takes a moment to leave. A plan that arrives from the background raises no shield.
+      await page.waitForTimeout(1000);
+      await page.evaluate(() => new Promise((resume) => requestIdleCallback(() => resume())));
       await driver.press("Quit Mawqut");
       await page.locator('[data-running="false"]').waitFor({ state: "attached" });
     },
