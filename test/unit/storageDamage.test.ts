@@ -14,7 +14,7 @@ import { NOON, usedDocuments, usedPhone, userDocuments } from "../support/usedPh
 
 jest.useFakeTimers();
 
-const RUNS = { numRuns: Number(process.env.RUNS ?? 150) };
+const RUNS = process.env.RUNS ? { numRuns: Number(process.env.RUNS) } : { numRuns: 150, seed: 1 };
 /** No schema takes it. */
 const JUNK = [[[{ junk: true }]]];
 
@@ -165,6 +165,7 @@ test("a corrupt month stops neither blocking nor its own history", async () => {
   phone.entries.set(keyOf("occurrences:2027-01"), "\u0000\u0000");
   await phone.launch();
   for (let day = 0; day < 6; day++) {
+    phone.elapsed += DAY;
     await phone.setClock(phone.now + DAY);
     expect([phone.state().storage.status, phone.screenTime.isShielded("instagram")]).toEqual(["ready", true]);
   }
