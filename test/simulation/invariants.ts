@@ -117,8 +117,10 @@ export const lostRecords = ({ phone, ended, reopened, kept, hasBadClock, trueNow
   ]);
   finals.forEach((date, id) => ended.set(id, date));
   others.forEach((id) => kept.add(id));
+  // A record takes the next id when the journal tells of an earlier block with its own.
+  const isStored = (id) => finals.has(id) || finals.has(`${id}~2`);
   return [
-    ...[...ended].filter(([id, date]) => date >= oldestDay && !finals.has(id) && !reopened.has(id)),
+    ...[...ended].filter(([id, date]) => date >= oldestDay && !isStored(id) && !reopened.has(id)),
     ...[...kept].filter((id) => !others.has(id)),
   ];
 };
