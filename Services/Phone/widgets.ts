@@ -1,11 +1,5 @@
-import { getLocales } from "expo-localization";
-
-import { LANGUAGES } from "../../Language/wording";
 import type { Widgets } from "../widgets";
-
-/** iOS lays a widget out in the phone's direction, which can differ from the app's. */
-const isPhoneRtl = () =>
-  getLocales().find(({ languageCode }) => LANGUAGES.some((ours) => ours === languageCode))?.languageCode === "ar";
+import { isPhoneRtl } from "./layout";
 
 export const widgets: Widgets = {
   replaceTimeline: async (entries) => {
@@ -13,6 +7,7 @@ export const widgets: Widgets = {
       import("expo-widgets"),
       import("../../Widgets/PrayerWidget"),
     ]);
+    // iOS lays a widget out in the phone's direction, which can differ from the app's.
     const isLaidOutRtl = isPhoneRtl();
     createWidget("PrayerWidget", PrayerWidget).updateTimeline(
       entries.map(({ at, face }) => ({ date: new Date(at), props: { face, isReversed: face.isRtl !== isLaidOutRtl } })),
