@@ -4,12 +4,10 @@ import { addDays, daysFrom, type Day } from "../../Timekeeping/days";
 import { hijriDateFor, MAX_HIJRI_OFFSET, RAMADAN } from "../../Timekeeping/hijri";
 import { endOfRamadan } from "../../Timekeeping/months";
 import { observanceOn } from "../../Timekeeping/observances";
-import { possibleReturns } from "../../Timekeeping/timeline";
-import { dayAt } from "../../Timekeeping/zone";
 import { comingRamadan, ramadanYearOn } from "../../Worship/ramadan";
 import type { RootState } from "../state";
 import { selectActiveRuleIds } from "./blocks";
-import { selectNow, selectToday } from "./clock";
+import { selectEarliestDay, selectNow, selectToday } from "./clock";
 import { selectPlanRule } from "./quranPortion";
 import { selectRules } from "./rules";
 import { selectTimetable } from "./timetable";
@@ -58,8 +56,7 @@ export const selectIsRamadanNear = (state: RootState): boolean =>
 
 /** The rules made for a Ramadan that is over, under any Hijri adjustment and even if the clock is set back. */
 export const selectSpentRuleIds = (state: RootState): string[] => {
-  const { clock, timeline } = state;
-  const year = comingRamadan(dayAt(clock.zone, Math.min(clock.now, ...possibleReturns(timeline))), -MAX_HIJRI_OFFSET);
+  const year = comingRamadan(selectEarliestDay(state), -MAX_HIJRI_OFFSET);
   return selectRules(state).flatMap(({ id, ramadanOf }) =>
     ramadanOf && ramadanOf < year && !selectActiveRuleIds(state).has(id) ? id : [],
   );

@@ -2,13 +2,11 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { addDays, daysFrom, monthOf, monthsOf, type Day } from "../../Timekeeping/days";
 import { dueInstant } from "../../Timekeeping/dueTime";
-import { possibleReturns } from "../../Timekeeping/timeline";
-import { dayAt } from "../../Timekeeping/zone";
 import { monthIn } from "../slices/history";
 import { routineOn, runsOn } from "../slices/routines";
 import { TASK_LIMITS, type Task } from "../slices/tasks";
 import type { RootState } from "../state";
-import { selectLatestDay } from "./clock";
+import { selectEarliestDay, selectLatestDay } from "./clock";
 import { selectLocalTimes } from "./timetable";
 
 const REMINDED_DAYS_AHEAD = 7;
@@ -112,9 +110,9 @@ export const selectTimedTasks = (state: RootState) => {
 };
 
 /** Nothing leaves a day to which the clock may yet be set back. */
-export const selectTasksToArchive = ({ tasks, clock, timeline }: RootState) => {
-  const yesterday = addDays(dayAt(clock.zone, Math.min(clock.now, ...possibleReturns(timeline))), -1);
-  return tasks.live.filter(({ date, done, repeatDaily }) => (done || repeatDaily) && date < yesterday);
+export const selectTasksToArchive = (state: RootState) => {
+  const yesterday = addDays(selectEarliestDay(state), -1);
+  return state.tasks.live.filter(({ date, done, repeatDaily }) => (done || repeatDaily) && date < yesterday);
 };
 
 /*

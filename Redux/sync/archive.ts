@@ -70,25 +70,10 @@ export const archiveOccurrences = (): AppThunk<Promise<void>> => async (dispatch
   if (!past.size) return;
   const months = dispatch(storedMonths()).length;
   // A day lived twice, under a clock left behind, keeps its first record.
-  const stored = new Set(
-    (
-      await dispatch(
-        loadMonths(
-          "occurrences",
-          [...past].map(({ date }) => monthOf(date)),
-        ),
-      )
-    ).map(({ id }) => id),
-  );
-  if (
-    !(await dispatch(
-      putInHistory(
-        "occurrences",
-        [...past].filter((each) => isOnRecord(each) && !stored.has(each.id)),
-      ),
-    ))
-  )
-    return;
+  const ownMonths = [...past].map(({ date }) => monthOf(date));
+  const stored = new Set((await dispatch(loadMonths("occurrences", ownMonths))).map(({ id }) => id));
+  const unstored = [...past].filter((each) => isOnRecord(each) && !stored.has(each.id));
+  if (!(await dispatch(putInHistory("occurrences", unstored)))) return;
   dispatch(changeOccurrences((live) => live.filter((each) => !past.has(each))));
   if (dispatch(storedMonths()).length > months) await dispatch(dropOldestDays());
 };
