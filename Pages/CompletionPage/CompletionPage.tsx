@@ -4,11 +4,11 @@ import WorshipView from "./WorshipView";
 
 import type { Block } from "../../Blocking/blocks";
 import { kindOf } from "../../Blocking/kinds/kinds";
-import { isActive, isBlocking, isPostponed } from "../../Blocking/occurrence";
+import { isActive, isPostponed } from "../../Blocking/occurrence";
 import type { Worship } from "../../Blocking/pause";
 import { blockTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
-import { selectActiveBlocks, selectBlockByKey, selectLift } from "../../Redux/selectors/blocks";
+import { selectActiveBlocks, selectBlockByKey, selectBlockingBlock, selectLift } from "../../Redux/selectors/blocks";
 import { selectNow } from "../../Redux/selectors/clock";
 import Chips from "../Components/Forms/Chips";
 import { useWording } from "../Components/hooks/appContext";
@@ -28,6 +28,7 @@ const CompletionPage = ({ navigation, route: { params } }: PageProps<"Completion
   const wording = useWording();
   const { t, time } = wording;
   const active = useAppSelector(selectActiveBlocks);
+  const blocking = useAppSelector(selectBlockingBlock);
   const now = useAppSelector(selectNow);
   const hasLiftFailed = useAppSelector((state) => selectLift(state) === "failed");
   const [shown, setShown] = useState({ params, key: params.blockKey });
@@ -43,7 +44,6 @@ const CompletionPage = ({ navigation, route: { params } }: PageProps<"Completion
   if (!block) return <AllClear isCompleted={last?.state === "completed"} onBack={onBack} />;
 
   const hasOthers = active.some(({ key }) => key !== block.key);
-  const blocking = active.find(isBlocking);
   const note = isActive(block)
     ? block.later &&
       isPostponed(block, now) &&

@@ -2,16 +2,17 @@ import { useEffect } from "react";
 
 import { RETURN_URLS } from "../../Blocking/returnApps";
 import { useAppDispatch, useAppSelector } from "../../Redux/hooks";
+import { selectIsBlockWaiting } from "../../Redux/selectors/blocks";
 import { selectWording } from "../../Redux/selectors/wording";
 import type { AppThunk } from "../../Redux/thunks/thunk";
-import { showToast } from "../Components/Ui/Toasts";
+import { showToast, withdrawToast } from "../Components/Ui/Toasts";
 
 const inviteBack =
   (ruleIds: string[]): AppThunk =>
   (_, getState, { device }) => {
     const { t } = selectWording(getState());
     const named = getState().rules.list.find(({ id, returnApp }) => returnApp && ruleIds.includes(id))?.returnApp;
-    const message = { icon: "lock-open-variant-outline", title: t("completion.released") } as const;
+    const message = { topic: "lift", icon: "lock-open-variant-outline", title: t("completion.released") } as const;
     const text = t("completion.switchBack");
     if (!named) return showToast({ ...message, text });
 
@@ -24,14 +25,19 @@ const inviteBack =
 const ReturnToast = () => {
   const dispatch = useAppDispatch();
   const release = useAppSelector(({ sync }) => sync.release);
+  const isBlocked = useAppSelector(selectIsBlockWaiting);
   useEffect(() => {
     if (release) dispatch(inviteBack(release.ruleIds));
   }, [dispatch, release]);
+  useEffect(() => {
+    if (isBlocked) withdrawToast("lift");
+  }, [isBlocked]);
   return null;
 };
 
 export default ReturnToast;
 
 /*
-Invites the user back to their app, on whichever screen they are, once the last lift is confirmed.
+Invites the user back to their app, on whichever screen they are, once the last lift is confirmed, and until
+another block begins.
 */

@@ -1,7 +1,6 @@
-import { isBlocking } from "../../Blocking/occurrence";
 import { worshipTitle } from "../../Blocking/titles";
 import { useAppSelector } from "../../Redux/hooks";
-import { selectActiveBlocks } from "../../Redux/selectors/blocks";
+import { selectBlockingBlock } from "../../Redux/selectors/blocks";
 import { useWording } from "../Components/hooks/appContext";
 import Mushaf from "../Components/Mushaf/Mushaf";
 import Strip from "../Components/Mushaf/Strip";
@@ -10,7 +9,7 @@ import type { PageProps } from "../Components/Shell/routes";
 const ReaderPage = ({ navigation, route }: PageProps<"Reader">) => {
   const wording = useWording();
   const { t } = wording;
-  const block = useAppSelector((state) => selectActiveBlocks(state).find(isBlocking));
+  const block = useAppSelector(selectBlockingBlock);
 
   const notice = block && (
     <Strip

@@ -3,7 +3,7 @@ import { createSelector } from "@reduxjs/toolkit";
 import { blocksOf, type Block } from "../../Blocking/blocks";
 import { firmest, FIRMNESS, LAST_CALL, LATER_MINUTES, type Firmness } from "../../Blocking/firmness";
 import type { Rule } from "../../Blocking/kinds/kinds";
-import { isActive, isPostponed } from "../../Blocking/occurrence";
+import { isActive, isBlocking, isPostponed } from "../../Blocking/occurrence";
 import { isForPrayer } from "../../Blocking/windows";
 import { MINUTE } from "../../Timekeeping/days";
 import { endOfPrayer, type DuePrayer } from "../../Worship/prayers";
@@ -33,6 +33,9 @@ export const selectActiveBlocks = createSelector([selectActive, selectRulesById,
     Number(block.type !== "prayer");
   return blocksOf(active, rules).sort((a, b) => rank(a) - rank(b));
 });
+
+/** The first whose shield is up. */
+export const selectBlockingBlock = (state: RootState): Block | undefined => selectActiveBlocks(state).find(isBlocking);
 
 export const selectBlockFor = (state: RootState, due: DuePrayer): Block | undefined =>
   selectActiveBlocks(state).find((block) => isForPrayer(block, due));

@@ -6,7 +6,7 @@ import { isActive, isBlocking, isPostponed, verdictOn, type Occurrence } from ".
 import { isForPrayer, windowsOn, type BlockWindow } from "../../Blocking/windows";
 import type { DuePrayer } from "../../Worship/prayers";
 import type { RootState } from "../state";
-import { selectActiveBlocks, selectBlockFor } from "./blocks";
+import { selectBlockFor, selectBlockingBlock } from "./blocks";
 import { selectToday } from "./clock";
 import { selectIsDone, worshipOf } from "./done";
 import { memoizedOn } from "./memoize";
@@ -38,7 +38,7 @@ const statusOf = (occurrence: Occurrence, now: number): RuleToday["status"] => {
 export const selectLeadingBlock = (state: RootState): Block | undefined => {
   const owed = selectOwedPrayer(state);
   const own = owed && selectBlockFor(state, owed);
-  return selectActiveBlocks(state).find(isBlocking) ?? (own && isPostponed(own, state.clock.now) ? own : undefined);
+  return selectBlockingBlock(state) ?? (own && isPostponed(own, state.clock.now) ? own : undefined);
 };
 
 /** Whether this prayer's block has ended by itself after the congregation. */

@@ -130,9 +130,11 @@ test("pages logged from paper move the reader on, and a wrong range is undone wi
   await fillRange(phone, "10", "111");
   await expect(phone.dialog).toContainText("102 pages");
   await phone.button("Log").click();
-  await expect(phone.text("Your apps are open again")).toBeVisible();
+  await expect(phone.text(/Your apps are open again|102 pages logged/)).toHaveCount(2);
   await phone.button("Undo the last pages marked").click();
   await expect(phone.text("3 pages left to read")).toBeVisible();
+  await expect(phone.text("102 pages taken back")).toBeVisible();
+  expect(await phone.text("Your apps are open again").count()).toBe(0);
   await expectPage(phone, 3);
   await expect.poll(() => pagesStored(phone)).toEqual(["1", "2"]);
 });

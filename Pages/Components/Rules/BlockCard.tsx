@@ -1,11 +1,10 @@
 import { StyleSheet, View } from "react-native";
 
 import { kindOf } from "../../../Blocking/kinds/kinds";
-import { isBlocking } from "../../../Blocking/occurrence";
 import type { Worship } from "../../../Blocking/pause";
 import { worshipTitle } from "../../../Blocking/titles";
 import { useAppSelector } from "../../../Redux/hooks";
-import { selectActiveBlocks } from "../../../Redux/selectors/blocks";
+import { selectBlockingBlock } from "../../../Redux/selectors/blocks";
 import { SPACE } from "../../../Theme";
 import { usePalette, useWording } from "../hooks/appContext";
 import { useRoutes } from "../Shell/routes";
@@ -24,7 +23,7 @@ const BlockCard = () => {
   const { navigate } = useRoutes();
   const { accent } = usePalette();
   const wording = useWording();
-  const block = useAppSelector((state) => selectActiveBlocks(state).find(isBlocking));
+  const block = useAppSelector(selectBlockingBlock);
   const isEarly = useAppSelector(({ clock }) => !!block && block.dueAt > clock.now);
   if (!block) return null;
 

@@ -1,7 +1,7 @@
 import { useLayoutEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { BELOW_BACK_BUTTON, SPACE } from "../../../Theme";
 import { SECOND } from "../../../Timekeeping/days";
@@ -15,42 +15,58 @@ interface Message {
   title: string;
   text?: string;
   action?: { label: string; onPress: () => void };
+  /** One tap can both record something and lift a block. Messages on different topics show together. */
+  topic?: "lift";
 }
 
 /** The app's place for toasts, then each open dialog's. */
-const hosts: ((message: Message | undefined) => void)[] = [];
-let showing: { message: Message; host: (typeof hosts)[number] | undefined } | undefined;
+const hosts: ((messages: Message[] | undefined) => void)[] = [];
+let showing: Message[] = [];
 
-const showOnTop = (message: Message) => {
-  showing = { message, host: hosts.at(-1) };
-  for (const host of hosts) host(host === showing.host ? message : undefined);
+const showOnTop = (messages: Message[]) => {
+  showing = hosts.length ? messages : [];
+  for (const host of hosts) host(host === hosts.at(-1) && messages.length ? messages : undefined);
 };
 
 export const showToast = (message: Message) => {
-  showOnTop({ ...message });
-  AccessibilityInfo.announceForAccessibility([message.title, message.text].filter(Boolean).join(". "));
+  showOnTop([...showing.slice(-1).filter(({ topic }) => topic !== message.topic), message]);
+  AccessibilityInfo.announceForAccessibility(
+    showing
+      .flatMap(({ title, text }) => [title, text])
+      .filter(Boolean)
+      .join(". "),
+  );
+};
+
+export const withdrawToast = (topic: Message["topic"]) => {
+  const others = showing.filter((message) => message.topic !== topic);
+  if (others.length < showing.length) showOnTop(others);
+};
+
+const MessageCard = ({ icon = "check-circle-outline", title, text, action, topic }: Message) => {
+  const act = () => {
+    withdrawToast(topic);
+    action?.onPress();
+  };
+  return (
+    <Notice icon={icon} title={title} text={text}>
+      {action && <Button compact kind="outline" label={action.label} onPress={act} />}
+    </Notice>
+  );
 };
 
 const config: ToastConfig = {
-  notice: ({ props, isVisible, hide }) => {
-    const { icon = "check-circle-outline", title, text, action }: Message = props;
-    const act = () => {
-      hide();
-      action?.onPress();
-    };
-    return (
-      isVisible && (
-        <View style={styles.toast}>
-          <Notice icon={icon} title={title} text={text}>
-            {action && <Button compact kind="outline" label={action.label} onPress={act} />}
-          </Notice>
-        </View>
-      )
-    );
-  },
+  notice: ({ props: { messages }, isVisible }: ToastConfigParams<{ messages: Message[] }>) =>
+    isVisible && (
+      <View style={styles.toast}>
+        {messages.map((message) => (
+          <MessageCard key={message.topic ?? ""} {...message} />
+        ))}
+      </View>
+    ),
 };
 
-const onHide = () => (showing = undefined);
+const onHide = () => (showing = []);
 
 interface ToastsProps {
   /** It takes the messages from the app's own place for as long as it is mounted. */
@@ -59,25 +75,27 @@ interface ToastsProps {
 }
 
 const Toasts = ({ takesOver, position = "top" }: ToastsProps) => {
-  const [message, setMessage] = useState<Message>();
+  const [messages, setMessages] = useState<Message[]>();
   const { top } = useSafeAreaInsets();
   const reducesMotion = useReducedMotion();
 
   useLayoutEffect(() => {
-    hosts.splice(takesOver ? hosts.length : 0, 0, setMessage);
+    hosts.splice(takesOver ? hosts.length : 0, 0, setMessages);
     return () => {
-      hosts.splice(hosts.indexOf(setMessage), 1);
-      if (showing?.host === setMessage) showOnTop(showing.message);
+      hosts.splice(hosts.indexOf(setMessages), 1);
+      showOnTop(showing);
     };
   }, [takesOver]);
 
   useLayoutEffect(() => {
-    if (message) Toast.show({ props: message, visibilityTime: (message.action ? 8 : 4) * SECOND, onHide });
-  }, [message]);
+    if (!messages) return;
+    const seconds = messages.some(({ action }) => action) ? 8 : 4;
+    Toast.show({ props: { messages }, visibilityTime: seconds * SECOND, onHide });
+  }, [messages]);
 
   // Of several, the library would use whichever drew last, so only one is ever mounted.
   return (
-    message && (
+    messages && (
       <Toast
         type="notice"
         config={config}
@@ -90,11 +108,11 @@ const Toasts = ({ takesOver, position = "top" }: ToastsProps) => {
   );
 };
 
-const styles = StyleSheet.create({ toast: { alignSelf: "stretch", marginHorizontal: SPACE.m } });
+const styles = StyleSheet.create({ toast: { alignSelf: "stretch", gap: SPACE.s, marginHorizontal: SPACE.m } });
 
 export default Toasts;
 
 /*
-Brief messages over the top of any screen, with at most one action. A dialog covers the app's, so it has its own,
+Brief messages over the top of any screen, each with at most one action. A dialog covers the app's, so it has its own,
 and hands its message down when it closes.
 */
