@@ -13,11 +13,12 @@ export interface Locality extends Coordinates {
 /** A country's default is the first that lists it, or else the Muslim World League's. XJ is Jerusalem. */
 const COUNTRIES_USING: Partial<Record<Method, string>> = {
   ISNA: "US CA",
-  Egypt: "EG SD SS LB PS XJ",
+  Palestine: "PS XJ IL",
+  Egypt: "EG SD SS PS",
   UmmAlQura: "SA YE",
   Bangladesh: "BD",
-  Karachi: "PK IN AF BD",
-  Turkey: "TR",
+  Karachi: "PK IN AF BD BH",
+  Turkey: "TR AL",
   FranceMosques: "FR",
   DiyanetEurope: "DE AT NL SE NO DK BE LU CH LI FR",
   Moonsighting: "GB US CA",
@@ -32,24 +33,29 @@ const COUNTRIES_USING: Partial<Record<Method, string>> = {
   Oman: "OM",
   Iraq: "IQ",
   Syria: "SY",
-  JordanAwqaf: "JO PS XJ",
+  Lebanon: "LB",
+  JordanAwqaf: "JO",
   Libya: "LY",
   TunisiaMeteo: "TN",
   Algeria: "DZ",
   MoroccoHabous: "MA EH",
   Bosnia: "BA",
+  Kosovo: "XK",
   RussiaMuftiate: "RU",
+  Tatarstan: "RU",
   Kazakhstan: "KZ",
   KazakhstanNorth: "KZ",
+  Kyrgyzstan: "KG",
   Uzbekistan: "UZ",
   Azerbaijan: "AZ",
   Tehran: "IR",
-  MWL: "BH GB FR DE NL BE",
+  SouthAfrica: "ZA",
+  MWL: "GB FR DE NL BE ZA",
   Jafari: "IR IQ LB BH KW AZ PK",
 };
 const HANAFI = "PK IN BD AF UZ TJ KZ KG TM AZ";
 /** Where the default agrees with a published timetable (docs/prayer-times.md). */
-const CHECKED = "AE AT AZ BA BN DE DZ EG ID IR JO KW KZ MA MY NL NO OM PK QA RU SA SE SG TN TR";
+const CHECKED = "AE AT AZ BA BN DE DZ EG ID IR JO KW KZ MA MY NL NO OM PK QA RU SA SE SG TN TR XJ";
 const MOSQUES_DIFFER = "GB FR IQ";
 
 const LONDON = { latitude: 51.509, longitude: -0.126, kilometres: 30 };
@@ -62,13 +68,15 @@ const isIn = (countries: string | undefined, country: string | undefined) =>
 const methodsOf = (country: string | undefined) =>
   (Object.keys(COUNTRIES_USING) as Method[]).filter((method) => isIn(COUNTRIES_USING[method], country));
 
-/** Tatarstan and Bashkortostan have Hanafi muftiates of their own. */
-const isVolgaUral = ({ country, state }: Locality) => country === "RU" && (state === "73" || state === "08");
+// Both have Hanafi muftiates of their own.
+const isTatarstan = ({ country, state }: Locality) => country === "RU" && state === "73";
+const isBashkortostan = ({ country, state }: Locality) => country === "RU" && state === "08";
 
 export const defaultsIn = (place: Locality): { method: Method; asrSchool: AsrSchool } => {
   const { country, latitude } = place;
-  const asrSchool = isIn(HANAFI, country) || isVolgaUral(place) ? "hanafi" : "standard";
+  const asrSchool = isIn(HANAFI, country) || isTatarstan(place) || isBashkortostan(place) ? "hanafi" : "standard";
   if (country === "GB" && kilometresBetween(place, LONDON) <= LONDON.kilometres) return { method: "London", asrSchool };
+  if (isTatarstan(place)) return { method: "Tatarstan", asrSchool };
   if (country === "KZ" && latitude >= NORTH_KAZAKHSTAN) return { method: "KazakhstanNorth", asrSchool };
   return { method: methodsOf(country)[0] ?? "MWL", asrSchool };
 };
@@ -76,7 +84,7 @@ export const defaultsIn = (place: Locality): { method: Method; asrSchool: AsrSch
 /** How far the default can be trusted to be the user's own mosque's. */
 export const trustIn = (place: Locality): "checked" | "disputed" | "unchecked" => {
   if (isIn(MOSQUES_DIFFER, place.country)) return "disputed";
-  return isIn(CHECKED, place.country) && !isVolgaUral(place) && place.latitude < NORTHERNMOST_CHECKED
+  return isIn(CHECKED, place.country) && !isBashkortostan(place) && place.latitude < NORTHERNMOST_CHECKED
     ? "checked"
     : "unchecked";
 };

@@ -1,5 +1,5 @@
 import { diyanetLimits } from "./diyanet";
-import { londonTwilight, moonsightingTwilight, moscowLimits, type TwilightRule } from "./twilight";
+import { londonTwilight, moonsightingTwilight, moscowLimits, tatarstanLimits, type TwilightRule } from "./twilight";
 
 export const PRAYERS = ["fajr", "dhuhr", "asr", "maghrib", "isha"] as const;
 export const TIME_NAMES = ["fajr", "sunrise", "dhuhr", "asr", "maghrib", "isha"] as const;
@@ -65,6 +65,8 @@ const conventions = {
   Oman: { fajrAngle: 18, ishaAngle: 18, margins: { dhuhr: 5, asr: 5, maghrib: 5 }, rounding: "up" },
   Iraq: { fajrAngle: 18, ishaAngle: 17, margins: { dhuhr: 5, asr: 4, maghrib: 4 } },
   Syria: { fajrAngle: 18, ishaAngle: 17, margins: { maghrib: 2 } },
+  Lebanon: { fajrAngle: 19.6, ishaAngle: 17.7, margins: { maghrib: 5 } },
+  Palestine: { fajrAngle: 18, ishaAngle: 18, margins: { fajr: -1, sunrise: -3, maghrib: 6 } },
   JordanAwqaf: {
     fajrAngle: 18,
     ishaAngle: 18,
@@ -85,19 +87,23 @@ const conventions = {
   London: { fajrAngle: 18, ishaAngle: 18, twilight: londonTwilight, margins: { sunrise: -3, dhuhr: 5, maghrib: 3 } },
   FranceMosques: { fajrAngle: 12, ishaAngle: 12, margins: { fajr: -4, dhuhr: 5, asr: 1, maghrib: 3, isha: 5 } },
   Bosnia: { fajrAngle: 18, ishaAngle: 16, margins: { sunrise: -6, dhuhr: 1, maghrib: 5 } },
+  Kosovo: { fajrAngle: 19, ishaAngle: 18.5, margins: { sunrise: -6, dhuhr: 3, asr: 5, maghrib: 6 } },
   RussiaMuftiate: {
     fajrAngle: 18,
     ishaAngle: 15,
     limits: moscowLimits,
     margins: { sunrise: -5, dhuhr: 5, maghrib: 5 },
   },
+  Tatarstan: { fajrAngle: 18, ishaAngle: 15, limits: tatarstanLimits, margins: { fajr: -1 }, rounding: "up" },
   Kazakhstan: { fajrAngle: 15, ishaAngle: 15, margins: { sunrise: -3, dhuhr: 3, asr: 3, maghrib: 3 } },
   KazakhstanNorth: { fajrAngle: 15, ishaAngle: 15, margins: { sunrise: -5, dhuhr: 5, asr: 5, maghrib: 5 } },
+  Kyrgyzstan: { fajrAngle: 18, ishaAngle: 16, margins: { sunrise: -1, asr: 2, maghrib: 7 } },
   Uzbekistan: { fajrAngle: 15.5, ishaAngle: 15.5, margins: { maghrib: 4 } },
   Azerbaijan: { fajrAngle: 16, ishaAngle: 15, maghribAngle: 3.7, margins: { fajr: -1, sunrise: -1, isha: 1 } },
   Tehran: { fajrAngle: 17.7, ishaAngle: 14, maghribAngle: 4.5 },
   Bangladesh: { fajrAngle: 18, ishaAngle: 18, margins: { dhuhr: 1, maghrib: 3 } },
   Brunei: { fajrAngle: 20, ishaAngle: 18, margins: { dhuhr: 1 } },
+  SouthAfrica: { fajrAngle: 18, ishaAngle: 18, margins: { dhuhr: 5, maghrib: 3 } },
   Qatar: { fajrAngle: 18, ishaAngle: 0, ishaMinutes: 90, isRetired: true },
   Jordan: { fajrAngle: 18, ishaAngle: 18, margins: { maghrib: 5 }, isRetired: true },
   Tunisia: { fajrAngle: 18, ishaAngle: 18, isRetired: true },

@@ -1,5 +1,6 @@
 import { daysBetween, MINUTE, type Day } from "./days";
 import type { SolarDay } from "./solarDay";
+import { depthAt } from "./sun";
 
 export type TwilightRule = (date: Day, day: SolarDay) => { fajr: number; isha: number } | undefined;
 
@@ -55,6 +56,12 @@ export const moonsightingTwilight: TwilightRule = (date, { latitude, sun, sunris
 export const moscowLimits: TwilightRule = (_, { sunrise, sunset, nightBefore, nightAfter }) => ({
   fajr: sunrise - 0.3 * nightBefore,
   isha: sunset + Math.min(Math.max(0.25 * nightAfter, 121 * MINUTE), 0.3 * nightAfter),
+});
+
+/** Tatarstan keeps the true times on any night that has a dawn, and fixed gaps on the others. */
+export const tatarstanLimits: TwilightRule = (_, { path, latitude, sun, sunrise, sunset }) => ({
+  fajr: sun.fajr ?? sunrise - 120 * MINUTE,
+  isha: depthAt(path, latitude, path.midnightAfter) < 18 ? sunset + 90 * MINUTE : path.midnightAfter,
 });
 
 /*

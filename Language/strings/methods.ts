@@ -43,6 +43,12 @@ export const methods = bilingual(
     Bangladesh: "Bangladesh",
     Brunei: "Brunei",
     Custom: "My own angles",
+    Lebanon: "Lebanon (Dar al-Fatwa)",
+    Palestine: "Al-Aqsa Mosque’s timetable",
+    Kosovo: "Kosovo",
+    Tatarstan: "Tatarstan",
+    Kyrgyzstan: "Kyrgyzstan",
+    SouthAfrica: "South Africa",
   },
   {
     MWL: "رابطة العالم الإسلامي",
@@ -86,6 +92,12 @@ export const methods = bilingual(
     Bangladesh: "بنغلاديش",
     Brunei: "بروناي",
     Custom: "زوايا أحدّدها بنفسي",
+    Lebanon: "لبنان (دار الفتوى)",
+    Palestine: "توقيت المسجد الأقصى (الدهري)",
+    Kosovo: "كوسوفو",
+    Tatarstan: "تتارستان",
+    Kyrgyzstan: "قرغيزستان",
+    SouthAfrica: "جنوب أفريقيا",
   },
 );
 

@@ -121,7 +121,7 @@ test.each([
     "Algeria standard",
     "MoroccoHabous standard",
   ],
-  ["Ramallah", { latitude: 31.9038, longitude: 35.2034 }, "Asia/Hebron", "MWL standard", "Egypt standard"],
+  ["Ramallah", { latitude: 31.9038, longitude: 35.2034 }, "Asia/Hebron", "MWL standard", "Palestine standard"],
 ])("%s on the old default moves to the new one", async (_, place, zone, before, after) => {
   const [old, usual] = [before, after].map((both) => ({ method: both.split(" ")[0], asrSchool: both.split(" ")[1] }));
   const phone = await opened(place, zone, { ...old, adjustments: { fajr: 0 } });
