@@ -25,6 +25,7 @@ export const onboarding = bilingual(
       "Choose the apps that distract you. They are blocked when each prayer begins, and open again once you have prayed.",
     turnOn: "Choose apps and turn on",
     blocksAtOnce: "A prayer’s time is running, so they will be blocked straight away.",
+    placeLater: "Choose a place later",
   },
   {
     promise: "تُحجب التطبيقات التي تشغلك وقت الصلاة والقرآن والأذكار، وتُفتح متى أتممت.",
@@ -47,6 +48,7 @@ export const onboarding = bilingual(
     ruleText: "اختر التطبيقات التي تشغلك، فتُحجب عند دخول وقت كل صلاة وتُفتح بعد أن تصلّي.",
     turnOn: "اختر التطبيقات وفعّل",
     blocksAtOnce: "نحن في وقت صلاة، فستُحجب فورًا.",
+    placeLater: "اختر المكان لاحقًا",
   },
 );
 

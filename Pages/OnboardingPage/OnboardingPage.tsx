@@ -49,7 +49,7 @@ const OnboardingPage = () => {
   switch (step) {
     case "place":
       return (
-        <Page {...frame} footer={<Button kind="quiet" label={t("common.notNow")} onPress={next} />}>
+        <Page {...frame} footer={<Button kind="quiet" label={t("onboarding.placeLater")} onPress={next} />}>
           <Hint centered>{t("onboarding.placeText")}</Hint>
           <PlaceChooser onChosen={next} />
         </Page>

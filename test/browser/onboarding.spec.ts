@@ -101,7 +101,7 @@ for (const fault of ["fails", "hangs"]) {
   }) => {
     await phone.start({ fresh: true });
     await phone.button("English").click();
-    await phone.button("Not now").click();
+    await phone.button("Choose a place later").click();
     await phone.choose("Calls", fault);
     await phone.button("Continue").click();
     await expect(phone.text("iOS did not answer")).toBeVisible();
