@@ -1,33 +1,34 @@
-import { useLayoutEffect, useRef, useState, useSyncExternalStore } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { acceptTap, coveredSpot, DOUBLE_TAP, onCoverChange, type Spot } from "./lastTap";
 
-const Patch = ({ x, y }: Spot) => {
+const TapCover = () => {
   const anchor = useRef<View>(null);
-  const [origin, setOrigin] = useState<Spot>();
-  useLayoutEffect(() => setOrigin(anchor.current?.getBoundingClientRect()), []);
+  const [corner, setCorner] = useState<Spot>();
+  useLayoutEffect(() => {
+    // This runs before the tap has changed the screen, when measuring costs no layout.
+    const follow = () => {
+      const spot = coveredSpot();
+      const origin = spot && anchor.current?.getBoundingClientRect();
+      setCorner(spot && origin && { x: spot.x - origin.x - SIDE / 2, y: spot.y - origin.y - SIDE / 2 });
+    };
+    follow();
+    return onCoverChange(follow);
+  }, []);
 
   return (
     <View ref={anchor} collapsable={false} style={styles.anchor}>
-      {origin && (
+      {corner && (
         <Pressable
           aria-hidden
           tabIndex={-1}
           onPress={(event) => acceptTap(event)}
-          style={[
-            styles.patch,
-            { transform: [{ translateX: x - origin.x - SIDE / 2 }, { translateY: y - origin.y - SIDE / 2 }] },
-          ]}
+          style={[styles.patch, { transform: [{ translateX: corner.x }, { translateY: corner.y }] }]}
         />
       )}
     </View>
   );
-};
-
-const TapCover = () => {
-  const spot = useSyncExternalStore(onCoverChange, coveredSpot);
-  return spot && <Patch x={spot.x} y={spot.y} />;
 };
 
 const SIDE = 2 * (DOUBLE_TAP.reach + 1);

@@ -57,7 +57,7 @@ export const coveredSpot = () => covered;
 
 export const onCoverChange = (listener: () => void) => {
   listeners.add(listener);
-  return () => listeners.delete(listener);
+  return () => void listeners.delete(listener);
 };
 
 /*
