@@ -16,8 +16,9 @@ interface FrameProps {
 const Frame = ({ ref, isShown, onScrolled, children }: FrameProps) => {
   const { base } = usePalette();
   const { ornament } = usePaper();
-  const measures = useRef({ content: 0, view: 0, offset: 0 });
-  const [hasMore, setHasMore] = useState(false);
+  // Nearly every page is longer than its frame, so the arrow does not wait to be measured.
+  const measures = useRef({ content: Infinity, view: 0, offset: 0 });
+  const [hasMore, setHasMore] = useState(true);
 
   const measured = (changes: Partial<typeof measures.current>) => {
     const { content, view, offset } = Object.assign(measures.current, changes);
