@@ -1,11 +1,8 @@
-import { ayatOfSurah, basmala } from "../Quran/pages";
+import passages from "../Quran/inAdhkar.json";
 
-/** "2:255" or "112:1-4". A passage that opens its surah is headed by the basmala. */
-export const passageAt = (reference: string) => {
-  const [surah = 1, first = 1, last = first] = reference.split(/[:-]/).map(Number);
-  return { heading: first === 1 ? basmala() : null, ayat: ayatOfSurah(surah, first, last) };
-};
+/** "2:255" or "112:1-4", as an item names it. A passage that opens its surah is headed by the basmala. */
+export const passageAt = (reference: string) => passages[reference as keyof typeof passages];
 
 /*
-The Quran among the adhkar, taken from the mushaf.
+The Quran among the adhkar, with both English editions. It is cut from the mushaf during `npm ci`, so none of that loads.
 */

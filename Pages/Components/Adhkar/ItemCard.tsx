@@ -7,8 +7,7 @@ import { RADIUS, SPACE } from "../../../Theme";
 import { usePalette, useWording } from "../hooks/appContext";
 import Ayat from "../Mushaf/Ayat";
 import Scripture from "../Mushaf/Scripture";
-import { useEnglishEdition, useMeaning } from "../Mushaf/useMeaning";
-import Button from "../Ui/Button";
+import { useEnglishEdition } from "../Mushaf/useEdition";
 import Card from "../Ui/Card";
 import Label from "../Ui/Label";
 
@@ -29,21 +28,10 @@ const Passage = ({ reference }: { reference: string }) => {
   );
 };
 
-const PassageMeaning = ({ reference }: { reference: string }) => {
-  const { t } = useWording();
-  const { text, hasFailed, retry } = useMeaning(passageAt(reference).ayat, useEnglishEdition());
-  return hasFailed ? (
-    <Button compact kind="plain" label={t("adhkar.loadMeaning")} onPress={retry} />
-  ) : (
-    <Label centered tone="softInk">
-      {text ?? t("common.loading")}
-    </Label>
-  );
-};
-
 const ItemCard = ({ item, title, isForBeginner }: ItemCardProps) => {
   const { t, n, language } = useWording();
   const { paper, ornament } = usePalette();
+  const edition = useEnglishEdition();
   const { collection, number } = item.source;
   return (
     <Card style={[styles.paper, { backgroundColor: paper }]}>
@@ -55,13 +43,9 @@ const ItemCard = ({ item, title, isForBeginner }: ItemCardProps) => {
         {language === "en" && (
           <>
             <Transliteration text={item.transliteration} isOffered={isForBeginner} />
-            {"quran" in item ? (
-              <PassageMeaning reference={item.quran} />
-            ) : (
-              <Label centered tone="softInk">
-                {item.translationEn}
-              </Label>
-            )}
+            <Label centered tone="softInk">
+              {"quran" in item ? passageAt(item.quran)[edition] : item.translationEn}
+            </Label>
           </>
         )}
         <Label kind="caption" centered tone="softInk">

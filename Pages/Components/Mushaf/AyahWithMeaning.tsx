@@ -1,13 +1,14 @@
 import { StyleSheet, View } from "react-native";
 
-import { languageOf } from "../../../Content/Quran/meanings";
-import type { Ayah } from "../../../Content/Quran/pages";
+import { languageOf, LOAD_EDITION } from "../../../Content/Quran/meanings";
+import { indexOf, type Ayah } from "../../../Content/Quran/pages";
 import { SPACE, TARGET } from "../../../Theme";
 import { useWording } from "../hooks/appContext";
+import { useLoaded } from "../hooks/useLoaded";
 import Label from "../Ui/Label";
 import AyahBar from "./AyahBar";
 import Ayat from "./Ayat";
-import { useEdition, useMeaning } from "./useMeaning";
+import { useEdition } from "./useEdition";
 
 interface AyahWithMeaningProps {
   ayah: Ayah;
@@ -18,13 +19,13 @@ interface AyahWithMeaningProps {
 const AyahWithMeaning = ({ ayah, isIdle }: AyahWithMeaningProps) => {
   const { t } = useWording();
   const edition = useEdition();
-  const { text, hasFailed, retry } = useMeaning([ayah], edition);
+  const { value: meaningAt, hasFailed, retry } = useLoaded(LOAD_EDITION[edition]);
   const language = languageOf(edition);
   return (
     <View style={styles.ayah}>
       <AyahBar ayah={ayah} isIdle={isIdle} />
       <Ayat ayat={[ayah]} style={styles.ar} />
-      {text === undefined ? (
+      {!meaningAt ? (
         <Label
           tone="softInk"
           role={hasFailed ? "button" : undefined}
@@ -35,7 +36,7 @@ const AyahWithMeaning = ({ ayah, isIdle }: AyahWithMeaningProps) => {
         </Label>
       ) : (
         <Label tone="softInk" accessibilityLanguage={language} style={styles[language]}>
-          {text}
+          {meaningAt(indexOf(ayah))}
         </Label>
       )}
     </View>

@@ -3,7 +3,7 @@ import { useAppDispatch } from "../../../Redux/hooks";
 import { readerChanged } from "../../../Redux/slices/reading";
 import Chips from "../Forms/Chips";
 import { useWording } from "../hooks/appContext";
-import { useEdition } from "./useMeaning";
+import { useEdition } from "./useEdition";
 
 const EditionChips = () => {
   const dispatch = useAppDispatch();

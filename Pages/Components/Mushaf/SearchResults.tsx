@@ -18,8 +18,8 @@ import { sheetList } from "../Ui/Sheet";
 import Tap from "../Ui/Tap";
 import Scripture from "./Scripture";
 import { useAyahName } from "./useAyahName";
+import { useEdition } from "./useEdition";
 import type { Open } from "./useLeafing";
-import { useEdition } from "./useMeaning";
 
 interface SearchResultsProps {
   typed: string;
