@@ -37,10 +37,11 @@ const Notice = ({ icon, title, text, children }: NoticeProps) => {
 };
 
 const styles = StyleSheet.create({
-  notice: { borderWidth: 1 },
-  message: { flexDirection: "row", gap: SPACE.m },
-  words: { flex: 1 },
-  actions: { justifyContent: "flex-end" },
+  // A short message has its buttons beside it.
+  notice: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", borderWidth: 1 },
+  message: { flexGrow: 1, maxWidth: "100%", flexDirection: "row", gap: SPACE.m },
+  words: { flexShrink: 1 },
+  actions: { flexGrow: 1, maxWidth: "100%", justifyContent: "flex-end" },
 });
 
 export default Notice;
