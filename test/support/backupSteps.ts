@@ -1,3 +1,6 @@
+import { test } from "@playwright/test";
+import { writeFileSync } from "node:fs";
+
 import { backupText } from "../../Redux/storage/backup/backupFile";
 import { usedDocuments } from "./usedPhone";
 
@@ -5,7 +8,9 @@ export const sampleBackup = (language) => backupText(usedDocuments(undefined, la
 
 /** Taps Restore, on the first screen or in Settings, and chooses a file with these contents. */
 export const chooseFile = async (phone, contents) => {
+  const path = test.info().outputPath("backup.json");
+  writeFileSync(path, contents);
   const chooser = phone.page.waitForEvent("filechooser");
   await phone.row(phone.t("backup.restore")).click();
-  await (await chooser).setFiles({ name: "backup.json", mimeType: "application/json", buffer: Buffer.from(contents) });
+  await (await chooser).setFiles(path);
 };

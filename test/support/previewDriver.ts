@@ -21,6 +21,22 @@ const exchange = ([database, entries]) =>
     };
   });
 
+/** Runs in the page: waits until it is idle, and neither the app nor the pretend phone has stored anything for this long. */
+const stillFor = async (time) => {
+  const { put } = IDBObjectStore.prototype;
+  let hasWritten = true;
+  IDBObjectStore.prototype.put = function (...args) {
+    hasWritten = true;
+    return put.apply(this, args);
+  };
+  while (hasWritten) {
+    hasWritten = false;
+    await new Promise((resume) => setTimeout(resume, time));
+    await new Promise((resume) => requestIdleCallback(resume));
+  }
+  IDBObjectStore.prototype.put = put;
+};
+
 /** Drives the preview as a user would. Its day is Thursday 7 January 2027 in Cairo: Fajr 5:20, Dhuhr 12:01, Asr 2:52, Maghrib 5:11, Isha 6:33. */
 export const previewDriver = (page) => {
   const app = page.locator("main.phone, body > div:not([id])");
@@ -92,7 +108,7 @@ export const previewDriver = (page) => {
     /** Leaves the app, which stores what is pending, and starts it again. */
     restart: async () => {
       await page.locator(".bar button").first().dispatchEvent("click");
-      await page.waitForTimeout(300);
+      await page.evaluate(stillFor, 300);
       await page.reload();
       await app.getByRole("heading").first().waitFor();
     },
@@ -103,8 +119,7 @@ export const previewDriver = (page) => {
     },
     quit: async () => {
       // A person takes a moment to leave. A plan that arrives from the background raises no shield.
-      await page.waitForTimeout(1000);
-      await page.evaluate(() => new Promise((resume) => requestIdleCallback(() => resume())));
+      await page.evaluate(stillFor, 1000);
       await driver.press("Quit Mawqut");
       await page.locator('[data-running="false"]').waitFor({ state: "attached" });
     },

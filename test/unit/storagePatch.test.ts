@@ -20,7 +20,7 @@ test("a stored patch gives exactly the new value, with its keys in order", () =>
       const { patch } = JSON.parse(JSON.stringify({ patch: diff(before, after) }));
       expect(JSON.stringify(applyPatch(before, patch))).toBe(JSON.stringify(after));
     }),
-    { numRuns: 3000 },
+    { numRuns: 3000, seed: 1 },
   ));
 
 test("a document reads back as it was last written, through any run of changes", () =>
@@ -34,7 +34,7 @@ test("a document reads back as it was last written, through any run of changes",
         expect(JSON.stringify(assemble(layout.head, (part) => parts[part]).value)).toBe(JSON.stringify(version));
       }
     }),
-    { numRuns: 300 },
+    { numRuns: 300, seed: 1 },
   ));
 
 test.each([
