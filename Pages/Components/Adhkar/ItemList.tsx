@@ -27,7 +27,7 @@ const ItemList = ({ items, open, isForBeginner, note, onOpen }: ItemListProps) =
   const isStill = useReducedMotion();
   const list = useRef<ScrollView>(null);
   const shown = useRef<{ item: typeof open; y: number }>(null);
-  const { hasMore, measure, nextOffset } = useMoreBelow();
+  const { frame, openItem, hasMore, measure, nextOffset } = useMoreBelow();
   const titleOf = ({ titleAr, titleEn }: AdhkarItem) => (language === "ar" ? titleAr : titleEn);
   useAnnouncement(open ? titleOf(open) : t("completion.accepted"));
 
@@ -41,7 +41,7 @@ const ItemList = ({ items, open, isForBeginner, note, onOpen }: ItemListProps) =
   };
 
   return (
-    <View style={styles.list}>
+    <View ref={frame} collapsable={false} style={styles.list}>
       <ScrollView
         ref={list}
         contentContainerStyle={sheetContent}
@@ -51,7 +51,7 @@ const ItemList = ({ items, open, isForBeginner, note, onOpen }: ItemListProps) =
       >
         {items.map((item) =>
           item === open ? (
-            <View key={item.id} onLayout={bringIntoView} style={sheetStack}>
+            <View key={item.id} ref={openItem} onLayout={bringIntoView} style={sheetStack}>
               {note}
               <ItemCard isForBeginner={isForBeginner} item={item} title={titleOf(item)} />
             </View>
