@@ -135,6 +135,21 @@ test("the toast opens the app that the rule names, and explains when it cannot",
   await expect(phone.text("use the app switcher")).toBeVisible();
 });
 
+test("a toast's button stays where it first shows", async ({ phone, page }) => {
+  await phone.start({ rules: [{ ...dhuhrRule, returnApp: "instagram" }], at: "2027-01-07T12:10" });
+  const heights = page.evaluate(async () => {
+    const seen = [];
+    while (seen.length < 20) {
+      await new Promise(requestAnimationFrame);
+      const button = document.querySelector('[data-testid="toastAnimatedContainer"] button');
+      if (button) seen.push(Math.round(button.getBoundingClientRect().y));
+    }
+    return [...new Set(seen)];
+  });
+  await phone.button("I prayed").click();
+  expect(await heights).toHaveLength(1);
+});
+
 test("a dialog that was left open keeps its choices, and the block comes once it is closed", async ({ phone }) => {
   await phone.start({ rules: [dhuhrRule] });
   await phone.tab("Rules").click();

@@ -5,7 +5,6 @@ import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-to
 
 import { BELOW_BACK_BUTTON, SPACE } from "../../../Theme";
 import { SECOND } from "../../../Timekeeping/days";
-import { useReducedMotion } from "../hooks/appContext";
 import Button from "./Button";
 import type { IconName } from "./Icon";
 import Notice from "./Notice";
@@ -66,6 +65,9 @@ const config: ToastConfig = {
     ),
 };
 
+/** The library's spring would move a toast's button from under the finger. */
+const IN_PLACE = { type: "timing", duration: 0 } as const;
+
 const onHide = () => (showing = []);
 
 interface ToastsProps {
@@ -77,7 +79,6 @@ interface ToastsProps {
 const Toasts = ({ takesOver, position = "top" }: ToastsProps) => {
   const [messages, setMessages] = useState<Message[]>();
   const { top } = useSafeAreaInsets();
-  const reducesMotion = useReducedMotion();
 
   useLayoutEffect(() => {
     hosts.splice(takesOver ? hosts.length : 0, 0, setMessages);
@@ -102,7 +103,7 @@ const Toasts = ({ takesOver, position = "top" }: ToastsProps) => {
         position={position}
         bottomOffset={SPACE.m}
         topOffset={top + BELOW_BACK_BUTTON}
-        animationConfig={reducesMotion ? { type: "timing", duration: 0 } : undefined}
+        animationConfig={IN_PLACE}
       />
     )
   );
